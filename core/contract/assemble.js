@@ -1,0 +1,27 @@
+function collect(features, part) {
+  const collected = Object.create(null);
+  for (const [name, entry] of features.flatMap((feature) => Object.entries(feature[part] ?? {}))) {
+    if (name in collected) throw new Error(`The contract names "${name}" twice in its ${part}`);
+    collected[name] = entry;
+  }
+  return collected;
+}
+
+/**
+ * Joins feature modules into one contract. A route has:
+ * - method, path, summary, and `status` where success is not 200
+ * - auth: 'open', 'captain', 'platform' or 'staff'; a staff route lists the `roles` that may call it beside admin
+ * - params, query, body: schemas of the request; `bodyBytes` raises the size limit; `uploadBytes` takes a file
+ * - response: the schema of the reply, or `produces`: its media type
+ */
+export function assemble(features) {
+  const errors = collect(features, 'errors');
+  return {
+    errors,
+    routes: collect(features, 'routes'),
+    framesToServer: collect(features, 'framesToServer'),
+    framesToApp: collect(features, 'framesToApp'),
+    errorMessage: (code, language, details = {}) =>
+      errors[code][language].replace(/{{(\w+)}}/g, (_, name) => details[name] ?? ''),
+  };
+}

@@ -1,0 +1,29 @@
+import * as z from 'zod';
+import { egp, instant } from './fields.js';
+
+export const AppConfig = z.object({
+  minVersion: z.string(),
+  latestVersion: z.string(),
+  maintenance: z.boolean(),
+  maintenanceUntil: instant.nullable(),
+  androidStoreUrl: z.string().nullable(),
+  iosStoreUrl: z.string().nullable(),
+  nextDayFeeEgp: egp,
+  commissionPct: z.number(),
+  cashLimitEgp: egp,
+  captainRewardEgp: egp,
+  partnerRewardEgp: egp,
+  storeCancelPayPct: z.number(),
+  offerSeconds: z.int(),
+  waitMinutes: z.int(),
+  minCalls: z.int(),
+  serverTime: instant,
+  /** Cairo's offset from UTC and its changes, oldest first. */
+  cairoOffsets: z.array(z.object({ from: instant, offsetMinutes: z.int() })).min(1),
+});
+
+export const routes = {
+  getConfig: { method: 'get', path: '/config', auth: 'open', summary: "The app's settings", response: AppConfig },
+};
+
+export const framesToApp = { config: AppConfig };

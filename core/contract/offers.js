@@ -1,0 +1,31 @@
+import * as z from 'zod';
+import { OFFER_RESPONSES } from './enums.js';
+import { byId, id, instant } from './fields.js';
+import { Order } from './orders.js';
+
+export const Offer = z.object({
+  id,
+  orderId: id,
+  captainId: id,
+  sentAt: instant,
+  expiresAt: instant,
+  response: z.enum(OFFER_RESPONSES),
+  order: Order,
+});
+
+const response = z.enum(['accepted', 'declined']);
+
+export const routes = {
+  answerOffer: {
+    method: 'post',
+    path: '/offers/:id/response',
+    auth: 'captain',
+    summary: 'Accept or decline an offer',
+    params: byId,
+    body: z.object({ response }),
+    response: Offer,
+  },
+};
+
+export const framesToServer = { offer_response: z.object({ offerId: id, response }) };
+export const framesToApp = { offer: Offer, offer_expired: z.object({ id, missed: z.boolean() }) };

@@ -1,0 +1,48 @@
+import * as z from 'zod';
+import { STAFF_ROLES } from '../enums.js';
+import { byId, id, instant, pageOf, pageQuery } from '../fields.js';
+
+/** Each kind of alert, most urgent first, with the role that handles it. */
+export const ALERT_ROLES = {
+  emergency: 'support',
+  accident: 'support',
+  order_silent: 'support',
+  order_unassigned: 'support',
+  payout_failed: 'finance',
+  deletion_request: 'support',
+};
+
+export const Alert = z.object({
+  id,
+  kind: z.enum(Object.keys(ALERT_ROLES)),
+  captainId: id.nullable(),
+  orderId: id.nullable(),
+  areaId: id.nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  createdAt: instant,
+  resolvedAt: instant.nullable(),
+});
+
+export const routes = {
+  opsListAlerts: {
+    method: 'get',
+    path: '/ops/alerts',
+    auth: 'staff',
+    roles: STAFF_ROLES,
+    summary: "The open alerts of the caller's role, most urgent first",
+    query: pageQuery,
+    response: pageOf(Alert),
+  },
+  opsResolveAlert: {
+    method: 'post',
+    path: '/ops/alerts/:id/resolve',
+    auth: 'staff',
+    roles: STAFF_ROLES,
+    summary: 'Mark an alert as handled',
+    params: byId,
+    response: Alert,
+  },
+};
+
+export const framesToApp = { alert: Alert };

@@ -1,0 +1,103 @@
+import * as z from 'zod';
+import { tidy } from '../../rules/typing.js';
+import { STAFF_ROLES } from '../enums.js';
+import { egpInput } from '../fields.js';
+
+const version = z
+  .string()
+  .overwrite(tidy)
+  .regex(/^\d{1,6}\.\d{1,6}\.\d{1,6}$/, 'invalid_version');
+const address = z
+  .url({ protocol: /^https?$/ })
+  .max(500)
+  .nullable();
+const count = (min, max) => z.int().min(min).max(max);
+const percent = z.number().min(0).max(100).multipleOf(0.01);
+const measure = z.number().positive().max(1000);
+
+/** Each setting's schema and default. */
+const SETTINGS = {
+  minVersion: [version, '1.0.0'],
+  latestVersion: [version, '1.0.0'],
+  androidStoreUrl: [address, null],
+  iosStoreUrl: [address, null],
+  maintenance: [z.boolean(), false],
+  maintenanceUntil: [
+    z.iso
+      .datetime({ offset: true, abort: true })
+      .overwrite((value) => new Date(value).toISOString())
+      .nullable(),
+    null,
+  ],
+
+  commissionPct: [percent, 0],
+  nextDayFeeEgp: [egpInput, 5],
+  cashLimitEgp: [egpInput, 2000],
+  storeCancelPayPct: [percent, 50],
+  captainRewardEgp: [egpInput, 100],
+  partnerRewardEgp: [egpInput, 250],
+  weeklyPayoutHour: [count(0, 23), 6],
+
+  offerSeconds: [count(5, 300), 30],
+  positionMaxAgeSeconds: [count(15, 600), 60],
+  areaMarginMeters: [count(0, 5000), 500],
+  bicycleMaxKg: [measure, 8],
+  bicycleMaxKm: [measure, 5],
+  motorbikeMaxKg: [measure, 20],
+  carMaxKg: [measure, 100],
+  kmPerMinuteWaited: [z.number().min(0).max(10), 0.1],
+  reofferMinutes: [count(0, 60), 2],
+  searchAlertMinutes: [count(1, 240), 5],
+  searchCancelMinutes: [count(1, 1440), 20],
+  missedOffersLimit: [count(1, 100), 3],
+  idleMinutes: [count(1, 1440), 10],
+
+  waitMinutes: [count(1, 60), 10],
+  minCalls: [count(0, 10), 2],
+  silentAlertMinutes: [count(1, 240), 10],
+  farArrivalMeters: [count(50, 10000), 500],
+
+  breakAllowanceMin: [count(0, 480), 60],
+  shiftReminderMinutes: [count(5, 720), 30],
+
+  codeMinutes: [count(1, 30), 5],
+  codesPerHour: [count(1, 100), 5],
+  codesPerDay: [count(1, 200), 10],
+  codesPerAddressHour: [count(10, 100000), 1000],
+  accessTokenMinutes: [count(1, 1440), 15],
+  refreshTokenDays: [count(1, 365), 60],
+  trailDays: [count(1, 365), 30],
+  photoDays: [count(1, 3650), 90],
+
+  webhookUrl: [address, null],
+  alertEmails: [z.array(z.email()).max(20), []],
+};
+
+const column = (index) => Object.fromEntries(Object.entries(SETTINGS).map(([name, entry]) => [name, entry[index]]));
+
+export const Settings = z.object(column(0));
+export const DEFAULT_SETTINGS = column(1);
+
+export const routes = {
+  opsGetSettings: {
+    method: 'get',
+    path: '/ops/config',
+    auth: 'staff',
+    roles: STAFF_ROLES,
+    summary: 'All settings',
+    response: Settings,
+  },
+  opsUpdateSettings: {
+    method: 'patch',
+    path: '/ops/config',
+    auth: 'staff',
+    roles: [],
+    summary: 'Change any settings',
+    body: Settings.partial().strict(),
+    response: Settings,
+  },
+};
+
+export const errors = {
+  invalid_version: { status: 400, en: 'Write a version as 1.4.0.', ar: 'اكتب رقم الإصدار بالشكل ده: 1.4.0.' },
+};

@@ -1,0 +1,10 @@
+const EARTH_DIAMETER_KM = 12742;
+const RADIANS = Math.PI / 180;
+
+/** Straight-line distance between two `{ lat, lng }` points. */
+export function kmBetween(a, b) {
+  const northward = Math.sin(((b.lat - a.lat) * RADIANS) / 2) ** 2;
+  const eastward = Math.sin(((b.lng - a.lng) * RADIANS) / 2) ** 2;
+  const chord = northward + Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * eastward;
+  return EARTH_DIAMETER_KM * Math.asin(Math.sqrt(chord));
+}

@@ -1,0 +1,18 @@
+const KB = 1024;
+const MB = 1024 * KB;
+
+export const LIMITS = {
+  jsonBytes: 100 * KB,
+  photoBytes: MB,
+  photoPixels: 25_000_000,
+  areaBytes: 10 * MB,
+  videoBytes: 50 * MB,
+  frameBytes: 16 * KB,
+  noteLength: 2000,
+  orderItems: 200,
+  amountEgp: 1_000_000,
+  pageRows: 100,
+};
+
+/** Requests, or socket frames, that one caller may send in a window. Carriers put many phones behind one address. */
+export const RATE = { windowSeconds: 10, captain: 200, frames: 200, staff: 600, platform: 5000, address: 1000 };
