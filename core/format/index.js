@@ -1,0 +1,10 @@
+import { numberFormats } from './numbers.js';
+import { timeFormats } from './times.js';
+
+/** Figures and times as people read them: Latin digits in both languages, and Cairo's clock by the given calendar. */
+export const createFormat = ({ language, calendar }) => ({
+  ...numberFormats(language),
+  ...timeFormats(language, calendar),
+  /** A record's text in this language: `nameAr` or `nameEn`. */
+  localized: (record, field = 'name') => record[field + (language === 'ar' ? 'Ar' : 'En')],
+});

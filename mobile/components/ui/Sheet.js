@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MessageLayer } from '../../context/DialogContext.js';
+import { makeStyles, useTheme } from '../../context/ThemeContext.js';
+import { IconButton } from './IconButton.js';
+import { IconTile } from './IconTile.js';
+import { Column, Row } from './Layout.js';
+import { Overlay } from './Overlay.js';
+import { Text } from './Text.js';
+import { useMotion } from './useMotion.js';
+
+/** Its content scrolls between the title and the pinned `footer`. With `scroll={false}` it holds a list of its own. */
+export function Sheet({ visible = true, title, hint, icon, tone, footer, scroll = true, onClose, children }) {
+  const { t } = useTranslation();
+  const { size, space } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const rise = useMotion('rise');
+  if (!visible) return null;
+
+  return (
+    <Overlay label={title} onDismiss={onClose} style={[styles.foot, { paddingTop: Math.max(insets.top, size.target) }]}>
+      <Animated.View style={[styles.sheet, !scroll && styles.tall, { paddingBottom: insets.bottom + space.lg }, rise]}>
+        <View style={styles.grabber} />
+        <Row style={styles.heading}>
+          {icon && <IconTile icon={icon} tone={tone} />}
+          <Column grow gap="xxs">
+            <Text role="heading" aria-level={2} variant="heading">
+              {title}
+            </Text>
+            {Boolean(hint) && (
+              <Text variant="small" color="quiet">
+                {hint}
+              </Text>
+            )}
+          </Column>
+          <IconButton icon="close" label={t('close')} onPress={onClose} style={styles.close} />
+        </Row>
+        {scroll ? (
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.tall}>{children}</View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
+      <MessageLayer />
+    </Overlay>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  foot: { justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  tall: { flex: 1 },
+  grabber: {
+    alignSelf: 'center',
+    width: 48,
+    height: 5,
+    marginVertical: space.md,
+    borderRadius: 3,
+    backgroundColor: colors.track,
+  },
+  heading: { paddingHorizontal: space.xl, paddingBottom: space.sm },
+  close: { alignSelf: 'flex-start' },
+  content: { gap: space.md, paddingHorizontal: space.xl, paddingVertical: space.sm },
+  footer: { gap: space.sm, paddingHorizontal: space.xl, paddingTop: space.md },
+}));

@@ -1,0 +1,51 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../../context/ThemeContext.js';
+import { IconTile } from './IconTile.js';
+import { Text } from './Text.js';
+import { tones } from './tones.js';
+import { useMotion } from './useMotion.js';
+
+const readingMs = (text) => Math.max(3500, text.length * 80);
+
+/** It drops in at the top, clear of the main button and the keyboard, and lets taps through. */
+export function Toast({ text, tone, onHide }) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const drop = useMotion('drop');
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(text);
+    const timer = setTimeout(onHide, readingMs(text));
+    return () => clearTimeout(timer);
+  }, [text, onHide]);
+
+  return (
+    <View role="alert" style={[styles.place, { top }]}>
+      <Animated.View style={[styles.toast, drop]}>
+        <IconTile round size={36} tone={tone} icon={tones[tone].icon} />
+        <Text variant="label" color="onSecond" style={styles.text}>
+          {text}
+        </Text>
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
+  place: { position: 'absolute', start: 0, end: 0, alignItems: 'center', padding: space.md, pointerEvents: 'none' },
+  toast: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: colors.second,
+    boxShadow: shadow.card,
+  },
+  text: { flexShrink: 1, marginEnd: space.md },
+}));

@@ -1,0 +1,44 @@
+import { createContext, useContext, useEffect, useId, useState } from 'react';
+import { useStore } from 'zustand';
+import { Dialog } from '../components/ui/Dialog.js';
+import { Toast } from '../components/ui/Toast.js';
+import { createMessages } from './messages.js';
+
+const MessagesContext = createContext(null);
+
+/** Shows the app's dialogs, one at a time, and its toasts. */
+export function DialogProvider({ children }) {
+  const [messages] = useState(createMessages);
+  return (
+    <MessagesContext value={messages}>
+      {children}
+      <Messages />
+    </MessagesContext>
+  );
+}
+
+function Messages({ layer }) {
+  const { store, hideToast } = useContext(MessagesContext);
+  const { dialogs, toast, layers } = useStore(store);
+  if (layers.at(-1) !== layer) return null;
+  const dialog = dialogs.find(({ blocking }) => blocking) ?? dialogs[0];
+  return (
+    <>
+      {toast && <Toast key={toast.id} {...toast} onHide={hideToast} />}
+      {dialog && <Dialog {...dialog} />}
+    </>
+  );
+}
+
+/** Goes inside a modal, which would cover a toast drawn by the root and, on iOS, keep the root's dialog from opening. */
+export function MessageLayer() {
+  const layer = useId();
+  const { addLayer } = useContext(MessagesContext);
+  useEffect(() => addLayer(layer), [addLayer, layer]);
+  return <Messages layer={layer} />;
+}
+
+export const useDialog = () => useContext(MessagesContext).dialog;
+
+/** Gives `toast(text, { tone })`, for news that needs no answer. */
+export const useToast = () => useContext(MessagesContext).toast;

@@ -1,0 +1,39 @@
+import { createStore } from 'zustand/vanilla';
+
+/** The waiting dialogs, the current toast, and the open modals, of which the last one draws them. */
+export function createMessages() {
+  const store = createStore(() => ({ dialogs: [], toast: null, layers: [] }));
+  let toastCount = 0;
+
+  function add(list, entry) {
+    store.setState((state) => ({ [list]: [...state[list], entry] }));
+    return () => store.setState((state) => ({ [list]: state[list].filter((other) => other !== entry) }));
+  }
+
+  const ask = (options) =>
+    new Promise((resolve) => {
+      const remove = add('dialogs', {
+        ...options,
+        onAnswer(confirmed) {
+          remove();
+          resolve(confirmed);
+        },
+      });
+    });
+
+  return {
+    store,
+    addLayer: (layer) => add('layers', layer),
+    toast: (text, { tone = 'success' } = {}) => store.setState({ toast: { id: ++toastCount, text, tone } }),
+    hideToast: () => store.setState({ toast: null }),
+    /** Each takes `{ title, text, tone, icon, confirmLabel }`. */
+    dialog: {
+      alert: ask,
+      /** Also takes `cancelLabel`, and resolves to true or false. */
+      confirm: (options) => ask({ ...options, cancellable: true }),
+      /** Its button calls `onConfirm` and closes nothing. Only the function that this returns takes it away. */
+      block: ({ onConfirm, ...options }) =>
+        add('dialogs', { ...options, blocking: true, onAnswer: (confirmed) => confirmed && onConfirm() }),
+    },
+  };
+}

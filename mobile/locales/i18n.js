@@ -1,0 +1,21 @@
+// Hermes has no Intl.PluralRules, and without it every Arabic plural comes out as "other".
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import * as ar from './ar/index.js';
+import * as en from './en/index.js';
+
+/** Ready at once, since both languages are in the bundle. Screens get it through `I18nextProvider`. */
+export function createI18n(language) {
+  const i18n = createInstance();
+  i18n.init({
+    lng: language,
+    fallbackLng: 'ar',
+    resources: { ar: { ...ar }, en: { ...en } },
+    ns: Object.keys(ar),
+    defaultNS: 'common',
+    fallbackNS: 'common',
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+}
