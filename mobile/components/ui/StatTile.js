@@ -1,0 +1,47 @@
+import { makeStyles, useTheme } from '../../context/ThemeContext.js';
+import { Card } from './Card.js';
+import { IconTile } from './IconTile.js';
+import { Column } from './Layout.js';
+import { Money } from './Money.js';
+import { Text } from './Text.js';
+import { tones } from './tones.js';
+
+/** One figure, as `egp` or `value`. Tiles share a `Row` equally. `flat` is the tinted kind, for inside a card. */
+export function StatTile({ icon, tone = 'accent', label, egp, value, hint, flat, style, ...props }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const tint = flat && [styles.flat, { backgroundColor: colors[tones[tone].wash] }];
+  return (
+    <Card style={[styles.tile, tint, style]} {...props}>
+      {icon && <IconTile icon={icon} tone={tone} size={36} style={flat && styles.iconOnTint} />}
+      <Column gap="xxs">
+        {egp === undefined ? (
+          <Text variant="heading">{value}</Text>
+        ) : (
+          <Money egp={egp} variant={figureVariant(egp)} numberOfLines={1} adjustsFontSizeToFit />
+        )}
+        <Text variant="small" color="quiet">
+          {label}
+        </Text>
+        {Boolean(hint) && (
+          <Text variant="caption" color="quiet">
+            {hint}
+          </Text>
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+/** Half of a small phone holds four digits in large type, and 12,345.50 only in smaller type. */
+function figureVariant(egp) {
+  const { length } = egp.toFixed(Number.isInteger(egp) ? 0 : 2);
+  if (length > 6) return 'strong';
+  return length > 4 ? 'heading' : 'headline';
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  tile: { flex: 1, alignSelf: 'stretch', gap: space.sm },
+  flat: { padding: space.gap, borderRadius: radius.button, borderWidth: 0, boxShadow: 'none' },
+  iconOnTint: { backgroundColor: colors.card },
+}));
