@@ -18,6 +18,7 @@ export const routes = {
     path: '/auth/otp',
     auth: 'open',
     summary: 'Send a sign-in code by SMS',
+    ownIdempotency: true,
     body: z.object({ phone: mobile, inviteCode: inviteCode.nullish() }),
     response: z.object({ phone: z.string(), resendAt: instant, expiresAt: instant }),
   },

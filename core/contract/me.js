@@ -73,9 +73,9 @@ export const errors = {
   },
   training_required: { status: 403, en: 'Finish the training first.', ar: 'خلّص التدريب الأول.' },
   on_delivery: { status: 409, en: 'Finish your current delivery first.', ar: 'خلّص الطلب اللي معاك الأول.' },
-  profile_locked: {
+  vehicle_locked: {
     status: 409,
-    en: 'Your name and vehicle match your documents. Ask support to change them.',
-    ar: 'اسمك ومركبتك مربوطين بأوراقك. كلّم الدعم عشان تغيّرهم.',
+    en: 'Your vehicle matches your documents. Ask support to change it.',
+    ar: 'مركبتك مربوطة بأوراقك. كلّم الدعم عشان تغيّرها.',
   },
 };

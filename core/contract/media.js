@@ -10,6 +10,7 @@ export const routes = {
     auth: 'captain',
     summary: 'Upload a photo in the multipart field `file`',
     status: 201,
+    ownIdempotency: true,
     uploadBytes: LIMITS.photoBytes,
     response: z.object({ fileKey: z.string() }),
   },

@@ -15,7 +15,7 @@ export const Notification = z.object({
   createdAt: instant,
 });
 
-/** Counted up to one more than a page, which a badge shows as 99+. */
+/** Counted up to 100, which a badge shows as 99+. */
 const unreadCount = z.int();
 
 export const routes = {

@@ -1,0 +1,83 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import { routes } from '@sekka/core/contract/index.js';
+import * as features from './features/index.js';
+import { createAccess } from './http/access.js';
+import { createApp } from './http/createApp.js';
+import { createDueWork } from './jobs/dueWork.js';
+import { createJobQueue } from './jobs/queue.js';
+import { composeFeatures } from './kernel/compose.js';
+import { createEvents } from './kernel/events.js';
+import { createMetrics } from './kernel/metrics.js';
+import { createSecrets } from './kernel/secrets.js';
+import { createBus } from './realtime/bus.js';
+import { createHub } from './realtime/hub.js';
+import { serveSockets } from './realtime/sockets.js';
+
+const DRAIN_MS = 10_000;
+// Longer than the usual proxy's 60 s, so that the proxy is the one to close an idle connection.
+const KEEP_ALIVE_MS = 65_000;
+
+/** Lets requests in flight finish, and closes each connection as it falls idle. */
+async function drain(httpServer) {
+  const sweep = setInterval(() => httpServer.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => httpServer.closeAllConnections(), DRAIN_MS);
+  await new Promise((resolve) => httpServer.close(resolve));
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+/**
+ * The composition root. An entry hands in the adapters and `options` (secret, publicUrl, trustProxy, metricsToken), and
+ * may add routes, features and a middleware of its own as `extension`. The entry closes `db`.
+ */
+export function createServer({ db, clock, sms, mail, media, logger, options, extension = {} }) {
+  const metrics = createMetrics();
+  const bus = createBus({ db, logger });
+  const hub = createHub({ bus });
+  const jobs = createJobQueue({ db, logger, metrics });
+  const secrets = createSecrets({ secret: options.secret, clock });
+  const events = createEvents();
+  const { services, parts, merged } = composeFeatures(
+    { ...features, ...extension.features },
+    { db, clock, sms, mail, fileStore: media, logger, options, bus, hub, jobs, metrics, secrets, events },
+  );
+
+  const access = createAccess(merged('authenticate'));
+  const app = createApp({
+    routes: { ...routes, ...extension.routes },
+    handlers: merged('routes'),
+    middleware: extension.middleware,
+    trustProxy: options.trustProxy ?? false,
+    access,
+    services,
+  });
+  const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
+  const sockets = serveSockets(httpServer, { access, hub, handlers: merged('frames'), clock, logger });
+  const duePieces = parts.flatMap((part) => part.due ?? []);
+  const dueWork = createDueWork(duePieces, { clock, db, jobs, logger });
+
+  return {
+    services,
+    runDueWork: dueWork.runAll,
+
+    /** Resolves with the port. `beforeListening` runs once the services work and before any caller is let in. */
+    async start({ port, host, beforeListening }) {
+      await bus.start();
+      for (const part of parts) await part.start?.();
+      await jobs.start(merged('queues'));
+      await beforeListening?.();
+      await dueWork.start();
+      await once(httpServer.listen({ port, host, backlog: 4096 }), 'listening');
+      return httpServer.address().port;
+    },
+
+    async stop() {
+      sockets.close();
+      await Promise.all([drain(httpServer), dueWork.stop()]);
+      for (const part of parts.toReversed()) await part.stop?.();
+      await db.settled();
+      await Promise.all([jobs.stop(), bus.stop()]);
+    },
+  };
+}

@@ -1,0 +1,115 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { fileURLToPath } from 'node:url';
+import createKnex from 'knex';
+import pg from 'pg';
+import { postProcessResponse, wrapIdentifier } from './naming.js';
+
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+pg.types.setTypeParser(pg.types.builtins.DATE, String);
+
+const DEADLOCK = '40P01';
+const DEADLOCK_TRIES = 3;
+
+export const isUniqueViolation = (error) => error.code === '23505';
+
+/**
+ * `db('table')` is a Knex query. Inside `db.transaction(work)` every query, in any service, joins that transaction,
+ * and so does a nested `db.transaction`.
+ */
+export function openDatabase({ url, poolSize = 10, logger }) {
+  const connection = { connectionString: url, connectionTimeoutMillis: 10_000, keepAlive: true };
+  const warn = (message) => logger.warn(String(message));
+  const knex = createKnex({
+    client: 'pg',
+    connection: { ...connection },
+    pool: { min: 0, max: poolSize },
+    acquireConnectionTimeout: 20_000,
+    compileSqlOnError: false,
+    migrations: { directory: fileURLToPath(new URL('migrations', import.meta.url)) },
+    log: { warn, error: warn, deprecate: warn },
+    wrapIdentifier,
+    postProcessResponse,
+  });
+  const scope = new AsyncLocalStorage();
+  const running = new Set();
+  const current = () => scope.getStore()?.trx ?? knex;
+
+  function inBackground(task) {
+    const finished = scope
+      .run(undefined, async () => task())
+      .catch((err) => logger.error({ err }, 'work after a commit failed'))
+      .finally(() => running.delete(finished));
+    running.add(finished);
+  }
+
+  async function attempt(work) {
+    const unit = { trx: null, afterCommit: [], refusal: null };
+    const result = await knex.transaction(async (trx) => {
+      unit.trx = trx;
+      try {
+        return await scope.run(unit, async () => work());
+      } catch (error) {
+        if (!error.keepsWrites) throw error;
+        unit.refusal = error;
+      } finally {
+        unit.trx = null;
+      }
+    });
+    unit.afterCommit.forEach(inBackground);
+    if (unit.refusal) throw unit.refusal;
+    return result;
+  }
+
+  async function transaction(work) {
+    if (scope.getStore()?.trx) return work();
+    for (let tries = 1; ; tries++) {
+      try {
+        return await attempt(work);
+      } catch (error) {
+        if (error.code !== DEADLOCK || tries === DEADLOCK_TRIES) throw error;
+      }
+    }
+  }
+
+  const raw = (...sqlAndBindings) => current().raw(...sqlAndBindings);
+  const lock = (name) => raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [name]);
+
+  return Object.assign((table) => current()(table), {
+    connection,
+    transaction,
+    raw,
+    rows: async (...sqlAndBindings) => (await raw(...sqlAndBindings)).rows,
+
+    /** Waits for a named lock, across processes, and holds it until the transaction ends. */
+    lock,
+
+    /** Runs `task` once the transaction has committed, or at once outside one. Nothing waits for it. */
+    afterCommit(task) {
+      const unit = scope.getStore();
+      if (unit?.trx) unit.afterCommit.push(task);
+      else inBackground(task);
+    },
+
+    /** Resolves when no `afterCommit` task is running. */
+    async settled() {
+      while (running.size) await Promise.all(running);
+    },
+
+    /** A query in the driver's own form, with $1 bindings and untouched column names. */
+    async driverQuery(...query) {
+      const { client } = current();
+      const held = await client.acquireConnection();
+      try {
+        return await held.query(...query);
+      } finally {
+        await client.releaseConnection(held);
+      }
+    },
+
+    /** Knex fails a second migrator; the lock makes it wait instead. Gives the names of the migrations it ran. */
+    migrate: () => transaction(() => lock('migrate').then(async () => (await knex.migrate.latest())[1])),
+    pendingMigrations: async () => (await knex.migrate.list())[1].map(({ file }) => file),
+    close: () => knex.destroy(),
+  });
+}

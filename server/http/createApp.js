@@ -1,0 +1,36 @@
+import { SERVER_TIME_HEADER } from '@sekka/core/contract/general.js';
+import compression from 'compression';
+import express from 'express';
+import helmet from 'helmet';
+import { Refusal } from '../kernel/refusal.js';
+import { consolePages } from './consolePages.js';
+import { errorExit } from './errorExit.js';
+import { requestLog } from './requestLog.js';
+import { serveRoute } from './serveRoute.js';
+
+// The console shows private photos from blobs. TLS is the proxy's business.
+const CONTENT_POLICY = { directives: { imgSrc: ["'self'", 'data:', 'blob:'], upgradeInsecureRequests: null } };
+
+export function createApp({ routes, handlers, access, services, trustProxy, middleware }) {
+  const { clock, db, events, idempotency, logger } = services;
+  const app = express().set('trust proxy', trustProxy).set('etag', false);
+
+  if (middleware) app.use(middleware);
+  app.use(helmet({ contentSecurityPolicy: CONTENT_POLICY }), compression());
+  app.get('/', (_request, response) => response.redirect('/console/'));
+  app.use('/console', consolePages());
+
+  app.use(requestLog(logger), (_request, response, next) => {
+    response.setHeader(SERVER_TIME_HEADER, clock.now().toISOString()).setHeader('Cache-Control', 'no-store');
+    next();
+  });
+  // A fixed segment must be tried before a parameter in the same place.
+  const parameters = ([, route]) => route.path.split(':').length;
+  for (const [name, route] of Object.entries(routes).sort((a, b) => parameters(a) - parameters(b))) {
+    if (!handlers[name]) continue;
+    app[route.method](route.path, serveRoute(name, route, handlers[name], { access, db, events, idempotency }));
+  }
+
+  app.use((_request, _response, next) => next(new Refusal('not_found')));
+  return app.use(errorExit(logger));
+}

@@ -1,0 +1,59 @@
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { found } from '../kernel/refusal.js';
+import { validate } from '../kernel/validate.js';
+import { languageOf } from './language.js';
+import { bodyReaderFor } from './readBody.js';
+
+/** What a route with `produces` returns: `{ content, status?, headers?, filename? }`. */
+async function sendContent(response, type, { content, status = 200, headers = {}, filename }) {
+  if (filename) response.attachment(filename);
+  response.status(status).type(type).set(headers);
+  if (content instanceof Readable) await pipeline(content, response);
+  else response.send(content);
+}
+
+/**
+ * The Express handler of one route of the contract. `handle` gets the checked request and returns the reply, from
+ * which the contract keeps only the fields that it names.
+ */
+export function serveRoute(name, route, handle, { access, db, events, idempotency }) {
+  const readBody = bodyReaderFor(route);
+  const writes = route.method !== 'get';
+
+  async function reply(call) {
+    const result = await handle(call);
+    return route.response ? route.response.parse(result) : result;
+  }
+
+  const auditedReply = (call) =>
+    db.transaction(async () => {
+      const result = await reply(call);
+      await events.emit('staff.acted', { ...call, action: name, route, result });
+      return result;
+    });
+
+  const answer = writes && route.auth === 'staff' ? auditedReply : reply;
+  const remembers = writes && route.response && !route.ownIdempotency;
+
+  return async (request, response) => {
+    const caller = await access.forRoute(route, request);
+    const params = route.params && found(route.params.safeParse(request.params).data);
+    await readBody?.(request, response);
+    const language = languageOf(request);
+    const call = {
+      caller,
+      language,
+      params,
+      query: route.query && validate(route.query, request.query, language),
+      body: route.body && validate(route.body, request.body ?? {}, language),
+      file: request.file?.buffer,
+      headers: request.headers,
+      address: request.ip,
+      idempotencyKey: request.get('idempotency-key'),
+    };
+    const result = await (remembers && call.idempotencyKey ? idempotency.once(name, call, answer) : answer(call));
+    if (route.produces) await sendContent(response, route.produces, result);
+    else response.status(route.status ?? 200).json(result);
+  };
+}
