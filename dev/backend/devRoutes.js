@@ -1,0 +1,59 @@
+import { SignedIn } from '@sekka/core/contract/auth.js';
+import { Captain } from '@sekka/core/contract/captain.js';
+import { id, instant, instantInput, mobile } from '@sekka/core/contract/fields.js';
+import { Refusal, found } from '@sekka/server/kernel/refusal.js';
+import * as z from 'zod';
+import { PLATFORM_KEY, STAFF_LOGIN, TEST_CAPTAINS } from './logins.js';
+import { makeCaptain } from './makeCaptain.js';
+
+const route = (method, path, shapes) => ({ method, path, auth: 'open', response: z.looseObject({}), ...shapes });
+
+const CHOSEN_FIELDS = {
+  name: true,
+  vehicleType: true,
+  status: true,
+  trainingPassed: true,
+  language: true,
+  theme: true,
+};
+
+export const devRoutes = {
+  devLogins: route('get', '/dev/logins'),
+  devSms: route('get', '/dev/sms'),
+  devMail: route('get', '/dev/mail'),
+  devMakeCaptain: route('post', '/dev/captains', {
+    body: Captain.pick(CHOSEN_FIELDS).partial().extend({ areaId: id }),
+    response: SignedIn,
+  }),
+  devSignIn: route('post', '/dev/sign-in', { body: z.object({ phone: mobile }), response: SignedIn }),
+  devMoveClock: route('post', '/dev/clock', {
+    body: z.union([z.object({ now: instantInput }), z.object({ advanceSeconds: z.number().min(0).max(1e9) })]),
+    response: z.object({ now: instant }),
+  }),
+};
+
+// A time that was "now" when the caller read it is a little behind by the time it arrives.
+const LATENESS_MS = 5000;
+
+export const devFeature = (runDueWork) => (services) => {
+  const { clock, sms, mail, auth, captains, sharedClock } = services;
+
+  async function moveClock({ now, advanceSeconds }) {
+    const ms = now ? now - clock.now() : advanceSeconds * 1000;
+    if (ms < -LATENESS_MS) throw new Refusal('invalid_request', { detail: 'The clock only moves forward.' });
+    await sharedClock.advance(Math.max(0, Math.round(ms)));
+    await runDueWork();
+    return { now: clock.now() };
+  }
+
+  return {
+    routes: {
+      devLogins: () => ({ platformKey: PLATFORM_KEY, staff: STAFF_LOGIN, captains: TEST_CAPTAINS }),
+      devSms: () => ({ items: sms.sent.map((sent) => ({ ...sent, code: /\d{6}/.exec(sent.text)[0] })) }),
+      devMail: () => ({ items: mail.sent }),
+      devMakeCaptain: async ({ body }) => auth.signIn(await makeCaptain(services, body)),
+      devSignIn: async ({ body }) => auth.signIn(found(await captains.findByPhone(body.phone))),
+      devMoveClock: ({ body }) => moveClock(body),
+    },
+  };
+};

@@ -1,0 +1,13 @@
+import { createAlertService } from './service.js';
+
+export function alerts(services) {
+  const service = createAlertService(services);
+  return {
+    service,
+    routes: {
+      opsListAlerts: ({ caller, query }) => service.listFor(caller, query),
+      opsResolveAlert: ({ caller, params }) => service.resolveAs(caller, params.id),
+    },
+    queues: { mail: (message) => services.mail.send(message) },
+  };
+}

@@ -1,0 +1,13 @@
+import { page } from '../../db/paging.js';
+
+export function alertQueries(db) {
+  const open = (kinds) => db('alerts').whereNull('resolvedAt').whereIn('kind', kinds);
+  return {
+    open,
+    find: (id, kinds) => db('alerts').where({ id }).whereIn('kind', kinds).first(),
+    listOpen: (kinds, paging) => page(open(kinds), paging, { by: ['urgency', 'seq'], direction: 'asc' }),
+    insert: async (alert) => (await db('alerts').insert(alert, '*').onConflict('key').ignore())[0],
+    resolve: (kinds, where, resolvedAt) => open(kinds).where(where).update({ resolvedAt }, '*'),
+    erasePositions: (captainId) => db('alerts').where({ captainId }).update({ lat: null, lng: null }),
+  };
+}

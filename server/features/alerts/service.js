@@ -1,0 +1,49 @@
+import { ALERT_ROLES } from '@sekka/core/contract/ops/alerts.js';
+import { hasRole } from '../../http/access.js';
+import { found } from '../../kernel/refusal.js';
+import { alertMail } from './mail.js';
+import { alertQueries } from './queries.js';
+
+const KINDS = Object.keys(ALERT_ROLES);
+const kindsOf = (member) => KINDS.filter((kind) => hasRole(member, [ALERT_ROLES[kind]]));
+
+/** What needs a person in operations. */
+export function createAlertService({ db, clock, events, hub, jobs, options, settings, staff }) {
+  const queries = alertQueries(db);
+  const tell = (alert) => hub.toStaff([ALERT_ROLES[alert.kind]], 'alert', alert);
+
+  async function recipients(kind) {
+    const { alertEmails } = settings.current();
+    return alertEmails.length ? alertEmails : staff.emailsOf(['admin', ALERT_ROLES[kind]]);
+  }
+
+  /** Closes the open alerts of these kinds that match, such as `{ orderId }`. */
+  async function resolve(kinds, where) {
+    (await queries.resolve(kinds, where, clock.now())).forEach(tell);
+  }
+
+  events.on('captain.erasing', ({ captain }) => queries.erasePositions(captain.id));
+
+  return {
+    resolve,
+
+    /** Takes `{ kind, key, captainId?, orderId?, areaId?, lat?, lng? }`. One `key` raises one alert, ever. */
+    raise: (fields) =>
+      db.transaction(async () => {
+        const alert = await queries.insert({ ...fields, urgency: KINDS.indexOf(fields.kind), createdAt: clock.now() });
+        if (!alert) return;
+        tell(alert);
+        const mail = alertMail(alert, options.publicUrl);
+        for (const to of await recipients(alert.kind)) await jobs.enqueue('mail', { to, ...mail });
+      }),
+
+    /** A subquery of the open alerts, for another feature to join. */
+    view: () => queries.open(KINDS),
+    listFor: (member, paging) => queries.listOpen(kindsOf(member), paging),
+
+    async resolveAs(member, id) {
+      await resolve(kindsOf(member), { id });
+      return found(await queries.find(id, kindsOf(member)));
+    },
+  };
+}

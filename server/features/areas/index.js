@@ -1,0 +1,15 @@
+import { createAreaService } from './service.js';
+
+export function areas(services) {
+  const service = createAreaService(services);
+  return {
+    service,
+    routes: {
+      listGovernorates: ({ query }) => service.governorates(query),
+      listAreas: ({ query }) => service.list(query),
+      getArea: ({ params }) => service.getWithShape(params.id),
+      opsCreateArea: ({ body }) => service.create(body),
+      opsUpdateArea: ({ params, body }) => service.update(params.id, body),
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { Refusal, found } from '../../kernel/refusal.js';
+import { RESYNC } from '../../realtime/bus.js';
+import { areaQueries } from './queries.js';
+import { createLocator, holds } from './shapes.js';
+
+export function createAreaService({ db, bus, settings }) {
+  const queries = areaQueries(db);
+  let cache = {};
+  const forget = () => {
+    cache = {};
+  };
+  bus.subscribe('areas.changed', forget);
+  bus.subscribe(RESYNC, forget);
+
+  async function changing(write) {
+    const area = found(await write);
+    bus.publish('areas.changed');
+    return area;
+  }
+
+  const getWithShape = async (id) => found(await queries.find(id));
+
+  return {
+    governorates: queries.governorates,
+    list: queries.list,
+    get: async (id) => found(await queries.findWithoutShape(id)),
+    getWithShape,
+    create: (area) => changing(queries.insert(area)),
+    update: (id, changes) => changing(queries.update(id, changes)),
+    holds: async (id, point) => holds((await getWithShape(id)).polygon, point),
+
+    /** The id of the open area that serves a store. */
+    async locate(point) {
+      // Held across the read, so that shapes read before a change land in a cache that the change has dropped.
+      const held = cache;
+      held.locate ??= createLocator(await queries.allOpen());
+      const id = held.locate(point, settings.current().areaMarginMeters);
+      if (!id) throw new Refusal('outside_service_area');
+      return id;
+    },
+  };
+}

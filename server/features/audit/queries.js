@@ -1,0 +1,3 @@
+export const auditQueries = (db) => ({
+  insert: (entry) => db('auditEntries').insert(entry),
+});

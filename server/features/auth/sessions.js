@@ -1,0 +1,68 @@
+import { DAY, MINUTE } from '@sekka/core/rules/time.js';
+import { Refusal } from '../../kernel/refusal.js';
+import { fingerprint, randomToken } from '../../kernel/secrets.js';
+import { RESYNC } from '../../realtime/bus.js';
+import { endSignIn } from '../../realtime/hub.js';
+import { sessionQueries } from './queries.js';
+
+function live(session) {
+  if (!session || session.endedAt) throw new Refusal(session?.endedAs ?? 'unauthorized');
+  return session;
+}
+
+/** A captain has one sign-in at a time: the newest. */
+export function createSessions({ db, clock, bus, hub, secrets, settings, captains }) {
+  const queries = sessionQueries(db);
+  const refreshLifetime = () => settings.current().refreshTokenDays * DAY;
+
+  async function issueTokens(session, parentHash) {
+    const refreshToken = randomToken();
+    const expiresAt = new Date(clock.now().getTime() + refreshLifetime());
+    await queries.insertToken({ hash: fingerprint(refreshToken), sessionId: session.id, parentHash, expiresAt });
+    const caller = { kind: 'captain', id: session.captainId, session: session.id };
+    const accessToken = await secrets.signToken(caller, settings.current().accessTokenMinutes * MINUTE);
+    return { accessToken, refreshToken };
+  }
+
+  bus.subscribe(RESYNC, async () => {
+    const sockets = hub.local.allSockets('captain');
+    const ended = await queries.endedAmong(sockets.map(({ caller }) => caller.session));
+    const reasons = new Map(ended.map(({ id, endedAs }) => [id, endedAs]));
+    for (const socket of sockets) {
+      if (reasons.has(socket.caller.session)) endSignIn(socket, reasons.get(socket.caller.session));
+    }
+  });
+
+  return {
+    open: (captainId) =>
+      captains.withLock(captainId, async () => {
+        const reason = 'signed_in_elsewhere';
+        const replaced = await queries.end(captainId, { endedAt: clock.now(), endedAs: reason });
+        const session = await queries.insert({ captainId, createdAt: clock.now() });
+        if (replaced) hub.signOut({ kind: 'captain', id: captainId, keepSession: session.id, reason });
+        return issueTokens(session, null);
+      }),
+
+    async end(captainId) {
+      await queries.end(captainId, { endedAt: clock.now(), endedAs: 'unauthorized' });
+      hub.signOut({ kind: 'captain', id: captainId });
+    },
+
+    /** A token works until its successor is used, so a reply lost on the way signs nobody out. */
+    refresh: (refreshToken) =>
+      db.transaction(async () => {
+        const token = await queries.findToken(fingerprint(refreshToken), clock.now());
+        const session = live(token && (await queries.lock(token.sessionId)));
+        await queries.keepOnlyTokenAndSuccessors(token);
+        return issueTokens(session, token.hash);
+      }),
+
+    async authenticate(token) {
+      const caller = await secrets.readToken(token, 'captain');
+      live(await queries.find(caller.session));
+      return caller;
+    },
+
+    forgetEnded: (now) => queries.deleteEndedBefore(new Date(now - refreshLifetime())),
+  };
+}

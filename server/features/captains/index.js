@@ -1,0 +1,3 @@
+import { createCaptainService } from './service.js';
+
+export const captains = (services) => ({ service: createCaptainService(services) });

@@ -1,0 +1,44 @@
+import { randomInt } from 'node:crypto';
+import { found } from '../../kernel/refusal.js';
+import { captainQueries } from './queries.js';
+
+// No letters or digits that are mistaken for one another when read out or copied by hand.
+const INVITE_ALPHABET = 'ACDEFGHJKMNPQRTUVWXY34679';
+const newInviteCode = () =>
+  Array.from({ length: 6 }, () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)]).join('');
+
+export function createCaptainService({ db, clock, bus }) {
+  const queries = captainQueries(db);
+
+  /** Has the captain's phone sent a fresh `status` frame after the commit. */
+  const announce = (id) => bus.publish('captain.changed', id);
+
+  async function create(fields) {
+    const now = clock.now();
+    const row = { ...fields, inviteCode: newInviteCode(), createdAt: now, availabilitySince: now };
+    return (await queries.insert(row)) ?? create(fields);
+  }
+
+  return {
+    announce,
+    create,
+    get: async (id) => found(await queries.find({ id })),
+    findByPhone: (phone) => queries.find({ phone }),
+    findByInviteCode: (inviteCode) => queries.find({ inviteCode, erasedAt: null }),
+
+    /** The given columns of several captains, by id. */
+    byIds: async (ids, columns) => new Map((await queries.many(ids, ['id', ...columns])).map((row) => [row.id, row])),
+
+    /** A subquery for another feature to join. */
+    view: queries.all,
+
+    /** Runs `work` in a transaction that holds the captain's row. Lock the captain before any record of theirs. */
+    withLock: (id, work) => db.transaction(async () => work(found(await queries.lock(id)))),
+
+    async update(id, changes) {
+      const captain = await queries.update(id, changes);
+      announce(id);
+      return captain;
+    },
+  };
+}

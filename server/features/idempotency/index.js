@@ -1,0 +1,35 @@
+import { DAY } from '@sekka/core/rules/time.js';
+import { Refusal } from '../../kernel/refusal.js';
+import { fingerprint } from '../../kernel/secrets.js';
+import { idempotencyQueries } from './queries.js';
+
+const KEPT_MS = 7 * DAY;
+
+export function idempotency({ db, clock, secrets }) {
+  const queries = idempotencyQueries(db);
+
+  /**
+   * Answers a write once for its Idempotency-Key. The answer commits with the write, sealed, since it may hold a token
+   * or a customer's phone. Callers with no token share one space of keys, so there the request is part of the key.
+   */
+  function once(routeName, call, answer) {
+    const { caller, idempotencyKey, params, query, body, file } = call;
+    const requestHash = secrets.keyedHash(query, body, file && fingerprint(file));
+    const key = secrets.keyedHash(caller?.id ?? requestHash, routeName, params, idempotencyKey);
+
+    return db.transaction(async () => {
+      await db.lock(key);
+      const first = await queries.find(key);
+      if (first && first.requestHash !== requestHash) throw new Refusal('idempotency_mismatch');
+      if (first) return secrets.unseal(first.sealedAnswer);
+      const result = await answer(call);
+      await queries.insert({ key, requestHash, sealedAnswer: await secrets.seal(result), createdAt: clock.now() });
+      return result;
+    });
+  }
+
+  return {
+    service: { once },
+    due: [{ name: 'forget-answers', cron: '10 * * * *', run: (now) => queries.deleteBefore(new Date(now - KEPT_MS)) }],
+  };
+}

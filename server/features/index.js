@@ -1,0 +1,16 @@
+export { alerts } from './alerts/index.js';
+export { areas } from './areas/index.js';
+export { audit } from './audit/index.js';
+export { auth } from './auth/index.js';
+export { breaks } from './breaks/index.js';
+export { captains } from './captains/index.js';
+export { health } from './health/index.js';
+export { idempotency } from './idempotency/index.js';
+export { me } from './me/index.js';
+export { media } from './media/index.js';
+export { notifications } from './notifications/index.js';
+export { platformKeys } from './platformKeys/index.js';
+export { presence } from './presence/index.js';
+export { settings } from './settings/index.js';
+export { staff } from './staff/index.js';
+export { wallet } from './wallet/index.js';

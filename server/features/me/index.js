@@ -1,0 +1,17 @@
+import { createProfile } from './profile.js';
+import { createState } from './state.js';
+
+export function me(services) {
+  const { captains, presence } = services;
+  const { present, read } = createState(services);
+  const profile = createProfile(services);
+  return {
+    service: { present },
+    routes: {
+      getMe: ({ caller }) => captains.get(caller.id).then(present),
+      updateMe: ({ caller, body }) => profile.update(caller.id, body).then(present),
+      setAvailability: ({ caller, body }) => presence.set(caller.id, body.availability).then(present),
+      getState: ({ caller }) => read(caller.id),
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import { Refusal } from '../../kernel/refusal.js';
+
+const STILL_APPLYING = ['pending_docs', 'rejected'];
+
+export function createProfile({ events, areas, captains }) {
+  /** Listeners of `captain.area_changing` may refuse the move. */
+  async function placeIn(captain, areaId, governorateId) {
+    const area = await areas.get(areaId);
+    if (governorateId && governorateId !== area.governorateId) throw new Refusal('area_not_in_governorate');
+    if (area.id !== captain.areaId) {
+      if (!area.open) throw new Refusal('area_closed');
+      if (captain.availability === 'on_delivery') throw new Refusal('on_delivery');
+      await events.emit('captain.area_changing', { captain, areaId: area.id });
+    }
+    return { areaId: area.id, governorateId: area.governorateId };
+  }
+
+  return {
+    update: (captainId, changes) =>
+      captains.withLock(captainId, async (captain) => {
+        const { vehicleType, areaId } = { ...captain, ...changes };
+        if (vehicleType !== captain.vehicleType && !STILL_APPLYING.includes(captain.status)) {
+          throw new Refusal('vehicle_locked');
+        }
+        const place = areaId && (await placeIn(captain, areaId, changes.governorateId));
+        return captains.update(captainId, { ...changes, ...place });
+      }),
+  };
+}

@@ -1,0 +1,28 @@
+import { LIMITS } from '@sekka/core/rules/limits.js';
+import sharp from 'sharp';
+import { Refusal } from '../../kernel/refusal.js';
+
+const FORMATS = ['jpeg', 'png', 'webp'];
+const LONGEST_SIDE = 2048;
+
+// No image is read twice, so libvips's cache would only hold memory.
+sharp.cache(false);
+
+function notAnImage() {
+  throw new Refusal('not_an_image');
+}
+
+/** The upload as an upright JPEG that holds its pixels and nothing else. */
+export async function cleanPhoto(bytes) {
+  const { format, width, height } = await Promise.resolve()
+    .then(() => sharp(bytes, { limitInputPixels: false }).metadata())
+    .catch(notAnImage);
+  if (!FORMATS.includes(format)) notAnImage();
+  if (width * height > LIMITS.photoPixels) throw new Refusal('too_many_pixels');
+  return sharp(bytes, { autoOrient: true, failOn: 'error' })
+    .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 82 })
+    .toBuffer()
+    .catch(notAnImage);
+}

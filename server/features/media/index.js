@@ -1,0 +1,14 @@
+import { createMediaService } from './service.js';
+
+export function media(services) {
+  const service = createMediaService(services);
+  return {
+    service,
+    routes: {
+      uploadPhoto: ({ caller, file, idempotencyKey }) => service.upload(caller.id, file, idempotencyKey),
+      getPhoto: ({ caller, params }) => service.readOwn(caller.id, params.fileKey),
+      opsGetPhoto: ({ caller, params }) => service.readAsStaff(caller.id, params.fileKey),
+    },
+    due: [{ name: 'delete-old-photos', cron: '*/10 * * * *', run: service.deleteExpired }],
+  };
+}

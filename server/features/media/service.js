@@ -1,0 +1,66 @@
+import { DAY } from '@sekka/core/rules/time.js';
+import { Refusal, found } from '../../kernel/refusal.js';
+import { fingerprint, randomToken } from '../../kernel/secrets.js';
+import { cleanPhoto } from './cleanPhoto.js';
+import { photoQueries } from './queries.js';
+
+const DELETE_BATCH = 200;
+
+function storeFailed(cause) {
+  throw new Refusal('file_store_unavailable', {}, { cause });
+}
+
+export function createMediaService({ db, clock, events, fileStore, secrets, settings, audit }) {
+  const queries = photoQueries(db);
+  const usualEnd = () => new Date(clock.now().getTime() + settings.current().photoDays * DAY);
+  const contentOf = async ({ key }) => ({ content: await fileStore.read(key).catch(storeFailed) });
+
+  async function deleteExpired(now) {
+    const keys = await queries.expiredKeys(now, DELETE_BATCH);
+    await Promise.all(keys.map((key) => fileStore.remove(key)));
+    return queries.delete(keys);
+  }
+
+  /** If the file store fails now, the next sweep deletes them. */
+  async function discard(where) {
+    await queries.update(where, { deleteAfter: clock.now() });
+    db.afterCommit(async () => {
+      while (await deleteExpired(clock.now()));
+    });
+  }
+
+  events.on('captain.erasing', ({ captain }) => discard({ captainId: captain.id }));
+
+  return {
+    deleteExpired,
+    discard: (key) => discard({ key }),
+
+    /** A repeat has the same key and writes the same file, so no connection is held while the store is waited for. */
+    async upload(captainId, bytes, idempotencyKey = randomToken()) {
+      const hash = secrets.keyedHash(captainId, idempotencyKey, fingerprint(bytes));
+      const key = `${Buffer.from(hash, 'base64url').toString('hex', 0, 16)}.jpg`;
+      await fileStore.put(key, await cleanPhoto(bytes), 'image/jpeg').catch(storeFailed);
+      await queries.insert({ key, captainId, createdAt: clock.now(), deleteAfter: usualEnd() });
+      return { fileKey: key };
+    },
+
+    /** Binds a captain's photo to its one use, such as `pickup:<order id>`. A document is kept until it is discarded. */
+    async claim({ key, captainId, usedFor, document = false }) {
+      const photo = await queries.lock(key, captainId);
+      if (!photo) throw new Refusal('unknown_photo');
+      if (photo.usedFor && photo.usedFor !== usedFor) throw new Refusal('photo_already_used');
+      await queries.update({ key }, { usedFor, deleteAfter: document ? null : usualEnd() });
+    },
+
+    readOwn: async (captainId, key) => contentOf(found(await queries.find({ key, captainId }))),
+
+    async readAsStaff(staffId, key) {
+      const photo = found(await queries.find({ key }));
+      if (!photo.deleteAfter) {
+        const details = { document: photo.usedFor };
+        await audit.record({ staffId, action: 'viewDocument', subjectId: photo.captainId, details });
+      }
+      return contentOf(photo);
+    },
+  };
+}

@@ -1,0 +1,12 @@
+import { createNotificationService } from './service.js';
+
+export function notifications(services) {
+  const service = createNotificationService(services);
+  return {
+    service,
+    routes: {
+      listNotifications: ({ caller, query }) => service.inbox(caller.id, query),
+      readNotifications: ({ caller, body }) => service.markRead(caller.id, body.ids),
+    },
+  };
+}

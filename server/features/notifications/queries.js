@@ -1,0 +1,27 @@
+import { LIMITS } from '@sekka/core/rules/limits.js';
+import { page } from '../../db/paging.js';
+
+export function notificationQueries(db) {
+  const unread = (captainId) => db('notifications').where({ captainId }).whereRaw('not read');
+  return {
+    list: (captainId, paging, present) => page(db('notifications').where({ captainId }), paging, { present }),
+
+    insert: (notices, now) =>
+      db.rows(
+        `insert into notifications (captain_id, kind, text, link, created_at)
+         select "captainId", kind, text, link, ?
+         from jsonb_to_recordset(?::jsonb) as notice ("captainId" uuid, kind text, text jsonb, link jsonb)
+         returning *`,
+        [now, JSON.stringify(notices)],
+      ),
+
+    markRead: (captainId, ids) =>
+      unread(captainId)
+        .modify((query) => ids && query.whereIn('id', ids))
+        .update({ read: true }),
+
+    unreadCount: async (captainId) =>
+      (await db(unread(captainId).select('captainId').limit(LIMITS.pageRows).as('unread')).count().first()).count,
+    deleteAll: (captainId) => db('notifications').where({ captainId }).delete(),
+  };
+}

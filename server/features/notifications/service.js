@@ -1,0 +1,36 @@
+import { notificationQueries } from './queries.js';
+
+const inLanguage = (row, language) => ({ ...row, ...row.text[language] });
+
+export function createNotificationService({ db, clock, events, hub, captains }) {
+  const queries = notificationQueries(db);
+
+  events.on('captain.erasing', ({ captain }) => queries.deleteAll(captain.id));
+
+  return {
+    /**
+     * Stores one notice or many, then tells the phones.
+     * A notice is `{ captainId, kind, text: { ar: { title, body }, en }, link?: { to, id? } }`.
+     */
+    async send(oneOrMany) {
+      const notices = [oneOrMany].flat();
+      if (!notices.length) return;
+      const ids = notices.map(({ captainId }) => captainId);
+      const readers = await captains.byIds(ids, ['language']);
+      for (const row of await queries.insert(notices, clock.now())) {
+        hub.toCaptain(row.captainId, 'notification', inLanguage(row, readers.get(row.captainId).language));
+      }
+    },
+
+    async inbox(captainId, paging) {
+      const { language } = await captains.get(captainId);
+      const inbox = await queries.list(captainId, paging, (row) => inLanguage(row, language));
+      return { ...inbox, unreadCount: await queries.unreadCount(captainId) };
+    },
+
+    async markRead(captainId, ids) {
+      await queries.markRead(captainId, ids);
+      return { unreadCount: await queries.unreadCount(captainId) };
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import { createPositions } from './positions.js';
+import { createPresenceService } from './service.js';
+
+export function presence(services) {
+  const service = createPresenceService(services);
+  const positions = createPositions(services);
+  return {
+    service: { ...service, positions },
+    frames: { location: { immediate: true, captain: ({ caller, data }) => positions.record(caller.id, data) } },
+    due: [
+      // A position must count for dispatch and check-in within a second.
+      { name: 'save-positions', everySeconds: 0.8, run: () => positions.flush() },
+      { name: 'set-idle-offline', everySeconds: 15, run: service.setIdleOffline },
+    ],
+  };
+}

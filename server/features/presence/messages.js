@@ -1,0 +1,7 @@
+export const setOfflineForSilence = {
+  ar: { title: 'بقيت أوفلاين', body: 'موقعك موصلناش من فترة. افتح أونلاين تاني لما تكون جاهز.' },
+  en: {
+    title: 'You are now offline',
+    body: 'We have not had your location for a while. Go online when you are ready.',
+  },
+};

@@ -1,0 +1,14 @@
+import { createSettingsService } from './service.js';
+
+export function settings(services) {
+  const service = createSettingsService(services);
+  return {
+    service,
+    start: service.reload,
+    routes: {
+      getConfig: () => service.appConfig(),
+      opsGetSettings: service.current,
+      opsUpdateSettings: ({ body }) => service.update(body),
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import { createLedger } from './ledger.js';
+
+export const wallet = (services) => ({ service: createLedger(services) });
