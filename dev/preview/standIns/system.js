@@ -1,0 +1,62 @@
+import mobilePackage from '@sekka/mobile/package.json';
+import { phone } from '../phone.js';
+
+export function readSettings() {
+  const { appVersion, platform, deviceLanguage } = phone.get();
+  return {
+    apiUrl: window.location.origin,
+    appVersion: appVersion ?? mobilePackage.version,
+    platform,
+    deviceLanguage: deviceLanguage ?? navigator.language.split('-')[0],
+  };
+}
+
+function readSecrets() {
+  if (phone.get().secureStoreFails) throw new Error('Could not decrypt the value');
+  return phone.get().secrets;
+}
+
+export const secureStore = {
+  get: async (key) => readSecrets()[key] ?? null,
+  set: async (key, value) => phone.set({ secrets: { ...readSecrets(), [key]: value } }),
+  remove: (key) => secureStore.set(key, undefined),
+};
+
+export const appState = {
+  isActive: () => phone.get().onScreen,
+  onChange: (listener) => phone.watch((state) => state.onScreen, listener),
+};
+
+export const direction = {
+  async apply(isRtl) {
+    Object.assign(document.documentElement, isRtl ? { dir: 'rtl', lang: 'ar' } : { dir: 'ltr', lang: 'en' });
+  },
+};
+
+export const permissions = {
+  status: async (kind) => phone.get().permissions[kind],
+
+  async request(kind) {
+    const { permissions: held, answers } = phone.get();
+    if (['granted', 'blocked'].includes(held[kind])) return held[kind];
+    phone.record('prompts', kind);
+    phone.set({ permissions: { [kind]: answers[kind] } });
+    return answers[kind];
+  },
+
+  openSettings: async () => phone.record('opened', 'app-settings:'),
+};
+
+export const keepAwake = {
+  on: async () => phone.set({ awake: true }),
+  off: async () => phone.set({ awake: false }),
+};
+
+export const links = {
+  async open(url) {
+    if (phone.get().linksFail) throw new Error(`No app can open ${url}`);
+    phone.record('opened', url);
+  },
+};
+
+export const share = async (message) => phone.record('shared', message);

@@ -1,0 +1,99 @@
+import { test as base, expect } from '@playwright/test';
+import { DAY } from '@sekka/core/rules/time.js';
+import express from 'express';
+import { startTestServer } from '../support/server.js';
+import { buildConsole, buildPreview, PREVIEW_BUILD } from './builds.js';
+import { createGuard } from './guard.js';
+import { oncePerRun } from './oncePerRun.js';
+import { openApp } from './openApp.js';
+
+/**
+ * Gives the captain's sign-in to a phone. Two holders of one refresh token would sign each other out, so the test's own
+ * client carries on with an access token that outlasts any move of the clock.
+ */
+async function handOver(captain, { secrets }) {
+  const signIn = { captain: await captain.api.getMe(), ...captain.tokens };
+  const caller = await secrets.readToken(signIn.accessToken, 'captain');
+  captain.tokens.accessToken = await secrets.signToken(caller, 3650 * DAY);
+  return signIn;
+}
+
+export const test = base.extend({
+  language: ['ar', { option: true }],
+  theme: ['light', { option: true }],
+  /** For `startTestServer`: `startAt`, `samples`, `adapters`. */
+  serverOptions: [{}, { option: true }],
+
+  previewBuild: oncePerRun('preview', buildPreview),
+  consoleBuild: oncePerRun('console', buildConsole),
+
+  async server({ serverOptions }, provide) {
+    const server = await startTestServer({ middleware: express.static(PREVIEW_BUILD), ...serverOptions });
+    await provide(server);
+    await server.stop();
+  },
+
+  /** Every browser context of a test comes from here, so that the guard sees it and it closes before the server. */
+  async windows({ browser, server }, provide) {
+    const guard = createGuard();
+    const contexts = [];
+    await provide({
+      guard,
+      apps: [],
+      newestPage: () => contexts.at(-1).pages().at(-1),
+      async newContext(options) {
+        const context = await browser.newContext({ baseURL: server.url, ...options });
+        guard.watch(context);
+        contexts.push(context);
+        return context;
+      },
+    });
+    const faults = guard.faults();
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(faults, 'What the browser reported').toEqual([]);
+  },
+
+  guard: ({ windows }, provide) => provide(windows.guard),
+
+  /** `open({ as: captain, ...options })`: each call is another phone. */
+  open: ({ previewBuild: _built, windows, server, language, theme }, provide) =>
+    provide(async ({ as, ...options } = {}) => {
+      const signIn = as && (await handOver(as, server.services));
+      const app = await openApp(windows, server.url, { language, theme, as: signIn, ...options });
+      windows.apps.push(app);
+      return app;
+    }),
+
+  /** Gives a page at /console/ + `path`. The remaining options are Playwright's, for the browser context. */
+  openConsole: ({ consoleBuild: _built, windows, language, theme }, provide) =>
+    provide(async ({ path = '', ...options } = {}) => {
+      const desktop = { viewport: { width: 1280, height: 800 }, timezoneId: 'Africa/Cairo', reducedMotion: 'reduce' };
+      const context = await windows.newContext({ ...desktop, locale: language, colorScheme: theme, ...options });
+      const page = await context.newPage();
+      await page.goto(`/console/${path}`);
+      return page;
+    }),
+
+  /** Moves the server's clock, and has each phone on screen notice, as it would after lying in a pocket. */
+  async clock({ server, windows }, provide) {
+    const thenWakePhones = (move) => async (to) => {
+      await move(to);
+      for (const app of windows.apps.filter(({ page }) => !page.isClosed())) {
+        if ((await app.phone.get()).onScreen) await app.leaveAndReturn();
+      }
+    };
+    await provide({ advance: thenWakePhones(server.advance), set: thenWakePhones(server.setClock) });
+  },
+});
+
+/** Runs the tests that `define` declares once in each language. */
+export function inBothLanguages(define) {
+  for (const language of ['ar', 'en']) {
+    test.describe(`@${language}`, () => {
+      test.use({ language });
+      define(language);
+    });
+  }
+}
+
+export { expect };

@@ -1,0 +1,51 @@
+import path from 'node:path';
+import { PICTURES } from './contactSheets.js';
+import { expect, inBothLanguages, test as journey } from './fixtures.js';
+import { SIZES } from './openApp.js';
+import { checkScreen, findOverflow, settle } from './screenChecks.js';
+
+async function onSmallPhone(page, look) {
+  const size = page.viewportSize();
+  if (size.width > SIZES.regular.width) return;
+  await page.setViewportSize(SIZES.small);
+  await settle(page);
+  await look();
+  await page.setViewportSize(size);
+}
+
+async function check(page, name) {
+  await checkScreen(page, name);
+  await onSmallPhone(page, async () => expect.soft(await findOverflow(page), `${name}: wider than 320`).toEqual([]));
+}
+
+async function photograph(page, pathOf) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await settle(page);
+    await page.screenshot({ path: pathOf(colorScheme) });
+  }
+  await onSmallPhone(page, () => page.screenshot({ path: pathOf('small') }));
+}
+
+export const test = journey.extend({
+  savesPictures: [false, { option: true }],
+  deviceScaleFactor: ({ savesPictures }, provide) => provide(savesPictures ? 2 : 1),
+
+  /** `shot(name)` looks at the page that was opened last, and `shot(name, page)` at another. */
+  async shot({ windows, language, savesPictures }, provide, { file }) {
+    const feature = path.basename(file, '.spec.js');
+    await provide(async (name, page = windows.newestPage()) => {
+      const pathOf = (variant) => path.join(PICTURES, feature, name, `${language}-${variant}.png`);
+      await (savesPictures ? photograph(page, pathOf) : check(page, name));
+    });
+  },
+});
+
+/** Runs the tests that `define` declares in Arabic with the light theme, and in English with the dark one. */
+export const walk = (define) =>
+  inBothLanguages((language) => {
+    test.use({ theme: language === 'ar' ? 'light' : 'dark' });
+    define(language);
+  });
+
+export { expect };
