@@ -69,7 +69,6 @@ const SETTINGS = {
   trailDays: [count(1, 365), 30],
   photoDays: [count(1, 3650), 90],
 
-  webhookUrl: [address, null],
   alertEmails: [z.array(z.email()).max(20), []],
 };
 
