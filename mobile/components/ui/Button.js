@@ -59,7 +59,12 @@ const useStyles = makeStyles(({ radius, shadow, size, space }) => ({
     borderRadius: radius.button,
   },
   glow: { boxShadow: shadow.glow },
-  compact: { minHeight: size.target, paddingHorizontal: space.lg, borderRadius: radius.panel },
+  compact: {
+    minHeight: size.target,
+    minWidth: size.target * 2,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.panel,
+  },
   pill: { borderRadius: radius.pill },
   grow: { flex: 1 },
   label: { flexShrink: 1 },

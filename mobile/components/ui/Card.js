@@ -50,7 +50,7 @@ export function Inset({ title, style, children, ...props }) {
 
 const useStyles = makeStyles(({ colors, lift, radius, space }) => ({
   card: { ...lift, gap: space.gap, padding: space.lg, borderRadius: radius.card, backgroundColor: colors.card },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
   inset: {
     gap: space.sm,
     padding: space.gap,

@@ -30,7 +30,14 @@ export function ChoiceRow({ icon, label, hint, trailing, selected = false, disab
       style={[styles.row, styles.choice, selected && styles.selected, disabled && styles.unavailable, style]}
       {...props}
     >
-      {icon && <IconTile icon={icon} size={40} tone={selected ? 'accent' : 'neutral'} style={styles.icon} />}
+      {icon && (
+        <IconTile
+          icon={icon}
+          size={40}
+          tone={selected ? 'accent' : 'neutral'}
+          style={[styles.icon, disabled && styles.faded]}
+        />
+      )}
       <View style={styles.words}>
         <Text variant="bodyBold" color={disabled ? 'outline' : 'text'}>
           {label}
@@ -78,6 +85,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   selected: { borderColor: colors.accent, backgroundColor: colors.accentWash },
   unavailable: { backgroundColor: 'transparent' },
   icon: { backgroundColor: colors.card },
+  faded: { opacity: 0.4 },
   words: { flex: 1 },
   tick: {
     width: 26,

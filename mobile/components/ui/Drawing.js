@@ -6,7 +6,7 @@ import { useTheme } from '../../context/ThemeContext.js';
 const subjects = {
   empty: ({ accent, card }) => (
     <>
-      <Path d="M100 62c-2-14 18-12 14-24s-18-4-10 2 22-2 26-12" strokeWidth={2.5} strokeDasharray="1 7" />
+      <Path d="M100 58V42M119 60l8-13M81 60l-8-13" />
       <Rect x={64} y={76} width={72} height={52} rx={6} fill={card} />
       <Path d="M64 74h36l-10 20H52zM136 74h-36l10 20h38z" fill={accent} />
       <Path d="M76 116h14" />

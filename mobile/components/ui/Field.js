@@ -1,3 +1,4 @@
+import { directionOf } from '@sekka/core/format/direction.js';
 import { useId, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext.js';
@@ -33,12 +34,12 @@ export function Field({
   onBlur,
   ...input
 }) {
-  const { colors, dark, font, isRtl } = useTheme();
+  const { colors, dark, direction, font, isRtl } = useTheme();
   const styles = useStyles();
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   // With a line height, iOS sets a single line of input off centre.
-  const { fontFamily, fontSize, lineHeight } = font(ltr ? 'bodyBold' : 'body', input.value);
+  const { fontFamily, fontSize, lineHeight } = font(ltr && input.value ? 'bodyBold' : 'body', input.value);
 
   const trackFocus = (isFocused, listener) => (event) => {
     setFocused(isFocused);
@@ -59,10 +60,10 @@ export function Field({
           aria-label={label}
           aria-invalid={Boolean(error)}
           aria-describedby={error || hint ? noteId : undefined}
-          dir={ltr ? 'ltr' : undefined}
+          dir={ltr ? 'ltr' : directionOf(input.value ?? '', direction)}
           keyboardAppearance={dark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          placeholderTextColor={colors.outline}
+          placeholderTextColor={colors.quiet}
           cursorColor={colors.accentIcon}
           onFocus={trackFocus(true, onFocus)}
           onBlur={trackFocus(false, onBlur)}

@@ -9,7 +9,7 @@ export function Money({ egp, variant = 'heading', signed, color, ...props }) {
     <Text variant={variant} color={color ?? (signed && egp > 0 ? 'success' : 'text')} {...props}>
       {format.amount(egp, { signed })}
       <Text dir={undefined} variant={type[variant].size > type.heading.size ? 'label' : 'tag'} color={color ?? 'quiet'}>
-        {`\u00a0${format.currency}`}
+        {` ${format.currency}`}
       </Text>
     </Text>
   );

@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { makeStyles, useTheme } from '../../context/ThemeContext.js';
 import { useMotion } from './useMotion.js';
@@ -11,7 +11,7 @@ export function Overlay({ label, onDismiss, style, children }) {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onDismiss}>
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, fade]}>
-        <Pressable accessible={false} tabIndex={-1} style={styles.fill} onPress={onDismiss} />
+        <View style={styles.fill} onStartShouldSetResponder={() => true} onResponderRelease={onDismiss} />
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <View dir={direction} style={[styles.layer, style]} onAccessibilityEscape={onDismiss}>

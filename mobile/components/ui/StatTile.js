@@ -15,11 +15,7 @@ export function StatTile({ icon, tone = 'accent', label, egp, value, hint, flat,
     <Card style={[styles.tile, tint, style]} {...props}>
       {icon && <IconTile icon={icon} tone={tone} size={36} style={flat && styles.iconOnTint} />}
       <Column gap="xxs">
-        {egp === undefined ? (
-          <Text variant="heading">{value}</Text>
-        ) : (
-          <Money egp={egp} variant={figureVariant(egp)} numberOfLines={1} adjustsFontSizeToFit />
-        )}
+        {egp === undefined ? <Text variant="heading">{value}</Text> : <Money egp={egp} variant={figureVariant(egp)} />}
         <Text variant="small" color="quiet">
           {label}
         </Text>
@@ -42,6 +38,6 @@ function figureVariant(egp) {
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   tile: { flex: 1, alignSelf: 'stretch', gap: space.sm },
-  flat: { padding: space.gap, borderRadius: radius.button, borderWidth: 0, boxShadow: 'none' },
+  flat: { padding: space.md, borderRadius: radius.button, borderWidth: 0, boxShadow: 'none' },
   iconOnTint: { backgroundColor: colors.card },
 }));

@@ -1,4 +1,4 @@
-import { isolate } from '@sekka/core/format/direction.js';
+import { directionOf, isolate } from '@sekka/core/format/direction.js';
 import { Children } from 'react';
 import { Text as NativeText, Platform } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
@@ -14,13 +14,14 @@ export function Text({ variant = 'body', color = 'text', align = 'start', ltr, t
   const words = Children.toArray(children)
     .filter((child) => typeof child !== 'object')
     .join('');
+  const writingDirection = directionOf(words, theme.direction);
   return (
     <NativeText
       dir={theme.direction}
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={[
         theme.font(variant, words),
-        { color: theme.colors[color], textAlign: SIDES[align] ?? align, writingDirection: theme.direction },
+        { color: theme.colors[color], textAlign: SIDES[align] ?? align, writingDirection },
         tabular && { fontVariant: ['tabular-nums'] },
         style,
       ]}

@@ -22,7 +22,7 @@ export const common = {
   openSettings: 'Open settings',
   loading: 'Loading',
   labelWithCount: '{{label}}, {{number}} new',
-  savedData: 'Saved data from {{time}}',
+  savedData: 'Saved data · {{time}}',
   moreFailed: 'The rest did not load.',
   failed: { title: 'That did not load', text: 'Something went wrong on our side. Try again in a moment.' },
   noNetwork: { title: 'No connection', text: 'Check your signal or mobile data, then try again.' },
