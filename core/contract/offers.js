@@ -29,3 +29,8 @@ export const routes = {
 
 export const framesToServer = { offer_response: z.object({ offerId: id, response }) };
 export const framesToApp = { offer: Offer, offer_expired: z.object({ id, missed: z.boolean() }) };
+
+export const errors = {
+  offer_expired: { status: 409, en: 'This offer is no longer available.', ar: 'الطلب ده مبقاش متاح.' },
+  offer_answered: { status: 409, en: 'You have already answered this offer.', ar: 'إنت رديت على الطلب ده قبل كده.' },
+};

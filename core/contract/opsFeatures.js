@@ -1,7 +1,10 @@
 // What staff and the delivery platform speak. The phone bundles none of it.
 export * as alerts from './ops/alerts.js';
 export * as areas from './ops/areas.js';
+export * as board from './ops/board.js';
 export * as health from './ops/health.js';
 export * as media from './ops/media.js';
+export * as orders from './ops/orders.js';
+export * as platformOrders from './ops/platformOrders.js';
 export * as settings from './ops/settings.js';
 export * as staff from './ops/staff.js';

@@ -1,0 +1,173 @@
+import * as z from 'zod';
+import { Captain } from '../captain.js';
+import { ORDER_STATUSES } from '../enums.js';
+import { byId, egp, egpInput, id, instant, optionalText, pageOf, pageQuery } from '../fields.js';
+import { Offer } from '../offers.js';
+import { NewOrder, PlatformOrder, Position, withReason } from './platformOrders.js';
+
+export const ORDER_FLAGS = ['far_arrival', 'cash_difference', 'late_step'];
+
+/** How far a captain really got with an order: no pay, the store's share, or all of it. */
+export const SETTLEMENT_STAGES = ['accepted', 'at_store', 'delivered', 'returned'];
+
+const status = z.enum(ORDER_STATUSES);
+const captainName = z.string().nullable();
+
+export const OpsOrder = PlatformOrder.extend({
+  captainName,
+  statusAt: instant,
+  /** Since when nobody has taken the order in time, or its captain has been silent for too long. */
+  stuckAt: instant.nullable(),
+  flags: z.array(z.enum(ORDER_FLAGS)),
+});
+
+export const TimelineEntry = z.object({
+  id: z.int(),
+  /** A release is the status `offered` with the captain who lost the order. */
+  kind: z.enum(['status', 'call', 'late_step', 'settled']),
+  sequence: z.int().nullable(),
+  status: status.nullable(),
+  actor: z.enum(['platform', 'staff', 'captain', 'system']),
+  captainId: id.nullable(),
+  captainName,
+  photoKey: z.string().nullable(),
+  cashEgp: egp.nullable(),
+  note: z.string().nullable(),
+  /** Set on an arrival that was far from its pin. */
+  metersAway: z.int().nullable(),
+  occurredAt: instant,
+  recordedAt: instant,
+});
+
+export const CashDifference = z.object({
+  /** The order's id. */
+  id,
+  externalId: z.string(),
+  storeName: z.string(),
+  captainId: id,
+  captainName,
+  expectedEgp: egp,
+  confirmedEgp: egp,
+  /** What was held against the captain: 0 where they took more than expected. */
+  shortfallEgp: egp,
+  note: z.string().nullable(),
+  status: z.enum(['open', 'released', 'upheld']),
+  createdAt: instant,
+  decidedAt: instant.nullable(),
+});
+
+export const OrderDetail = OpsOrder.extend({
+  captain: Captain.pick({ id: true, name: true, vehicleType: true })
+    .extend({ phone: z.string().nullable() })
+    .nullable(),
+  captainPosition: Position.nullable(),
+  cashDifference: CashDifference.nullable(),
+  timeline: z.array(TimelineEntry),
+  offers: z.array(Offer.omit({ order: true }).extend({ captainName, missed: z.boolean() })),
+  trail: z.array(Position),
+});
+
+const support = { auth: 'staff', roles: ['support'] };
+const cashiers = { auth: 'staff', roles: ['support', 'finance'] };
+
+const orderAction = (name, summary, body = withReason) => ({
+  ...support,
+  method: 'post',
+  path: `/ops/orders/:id/${name}`,
+  summary,
+  params: byId,
+  body,
+  response: OrderDetail,
+});
+
+const cashDecision = (name, summary) => ({
+  ...cashiers,
+  method: 'post',
+  path: `/ops/cash-differences/:id/${name}`,
+  summary,
+  params: byId,
+  response: CashDifference,
+});
+
+export const routes = {
+  opsListOrders: {
+    ...support,
+    method: 'get',
+    path: '/ops/orders',
+    summary: "Orders, newest first. `q` is an order's number or id, a store's name or a customer's phone",
+    query: pageQuery.extend(z.object({ q: optionalText(100), status, areaId: id, captainId: id }).partial().shape),
+    response: pageOf(OpsOrder),
+  },
+  opsGetOrder: {
+    ...support,
+    method: 'get',
+    path: '/ops/orders/:id',
+    summary: 'An order with its timeline, offers, photos and trail',
+    params: byId,
+    response: OrderDetail,
+  },
+  opsCreateOrder: {
+    ...support,
+    method: 'post',
+    path: '/ops/orders',
+    summary: 'Create an order by hand. It is given a number if it has none',
+    status: 201,
+    body: NewOrder.extend({ externalId: optionalText(100).nullish() }),
+    response: OrderDetail,
+  },
+  opsCancelOrder: orderAction('cancel', 'Cancel an order, as the platform would'),
+  opsReleaseOrder: orderAction('release', 'Take an order from its captain before pickup, and look for another'),
+  opsReturnOrder: orderAction('return', 'Send a picked-up order back to the store, with no wait'),
+  opsSettleOrder: orderAction(
+    'settle',
+    'Pay a captain for the stage they really reached on a cancelled or released order, or close one that they cannot',
+    withReason.extend({
+      captainId: id,
+      stage: z.enum(SETTLEMENT_STAGES),
+      /** What the captain collected or was refunded, where that is not the expected amount. */
+      cashEgp: egpInput.nullish(),
+    }),
+  ),
+
+  opsListCashDifferences: {
+    ...cashiers,
+    method: 'get',
+    path: '/ops/cash-differences',
+    summary: 'Orders that closed on another amount than expected, newest first',
+    query: pageQuery.extend(CashDifference.pick({ status: true, captainId: true }).partial().shape),
+    response: pageOf(CashDifference),
+  },
+  opsReleaseCashDifference: cashDecision('release', "Accept the captain's amount, and give back what was held"),
+  opsUpholdCashDifference: cashDecision('uphold', 'Leave the shortfall with the captain. It can still be released'),
+};
+
+export const framesToApp = { order_changed: z.object({ id, areaId: id, status }) };
+
+export const errors = {
+  order_not_releasable: {
+    status: 409,
+    en: 'Only an order that a captain has accepted and not yet picked up can be released.',
+    ar: 'سحب الطلب ينفع بس لو الكابتن قبله ولسه مستلموش.',
+  },
+  order_not_picked_up: {
+    status: 409,
+    en: 'This order has not been picked up. Cancel or release it instead.',
+    ar: 'الطلب ده لسه متستلمش من المحل. الغيه أو اسحبه من الكابتن.',
+  },
+  order_picked_up: {
+    status: 409,
+    en: 'The captain has picked this order up, so settle it as delivered or returned.',
+    ar: 'الكابتن استلم الطلب ده، فلازم يتسوّى على إنه اتسلّم أو رجع.',
+  },
+  nothing_to_settle: {
+    status: 409,
+    en: 'That captain has nothing left to settle on this order.',
+    ar: 'الكابتن ده ملوش حاجة تتسوّى في الطلب ده.',
+  },
+  shortfall_released: { status: 409, en: 'That amount has already been released.', ar: 'المبلغ ده اتفك خلاص.' },
+  captain_has_order: {
+    status: 409,
+    en: 'This captain still has an open order.',
+    ar: 'الكابتن ده لسه معاه طلب مفتوح.',
+  },
+};

@@ -1,0 +1,92 @@
+import { toPiastres } from './money.js';
+import { MINUTE } from './time.js';
+
+/**
+ * The steps of a delivery, for the server and for the phone's queue alike. An `order` is as the API gives it, a `step`
+ * is `{ status, fileKey?, cashEgp?, note?, occurredAt }`, and `config` holds `waitMinutes` and `minCalls`.
+ */
+
+/** The steps that a captain may take from each status, the usual one first. */
+const NEXT_STEPS = {
+  accepted: ['at_store'],
+  at_store: ['picked_up'],
+  picked_up: ['at_customer'],
+  at_customer: ['delivered', 'no_answer_wait'],
+  no_answer_wait: ['delivered', 'returning'],
+  returning: ['returned'],
+};
+
+/** The steps that need a photo, and the field of the order that keeps it. */
+export const PHOTO_FIELDS = { picked_up: 'pickupPhotoKey', delivered: 'dropPhotoKey', returned: 'returnPhotoKey' };
+
+const CASH_FIELDS = { delivered: 'cashToCollectEgp', returned: 'cashToStoreEgp' };
+const AT_THE_DOOR = ['at_customer', 'no_answer_wait'];
+
+export const nextSteps = (order) => NEXT_STEPS[order.status] ?? [];
+export const canStep = (order, status) => nextSteps(order).includes(status);
+export const needsPhoto = (status) => status in PHOTO_FIELDS;
+
+/** A captain has the order and has not finished it. */
+export const isActive = (order) => order.status in NEXT_STEPS;
+export const isBeforePickup = (order) => order.status === 'accepted' || order.status === 'at_store';
+export const isBoundForCustomer = (order) => order.status === 'picked_up' || AT_THE_DOOR.includes(order.status);
+
+/** What the customer should pay on delivery, or the store refund on return. Null for a step with no cash. */
+export const expectedCashEgp = (order, status) => (status in CASH_FIELDS ? order[CASH_FIELDS[status]] : null);
+
+/** The cash that a step confirms: the expected amount unless it names another. */
+export const confirmedCashEgp = (order, { status, cashEgp }) =>
+  status in CASH_FIELDS ? (cashEgp ?? expectedCashEgp(order, status)) : null;
+
+export const cashDiffers = (order, step) =>
+  toPiastres(confirmedCashEgp(order, step)) !== toPiastres(expectedCashEgp(order, step.status));
+
+/** A Date, or null before the wait has started. */
+export const waitEndsAt = ({ waitStartedAt }, { waitMinutes }) =>
+  waitStartedAt ? new Date(new Date(waitStartedAt).getTime() + waitMinutes * MINUTE) : null;
+
+export const callsMissing = ({ callsCount }, { minCalls }) => Math.max(0, minCalls - callsCount);
+
+/** The error code of what keeps the captain from starting a return, or null. */
+export function returnBlocker(order, config, now) {
+  if (!canStep(order, 'returning')) return 'step_out_of_order';
+  if (new Date(now) < waitEndsAt(order, config)) return 'wait_not_over';
+  return callsMissing(order, config) ? 'calls_required' : null;
+}
+
+/** The error code of what is wrong with a step, or null. */
+export function stepBlocker(order, step, config, now) {
+  if (!canStep(order, step.status)) return order.closedAt ? 'order_closed' : 'step_out_of_order';
+  if (needsPhoto(step.status) && !step.fileKey) return 'photo_required';
+  if (cashDiffers(order, step) && !step.note?.trim()) return 'cash_note_required';
+  return step.status === 'returning' ? returnBlocker(order, config, now) : null;
+}
+
+/** The fields of the order that a step changes. */
+export function stepChanges(order, step) {
+  const { status, fileKey = null, occurredAt } = step;
+  return {
+    status,
+    ...(needsPhoto(status) && { [PHOTO_FIELDS[status]]: fileKey }),
+    ...(status === 'no_answer_wait' && { waitStartedAt: occurredAt }),
+    ...(status in CASH_FIELDS && { cashConfirmedEgp: confirmedCashEgp(order, step), closedAt: occurredAt }),
+  };
+}
+
+/** A step that does not follow changes nothing, so a queue can be replayed over any newer copy of the order. */
+export function applyStep(order, step) {
+  if (!canStep(order, step.status)) return order;
+  const stepped = { ...order, ...stepChanges(order, step) };
+  return isActive(stepped) ? stepped : { ...stepped, customerPhone: null };
+}
+
+/** Only a call from the customer's door counts towards a return. */
+export const applyCall = (order) =>
+  AT_THE_DOOR.includes(order.status) ? { ...order, callsCount: order.callsCount + 1 } : order;
+
+export const storeOf = (order) => ({ lat: order.storeLat, lng: order.storeLng });
+export const dropOf = (order) => ({ lat: order.dropLat, lng: order.dropLng });
+
+/** Where Navigate leads: `{ place: 'store' | 'customer', lat, lng }`. */
+export const destinationOf = (order) =>
+  isBoundForCustomer(order) ? { place: 'customer', ...dropOf(order) } : { place: 'store', ...storeOf(order) };
