@@ -1,0 +1,59 @@
+import { calendarFromOffsets, DAY } from '@sekka/core/rules/time.js';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '../../context/FormatContext.js';
+import { makeStyles } from '../../context/ThemeContext.js';
+import { useApiQuery } from '../../hooks/useApiQuery.js';
+import { useConfig } from '../../hooks/useAppData.js';
+import { useServerTime } from '../../hooks/useCountdown.js';
+import { Avatar, Icon, Row, Text, Touchable } from '../ui/index.js';
+
+// عبد الرحمن and أبو بكر are each one name.
+const FIRST_NAME = /^(?:(?:عبد|[أا]بو|abd(?: ?[ae]l)?|abdul|ab[ou]u?)\s+)?\S+/i;
+const isMorning = ({ hour }) => hour >= 4 && hour < 12;
+
+/** The captain's initial, a greeting, and the area that they work in, which a tap changes. */
+export function GreetingCapsule({ captain, onPress }) {
+  const { t } = useTranslation('home');
+  const format = useFormat();
+  const styles = useStyles();
+  const calendar = calendarFromOffsets(useConfig().cairoOffsets);
+  const timeOfDay = useServerTime((now) => (isMorning(calendar.timeOf(now)) ? 'morning' : 'evening'));
+  const request = { params: { id: captain.areaId }, query: { polygons: false } };
+  const { data: area } = useApiQuery('getArea', request, { staleTime: DAY });
+
+  const greeting = t(`greeting.${timeOfDay}`, { name: FIRST_NAME.exec(captain.name ?? '')?.[0] });
+  const areaName = area ? format.localized(area) : t('yourArea');
+  return (
+    <Touchable aria-label={`${greeting}. ${areaName}. ${t('changeArea')}`} style={styles.capsule} onPress={onPress}>
+      <Avatar name={captain.name} />
+      <View style={styles.shrinking}>
+        <Text variant="caption" color="quiet" numberOfLines={1}>
+          {greeting}
+        </Text>
+        <Row gap="xs">
+          <Icon name="location" size={15} color="accentIcon" />
+          <Text variant="strong" numberOfLines={1} style={styles.shrinking}>
+            {areaName}
+          </Text>
+          <Icon name="chevron-down" size={15} color="quiet" />
+        </Row>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, lift, radius, space }) => ({
+  capsule: {
+    ...lift,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 6,
+    paddingEnd: space.lg,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+  },
+  shrinking: { flexShrink: 1 },
+}));

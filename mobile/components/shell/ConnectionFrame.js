@@ -1,0 +1,51 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../../context/ThemeContext.js';
+import { useHasNetwork } from '../../hooks/useAppData.js';
+import { Icon, Row, Text } from '../ui/index.js';
+import { StopSharingLink } from './StopSharingLink.js';
+
+/** Puts the no-network banner above every screen. While it shows, it takes the status bar's inset from them. */
+export function ConnectionFrame({ children }) {
+  const { t } = useTranslation('shell');
+  const styles = useStyles();
+  const hasNetwork = useHasNetwork();
+  const insets = useSafeAreaInsets();
+  const insetsBelow = useMemo(() => (hasNetwork ? insets : { ...insets, top: 0 }), [hasNetwork, insets]);
+  return (
+    <View style={styles.fill}>
+      {!hasNetwork && (
+        <View role="alert" aria-live="polite" style={[styles.banner, { paddingTop: insets.top }]}>
+          <Row gap="sm" style={styles.words}>
+            <Icon name="cloud-offline" size={18} color="warning" />
+            <Text variant="label" color="warning">
+              {t('noInternet')}
+            </Text>
+          </Row>
+          <StopSharingLink color="text" />
+        </View>
+      )}
+      <SafeAreaInsetsContext value={insetsBelow}>
+        <View style={styles.fill}>{children}</View>
+      </SafeAreaInsetsContext>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  fill: { flex: 1 },
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-around',
+    columnGap: space.sm,
+    paddingHorizontal: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: `${colors.warning}40`,
+    backgroundColor: colors.warningWash,
+  },
+  words: { paddingVertical: space.sm },
+}));

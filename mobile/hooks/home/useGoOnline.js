@@ -1,0 +1,37 @@
+import { useMutation } from '@tanstack/react-query';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useTranslation } from 'react-i18next';
+import { useDialog } from '../../context/DialogContext.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { ignore } from '../../utils/ignore.js';
+
+/** Going online: the location permission, the phone's own switch for it, notifications, and last the server's yes. */
+export function useGoOnline() {
+  const { t } = useTranslation('home');
+  const { adapters, availability, permissions } = useServices();
+  const dialog = useDialog();
+
+  async function goOnline() {
+    if (!(await permissions.ask('location'))) return;
+    if (!(await adapters.gps.isEnabled())) {
+      dialog.alert({
+        tone: 'warning',
+        icon: 'location',
+        title: t('location.gps_off.title'),
+        text: t('location.gps_off.text'),
+      });
+      return;
+    }
+    // Asked before the first offer can come, so that it never covers one.
+    await permissions.offer('notifications');
+    await availability.goOnline();
+    notificationAsync(NotificationFeedbackType.Success).catch(ignore);
+  }
+
+  return useMutation({
+    mutationFn: goOnline,
+    onError(error) {
+      dialog.alert({ tone: 'warning', title: t('stillOffline'), text: error.code ? error.message : t('failed.text') });
+    },
+  });
+}

@@ -1,0 +1,24 @@
+import { useStore } from 'zustand';
+import { useServices } from '../context/ServicesContext.js';
+
+/** Each of these redraws its caller only when the part that it selects changes. */
+
+export const useSession = (select) => useStore(useServices().session.store, select);
+
+/** `useLive((live) => live.order)`; stores/liveStore.js has the parts. */
+export const useLive = (select) => useStore(useServices().live.store, select);
+
+/** Never null on a signed-in screen. */
+export const useCaptain = () => useLive((live) => live.captain);
+
+/** Never null on a screen. */
+export const useConfig = () => useStore(useServices().config.store, (state) => state.config);
+
+/** `{ language, theme }`. Change them with `preferences.choose`. */
+export const usePreferences = () => useStore(useServices().preferences.store);
+
+/** Whether the server can be reached, not whether the captain is taking orders. */
+export const useHasNetwork = () => useStore(useServices().connectivity.store, (state) => state.online);
+
+/** 'offline', 'online', 'on_break' or 'on_delivery', counting a wish to go offline that the server has yet to hear. */
+export const useAvailability = () => useStore(useServices().availability.store, (state) => state.availability);

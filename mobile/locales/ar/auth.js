@@ -1,0 +1,26 @@
+export const auth = {
+  languageName: 'العربية',
+  phone: {
+    title: 'أهلاً يا كابتن',
+    text: 'ادخل أو سجّل برقم موبايلك.',
+    number: 'رقم الموبايل',
+    inviteCode: 'كود الدعوة (اختياري)',
+    send: 'ابعت الكود',
+  },
+  verify: {
+    title: 'اكتب الكود',
+    sentTo: 'بعتنالك رسالة فيها 6 أرقام على',
+    changeNumber: 'غيّر الرقم',
+    code: 'كود التأكيد',
+    wrong: 'الكود ده مش صح.',
+    triesLeft_zero: 'مفيش محاولات تانية',
+    triesLeft_one: 'فاضل محاولة واحدة',
+    triesLeft_two: 'فاضل محاولتين',
+    triesLeft_few: 'فاضل {{count}} محاولات',
+    triesLeft_many: 'فاضل {{count}} محاولة',
+    triesLeft_other: 'فاضل {{count}} محاولة',
+    resend: 'ابعت كود جديد',
+    resendIn: 'ابعت كود جديد بعد {{time}}',
+    resent: 'بعتنالك كود جديد.',
+  },
+};

@@ -1,0 +1,3 @@
+// One line a feature. docs/app.md says what its file may export.
+export * as auth from './features/auth.js';
+export * as home from './features/home.js';

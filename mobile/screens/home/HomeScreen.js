@@ -1,0 +1,50 @@
+import { breakMinutesLeft } from '@sekka/core/rules/breaks.js';
+import { useTranslation } from 'react-i18next';
+import { BreakCard } from '../../components/home/BreakCard.js';
+import { GreetingCapsule } from '../../components/home/GreetingCapsule.js';
+import { LocationProblem } from '../../components/home/LocationProblem.js';
+import { OfflineCard } from '../../components/home/OfflineCard.js';
+import { OnlineCard } from '../../components/home/OnlineCard.js';
+import { SavedDataLine } from '../../components/home/SavedDataLine.js';
+import { TrainingBanner } from '../../components/home/TrainingBanner.js';
+import { Banner, Row, Screen, StatTile } from '../../components/ui/index.js';
+import { useFormat } from '../../context/FormatContext.js';
+import { useExitGuard } from '../../hooks/home/useExitGuard.js';
+import { useHomeRefresh } from '../../hooks/home/useHomeRefresh.js';
+import { useAvailability, useCaptain, useHasNetwork } from '../../hooks/useAppData.js';
+
+const WORK_CARDS = { offline: OfflineCard, online: OnlineCard, on_break: BreakCard };
+
+export function HomeScreen({ navigation }) {
+  const { t } = useTranslation('home');
+  const format = useFormat();
+  const captain = useCaptain();
+  const availability = useAvailability();
+  const hasNetwork = useHasNetwork();
+  const refresh = useHomeRefresh();
+  const WorkCard = WORK_CARDS[availability];
+  useExitGuard(['online', 'on_break'].includes(availability));
+
+  return (
+    <Screen inTabs onRefresh={refresh}>
+      <Row gap="sm" justify="space-between">
+        <GreetingCapsule captain={captain} onPress={() => navigation.navigate('AreaPicker')} />
+      </Row>
+      {captain.status === 'suspended' && (
+        <Banner
+          tone="danger"
+          title={t('suspended.title')}
+          text={captain.statusReason}
+          action={{ label: t('suspended.contact'), onPress: () => navigation.navigate('Chat') }}
+        />
+      )}
+      {!captain.trainingPassed && <TrainingBanner onPress={() => navigation.navigate('Training')} />}
+      <LocationProblem />
+      {WorkCard && <WorkCard captain={captain} hasNetwork={hasNetwork} />}
+      <SavedDataLine />
+      <Row gap="gap">
+        <StatTile icon="cafe" tone="info" label={t('break.tile')} value={format.minutes(breakMinutesLeft(captain))} />
+      </Row>
+    </Screen>
+  );
+}

@@ -1,0 +1,109 @@
+import { isOlder } from '@sekka/core/rules/gate.js';
+import { createStore } from 'zustand/vanilla';
+import { backoffMs, createAlarm } from '../utils/retry.js';
+
+function availabilityOf({ captain, order, break: currentBreak }, isLeaving) {
+  if (order) return 'on_delivery';
+  if (isLeaving || captain?.status !== 'approved' || captain.availability === 'offline') return 'offline';
+  if (captain.availability === 'on_delivery' && captain.offlineAfterOrder) return 'offline';
+  return currentBreak ? 'on_break' : 'online';
+}
+
+/**
+ * Going online needs the server's yes. Going offline does not: it holds on the phone at once, and is saved and sent
+ * until the server has heard it.
+ */
+export function createAvailability({ adapters, api, config, connectivity, live, storage }) {
+  const store = createStore(() => ({ availability: 'offline', isLeaving: false }));
+  const retry = createAlarm();
+  let failures = 0;
+  let sending = null;
+  let saved = null;
+
+  const update = (isLeaving = store.getState().isLeaving) =>
+    store.setState({ isLeaving, availability: saved ? availabilityOf(live.store.getState(), isLeaving) : 'offline' });
+
+  function setLeaving(isLeaving) {
+    update(isLeaving);
+    return isLeaving ? saved?.write(true) : saved?.remove();
+  }
+
+  async function tellServer() {
+    try {
+      await api.setAvailability({ body: { availability: 'offline' } });
+    } catch (error) {
+      if (error.code !== 'on_delivery') throw error;
+      // An acceptance got through whose reply was lost. The order comes first.
+      await api.updateMe({ body: { offlineAfterOrder: true } });
+    }
+  }
+
+  async function sendLeaving() {
+    const error = await tellServer().catch((failure) => failure);
+    if (!saved) return;
+    if (error?.retryable) return retry.set(backoffMs(failures++), flush);
+    failures = 0;
+    await setLeaving(false);
+  }
+
+  function flush() {
+    if (store.getState().isLeaving) sending ??= sendLeaving().finally(() => (sending = null));
+    return sending;
+  }
+
+  async function goOffline() {
+    await setLeaving(true);
+    await flush();
+  }
+
+  /** The server does not know which version this is, so an app that must be updated takes itself out of dispatch. */
+  function leaveIfOutdated() {
+    const minVersion = config.store.getState().config?.minVersion;
+    const isFree = ['online', 'on_break'].includes(store.getState().availability);
+    if (isFree && !sending && minVersion && isOlder(adapters.settings.appVersion, minVersion)) goOffline();
+  }
+
+  live.store.subscribe(() => update());
+  store.subscribe(leaveIfOutdated);
+  config.store.subscribe(leaveIfOutdated);
+  connectivity.onOnline(flush);
+
+  return {
+    store,
+    goOffline,
+
+    /** Rejects with the ApiError if the server says no or cannot be reached. */
+    async goOnline() {
+      // An earlier wish to leave must not overtake this one.
+      await flush();
+      retry.clear();
+      try {
+        await api.setAvailability({ body: { availability: 'online' } });
+        await setLeaving(false);
+      } catch (error) {
+        // The captain is told that it failed, so it must not turn out to have worked.
+        if (error.retryable && saved) goOffline();
+        throw error;
+      }
+    },
+
+    async open(captainId) {
+      const record = storage.cache(`leaving:${captainId}`, 1);
+      store.setState({ isLeaving: Boolean(await record.read()) });
+      saved = record;
+    },
+
+    run() {
+      update();
+      flush();
+    },
+
+    async close({ signedOut }) {
+      const record = saved;
+      saved = null;
+      retry.clear();
+      update(false);
+      if (signedOut) await record?.remove();
+    },
+  };
+}

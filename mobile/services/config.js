@@ -1,0 +1,32 @@
+import { AppConfig } from '@sekka/core/contract/config.js';
+import { replaceEqualDeep } from '@tanstack/query-core';
+import { createStore } from 'zustand/vanilla';
+
+/** The server's settings. Their last copy stands in until they can be read again. */
+export function createConfig({ api, clock, lifecycle, realtime, storage }) {
+  const store = createStore(() => ({ config: null, error: null }));
+  const saved = storage.cache('config', 1);
+
+  function take({ serverTime, ...settings }) {
+    clock.sync(Date.parse(serverTime));
+    const held = store.getState().config;
+    const config = replaceEqualDeep(held, settings);
+    if (config !== held) saved.write(config);
+    store.setState({ config, error: null });
+  }
+
+  /** It never rejects: a failure is in the store. */
+  const refresh = () => api.getConfig().catch((error) => store.setState({ error }));
+
+  api.onReply(({ route, data }) => route.response === AppConfig && take(data));
+  realtime.on('config', take);
+  realtime.onCatchUp(refresh);
+  lifecycle.onResume(refresh);
+
+  return {
+    store,
+    refresh,
+    load: async () => store.setState({ config: await saved.read() }),
+    start: refresh,
+  };
+}

@@ -1,0 +1,118 @@
+import { createEmitter } from '@sekka/core/client/emitter.js';
+import { readFrame } from '@sekka/core/client/readFrame.js';
+import { framesToApp } from '@sekka/core/contract/app.js';
+import { SOCKET_SIGNED_OUT } from '@sekka/core/contract/general.js';
+import { SECOND } from '@sekka/core/rules/time.js';
+import { createStore } from 'zustand/vanilla';
+import { ignore } from '../utils/ignore.js';
+import { backoffMs, createAlarm } from '../utils/retry.js';
+
+const HANDSHAKE_MS = 15 * SECOND;
+const QUIET_MS = 25 * SECOND;
+const PONG_MS = 8 * SECOND;
+const LONGEST_WAIT_MS = 15 * SECOND;
+/** A line that drops sooner than this still counts as a failure, so a server that accepts and closes is not hammered. */
+const STEADY_MS = 5 * SECOND;
+
+/** The socket, kept open while a captain is signed in. */
+export function createRealtime({ adapters, api, clock, connectivity, lifecycle, session }) {
+  const url = `${adapters.settings.apiUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/ws`;
+  const store = createStore(() => ({ connected: false }));
+  const frames = createEmitter();
+  const catchUp = createEmitter();
+  const alarm = createAlarm();
+  let wanted = false;
+  let socket = null;
+  let token = null;
+  let openedAt = 0;
+  let failures = 0;
+
+  const isConnected = () => store.getState().connected;
+
+  function send(type, data) {
+    alarm.ringIfDue();
+    if (isConnected()) socket.send(JSON.stringify({ type, data }));
+    return isConnected();
+  }
+
+  function ping() {
+    alarm.set(PONG_MS, onLost);
+    send('ping', {});
+  }
+
+  function hangUp() {
+    alarm.clear();
+    if (!socket) return;
+    Object.assign(socket, { onopen: null, onmessage: null, onclose: null }).close();
+    socket = null;
+    store.setState({ connected: false });
+  }
+
+  function connect() {
+    token = session.accessToken();
+    if (!wanted || !token) return;
+    alarm.set(HANDSHAKE_MS, onLost);
+    socket = adapters.openSocket(url, token);
+    Object.assign(socket, { onopen: onOpen, onmessage: onMessage, onclose: onLost, onerror: ignore });
+  }
+
+  function onOpen() {
+    openedAt = performance.now();
+    alarm.set(QUIET_MS, ping);
+    connectivity.heardFromServer();
+    store.setState({ connected: true });
+    catchUp.emit();
+  }
+
+  function onMessage(event) {
+    connectivity.heardFromServer();
+    alarm.set(QUIET_MS, ping);
+    const frame = readFrame(framesToApp, event.data);
+    if (frame) frames.emit(frame);
+  }
+
+  async function onLost(event) {
+    const wasOpen = isConnected();
+    if (wasOpen && performance.now() - openedAt > STEADY_MS) failures = 0;
+    hangUp();
+    alarm.set(backoffMs(failures++, LONGEST_WAIT_MS), connect);
+    if (wasOpen && event?.code !== SOCKET_SIGNED_OUT) return;
+
+    // A socket does not say why it was refused. A call does: it renews the token, signs out, or finds no network.
+    await api.getMe().catch(ignore);
+    if (!socket && session.accessToken() !== token) connect();
+  }
+
+  function checkLine() {
+    if (isConnected()) ping();
+    else if (!socket) connect();
+  }
+
+  const on = (wantedType, listener) => frames.on(({ type, data }) => type === wantedType && listener(data));
+
+  on('resync', () => catchUp.emit());
+  on('pong', ({ serverTime }) => clock.sync(Date.parse(serverTime)));
+  connectivity.onOnline(checkLine);
+  lifecycle.onResume(checkLine);
+
+  return {
+    store,
+    /** `on('wallet', (data) => ...)`: frames of one type, checked by the contract. */
+    on,
+    /** Frames may have been missed, so read the truth over REST. It fires on every connection, the first too. */
+    onCatchUp: catchUp.on,
+    /** Gives false, and keeps nothing, when the socket is down. */
+    send,
+
+    run() {
+      wanted = true;
+      failures = 0;
+      connect();
+    },
+
+    close() {
+      wanted = false;
+      hangUp();
+    },
+  };
+}
