@@ -28,8 +28,8 @@ async function drain(httpServer) {
 }
 
 /**
- * The composition root. An entry hands in the adapters and `options` (secret, publicUrl, trustProxy, metricsToken), and
- * may add routes, features and a middleware of its own as `extension`. The entry closes `db`.
+ * The composition root. An entry hands in the adapters and `options` (secret, publicUrl, trustProxy, metricsToken,
+ * webhook), and may add routes, features and a middleware of its own as `extension`. The entry closes `db`.
  */
 export function createServer({ db, clock, sms, mail, media, logger, options, extension = {} }) {
   const metrics = createMetrics();

@@ -109,7 +109,12 @@ export function openDatabase({ url, poolSize = 10, logger }) {
 
     /** Knex fails a second migrator; the lock makes it wait instead. Gives the names of the migrations it ran. */
     migrate: () => transaction(() => lock('migrate').then(async () => (await knex.migrate.latest())[1])),
-    pendingMigrations: async () => (await knex.migrate.list())[1].map(({ file }) => file),
+
+    async checkMigrated() {
+      const [, pending] = await knex.migrate.list();
+      if (pending.length) throw new Error('The database is behind. Run `npm run migrate` first.');
+    },
+
     close: () => knex.destroy(),
   });
 }
