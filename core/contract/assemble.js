@@ -10,7 +10,7 @@ function collect(features, part) {
 /**
  * Joins feature modules into one contract. A route has:
  * - method, path, summary, and `status` where success is not 200
- * - auth: 'open', 'captain', 'platform' or 'staff'; a staff route lists the `roles` that may call it beside admin
+ * - auth: 'open', 'captain', 'platform', 'operator' or 'staff'; a staff route lists its `roles` beside admin
  * - params, query, body: schemas of the request; `bodyBytes` raises the size limit; `uploadBytes` takes a file
  * - ownIdempotency: the handler deals with a repeat itself, because it waits on an outside service
  * - response: the schema of the reply, or `produces`: its media type

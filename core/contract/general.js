@@ -7,7 +7,7 @@ export const SERVER_TIME_HEADER = 'x-server-time';
 /** The server closes a socket with this code when its sign-in has ended; the reason is an error code. */
 export const SOCKET_SIGNED_OUT = 4001;
 
-export const framesToServer = { ping: z.unknown() };
+export const framesToServer = { ping: z.unknown().optional() };
 
 export const framesToApp = {
   pong: z.object({ serverTime: instant }),

@@ -15,4 +15,12 @@ export const LIMITS = {
 };
 
 /** Requests, or socket frames, that one caller may send in a window. Carriers put many phones behind one address. */
-export const RATE = { windowSeconds: 10, captain: 200, frames: 200, staff: 600, platform: 5000, address: 1000 };
+export const RATE = {
+  windowSeconds: 10,
+  captain: 200,
+  frames: 200,
+  staff: 600,
+  platform: 5000,
+  operator: 100,
+  address: 1000,
+};

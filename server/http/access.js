@@ -9,7 +9,7 @@ export const hasRole = (staff, roles) => staff.role === 'admin' || roles.include
 /** Decides who is calling, whether they may, and whether they call too often. */
 export function createAccess(authenticate) {
   const limiterOf = (kind) => [kind, new RateLimiterMemory({ points: RATE[kind], duration: RATE.windowSeconds })];
-  const limiters = Object.fromEntries(['address', 'captain', 'staff', 'platform'].map(limiterOf));
+  const limiters = Object.fromEntries(['address', 'captain', 'staff', 'platform', 'operator'].map(limiterOf));
 
   const count = (kind, key) =>
     limiters[kind].consume(key).catch(({ msBeforeNext }) => {

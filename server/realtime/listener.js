@@ -17,7 +17,7 @@ export function createListener({ connection, channel, receive, onReconnect, logg
   const reconnect = () => after(RETRY_MS, () => connect().then(onReconnect, reconnect));
 
   async function connect() {
-    const fresh = new pg.Client({ ...connection, query_timeout: PROBE_MS });
+    const fresh = new pg.Client({ ...connection, application_name: 'sekka-listener', query_timeout: PROBE_MS });
     const lose = (err) => {
       if (client !== fresh) return;
       logger.warn({ err }, 'lost the listening connection');

@@ -9,4 +9,18 @@ export const routes = {
     summary: 'The process reaches its database and hears the other processes',
     response: done,
   },
+  getOpenApi: {
+    method: 'get',
+    path: '/openapi.json',
+    auth: 'open',
+    summary: 'This API, as an OpenAPI document',
+    produces: 'application/json',
+  },
+  getMetrics: {
+    method: 'get',
+    path: '/metrics',
+    auth: 'operator',
+    summary: "This process's Prometheus metrics, for the metrics token or an admin",
+    produces: 'text/plain; version=0.0.4',
+  },
 };

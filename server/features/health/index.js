@@ -1,6 +1,11 @@
 import { Refusal } from '../../kernel/refusal.js';
+import { openApiDocument } from './openApi.js';
 
-export function health({ db, bus }) {
+/** What the server says of itself. */
+export function health({ db, bus, hub, metrics, options, secrets, staff }) {
+  let openApi;
+  metrics.gauge('sockets', 'Open sockets of captains', () => hub.local.allSockets('captain').length);
+
   async function checkReady() {
     if (!bus.isListening()) throw new Refusal('unavailable');
     await db.raw('select 1').catch((cause) => {
@@ -8,5 +13,22 @@ export function health({ db, bus }) {
     });
   }
 
-  return { routes: { getHealth: () => ({ ok: true }), getReadiness: checkReady } };
+  async function operator(token) {
+    // Compared as keyed hashes, so that timing shows nothing of the token.
+    const isScraper = options.metricsToken && secrets.keyedHash(token) === secrets.keyedHash(options.metricsToken);
+    if (isScraper) return { kind: 'operator', id: 'scraper' };
+    const member = await staff.authenticate(token);
+    if (member.role !== 'admin') throw new Refusal('forbidden');
+    return member;
+  }
+
+  return {
+    authenticate: { operator },
+    routes: {
+      getHealth: () => ({ ok: true }),
+      getReadiness: checkReady,
+      getOpenApi: () => ({ content: (openApi ??= JSON.stringify(openApiDocument())) }),
+      getMetrics: async () => ({ content: await metrics.text() }),
+    },
+  };
 }
