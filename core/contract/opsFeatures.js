@@ -2,9 +2,12 @@
 export * as alerts from './ops/alerts.js';
 export * as areas from './ops/areas.js';
 export * as board from './ops/board.js';
+export * as captains from './ops/captains.js';
 export * as health from './ops/health.js';
 export * as media from './ops/media.js';
 export * as orders from './ops/orders.js';
 export * as platformOrders from './ops/platformOrders.js';
 export * as settings from './ops/settings.js';
 export * as staff from './ops/staff.js';
+export * as terms from './ops/terms.js';
+export * as training from './ops/training.js';
