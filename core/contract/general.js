@@ -4,6 +4,9 @@ import { instant } from './fields.js';
 /** Every reply carries the server's clock in this header. */
 export const SERVER_TIME_HEADER = 'x-server-time';
 
+/** Set on the answer to a repeated write, which tells how things were at the first one. */
+export const REPLAYED_HEADER = 'idempotent-replayed';
+
 /** The server closes a socket with this code when its sign-in has ended; the reason is an error code. */
 export const SOCKET_SIGNED_OUT = 4001;
 

@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { REPLAYED_HEADER } from '@sekka/core/contract/general.js';
 import { found } from '../kernel/refusal.js';
 import { validate } from '../kernel/validate.js';
 import { languageOf } from './language.js';
@@ -52,7 +53,9 @@ export function serveRoute(name, route, handle, { access, db, events, idempotenc
       address: request.ip,
       idempotencyKey: request.get('idempotency-key'),
     };
-    const result = await (remembers && call.idempotencyKey ? idempotency.once(name, call, answer) : answer(call));
+    const { result, replayed } =
+      remembers && call.idempotencyKey ? await idempotency.once(name, call, answer) : { result: await answer(call) };
+    if (replayed) response.set(REPLAYED_HEADER, 'true');
     if (route.produces) await sendContent(response, route.produces, result);
     else response.status(route.status ?? 200).json(result);
   };

@@ -21,10 +21,10 @@ export function idempotency({ db, clock, secrets }) {
       await db.lock(key);
       const first = await queries.find(key);
       if (first && first.requestHash !== requestHash) throw new Refusal('idempotency_mismatch');
-      if (first) return secrets.unseal(first.sealedAnswer);
+      if (first) return { result: await secrets.unseal(first.sealedAnswer), replayed: true };
       const result = await answer(call);
       await queries.insert({ key, requestHash, sealedAnswer: await secrets.seal(result), createdAt: clock.now() });
-      return result;
+      return { result };
     });
   }
 
