@@ -1,0 +1,58 @@
+import { ignore } from '../../utils/ignore.js';
+import { openSavedEntries } from './savedEntries.js';
+
+/** One captain's entries, oldest first. Changes are made one at a time, and `onChange` follows each. */
+export function createQueue({ storage, captainId, onChange }) {
+  let saved = null;
+  let turn = Promise.resolve();
+  let isOpen = true;
+
+  function inTurn(work) {
+    const result = turn.then(async () => {
+      if (!isOpen) throw new Error('The captain has signed out');
+      saved ??= await openSavedEntries(storage, captainId);
+      try {
+        await work();
+      } finally {
+        onChange();
+      }
+    });
+    turn = result.catch(ignore);
+    return result;
+  }
+
+  return {
+    entries: () => (isOpen && saved ? saved.entries : []),
+    isLoaded: () => saved !== null,
+    hasUnreadable: () => Boolean(saved?.hasUnreadable),
+    load: () => inTurn(ignore),
+
+    /** For what the captain does: it holds only once it is saved. */
+    change: (edit) =>
+      inTurn(async () => {
+        const entries = edit(saved.entries);
+        await saved.write(entries);
+        saved.entries = entries;
+      }),
+
+    /**
+     * For what the server answered. It holds even where the save rejects, so a full phone still empties its queue:
+     * after a restart the request is repeated, and gets the same answer.
+     */
+    note: (edit) =>
+      inTurn(() => {
+        saved.entries = edit(saved.entries);
+        return saved.write(saved.entries);
+      }),
+
+    close() {
+      isOpen = false;
+      return turn;
+    },
+  };
+}
+
+export const changing = (id, changes) => (entries) =>
+  entries.map((entry) => (entry.id === id ? { ...entry, ...changes } : entry));
+
+export const without = (ids) => (entries) => entries.filter((entry) => !ids.includes(entry.id));
