@@ -4,6 +4,7 @@ import { id, instant, instantInput, mobile } from '@sekka/core/contract/fields.j
 import { Refusal, found } from '@sekka/server/kernel/refusal.js';
 import * as z from 'zod';
 import { PLATFORM_KEY, STAFF_LOGIN, TEST_CAPTAINS } from './logins.js';
+import { makeApplicant } from './makeApplicant.js';
 import { makeCaptain } from './makeCaptain.js';
 
 const route = (method, path, shapes) => ({ method, path, auth: 'open', response: z.looseObject({}), ...shapes });
@@ -51,7 +52,8 @@ export const devFeature = (runDueWork) => (services) => {
       devLogins: () => ({ platformKey: PLATFORM_KEY, staff: STAFF_LOGIN, captains: TEST_CAPTAINS }),
       devSms: () => ({ items: sms.sent.map((sent) => ({ ...sent, code: /\d{6}/.exec(sent.text)[0] })) }),
       devMail: () => ({ items: mail.sent }),
-      devMakeCaptain: async ({ body }) => auth.signIn(await makeCaptain(services, body)),
+      devMakeCaptain: async ({ body }) =>
+        auth.signIn(await (body.status === 'under_review' ? makeApplicant : makeCaptain)(services, body)),
       devSignIn: async ({ body }) => auth.signIn(found(await captains.findByPhone(body.phone))),
       devMoveClock: ({ body }) => moveClock(body),
     },

@@ -6,7 +6,7 @@ async function unusedPhone(captains) {
 }
 
 /** An approved, trained, offline captain with an empty wallet, unless `fields` say otherwise. */
-export async function makeCaptain({ areas, captains }, fields) {
+export async function makeCaptain({ clock, areas, captains, terms }, fields) {
   return captains.create({
     phone: await unusedPhone(captains),
     name: 'أحمد سمير',
@@ -14,7 +14,8 @@ export async function makeCaptain({ areas, captains }, fields) {
     governorateId: (await areas.get(fields.areaId)).governorateId,
     status: 'approved',
     trainingPassed: true,
-    termsVersion: 1,
+    termsVersion: await terms.currentVersion(),
+    submittedAt: clock.now(),
     ...fields,
   });
 }

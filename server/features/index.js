@@ -1,9 +1,11 @@
+export { accounts } from './accounts/index.js';
 export { alerts } from './alerts/index.js';
 export { areas } from './areas/index.js';
 export { audit } from './audit/index.js';
 export { auth } from './auth/index.js';
 export { breaks } from './breaks/index.js';
 export { captains } from './captains/index.js';
+export { documents } from './documents/index.js';
 export { health } from './health/index.js';
 export { idempotency } from './idempotency/index.js';
 export { me } from './me/index.js';
@@ -13,4 +15,6 @@ export { platformKeys } from './platformKeys/index.js';
 export { presence } from './presence/index.js';
 export { settings } from './settings/index.js';
 export { staff } from './staff/index.js';
+export { terms } from './terms/index.js';
+export { training } from './training/index.js';
 export { wallet } from './wallet/index.js';

@@ -22,6 +22,10 @@ export function found(record) {
   return record;
 }
 
+export function storeFailed(cause) {
+  throw new Refusal('file_store_unavailable', {}, { cause });
+}
+
 /** What the caller is told of any error. Faults of ours are logged here, and only here. */
 export function refusalFor(error, logger) {
   const refusal = error instanceof Refusal ? error : new Refusal('internal', {}, { cause: error });

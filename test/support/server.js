@@ -65,6 +65,9 @@ export async function startTestServer({ databaseUrl: sharedUrl, adapters, ...opt
     newCaptain: async (fields) =>
       captainClient(server, await api.devMakeCaptain({ body: { areaId: server.homeArea.id, ...fields } })),
 
+    /** Under review, with drawn documents. */
+    newApplicant: (fields) => server.newCaptain({ ...fields, status: 'under_review' }),
+
     async newStaff(role) {
       const email = `${role}-${randomUUID()}@sekka.test`;
       return staffClient(await services.staff.create({ email, role, name: role, password: STAFF_LOGIN.password }));

@@ -1,2 +1,2 @@
 // Sample content, left out in tests. Each seed takes the services, runs at every start, and adds only what is missing.
-export {};
+export { seedApplicant } from './applicant.js';

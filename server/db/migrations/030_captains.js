@@ -11,6 +11,7 @@ export const up = (knex) =>
       status text not null default 'pending_docs'
         check (status in ('pending_docs', 'under_review', 'approved', 'rejected', 'suspended')),
       status_reason text,
+      submitted_at timestamptz check (submitted_at is not null or status <> 'under_review'),
       training_passed boolean not null default false,
       invite_code text not null unique,
       invited_by uuid references captains check (invited_by <> id),
@@ -29,6 +30,17 @@ export const up = (knex) =>
       check ((phone is null) = (erased_at is not null)),
       check (availability = 'offline' or (area_id is not null and vehicle_type is not null and training_passed))
     ) with (fillfactor = 80);
+    create index on captains (status, seq);
+    create index on captains (area_id, seq);
+    create index on captains (submitted_at, seq) where status = 'under_review';
+    create index on captains (seq) where deletion_requested_at is not null;
+
+    create table captain_search (
+      captain_id uuid primary key references captains,
+      seq bigint not null unique,
+      words tsvector not null
+    );
+    create index on captain_search using gin (words) with (fastupdate = off);
   `);
 
-export const down = (knex) => knex.raw('drop table captains');
+export const down = (knex) => knex.raw('drop table captain_search, captains');

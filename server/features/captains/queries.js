@@ -10,4 +10,12 @@ export const captainQueries = (db) => ({
         .where({ id })
         .update({ id, ...changes }, '*')
     )[0],
+
+  index: ({ id, seq }, words) =>
+    db('captainSearch')
+      .insert({ captainId: id, seq, words: db.raw('array_to_tsvector(?::text[])', [words]) })
+      .onConflict('captainId')
+      .merge(),
+  matching: (tsquery) =>
+    db('captains').whereIn('seq', db('captainSearch').whereRaw('words @@ ?::tsquery', [tsquery]).select('seq')),
 });

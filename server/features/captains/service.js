@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { found } from '../../kernel/refusal.js';
 import { captainQueries } from './queries.js';
+import { searchQuery, searchWords } from './search.js';
 
 // No letters or digits that are mistaken for one another when read out or copied by hand.
 const INVITE_ALPHABET = 'ACDEFGHJKMNPQRTUVWXY34679';
@@ -13,10 +14,15 @@ export function createCaptainService({ db, clock, bus }) {
   /** Has the captain's phone sent a fresh `status` frame after the commit. */
   const announce = (id) => bus.publish('captain.changed', id);
 
+  const index = (captain) => queries.index(captain, searchWords(captain));
+
   async function create(fields) {
     const now = clock.now();
     const row = { ...fields, inviteCode: newInviteCode(), createdAt: now, availabilitySince: now };
-    return (await queries.insert(row)) ?? create(fields);
+    const captain = await queries.insert(row);
+    if (!captain) return create(fields);
+    await index(captain);
+    return captain;
   }
 
   return {
@@ -32,11 +38,15 @@ export function createCaptainService({ db, clock, bus }) {
     /** A subquery for another feature to join. */
     view: queries.all,
 
+    /** A subquery of the captains that a typed name or phone finds. */
+    matching: (typed) => queries.matching(searchQuery(typed)),
+
     /** Runs `work` in a transaction that holds the captain's row. Lock the captain before any record of theirs. */
     withLock: (id, work) => db.transaction(async () => work(found(await queries.lock(id)))),
 
     async update(id, changes) {
       const captain = await queries.update(id, changes);
+      if ('name' in changes || 'phone' in changes) await index(captain);
       announce(id);
       return captain;
     },

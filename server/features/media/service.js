@@ -1,14 +1,10 @@
 import { DAY } from '@sekka/core/rules/time.js';
-import { Refusal, found } from '../../kernel/refusal.js';
+import { Refusal, found, storeFailed } from '../../kernel/refusal.js';
 import { fingerprint, randomToken } from '../../kernel/secrets.js';
 import { cleanPhoto } from './cleanPhoto.js';
 import { photoQueries } from './queries.js';
 
 const DELETE_BATCH = 200;
-
-function storeFailed(cause) {
-  throw new Refusal('file_store_unavailable', {}, { cause });
-}
 
 export function createMediaService({ db, clock, events, fileStore, secrets, settings, audit }) {
   const queries = photoQueries(db);

@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { eventually } from '../../../test/support/eventually.js';
+import { startTestServer } from '../../../test/support/server.js';
+
+const server = await startTestServer();
+after(server.stop);
+const { ops } = server;
+
+const put = async (captain, kind, fileKey) =>
+  captain.api.putDocument({ params: { kind }, body: { fileKey: fileKey ?? (await captain.uploadPhoto()) } });
+const documentsOf = async (captain) => (await captain.api.listDocuments()).items;
+const statusesOf = async (captain) => (await documentsOf(captain)).map(({ status }) => status);
+const review = ({ id }, kind, body) => ops.opsReviewDocument({ params: { id, kind }, body });
+
+test('an application needs the terms, a profile and each document of its vehicle', async () => {
+  const captain = await server.signIn('01055500001');
+  const { submitDocuments, acceptTerms, updateMe } = captain.api;
+  await assert.rejects(submitDocuments(), { code: 'terms_not_accepted' });
+  await acceptTerms();
+  await assert.rejects(submitDocuments(), { code: 'profile_incomplete' });
+  await updateMe({ body: { name: 'Omar Fathy', vehicleType: 'car', areaId: server.homeArea.id } });
+  const licence = await put(captain, 'vehicle_licence');
+  for (const kind of ['id_front', 'id_back']) await put(captain, kind);
+  await assert.rejects(submitDocuments(), { code: 'documents_incomplete' });
+  await put(captain, 'personal_photo');
+
+  await updateMe({ body: { vehicleType: 'bicycle' } });
+  await assert.rejects(put(captain, 'vehicle_licence'), { code: 'document_not_needed' });
+  assert.equal((await submitDocuments()).status, 'under_review');
+  assert.equal((await submitDocuments()).status, 'under_review');
+  assert.deepEqual(await statusesOf(captain), ['uploaded', 'uploaded', 'uploaded']);
+  await assert.rejects(put(captain, 'id_front'), { code: 'document_locked' });
+  await eventually(() => assert.rejects(captain.api.getPhoto({ params: licence }), { status: 404 }));
+});
+
+test("a document takes only the captain's own unused photo, and a repeat changes nothing", async () => {
+  const captain = await server.newCaptain({ status: 'pending_docs' });
+  const front = await put(captain, 'id_front');
+  assert.deepEqual(await put(captain, 'id_front', front.fileKey), front);
+  await assert.rejects(put(captain, 'id_back', front.fileKey), { code: 'photo_already_used' });
+  const another = await server.newCaptain();
+  await assert.rejects(put(captain, 'id_back', await another.uploadPhoto()), { status: 404 });
+});
+
+test('a rejected applicant learns why with the decision, and retakes only what was rejected', async () => {
+  const captain = await server.newApplicant();
+  const socket = await captain.connect();
+  const params = { id: captain.id };
+  await assert.rejects(ops.opsRejectCaptain({ params }), { code: 'rejection_needs_reason' });
+  await assert.rejects(review(captain, 'id_back', { status: 'rejected', reason: ' ' }), { status: 400 });
+  await review(captain, 'id_front', { status: 'approved' });
+  const rejected = await review(captain, 'id_back', { status: 'rejected', reason: 'Blurred' });
+  assert.deepEqual(await statusesOf(captain), ['approved', 'uploaded', 'uploaded', 'uploaded']);
+  await assert.rejects(ops.opsApproveCaptain({ params }), { code: 'document_rejected' });
+
+  await ops.opsRejectCaptain({ params });
+  await socket.next('status', (state) => state.captain.status === 'rejected');
+  assert.deepEqual((await socket.next('notification')).link, { to: 'documents' });
+  assert.equal((await documentsOf(captain))[1].rejectReason, 'Blurred');
+  await assert.rejects(captain.api.submitDocuments(), { code: 'documents_incomplete' });
+  await assert.rejects(put(captain, 'id_front'), { code: 'document_locked' });
+  await assert.rejects(put(captain, 'id_back', rejected.fileKey), { code: 'photo_already_used' });
+
+  await put(captain, 'id_back');
+  await captain.api.submitDocuments();
+  await ops.opsApproveCaptain({ params });
+  await socket.next('status', (state) => state.captain.status === 'approved');
+  assert.deepEqual(await statusesOf(captain), ['approved', 'approved', 'approved', 'approved']);
+  await assert.rejects(captain.goOnline(), { code: 'training_required' });
+});
+
+test('the queue is oldest first, and of two decisions at once only one counts', async () => {
+  const [first, second] = [await server.newApplicant(), await server.newApplicant()];
+  const queue = async () => (await ops.opsListApplications()).items.map(({ id }) => id).slice(-2);
+  assert.deepEqual(await queue(), [first.id, second.id]);
+
+  const decision = { params: { id: first.id }, body: { reason: 'The name differs from the ID' } };
+  await ops.opsRejectCaptain(decision);
+  assert.equal((await first.api.getMe()).statusReason, decision.body.reason);
+  await first.api.submitDocuments();
+  assert.deepEqual(await queue(), [second.id, first.id]);
+
+  const both = await Promise.allSettled([ops.opsApproveCaptain(decision), ops.opsRejectCaptain(decision)]);
+  assert.deepEqual(both.map(({ reason }) => reason?.code).sort(), ['captain_status_changed', undefined]);
+});

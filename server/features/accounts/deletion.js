@@ -1,0 +1,37 @@
+import { toEgp } from '@sekka/core/rules/money.js';
+import { Refusal } from '../../kernel/refusal.js';
+
+const NO_IDENTITY = { phone: null, name: null, statusReason: null, deletionRequestedAt: null };
+
+export function createDeletion({ clock, events, captains, alerts, wallet }, standing) {
+  const closeAlert = (captainId) => alerts.resolve(['deletion_request'], { captainId });
+
+  return {
+    request: (captainId) =>
+      standing.withAccount(captainId, async (captain) => {
+        if (captain.deletionRequestedAt) return captain;
+        const now = clock.now();
+        await alerts.raise({ kind: 'deletion_request', key: `deletion:${captainId}:${now.getTime()}`, captainId });
+        return captains.update(captainId, { deletionRequestedAt: now });
+      }),
+
+    withdraw: (captainId) =>
+      standing.withAccount(captainId, async () => {
+        await closeAlert(captainId);
+        return captains.update(captainId, { deletionRequestedAt: null });
+      }),
+
+    /** The row stays, with no identity: its id is the pseudonym under which the ledger is kept. */
+    complete: (captainId) =>
+      standing.withAccount(captainId, async (captain) => {
+        if (!captain.deletionRequestedAt) throw new Refusal('deletion_not_requested');
+        if (captain.availability === 'on_delivery') throw new Refusal('captain_has_order');
+        await events.emit('captain.erasing', { captain });
+        // Read last, so that it counts anything that a listener has just settled.
+        const balance = await wallet.balanceOf(captainId);
+        if (balance !== 0) throw new Refusal('balance_not_zero', { balanceEgp: toEgp(balance) });
+        await closeAlert(captainId);
+        return captains.update(captainId, { ...NO_IDENTITY, erasedAt: clock.now() });
+      }),
+  };
+}

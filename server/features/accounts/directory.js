@@ -1,0 +1,30 @@
+import { inEgp } from '@sekka/core/rules/money.js';
+import { page } from '../../db/paging.js';
+import { found } from '../../kernel/refusal.js';
+
+/** Captains as staff look them up, each with a balance. */
+export function createDirectory({ db, captains, wallet }) {
+  function files(source = captains.view()) {
+    const balance = wallet.view().whereRaw('captain_id = captain.id').select('balancePiastres');
+    return db(source.as('captain')).select('*', db.raw('coalesce(?, 0) as balance_piastres', [balance]));
+  }
+
+  return {
+    get: async (id) => inEgp(found(await files().where({ id }).first())),
+
+    list({ search, status, areaId, deletionRequested, ...paging }) {
+      const query = files(search ? captains.matching(search) : undefined).whereNull('erasedAt');
+      if (status) query.where({ status });
+      if (areaId) query.where({ areaId });
+      if (deletionRequested) query.whereNotNull('deletionRequestedAt');
+      return page(query, paging, { present: inEgp });
+    },
+
+    underReview: (paging) =>
+      page(files().where({ status: 'under_review', erasedAt: null }), paging, {
+        by: ['submittedAt', 'seq'],
+        direction: 'asc',
+        present: inEgp,
+      }),
+  };
+}

@@ -1,0 +1,30 @@
+export const approved = ({ trainingPassed }) => ({
+  ar: {
+    title: 'مبروك، طلبك اتقبل',
+    body: trainingPassed ? 'افتح أونلاين وقت ما تحب.' : 'خلّص التدريب القصير وابدأ أول طلب.',
+  },
+  en: {
+    title: 'You are approved',
+    body: trainingPassed ? 'Go online whenever you like.' : 'Finish the short training and take your first order.',
+  },
+});
+
+export const rejected = {
+  ar: { title: 'طلبك محتاج تعديل', body: 'افتح أوراقك تعرف المطلوب، وابعته تاني.' },
+  en: { title: 'Your application needs a change', body: 'Open your documents to see what to fix, then send it again.' },
+};
+
+export const licenceNeeded = {
+  ar: { title: 'محتاجين رخصة مركبتك', body: 'غيّرنا نوع مركبتك. صوّر رخصتها وابعتها للمراجعة.' },
+  en: { title: 'We need your vehicle licence', body: 'Your vehicle was changed. Photograph its licence for review.' },
+};
+
+export const suspended = (reason) => ({
+  ar: { title: 'حسابك اتوقف', body: `السبب: ${reason}` },
+  en: { title: 'Your account is suspended', body: `Reason: ${reason}` },
+});
+
+export const reinstated = {
+  ar: { title: 'حسابك رجع يشتغل', body: 'افتح أونلاين وقت ما تحب.' },
+  en: { title: 'Your account is active again', body: 'Go online whenever you like.' },
+};

@@ -1,0 +1,26 @@
+import { compact, searchKey } from '@sekka/core/rules/typing.js';
+
+const wordsOf = (text) => searchKey(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+const endingsOf = (digits) => Array.from(digits.slice(2), (_, start) => digits.slice(start));
+const startsWith = (word) => `'${word}':*`;
+
+/**
+ * What a captain is found by, each matched from its start: the words of the name, each two of them joined (people write
+ * both "عبد الله" and "عبدالله"), and every ending of the phone, so that any part of it matches.
+ */
+export function searchWords({ name, phone }) {
+  const words = wordsOf(name ?? '');
+  const joined = words.slice(1).map((word, before) => words[before] + word);
+  return [...words, ...joined, ...(phone ? [phone.slice(1), ...endingsOf(phone.slice(2))] : [])];
+}
+
+/** A tsquery over `searchWords`. It holds only letters and digits of what was typed. */
+export function searchQuery(typed) {
+  const digits = /^(?:\+|00)?(\d+)$/.exec(compact(typed).replaceAll('.', ''))?.[1];
+  if (digits) return startsWith(digits.replace(/^200(?=1\d{3})/, '20'));
+  const words = wordsOf(typed);
+  const spellings = words.map((word, at) =>
+    [word, ...(at > 0 ? [words[at - 1] + word] : [])].map(startsWith).join(' | '),
+  );
+  return spellings.map((either) => `(${either})`).join(' & ');
+}
