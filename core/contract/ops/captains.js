@@ -116,7 +116,7 @@ export const errors = {
     en: 'Reject a document or write a reason, so that the captain knows what to fix.',
     ar: 'ارفض ورقة أو اكتب سبب، عشان الكابتن يعرف يصلّح إيه.',
   },
-  captain_has_order: {
+  captain_on_delivery: {
     status: 409,
     en: 'The captain is on a delivery. Try again when it has closed.',
     ar: 'الكابتن معاه طلب. جرّب تاني لما يخلص.',

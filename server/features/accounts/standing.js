@@ -48,7 +48,7 @@ export function createStanding({ events, captains, documents, presence, notifica
       withAccount(captainId, async (before) => {
         const captain = await captains.update(captainId, changes);
         if (captain.vehicleType === before.vehicleType || isApplying(captain)) return captain;
-        if (captain.availability === 'on_delivery') throw new Refusal('captain_has_order');
+        if (captain.availability === 'on_delivery') throw new Refusal('captain_on_delivery');
         if (!(await needsNewDocument(before, captain))) return captain;
         // Reopening the application would end the suspension.
         if (captain.status === 'suspended') throw new Refusal('captain_status_changed');
