@@ -33,7 +33,7 @@ export function timeFormats(language, calendar) {
   const dayOfMonth = (when) => String(Number(dateOf(when).slice(8)));
   const date = (when) => withUnit(dayOfMonth(when), monthName(dateOf(when)));
   const weekdayShort = (when) => shortWeekdayName(dateOf(when));
-  const counted = (count, forms) => (forms[plurals.select(count)] ?? forms.other).replace('# ', withUnit(count, ''));
+  const counted = (count, forms) => (forms[plurals.select(count)] ?? forms.other).replace('#', count);
   const onClock = (hour, rest = '') => withUnit(`${hour % 12 || 12}${rest}`, hour % 24 < 12 ? say.am : say.pm);
 
   function time(instant) {

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext.js';
 import { IconTile } from './IconTile.js';
 import { Column, Row } from './Layout.js';
-import { Text } from './Text.js';
+import { Hint, Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 /** With `onPress` the whole card is one button, so it should then hold no other. */
@@ -21,11 +21,7 @@ export function CardHeading({ icon, tone, title, meta, trailing }) {
       <Row grow wrap gap="xs">
         <Column gap="xxs" style={styles.titles}>
           <Text variant="strong">{title}</Text>
-          {Boolean(meta) && (
-            <Text variant="small" color="quiet">
-              {meta}
-            </Text>
-          )}
+          <Hint>{meta}</Hint>
         </Column>
         {trailing}
       </Row>

@@ -3,7 +3,7 @@ import { makeStyles } from '../../context/ThemeContext.js';
 import { Icon } from './Icon.js';
 import { IconTile } from './IconTile.js';
 import { Column } from './Layout.js';
-import { Text } from './Text.js';
+import { Hint, Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 function Tick({ on, square }) {
@@ -42,11 +42,7 @@ export function ChoiceRow({ icon, label, hint, trailing, selected = false, disab
         <Text variant="bodyBold" color={disabled ? 'outline' : 'text'}>
           {label}
         </Text>
-        {Boolean(hint) && (
-          <Text variant="small" color="quiet">
-            {hint}
-          </Text>
-        )}
+        <Hint>{hint}</Hint>
       </View>
       {trailing}
       {(selected || !disabled) && <Tick on={selected} />}

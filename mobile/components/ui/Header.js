@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '../../context/ThemeContext.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Layout.js';
-import { Text } from './Text.js';
+import { Hint, Text } from './Text.js';
 
 /** The white head of a page. Its children, such as chips or a progress bar, go under the title. */
 export function Header({ title, subtitle, onBack, trailing, children }) {
@@ -22,11 +22,7 @@ export function Header({ title, subtitle, onBack, trailing, children }) {
               {title}
             </Text>
           )}
-          {Boolean(subtitle) && (
-            <Text variant="small" color="quiet">
-              {subtitle}
-            </Text>
-          )}
+          <Hint>{subtitle}</Hint>
         </View>
         {trailing}
       </Row>

@@ -7,7 +7,7 @@ import { Icon } from './Icon.js';
 import { IconTile } from './IconTile.js';
 import { Column } from './Layout.js';
 import { SectionTitle } from './SectionTitle.js';
-import { Text } from './Text.js';
+import { Hint, Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 /** A card of rows with a line between each two. */
@@ -35,20 +35,14 @@ export function MenuRow({ icon, tone = 'accent', label, hint, value, count, trai
     <Surface style={styles.row} {...props}>
       {icon && <IconTile icon={icon} tone={tone} size={40} />}
       <View style={styles.words}>
-        <Text variant="bodyBold" color={tone === 'danger' ? 'danger' : 'text'}>
-          {label}
-        </Text>
-        {Boolean(hint) && (
-          <Text variant="small" color="quiet">
-            {hint}
+        <View style={styles.firstLine}>
+          <Text variant="bodyBold" color={tone === 'danger' ? 'danger' : 'text'}>
+            {label}
           </Text>
-        )}
+          <Hint>{value}</Hint>
+        </View>
+        <Hint>{hint}</Hint>
       </View>
-      {Boolean(value) && (
-        <Text variant="small" color="quiet" align="end" style={styles.value}>
-          {value}
-        </Text>
-      )}
       <Badge count={count} />
       {trailing ?? (props.onPress && <Icon name="chevron-forward" size={18} color="outline" />)}
     </Surface>
@@ -71,7 +65,13 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   divided: { borderTopWidth: 1, borderTopColor: colors.fill },
   row: { minHeight: size.button, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
   words: { flex: 1 },
-  value: { maxWidth: '36%' },
+  firstLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
   track: {
     width: 52,
     padding: 3,

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext.js';
 import { Column, Row } from './Layout.js';
 import { Dot } from './Pill.js';
-import { Text } from './Text.js';
+import { Hint, Text } from './Text.js';
 
 /** A trip from a dark dot to a haloed orange one. Each stop is `{ caption, title, text, trailing }`. */
 export function RouteRail({ from, to, style }) {
@@ -25,17 +25,9 @@ function Stop({ caption, title, text, trailing, last }) {
         {!last && <View style={styles.line} />}
       </View>
       <Column grow gap="xxs" style={!last && styles.leg}>
-        {Boolean(caption) && (
-          <Text variant="tag" color="quiet">
-            {caption}
-          </Text>
-        )}
+        <Hint variant="tag">{caption}</Hint>
         <Text variant="bodyBold">{title}</Text>
-        {Boolean(text) && (
-          <Text variant="small" color="quiet">
-            {text}
-          </Text>
-        )}
+        <Hint>{text}</Hint>
       </Column>
       {trailing}
     </Row>

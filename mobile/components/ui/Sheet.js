@@ -8,7 +8,7 @@ import { IconButton } from './IconButton.js';
 import { IconTile } from './IconTile.js';
 import { Column, Row } from './Layout.js';
 import { Overlay } from './Overlay.js';
-import { Text } from './Text.js';
+import { Hint, Text } from './Text.js';
 import { useMotion } from './useMotion.js';
 
 /** Its content scrolls between the title and the pinned `footer`. With `scroll={false}` it holds a list of its own. */
@@ -30,11 +30,7 @@ export function Sheet({ visible = true, title, hint, icon, tone, footer, scroll 
             <Text role="heading" aria-level={2} variant="heading">
               {title}
             </Text>
-            {Boolean(hint) && (
-              <Text variant="small" color="quiet">
-                {hint}
-              </Text>
-            )}
+            <Hint>{hint}</Hint>
           </Column>
           <IconButton icon="close" label={t('close')} onPress={onClose} style={styles.close} />
         </Row>

@@ -3,7 +3,7 @@ import { Card } from './Card.js';
 import { IconTile } from './IconTile.js';
 import { Column } from './Layout.js';
 import { Money } from './Money.js';
-import { Text } from './Text.js';
+import { Hint, Text } from './Text.js';
 import { tones } from './tones.js';
 
 /** One figure, as `egp` or `value`. Tiles share a `Row` equally. `flat` is the tinted kind, for inside a card. */
@@ -19,11 +19,7 @@ export function StatTile({ icon, tone = 'accent', label, egp, value, hint, flat,
         <Text variant="small" color="quiet">
           {label}
         </Text>
-        {Boolean(hint) && (
-          <Text variant="caption" color="quiet">
-            {hint}
-          </Text>
-        )}
+        <Hint variant="caption">{hint}</Hint>
       </Column>
     </Card>
   );

@@ -31,3 +31,8 @@ export function Text({ variant = 'body', color = 'text', align = 'start', ltr, t
     </NativeText>
   );
 }
+
+/** A quiet line beside a title, which takes no room when there is nothing to say. */
+export function Hint(props) {
+  return props.children ? <Text variant="small" color="quiet" {...props} /> : null;
+}

@@ -3,7 +3,7 @@ import { DashedRule } from './DashedRule.js';
 import { Icon } from './Icon.js';
 import { Column, Row } from './Layout.js';
 import { Money } from './Money.js';
-import { Text } from './Text.js';
+import { Hint, Text } from './Text.js';
 
 /** A label opposite its `value` in words, its `egp` in pounds, or any child. */
 export function ValueRow({ icon, label, hint, value, egp, signed, ltr, children }) {
@@ -14,11 +14,7 @@ export function ValueRow({ icon, label, hint, value, egp, signed, ltr, children 
         <Text variant="small" color="quiet">
           {label}
         </Text>
-        {Boolean(hint) && (
-          <Text variant="caption" color="quiet">
-            {hint}
-          </Text>
-        )}
+        <Hint variant="caption">{hint}</Hint>
       </View>
       {egp !== undefined && <Money variant="bodyBold" egp={egp} signed={signed} />}
       {value !== undefined && (

@@ -29,7 +29,7 @@ export { Sheet } from './Sheet.js';
 export { LoadingState, Skeleton } from './Skeleton.js';
 export { EmptyState, ErrorState, NoNetworkState } from './States.js';
 export { StatTile } from './StatTile.js';
-export { Text } from './Text.js';
+export { Hint, Text } from './Text.js';
 export { TextLink } from './TextLink.js';
 export { tones } from './tones.js';
 export { Touchable } from './Touchable.js';
