@@ -1,4 +1,3 @@
-import { expect } from '@playwright/test';
 import axe from 'axe-core';
 
 // `wallet.balance`, `wallet:title`, `under_review`, `sendCode`, `{{count}}`, or a value that was never filled in.
@@ -32,10 +31,9 @@ export const settle = (page) =>
 
 async function findAccessFaults(page) {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(async () => {
-    const results = await window.axe.run({ exclude: ['#notifications'] }, { resultTypes: ['violations'] });
-    return { violations: results.violations };
-  });
+  const violations = await page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ['violations'] })).violations,
+  );
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}\n${node.failureSummary}`));
@@ -47,7 +45,7 @@ async function findRawTexts(page) {
     ...[...document.querySelectorAll('[aria-label]')].map((element) => element.ariaLabel),
     ...[...document.querySelectorAll('[placeholder]')].map((element) => element.placeholder),
   ]);
-  return texts.filter((text) => RAW_TEXT.test(text.trim()));
+  return texts.filter((text) => RAW_TEXT.test(text.trim())).map((text) => `raw key or value: ${text}`);
 }
 
 /** Text and controls that cross the side of the window, other than in something that slides sideways. */
@@ -69,13 +67,13 @@ export const findOverflow = (page) =>
       .filter((element) => element.checkVisibility({ visibilityProperty: true, opacityProperty: true }))
       .filter((element) => sticksOut(element.getBoundingClientRect()) && !slides(element))
       .map((element) => element.textContent || element.ariaLabel);
-    return scrollWidth > clientWidth ? ['the page itself', ...faults] : faults;
+    if (scrollWidth > clientWidth) faults.push('the page itself');
+    return faults.map((fault) => `wider than ${clientWidth}: ${fault}`);
   });
 
-/** The checks that every screen must pass, the console's too. They are soft, so one walk reports every fault. */
-export async function checkScreen(page, name) {
-  await settle(page);
-  expect.soft(await findAccessFaults(page), `${name}: serious accessibility faults`).toEqual([]);
-  expect.soft(await findRawTexts(page), `${name}: raw keys or values`).toEqual([]);
-  expect.soft(await findOverflow(page), `${name}: wider than the window`).toEqual([]);
-}
+/** What no screen may have, the console's included. */
+export const findScreenFaults = async (page) => [
+  ...(await findAccessFaults(page)),
+  ...(await findRawTexts(page)),
+  ...(await findOverflow(page)),
+];

@@ -2,7 +2,7 @@ import path from 'node:path';
 import { PICTURES } from './contactSheets.js';
 import { expect, inBothLanguages, test as journey } from './fixtures.js';
 import { SIZES } from './openApp.js';
-import { checkScreen, findOverflow, settle } from './screenChecks.js';
+import { findOverflow, findScreenFaults, settle } from './screenChecks.js';
 
 async function onSmallPhone(page, look) {
   const size = page.viewportSize();
@@ -14,8 +14,11 @@ async function onSmallPhone(page, look) {
 }
 
 async function check(page, name) {
-  await checkScreen(page, name);
-  await onSmallPhone(page, async () => expect.soft(await findOverflow(page), `${name}: wider than 320`).toEqual([]));
+  await settle(page);
+  const faults = await findScreenFaults(page);
+  await onSmallPhone(page, async () => faults.push(...(await findOverflow(page))));
+  // Soft, so that one walk reports the faults of all its screens.
+  expect.soft(faults, `The screen "${name}"`).toEqual([]);
 }
 
 async function photograph(page, pathOf) {
