@@ -1,4 +1,5 @@
 import notifee, { AndroidImportance, AndroidStyle, AuthorizationStatus, EventType } from '@notifee/react-native';
+import { createEmitter } from '@sekka/core/client/emitter.js';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { storage } from './storage.js';
 
@@ -39,7 +40,7 @@ const messageOf = (notification) => JSON.parse(notification.data.message);
 
 /** The PushChannel, on local notifications. Create it as the bundle loads, as Notifee asks of its background handler. */
 export function createPush() {
-  const messageListeners = new Set();
+  const shown = createEmitter();
   const openListeners = new Set();
   let channelsReady;
   let unheardTap = null;
@@ -54,7 +55,7 @@ export function createPush() {
 
   async function onEvent({ type, detail: { notification } }) {
     if (type === EventType.PRESS) tap(notification);
-    if (type === EventType.DELIVERED) messageListeners.forEach((listener) => listener(messageOf(notification)));
+    if (type === EventType.DELIVERED) shown.emit(messageOf(notification));
   }
 
   notifee.onForegroundEvent(onEvent);
@@ -75,10 +76,7 @@ export function createPush() {
       await channelsReady;
     },
 
-    onMessage(listener) {
-      messageListeners.add(listener);
-      return () => void messageListeners.delete(listener);
-    },
+    onMessage: shown.on,
 
     onOpen(listener) {
       openListeners.add(listener);

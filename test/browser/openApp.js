@@ -40,7 +40,7 @@ function driverOf(page, language) {
     /** The same phone, after the captain has changed the language. */
     in: (other) => driverOf(page, other),
 
-    tapNotification: () => page.locator('#notifications > *').last().dispatchEvent('click'),
+    tapNotification: () => page.locator('#notifications > .opens-app').last().dispatchEvent('click'),
     restart: () => page.reload(),
     async leaveAndReturn() {
       await phone.set({ onScreen: false });

@@ -45,14 +45,23 @@
         height: 38px;
         border-radius: 11px;
       }
+      #notifications span {
+        flex: 1;
+      }
       #notifications span::before {
         content: attr(data-title);
+        unicode-bidi: plaintext;
         display: block;
         font-size: 14px;
         font-weight: 700;
       }
       #notifications span::after {
         content: attr(data-body);
+        display: block;
+        max-height: 4.35em;
+        overflow: hidden;
+        overflow-wrap: anywhere;
+        unicode-bidi: plaintext;
       }
       @keyframes drop {
         from {

@@ -10,7 +10,6 @@ function overhear({ captain, order = phone.get().order }) {
 
 const OVERHEARD_REPLIES = {
   '/auth/verify': ({ captain }) => overhear({ captain, order: null }),
-  '/auth/sign-out': () => overhear({ captain: null, order: null }),
   '/me': (captain) => overhear({ captain }),
   '/me/availability': (captain) => overhear({ captain }),
   '/me/state': overhear,

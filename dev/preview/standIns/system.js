@@ -1,5 +1,13 @@
 import mobilePackage from '@sekka/mobile/package.json';
+import { SESSION_KEY } from '@sekka/mobile/services/savedSession.js';
 import { phone } from '../phone.js';
+import { showBanner } from './banners.js';
+
+/** Where a phone would switch to another app, this says so and keeps a note of it. */
+function handOver(list, title, body) {
+  phone.record(list, body);
+  showBanner({ id: 'another-app', title, body });
+}
 
 export function readSettings() {
   const { appVersion, platform, deviceLanguage } = phone.get();
@@ -19,7 +27,10 @@ function readSecrets() {
 export const secureStore = {
   get: async (key) => readSecrets()[key] ?? null,
   set: async (key, value) => phone.set({ secrets: { ...readSecrets(), [key]: value } }),
-  remove: (key) => secureStore.set(key, undefined),
+  async remove(key) {
+    await secureStore.set(key, undefined);
+    if (key === SESSION_KEY) phone.set({ captain: null, order: null });
+  },
 };
 
 export const appState = {
@@ -44,7 +55,7 @@ export const permissions = {
     return answers[kind];
   },
 
-  openSettings: async () => phone.record('opened', 'app-settings:'),
+  openSettings: async () => handOver('opened', 'A phone would open its settings', 'app-settings:'),
 };
 
 export const keepAwake = {
@@ -55,8 +66,8 @@ export const keepAwake = {
 export const links = {
   async open(url) {
     if (phone.get().linksFail) throw new Error(`No app can open ${url}`);
-    phone.record('opened', url);
+    handOver('opened', 'A phone would open', url);
   },
 };
 
-export const share = async (message) => phone.record('shared', message);
+export const share = async (message) => handOver('shared', 'A phone would offer to share', message);
