@@ -20,12 +20,13 @@ const images = {
   // The status bar uses the shape alone, at a size too small for the lane line.
   notification_icon: { pixels: 96, body: line(brand.white, road.width) + dot, margin: -14 },
   splash: { pixels: 768, body: tile(corner) + glyph },
+  favicon: { pixels: 64, body: tile(corner) + glyph, folder: 'console/public' },
 };
 
-for (const [name, { pixels, body, margin = 0, opaque }] of Object.entries(images)) {
+for (const [name, { pixels, body, margin = 0, opaque, folder = 'mobile/assets/images' }] of Object.entries(images)) {
   const side = grid + 2 * margin;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}" viewBox="${-margin} ${-margin} ${side} ${side}">${body}</svg>`;
   const image = sharp(Buffer.from(svg));
-  const file = fileURLToPath(new URL(`../../mobile/assets/images/${name}.png`, import.meta.url));
+  const file = fileURLToPath(new URL(`../../${folder}/${name}.png`, import.meta.url));
   await (opaque ? image.removeAlpha() : image).png({ compressionLevel: 9 }).toFile(file);
 }

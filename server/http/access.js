@@ -1,10 +1,9 @@
 import { RATE } from '@sekka/core/rules/limits.js';
+import { hasRole } from '@sekka/core/rules/roles.js';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Refusal } from '../kernel/refusal.js';
 
 export const bearerOf = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-
-export const hasRole = (staff, roles) => staff.role === 'admin' || roles.includes(staff.role);
 
 /** Decides who is calling, whether they may, and whether they call too often. */
 export function createAccess(authenticate) {

@@ -1,6 +1,6 @@
 import { SOCKET_SIGNED_OUT } from '@sekka/core/contract/general.js';
 import { framesToApp } from '@sekka/core/contract/index.js';
-import { hasRole } from '../http/access.js';
+import { hasRole } from '@sekka/core/rules/roles.js';
 import { RESYNC } from './bus.js';
 
 const MOST_UNSENT_BYTES = 512 * 1024;

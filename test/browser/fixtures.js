@@ -6,6 +6,7 @@ import { buildConsole, buildPreview, PREVIEW_BUILD } from './builds.js';
 import { createGuard } from './guard.js';
 import { oncePerRun } from './oncePerRun.js';
 import { openApp } from './openApp.js';
+import { openConsole } from './openConsole.js';
 
 /**
  * Gives the captain's sign-in to a phone. Two holders of one refresh token would sign each other out, so the test's own
@@ -64,14 +65,11 @@ export const test = base.extend({
       return app;
     }),
 
-  /** Gives a page at /console/ + `path`. The remaining options are Playwright's, for the browser context. */
-  openConsole: ({ consoleBuild: _built, windows, language, theme }, provide) =>
-    provide(async ({ path = '', ...options } = {}) => {
-      const desktop = { viewport: { width: 1280, height: 800 }, timezoneId: 'Africa/Cairo', reducedMotion: 'reduce' };
-      const context = await windows.newContext({ ...desktop, locale: language, colorScheme: theme, ...options });
-      const page = await context.newPage();
-      await page.goto(`/console/${path}`);
-      return page;
+  /** `openConsole({ as, path })`: `as` is a role, or a member from `server.newStaff`. Without it, nobody is signed in. */
+  openConsole: ({ consoleBuild: _built, windows, server, language, theme }, provide) =>
+    provide(async ({ as, ...options } = {}) => {
+      const staff = typeof as === 'string' ? await server.newStaff(as) : as;
+      return openConsole(windows, server.url, { language, theme, token: await staff?.token(), ...options });
     }),
 
   /** Moves the server's clock, and has each phone on screen notice, as it would after lying in a pocket. */

@@ -1,20 +1,13 @@
 import { createI18n } from '@sekka/mobile/locales/i18n.js';
 import { NEW_PHONE, patched, PHONE_KEY, signedInAs } from '../../dev/preview/phoneState.js';
+import { wordsOf } from './words.js';
 
 export const SIZES = { regular: { width: 390, height: 844 }, small: { width: 320, height: 568 } };
 
 const ALL_GRANTED = { camera: 'granted', location: 'granted', notifications: 'granted' };
 
-function wordsIn(language) {
-  const i18n = createI18n(language);
-  return (key, values) => {
-    if (!i18n.exists(key, values)) throw new Error(`The app has no words for "${key}"`);
-    return i18n.t(key, values);
-  };
-}
-
 function driverOf(page, language) {
-  const t = wordsIn(language);
+  const t = wordsOf(createI18n(language));
   // Screens that are under the present one stay in the page.
   const inFront = (locator) => locator.and(page.locator(':visible:not([aria-hidden=true] *, [inert] *)'));
   const role = (name) => (key, values) => page.getByRole(name, { name: t(key, values), exact: true });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 /** Each folder holds `ar/index.js` and `en/index.js`, which export their namespaces. */
-const LOCALE_FOLDERS = ['mobile/locales'];
+const LOCALE_FOLDERS = ['mobile/locales', 'console/locales'];
 
 const LANGUAGES = ['ar', 'en'];
 const PLURAL_KEY = /^(.*)_(zero|one|two|few|many|other)$/;

@@ -1,5 +1,5 @@
 import { ALERT_ROLES } from '@sekka/core/contract/ops/alerts.js';
-import { hasRole } from '../../http/access.js';
+import { hasRole } from '@sekka/core/rules/roles.js';
 import { found } from '../../kernel/refusal.js';
 import { alertMail } from './mail.js';
 import { alertQueries } from './queries.js';

@@ -5,7 +5,16 @@ export function staff(services) {
   return {
     service,
     authenticate: { staff: service.authenticate },
-    routes: { opsSignIn: ({ body }) => service.signIn(body) },
+    routes: {
+      opsSignIn: ({ body }) => service.signIn(body),
+      opsSignOut: ({ caller }) => service.signOut(caller.id),
+      opsGetMe: ({ caller }) => service.get(caller.id),
+      opsChangePassword: ({ caller, body }) => service.changePassword(caller.id, body),
+      opsListStaff: ({ query }) => service.list(query),
+      opsCreateStaff: ({ body }) => service.add(body),
+      opsUpdateStaff: ({ params, body }) => service.update(params.id, body),
+      opsResetPassword: ({ params, body }) => service.setPassword(params.id, body.password),
+    },
     due: [{ name: 'forget-staff-tries', cron: '15 * * * *', run: service.forgetOldTries }],
   };
 }

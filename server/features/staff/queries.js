@@ -1,7 +1,19 @@
+import { page } from '../../db/paging.js';
+
 export const staffQueries = (db) => ({
   find: (where) => db('staff').where(where).first(),
   emailsOf: (roles) => db('staff').where({ active: true }).whereIn('role', roles).pluck('email'),
   insert: async (member) => (await db('staff').insert(member, '*').onConflict('email').ignore())[0],
+  list: (paging) => page(db('staff'), paging, { direction: 'asc' }),
+  names: () => db('staff').select('id', 'name'),
+
+  async update(id, changes, { signsOut }) {
+    const session = db.raw('session + ?', [signsOut ? 1 : 0]);
+    const [member] = await db('staff')
+      .where({ id })
+      .update({ ...changes, session }, '*');
+    return member;
+  },
 
   async countTry(email, now, resetsAt) {
     const [{ tries }] = await db.rows(

@@ -1,36 +1,84 @@
 import { HOUR } from '@sekka/core/rules/time.js';
 import { addMinutes } from 'date-fns/addMinutes';
-import { Refusal } from '../../kernel/refusal.js';
+import { Refusal, found } from '../../kernel/refusal.js';
 import { hashPassword, passwordMatches } from './passwords.js';
 import { staffQueries } from './queries.js';
 
 const SIGN_IN = { tries: 5, lockMinutes: 15, lifetimeMs: 12 * HOUR };
 
-export function createStaffService({ db, clock, secrets }) {
+export function createStaffService({ db, clock, hub, secrets }) {
   const queries = staffQueries(db);
 
+  const get = async (id) => found(await queries.find({ id }));
   const tokenFor = ({ id, session }) => secrets.signToken({ kind: 'staff', id, session }, SIGN_IN.lifetimeMs);
+  const signInOf = async (member) => ({ accessToken: await tokenFor(member), staff: member });
+
+  /** Gives nothing if the address is taken. */
+  const create = async ({ password, ...member }) =>
+    queries.insert({ ...member, passwordHash: await hashPassword(password), createdAt: clock.now() });
+
+  /** Every guess at a password counts against one limit, wherever it is made. */
+  async function checkPassword(email, password, refusalCode) {
+    const now = clock.now();
+    const tries = await queries.countTry(email, now, addMinutes(now, SIGN_IN.lockMinutes));
+    if (tries > SIGN_IN.tries) throw new Refusal('too_many_sign_ins');
+    const member = await queries.find({ email, active: true });
+    const matches = await passwordMatches(password, member?.passwordHash);
+    if (!matches) throw new Refusal(refusalCode, {}, { keepsWrites: true });
+    await queries.clearTries(email);
+    return member;
+  }
+
+  async function updateAndSignOut(id, changes) {
+    const member = found(await queries.update(id, changes, { signsOut: true }));
+    hub.signOut({ kind: 'staff', id, keepSession: member.session });
+    return member;
+  }
+
+  /** It also lifts the lock that wrong tries put on the account. */
+  async function setPassword(id, password) {
+    const member = await updateAndSignOut(id, { passwordHash: await hashPassword(password) });
+    await queries.clearTries(member.email);
+    return member;
+  }
 
   return {
+    get,
+    create,
+    setPassword,
     tokenFor,
+    list: queries.list,
     emailsOf: queries.emailsOf,
     findByEmail: (email) => queries.find({ email }),
     forgetOldTries: queries.deleteOldTries,
+    /** A subquery of ids and names, for another feature to join. */
+    view: queries.names,
 
-    /** Gives nothing if the address is taken. */
-    create: async ({ password, ...member }) =>
-      queries.insert({ ...member, passwordHash: await hashPassword(password), createdAt: clock.now() }),
+    signIn: async ({ email, password }) => signInOf(await checkPassword(email, password, 'wrong_password')),
+    signOut: async (id) => void (await updateAndSignOut(id, {})),
 
-    async signIn({ email, password }) {
-      const now = clock.now();
-      const tries = await queries.countTry(email, now, addMinutes(now, SIGN_IN.lockMinutes));
-      if (tries > SIGN_IN.tries) throw new Refusal('too_many_sign_ins');
-      const member = await queries.find({ email, active: true });
-      const matches = await passwordMatches(password, member?.passwordHash);
-      if (!matches) throw new Refusal('wrong_password', {}, { keepsWrites: true });
-      await queries.clearTries(email);
-      return { accessToken: await tokenFor(member), staff: member };
+    async add(fields) {
+      const member = await create(fields);
+      if (!member) throw new Refusal('email_taken');
+      return member;
     },
+
+    async changePassword(id, { currentPassword, password }) {
+      await checkPassword((await get(id)).email, currentPassword, 'wrong_current_password');
+      return signInOf(await setPassword(id, password));
+    },
+
+    update: (id, changes) =>
+      db.transaction(async () => {
+        // One change at a time, or two admins could each remove the other.
+        await db.lock('staff');
+        const before = await get(id);
+        const member = await queries.update(id, changes, { signsOut: changes.active === false });
+        if (!(await queries.find({ role: 'admin', active: true }))) throw new Refusal('last_admin');
+        // A socket keeps the role that it connected with, so it must connect again.
+        if (!member.active || member.role !== before.role) hub.signOut({ kind: 'staff', id });
+        return member;
+      }),
 
     async authenticate(token) {
       const caller = await secrets.readToken(token, 'staff');

@@ -1,0 +1,71 @@
+import { Alert, Button, Group, Modal, Stack, Text } from '@mantine/core';
+import { useWindowEvent } from '@mantine/hooks';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IoAlertCircle } from 'react-icons/io5';
+import { useBlocker } from 'react-router';
+import { useApiForm } from '../hooks/useApiForm.js';
+import { confirmDiscard } from '../utils/messages.jsx';
+
+/** The fields of a `useApiForm`, then any refusal, then `footer`. */
+export const Form = ({ form, footer, children, ...props }) => (
+  <Stack component="form" noValidate onSubmit={form.submit} {...props}>
+    {children}
+    {form.failure && (
+      <Alert color="danger" icon={<IoAlertCircle size={20} />}>
+        {form.failure}
+      </Alert>
+    )}
+    {footer}
+  </Stack>
+);
+
+/**
+ * A dialog that sends a form to `route` and closes. Render it only while it is open. Its child is `(form) => fields`,
+ * and the props that are not named here are the options of `useApiForm`.
+ */
+export function FormDialog({ route, title, hint, submitLabel, tone, size, onClose, onDone, children, ...options }) {
+  const { t } = useTranslation();
+  const form = useApiForm(route, {
+    ...options,
+    onDone(reply) {
+      onClose();
+      onDone?.(reply);
+    },
+  });
+  const leave = async () => (!form.isDirty() || (await confirmDiscard())) && onClose();
+
+  const footer = (
+    <Group justify="flex-end" gap="xs" mt="xs">
+      <Button variant="default" onClick={leave}>
+        {t('cancel')}
+      </Button>
+      <Button type="submit" color={tone} loading={form.busy}>
+        {submitLabel ?? t('save')}
+      </Button>
+    </Group>
+  );
+
+  return (
+    <Modal opened title={title} size={size} onClose={leave} withCloseButton={false}>
+      <Form form={form} footer={footer}>
+        {hint && (
+          <Text c="dimmed" size="sm">
+            {hint}
+          </Text>
+        )}
+        {children(form)}
+      </Form>
+    </Modal>
+  );
+}
+
+/** While `when` holds, leaving the page asks first. */
+export function LeaveGuard({ when }) {
+  const blocker = useBlocker(({ currentLocation: from, nextLocation: to }) => when && from.pathname !== to.pathname);
+  useWindowEvent('beforeunload', (event) => when && event.preventDefault());
+  useEffect(() => {
+    if (blocker.state === 'blocked') confirmDiscard().then((leaves) => (leaves ? blocker.proceed() : blocker.reset()));
+  }, [blocker]);
+  return null;
+}

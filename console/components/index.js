@@ -1,0 +1,12 @@
+export { confirm, toast } from '../utils/messages.jsx';
+export { BilingualFields } from './BilingualFields.jsx';
+export { Form, FormDialog, LeaveGuard } from './Form.jsx';
+export { PagedTable } from './PagedTable.jsx';
+export { PageHeader } from './PageHeader.jsx';
+export { Panel, StatTile } from './Panel.jsx';
+export { PrivatePhoto } from './PrivatePhoto.jsx';
+export { SearchField } from './SearchField.jsx';
+export { EmptyState, ErrorState, LoadingState, LoadMore, QueryView } from './States.jsx';
+export { StatusBadge } from './StatusBadge.jsx';
+export { AmountField, DateField, DateTimeField, NumberField, TimeField, TypedField } from './TypedFields.jsx';
+export { CaptainLink, Fact, Facts, Money, Phone, UserText, When } from './Values.jsx';

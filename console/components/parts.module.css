@@ -1,0 +1,59 @@
+.panel {
+  min-width: 0;
+  padding: var(--mantine-spacing-lg);
+  border-radius: var(--mantine-radius-xl);
+  background: var(--card);
+  box-shadow: var(--lift);
+}
+
+.facts {
+  margin: 0;
+}
+
+.fact {
+  display: flex;
+  justify-content: space-between;
+  gap: var(--mantine-spacing-lg);
+  padding-block: 8px;
+
+  & + & {
+    border-top: 1px dashed var(--track);
+  }
+
+  & dt {
+    flex-shrink: 0;
+    color: var(--quiet);
+  }
+
+  & dd {
+    margin: 0;
+    font-weight: 600;
+    text-align: end;
+    overflow-wrap: anywhere;
+  }
+}
+
+.userText {
+  white-space: pre-line;
+  overflow-wrap: anywhere;
+}
+
+.dot {
+  width: 7px;
+  height: 7px;
+  border-radius: 50%;
+  background: currentColor;
+}
+
+.photo {
+  display: grid;
+  place-items: center;
+  width: 100%;
+  overflow: hidden;
+  border-radius: var(--mantine-radius-lg);
+  background: var(--fill);
+}
+
+button.photo {
+  cursor: zoom-in;
+}

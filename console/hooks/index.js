@@ -1,0 +1,7 @@
+export { useApiForm } from './useApiForm.js';
+export { useApiMutation } from './useApiMutation.js';
+export { useApiQuery, usePagedQuery } from './useApiQuery.js';
+export { useFormat, useNow } from './useFormat.js';
+export { useFrame } from './useFrame.js';
+export { useStaff } from './useStaff.js';
+export { useUrlParam } from './useUrlParam.js';

@@ -1,0 +1,3 @@
+export { common } from './common.js';
+export { shell } from './shell.js';
+export { staff } from './staff.js';

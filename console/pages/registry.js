@@ -1,0 +1,11 @@
+import * as icons from 'react-icons/io5';
+
+/**
+ * One line a page. `name` is its path and its locale namespace, whose `title` the navigation shows. It is offered to
+ * the roles that may call the route it `needs`. Its module exports `Page`. `waiting` is a list whose length shows beside
+ * the title: `[route, query, frames that change it]`.
+ */
+// prettier-ignore
+export const registry = [
+  { name: 'staff', group: 'admin', rank: 3, icon: icons.IoShieldCheckmarkOutline, needs: 'opsListStaff', load: () => import('./staff/StaffPage.jsx') },
+];

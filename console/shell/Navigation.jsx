@@ -1,0 +1,45 @@
+import { Badge } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { NavLink } from 'react-router';
+import { useApiQuery } from '../hooks/useApiQuery.js';
+import { useStaff } from '../hooks/useStaff.js';
+import { GROUPS, pages } from './pages.js';
+import classes from './shell.module.css';
+
+const MOST_COUNTED = 20;
+
+function Waiting({ list: [route, query, refreshOn] }) {
+  const { data } = useApiQuery(route, { query: { ...query, limit: MOST_COUNTED } }, { refreshOn });
+  if (!data?.items.length) return null;
+  return (
+    <Badge ms="auto" px={7} dir="ltr">
+      {data.items.length}
+      {data.nextCursor && '+'}
+    </Badge>
+  );
+}
+
+export function Navigation({ onNavigate }) {
+  const { t } = useTranslation('shell');
+  const { can } = useStaff();
+  const groups = GROUPS.map((group) => [group, pages.filter((page) => page.group === group && can(page.needs))]);
+
+  return (
+    <div className={classes.links}>
+      {groups
+        .filter(([, members]) => members.length)
+        .map(([group, members]) => (
+          <div key={group}>
+            <div className={classes.group}>{t(`groups.${group}`)}</div>
+            {members.map(({ name, icon: Icon, waiting }) => (
+              <NavLink key={name} to={`/${name}`} className={classes.link} onClick={onNavigate}>
+                <Icon size={18} />
+                <span>{t(`${name}:title`)}</span>
+                {waiting && <Waiting list={waiting} />}
+              </NavLink>
+            ))}
+          </div>
+        ))}
+    </div>
+  );
+}

@@ -1,0 +1,106 @@
+.hero,
+.navbar,
+.poster {
+  background: var(--hero);
+  color: var(--on-hero);
+}
+
+@media (min-width: 48em) {
+  .navbar {
+    border-start-end-radius: var(--mantine-radius-xl);
+    border-end-end-radius: var(--mantine-radius-xl);
+  }
+}
+
+.links {
+  flex: 1;
+  padding: 0 12px 8px;
+  overflow-y: auto;
+  scrollbar-width: thin;
+  scrollbar-color: var(--outline) transparent;
+}
+
+.group {
+  padding: 12px 12px 2px;
+  color: var(--on-hero-quiet);
+  font-size: var(--mantine-font-size-xs);
+}
+
+.link,
+.account {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  color: inherit;
+
+  &:hover {
+    background: rgb(255 255 255 / 8%);
+  }
+
+  &:focus-visible {
+    outline: 2px solid var(--on-hero);
+    outline-offset: -2px;
+  }
+}
+
+.link {
+  min-height: 32px;
+  padding-inline: 12px 8px;
+  border-radius: var(--mantine-radius-md);
+  font-weight: 600;
+  text-decoration: none;
+
+  @media (pointer: coarse) {
+    min-height: 44px;
+  }
+
+  &[aria-current] {
+    background: var(--accent);
+    color: var(--on-accent);
+    font-weight: 800;
+  }
+}
+
+.account {
+  margin: 4px 12px 12px;
+  padding: 8px 10px;
+  border-radius: var(--mantine-radius-lg);
+  background: rgb(255 255 255 / 5%);
+}
+
+.signIn {
+  display: grid;
+  grid-template-rows: auto 1fr;
+  min-height: 100dvh;
+  background: var(--card);
+
+  @media (min-width: 48em) {
+    grid-template: 1fr / 5fr 6fr;
+  }
+
+  & main {
+    display: flex;
+    align-items: center;
+    justify-content: center;
+    min-width: 0;
+    padding: var(--mantine-spacing-xl);
+  }
+}
+
+.poster {
+  display: flex;
+  flex-direction: column;
+  justify-content: space-between;
+  margin: 12px;
+  padding: var(--mantine-spacing-xl);
+  border-radius: var(--mantine-radius-xl);
+}
+
+.road {
+  align-self: center;
+  width: min(70%, 46vh);
+
+  @media (max-width: 47.99em) {
+    display: none;
+  }
+}
