@@ -1,4 +1,5 @@
 export { confirm, toast } from '../utils/messages.jsx';
+export { AreaSelect } from './AreaSelect.jsx';
 export { BilingualFields } from './BilingualFields.jsx';
 export { Form, FormDialog, LeaveGuard } from './Form.jsx';
 export { PagedTable } from './PagedTable.jsx';

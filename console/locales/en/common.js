@@ -32,6 +32,7 @@ export const common = {
   reason: 'Reason',
   total: 'Total',
   unnamed: 'No name',
+  noMatch: { title: 'Nothing matches', text: 'Change the search or the filters.' },
   failed: 'That did not load',
   offline: 'The server cannot be reached. Check the connection, then try again.',
   outOfDate: 'This could not be renewed, so it may be out of date.',

@@ -1,0 +1,22 @@
+import { LIMITS } from '@sekka/core/rules/limits.js';
+import { useQuery } from '@tanstack/react-query';
+import { api } from '../services/api.js';
+import { useApiQuery } from './useApiQuery.js';
+import { useFormat } from './useFormat.js';
+
+async function allAreas(cursor) {
+  const { items, nextCursor } = await api.listAreas({ query: { polygons: false, limit: LIMITS.pageRows, cursor } });
+  return nextCursor ? [...items, ...(await allAreas(nextCursor))] : items;
+}
+
+/** Every area without its shape, the governorates, and the name of either by its id. */
+export function useAreas() {
+  const { localized } = useFormat();
+  const query = useQuery({ queryKey: ['listAreas', 'all'], queryFn: () => allAreas() });
+  const areas = query.data ?? [];
+  const governorates = useApiQuery('listGovernorates', {}, { staleTime: 'static' }).data?.items ?? [];
+  const nameIn = (records) => (id) => localized(records.find((record) => record.id === id) ?? {});
+  return { query, areas, governorates, areaName: nameIn(areas), governorateName: nameIn(governorates) };
+}
+
+export const useAreaShape = (id) => useApiQuery('getArea', { params: { id } }, { enabled: Boolean(id) }).data?.polygon;
