@@ -33,8 +33,9 @@ export function createAvailability({ adapters, api, config, connectivity, live, 
       await api.setAvailability({ body: { availability: 'offline' } });
     } catch (error) {
       if (error.code !== 'on_delivery') throw error;
-      // An acceptance got through whose reply was lost. The order comes first.
-      await api.updateMe({ body: { offlineAfterOrder: true } });
+      // The order comes first, unless it closes between these two calls.
+      const captain = await api.updateMe({ body: { offlineAfterOrder: true } });
+      if (captain.availability === 'online') await tellServer();
     }
   }
 
@@ -59,8 +60,10 @@ export function createAvailability({ adapters, api, config, connectivity, live, 
   /** The server does not know which version this is, so an app that must be updated takes itself out of dispatch. */
   function leaveIfOutdated() {
     const minVersion = config.store.getState().config?.minVersion;
-    const isFree = ['online', 'on_break'].includes(store.getState().availability);
-    if (isFree && !sending && minVersion && isOlder(adapters.settings.appVersion, minVersion)) goOffline();
+    const { availability, isLeaving } = store.getState();
+    const staysInDispatch =
+      availability !== 'offline' && !isLeaving && !live.store.getState().captain?.offlineAfterOrder;
+    if (staysInDispatch && !sending && minVersion && isOlder(adapters.settings.appVersion, minVersion)) goOffline();
   }
 
   live.store.subscribe(() => update());
@@ -76,10 +79,9 @@ export function createAvailability({ adapters, api, config, connectivity, live, 
     async goOnline() {
       // An earlier wish to leave must not overtake this one.
       await flush();
-      retry.clear();
+      await setLeaving(false);
       try {
         await api.setAvailability({ body: { availability: 'online' } });
-        await setLeaving(false);
       } catch (error) {
         // The captain is told that it failed, so it must not turn out to have worked.
         if (error.retryable && saved) goOffline();

@@ -1,6 +1,6 @@
 import { ApiError } from '@sekka/core/client/ApiError.js';
 import { createEmitter } from '@sekka/core/client/emitter.js';
-import { SERVER_TIME_HEADER } from '@sekka/core/contract/general.js';
+import { REPLAYED_HEADER, SERVER_TIME_HEADER } from '@sekka/core/contract/general.js';
 import { SECOND } from '@sekka/core/rules/time.js';
 import axios from 'axios';
 
@@ -66,7 +66,7 @@ export function createHttp({ adapters, clock, i18n }) {
     if (status >= 400) throw data?.error ? refusal(status, data.error) : failure('unreadable', status);
     const checked = request.route.response?.safeParse(data) ?? { data };
     if (checked.error) throw failure('unreadable', status, checked.error);
-    return { data: checked.data, serverTime, sentAt, isReplay: Boolean(headers['idempotent-replayed']) };
+    return { data: checked.data, serverTime, sentAt, isReplay: Boolean(headers[REPLAYED_HEADER]) };
   }
 
   return { send, onAnswered: answered.on, onUnanswered: unanswered.on };

@@ -8,7 +8,7 @@ import { isNewer, newsIn, offerAfter } from './liveMerge.js';
 
 /**
  * The captain, the offer, the active order and the break. Frames keep them current, and so does every reply that is one
- * of these records, whoever asked for it. They are saved, so that a cold start with no signal has them all.
+ * of these records, whoever asked for it. All but the offer are saved, for a cold start with no signal.
  */
 export function createLive({ api, clock, connectivity, realtime, storage }) {
   const store = createLiveStore();
@@ -23,7 +23,7 @@ export function createLive({ api, clock, connectivity, realtime, storage }) {
     const held = store.getState();
     const next = replaceEqualDeep(held, { ...held, ...changes });
     if (next === held) return;
-    saved?.write({ ...next, error: null });
+    saved?.write({ ...next, offer: null, error: null });
     store.setState(next, true);
   }
 

@@ -28,10 +28,8 @@ export function BreakCard({ hasNetwork }) {
 
   return (
     <WorkCardFrame
-      status={t('status.on_break')}
-      statusColor="info"
       centre={<BreakDial endsAt={current.endsAt} plannedMin={current.plannedMin} />}
-      title={t('break.enjoy')}
+      title={t('break.running')}
       text={t('break.backAt', { time: format.time(current.endsAt) })}
       actions={hasNetwork && actions}
     />

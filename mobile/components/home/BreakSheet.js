@@ -1,13 +1,12 @@
 import { BREAK_OPTIONS } from '@sekka/core/rules/breaks.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../context/FormatContext.js';
 import { useApiMutation } from '../../hooks/useApiMutation.js';
-import { Button, ChoiceGroup, ChoiceRow, FieldError, Sheet, Text } from '../ui/index.js';
+import { Button, ChoiceGroup, FieldError, Hint, Sheet } from '../ui/index.js';
+import { BreakOption } from './BreakOption.js';
 
 export function BreakSheet({ minutesLeft, onClose }) {
   const { t } = useTranslation('home');
-  const format = useFormat();
   const [chosen, setChosen] = useState(BREAK_OPTIONS[0]);
   const start = useApiMutation('startBreak', { onSuccess: onClose });
   const fits = (minutes) => minutes <= minutesLeft;
@@ -28,25 +27,16 @@ export function BreakSheet({ minutesLeft, onClose }) {
     <Sheet title={t('break.title')} hint={t('break.left', { count: minutesLeft })} footer={footer} onClose={onClose}>
       <ChoiceGroup label={t('break.length')}>
         {BREAK_OPTIONS.map((minutes) => (
-          <ChoiceRow
+          <BreakOption
             key={minutes}
-            label={format.minutes(minutes)}
-            selected={minutes === chosen && fits(minutes)}
-            disabled={!fits(minutes)}
-            trailing={
-              !fits(minutes) && (
-                <Text variant="caption" color="quiet">
-                  {t('break.tooLong')}
-                </Text>
-              )
-            }
+            minutes={minutes}
+            fits={fits(minutes)}
+            selected={minutes === chosen}
             onPress={() => setChosen(minutes)}
           />
         ))}
       </ChoiceGroup>
-      <Text variant="small" color="quiet">
-        {t(BREAK_OPTIONS.some(fits) ? 'break.how' : 'break.renews')}
-      </Text>
+      <Hint>{t(BREAK_OPTIONS.some(fits) ? 'break.how' : 'break.renews')}</Hint>
     </Sheet>
   );
 }

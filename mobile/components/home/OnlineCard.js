@@ -41,7 +41,6 @@ export function OnlineCard({ captain, hasNetwork }) {
       <WorkCardFrame
         isLive
         status={t('status.online')}
-        statusColor="accent"
         centre={obstacle ? <RestingDisc icon={OBSTACLE_ICONS[obstacle]} color="warning" /> : <Beacon />}
         title={t(`online.${obstacle ?? 'looking'}.title`)}
         text={t(`online.${obstacle ?? 'looking'}.text`)}

@@ -1,11 +1,11 @@
 import { palettes } from '@sekka/core/design/tokens.js';
 import { View } from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext.js';
+import { Streets } from '../shell/Streets.js';
 import { Column, Dot, Row, Text } from '../ui/index.js';
-import { Streets } from './Streets.js';
 
 /** Home's main card. It turns near-black while the captain is online, which can be told from across the street. */
-export function WorkCardFrame({ isLive, status, statusColor = 'outline', centre, title, text, actions }) {
+export function WorkCardFrame({ isLive, status, centre, title, text, actions }) {
   const theme = useTheme();
   const styles = useStyles();
   const colors = isLive ? palettes.dark : theme.colors;
@@ -16,12 +16,14 @@ export function WorkCardFrame({ isLive, status, statusColor = 'outline', centre,
       <View style={styles.scene}>
         <Streets colors={colors} isNight={isLive || theme.dark} />
         {centre}
-        <Row gap="sm" style={[styles.status, surface]}>
-          <Dot color={statusColor} pulse={isLive} />
-          <Text variant="tag" color={ink} maxFontSizeMultiplier={1.2}>
-            {status}
-          </Text>
-        </Row>
+        {status && (
+          <Row gap="sm" style={[styles.status, surface]}>
+            <Dot color={isLive ? 'accent' : 'outline'} pulse={isLive} />
+            <Text variant="tag" color={ink} maxFontSizeMultiplier={1.2}>
+              {status}
+            </Text>
+          </Row>
+        )}
       </View>
       <Column gap="lg" style={styles.body}>
         <Column aria-live="polite" gap="xs" style={styles.words}>

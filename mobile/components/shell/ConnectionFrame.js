@@ -5,7 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { makeStyles } from '../../context/ThemeContext.js';
 import { useHasNetwork } from '../../hooks/useAppData.js';
 import { Icon, Row, Text } from '../ui/index.js';
-import { StopSharingLink } from './StopSharingLink.js';
+import { StopSharingButton } from './StopSharingButton.js';
 
 /** Puts the no-network banner above every screen. While it shows, it takes the status bar's inset from them. */
 export function ConnectionFrame({ children }) {
@@ -18,13 +18,13 @@ export function ConnectionFrame({ children }) {
     <View style={styles.fill}>
       {!hasNetwork && (
         <View role="alert" aria-live="polite" style={[styles.banner, { paddingTop: insets.top }]}>
-          <Row gap="sm" style={styles.words}>
+          <Row gap="xs" justify="center" style={styles.words}>
             <Icon name="cloud-offline" size={18} color="warning" />
-            <Text variant="label" color="warning">
+            <Text variant="label" color="warning" style={styles.shrinking}>
               {t('noInternet')}
             </Text>
           </Row>
-          <StopSharingLink color="text" />
+          <StopSharingButton variant="second" style={styles.stop} />
         </View>
       )}
       <SafeAreaInsetsContext value={insetsBelow}>
@@ -38,14 +38,14 @@ const useStyles = makeStyles(({ colors, space }) => ({
   fill: { flex: 1 },
   banner: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-around',
     columnGap: space.sm,
     paddingHorizontal: space.sm,
     borderBottomWidth: 1,
     borderBottomColor: `${colors.warning}40`,
     backgroundColor: colors.warningWash,
   },
-  words: { paddingVertical: space.sm },
+  words: { flex: 1, paddingVertical: space.sm },
+  shrinking: { flexShrink: 1 },
+  stop: { maxWidth: '62%', marginVertical: 6, paddingHorizontal: space.md },
 }));

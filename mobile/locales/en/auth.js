@@ -1,7 +1,7 @@
 export const auth = {
   languageName: 'English',
   phone: {
-    title: 'Welcome, captain',
+    title: 'Sekka Captain',
     text: 'Sign in or join with your mobile number.',
     number: 'Mobile number',
     inviteCode: 'Invite code (optional)',

@@ -44,10 +44,12 @@ export function VerifyScreen({ navigation }) {
         disabled={isLocked}
         onChangeText={verify.type}
       />
-      <FieldError>{describeProblem()}</FieldError>
-      {!isLocked && triesLeft < CODE.tries && (
-        <Pill tone="warning" label={t('verify.triesLeft', { count: triesLeft })} />
-      )}
+      <Row wrap gap="sm" justify="space-between">
+        <FieldError style={{ flexShrink: 1 }}>{describeProblem()}</FieldError>
+        {!isLocked && triesLeft < CODE.tries && (
+          <Pill tone="warning" label={t('verify.triesLeft', { count: triesLeft })} />
+        )}
+      </Row>
       <ResendLink resendAt={verify.resendAt} busy={verify.isResending} onPress={verify.resend} />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ConnectionFrame } from '../../components/shell/ConnectionFrame.js';
-import { StopSharingLink } from '../../components/shell/StopSharingLink.js';
+import { StopSharingButton } from '../../components/shell/StopSharingButton.js';
 import { Button, Card, EmptyState, Screen, Text } from '../../components/ui/index.js';
 import { useToast } from '../../context/DialogContext.js';
 import { useFormat } from '../../context/FormatContext.js';
@@ -27,7 +27,7 @@ export function MaintenanceScreen({ onRetry, onFinishDelivery }) {
     <>
       {onFinishDelivery && <Button label={t('finishDelivery')} onPress={onFinishDelivery} />}
       <Button variant="second" icon="refresh" label={t('retry')} busy={retry.isPending} onPress={check} />
-      {hasNetwork && <StopSharingLink />}
+      {hasNetwork && <StopSharingButton variant="quiet" />}
     </>
   );
 

@@ -6,6 +6,7 @@ import { Banner, Button, EmptyState, Screen, TextLink } from '../../components/u
 import { MessageLayer } from '../../context/DialogContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { makeStyles, useTheme } from '../../context/ThemeContext.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 
 /** Says why a permission is needed before the system asks for it, and how to give it after a refusal. */
 export function PermissionScreen() {
@@ -13,6 +14,7 @@ export function PermissionScreen() {
   const { adapters, permissions } = useServices();
   const { direction } = useTheme();
   const styles = useStyles();
+  const isShort = useIsShortScreen();
   const asking = useStore(permissions.store, (state) => state.asking);
   if (!asking) return null;
 
@@ -22,7 +24,6 @@ export function PermissionScreen() {
 
   const footer = (
     <>
-      {warning && <Banner tone="warning" text={t(`${kind}.${warning}`)} />}
       {needsSettings ? (
         <Button icon="settings-outline" label={t('openSettings')} onPress={() => adapters.permissions.openSettings()} />
       ) : (
@@ -42,7 +43,8 @@ export function PermissionScreen() {
       <SafeAreaProvider>
         <View dir={direction} style={styles.page}>
           <Screen form footer={footer}>
-            <EmptyState drawing={kind} title={t(`${kind}.title`)} text={t(`${kind}.why`)} />
+            <EmptyState compact={isShort} drawing={kind} title={t(`${kind}.title`)} text={t(`${kind}.why`)} />
+            {warning && <Banner tone="warning" text={t(`${kind}.${warning}`)} />}
           </Screen>
           <MessageLayer />
         </View>

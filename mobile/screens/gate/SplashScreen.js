@@ -6,7 +6,7 @@ import { makeStyles, useTheme } from '../../context/ThemeContext.js';
 const MARK_SIZE = 120;
 
 /** Takes over from the system's splash, with the mark where that had it, when there is no saved copy to open from. */
-export function SplashScreen({ error, onRetry, isWaiting = true }) {
+export function SplashScreen({ error, onRetry }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -25,7 +25,7 @@ export function SplashScreen({ error, onRetry, isWaiting = true }) {
         <Text role="heading" variant="headline">
           {t('appName')}
         </Text>
-        {isWaiting && <ActivityIndicator aria-label={t('loading')} color={colors.accentIcon} />}
+        <ActivityIndicator aria-label={t('loading')} color={colors.accentIcon} />
       </Column>
     </Column>
   );

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components/ui/Dialog.js';
 import { useOpenStore } from '../../hooks/gate/useUpdate.js';
-import { SplashScreen } from './SplashScreen.js';
 
 /** The alert cannot be closed. Only a delivery that is under way leads past it. */
 export function UpdateRequiredScreen({ onRetry, onFinishDelivery }) {
@@ -11,17 +10,14 @@ export function UpdateRequiredScreen({ onRetry, onFinishDelivery }) {
   const openStore = useOpenStore(() => setStoreFailed(true));
   const needsDirections = !openStore || storeFailed;
   return (
-    <>
-      <SplashScreen isWaiting={false} />
-      <Dialog
-        icon="cloud-download"
-        title={t('update.requiredTitle')}
-        text={t(needsDirections ? 'update.findInStore' : 'update.requiredText')}
-        confirmLabel={t(openStore ? 'update.now' : 'retry')}
-        cancellable={Boolean(onFinishDelivery)}
-        cancelLabel={t('finishDelivery')}
-        onAnswer={(confirmed) => (confirmed ? (openStore ?? onRetry)() : onFinishDelivery?.())}
-      />
-    </>
+    <Dialog
+      icon="cloud-download"
+      title={t('update.requiredTitle')}
+      text={t(needsDirections ? 'update.findInStore' : 'update.requiredText')}
+      confirmLabel={t(openStore ? 'update.now' : 'retry')}
+      cancellable={Boolean(onFinishDelivery)}
+      cancelLabel={t('finishDelivery')}
+      onAnswer={(confirmed) => (confirmed ? (openStore ?? onRetry)() : onFinishDelivery?.())}
+    />
   );
 }

@@ -1,0 +1,111 @@
+import { anOrder } from '../../test/doubles/records.js';
+import { elapse, startServices } from '../../test/doubles/startServices.js';
+
+const hasNetwork = ({ connectivity }) => connectivity.store.getState().online;
+
+describe('the socket', () => {
+  test('pings only when the line has been quiet', async () => {
+    const { server } = await startServices();
+    for (let frames = 0; frames < 5; frames += 1) {
+      await elapse(20_000);
+      server.change({});
+    }
+    expect(server.socket.sentOf('ping')).toHaveLength(0);
+
+    await elapse(60_000);
+    expect(server.socket.sentOf('ping')).toHaveLength(2);
+    expect(server.socket.attempts).toBe(1);
+  });
+
+  test('replaces a line that died without closing, and catches up on what it missed', async () => {
+    const { services, server } = await startServices({ state: { order: anOrder() } });
+    server.socket.silent = true;
+    server.state.order = null;
+    await elapse(35_000);
+
+    expect(server.socket.attempts).toBe(2);
+    expect(services.live.store.getState().order).toBeNull();
+  });
+
+  test('renews an expired token and comes back', async () => {
+    const { server } = await startServices();
+    server.expireToken();
+    server.socket.drop();
+    await elapse(1000);
+
+    expect(server.callsTo('refreshTokens')).toHaveLength(1);
+    expect(server.socket.isOpen()).toBe(true);
+  });
+
+  test('backs off while the server is away, and returns at once with the signal', async () => {
+    const { server, setSignal } = await startServices();
+    setSignal(false);
+    await elapse(120_000);
+    expect(server.socket.attempts).toBeGreaterThan(8);
+    expect(server.socket.attempts).toBeLessThan(22);
+
+    setSignal(true);
+    await elapse();
+    expect(server.socket.isOpen()).toBe(true);
+  });
+
+  test('reconnects on the next position while timers are paused off screen', async () => {
+    const { server, phone } = await startServices({ captain: { availability: 'online' } });
+    phone.setOnScreen(false);
+    server.socket.drop();
+    jest.clearAllTimers();
+    await elapse(3_600_000);
+    expect(server.socket.isOpen()).toBe(false);
+
+    phone.moveTo({ lat: 30, lng: 31 });
+    await elapse();
+    expect(server.socket.sentOf('location').at(-1)).toEqual({ lat: 30, lng: 31 });
+  });
+
+  test.each([
+    ['a resync', '{"type":"resync","data":{}}', 1],
+    ['a frame that breaks the contract', '{"type":"offer","data":{"id":7}}', 1],
+    ['text that is not JSON', '<html>', 1],
+    ['a frame from a newer server', '{"type":"novelty","data":{}}', 0],
+  ])('takes %s in its stride', async (_, text, catchUps) => {
+    const { services, server } = await startServices();
+    const before = server.callsTo('getState').length;
+    server.socket.pushText(text);
+    await elapse();
+
+    expect(server.callsTo('getState')).toHaveLength(before + catchUps);
+    expect(services.live.store.getState().offer).toBeNull();
+  });
+});
+
+describe('connectivity', () => {
+  test('is online when NetInfo says no but the server answers', async () => {
+    const { services, phone } = await startServices();
+    phone.reportNetwork(false);
+    await elapse();
+    expect(hasNetwork(services)).toBe(true);
+  });
+
+  test('is offline when NetInfo says yes but the server is silent, and recovers with no word from NetInfo', async () => {
+    const { services, server, phone } = await startServices({ signedIn: false });
+    const cameOnline = jest.fn();
+    services.connectivity.onOnline(cameOnline);
+    server.reachable = false;
+    await services.config.refresh();
+    phone.reportNetwork(true);
+    await elapse(60_000);
+    expect(hasNetwork(services)).toBe(false);
+
+    server.reachable = true;
+    await elapse(30_000);
+    expect(hasNetwork(services)).toBe(true);
+    expect(cameOnline).toHaveBeenCalledTimes(1);
+  });
+
+  test('makes no call in an idle hour', async () => {
+    const { server } = await startServices({ captain: { availability: 'online' } });
+    const before = server.calls.length;
+    await elapse(3_600_000);
+    expect(server.calls).toHaveLength(before);
+  });
+});

@@ -1,0 +1,61 @@
+import { expect, test, walk } from '../browser/walk.js';
+
+const NAMES = { ar: 'عبد الرحمن حسن', en: 'Youssef Adel' };
+
+walk((language) => {
+  const name = NAMES[language];
+
+  test('a day on Home', async ({ server, open, shot }) => {
+    const app = await open({ as: await server.newCaptain({ name }) });
+    await expect(app.text('home:offline.ready.title')).toBeVisible();
+    await shot('offline');
+
+    await app.button('home:goOnline').click();
+    await expect(app.text('home:online.looking.title')).toBeVisible();
+    await shot('online');
+
+    await app.phone.set({ gpsEnabled: false });
+    await expect(app.text('home:location.gps_off.title')).toBeVisible();
+    await shot('gps-off');
+
+    await app.phone.set({ gpsEnabled: true, network: false });
+    await expect(app.button('shell:stopSharing')).toBeVisible();
+    await shot('no-network');
+
+    await app.phone.set({ network: true });
+    await app.button('home:break.open').click();
+    await app.button('home:break.start').click();
+    await expect(app.text('home:break.running')).toBeVisible();
+    await shot('on-break');
+
+    await app.button('home:break.end').click();
+    await app.button('home:break.open').click();
+    await expect(app.text('home:break.tooLong')).toBeVisible();
+    await shot('break-sheet');
+  });
+
+  test('what keeps a captain offline', async ({ server, open, shot }) => {
+    const untrained = await open({ as: await server.newCaptain({ name, trainingPassed: false }) });
+    await expect(untrained.text('home:training.title')).toBeVisible();
+    await shot('untrained');
+
+    const captain = await server.newCaptain({ name });
+    const app = await open({
+      as: captain,
+      phone: { permissions: { location: 'undetermined' }, answers: { location: 'denied' } },
+    });
+    await app.button('home:goOnline').click();
+    await expect(app.text('permissions:location.title')).toBeVisible();
+    await shot('permission');
+
+    await app.button('continue').click();
+    await expect(app.button('openSettings')).toBeVisible();
+    await shot('permission-refused');
+    await app.button('notNow').click();
+
+    const reason = { ar: 'فيه كاش متورّدش من أسبوعين.', en: 'Cash has not been handed in for two weeks.' }[language];
+    await server.ops.opsSuspendCaptain({ params: captain, body: { reason } });
+    await expect(app.text('home:suspended.title')).toBeVisible();
+    await shot('suspended');
+  });
+});
