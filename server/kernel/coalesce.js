@@ -8,7 +8,9 @@ export function coalesce(work) {
   function run(key) {
     const lane = { next: null };
     lanes.set(key, lane);
-    lane.running = work(key).finally(() => lane.next || lanes.delete(key));
+    lane.running = work(key).finally(() => {
+      if (!lane.next) lanes.delete(key);
+    });
     return lane.running;
   }
 
