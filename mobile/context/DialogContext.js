@@ -19,8 +19,9 @@ export function DialogProvider({ children }) {
 
 function Messages({ layer }) {
   const { store, hideToast } = useContext(MessagesContext);
-  const { dialogs, toast, layers } = useStore(store);
+  const { cover, dialogs, toast, layers } = useStore(store);
   if (layers.at(-1) !== layer) return null;
+  if (cover) return cover;
   const dialog = dialogs.find(({ blocking }) => blocking) ?? dialogs[0];
   return (
     <>
@@ -36,6 +37,15 @@ export function MessageLayer() {
   const { addLayer } = useContext(MessagesContext);
   useEffect(() => addLayer(layer), [addLayer, layer]);
   return <Messages layer={layer} />;
+}
+
+/** Draws a modal above everything, an open sheet included. Dialogs and toasts wait until it is null again. */
+export function useCover(cover) {
+  const { store } = useContext(MessagesContext);
+  useEffect(() => {
+    store.setState({ cover });
+    return () => store.setState({ cover: null });
+  }, [cover, store]);
 }
 
 export const useDialog = () => useContext(MessagesContext).dialog;

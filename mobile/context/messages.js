@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-/** The waiting dialogs, the current toast, and the open modals, of which the last one draws them. */
+/** The waiting dialogs, the current toast and cover, and the open modals, of which the last one draws them. */
 export function createMessages() {
-  const store = createStore(() => ({ dialogs: [], toast: null, layers: [] }));
+  const store = createStore(() => ({ dialogs: [], toast: null, cover: null, layers: [] }));
   let toastCount = 0;
 
   function add(list, entry) {

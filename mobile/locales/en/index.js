@@ -1,6 +1,8 @@
 export { auth } from './auth.js';
 export { common } from './common.js';
+export { delivery } from './delivery.js';
 export { home } from './home.js';
+export { offer } from './offer.js';
 export { outbox } from './outbox.js';
 export { outside } from './outside.js';
 export { permissions } from './permissions.js';

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../context/FormatContext.js';
+import { useDelivery } from '../../hooks/delivery/useDelivery.js';
+import { moneyOf } from '../../services/delivery/cash.js';
+import { EntryPill } from '../outbox/EntryPill.js';
+import { Button, Card, CardHeading, Money } from '../ui/index.js';
+import { RefusedEntries } from './OrderEntries.js';
+import { OrderRoute } from './OrderRoute.js';
+import { outcomeOf } from './outcome.js';
+import { CashDue } from './TaskCard.js';
+
+function InHand({ order, pill, onOpen }) {
+  const { t } = useTranslation('delivery');
+  const format = useFormat();
+  const number = t('orderNumber', { number: format.ltr(order.externalId) });
+  return (
+    <Card>
+      <CardHeading icon="bag-handle" tone="accent" title={t(`task.${order.status}`)} meta={number} trailing={pill} />
+      <OrderRoute order={order} />
+      <CashDue order={order} />
+      <Button icon="arrow-forward" label={t('resume')} onPress={onOpen} />
+    </Card>
+  );
+}
+
+function Finished({ order, phase, pill, onOpen }) {
+  const { t } = useTranslation('delivery');
+  const { name, ...look } = outcomeOf(order, phase);
+  const trailing = phase === 'closed' ? <Money signed egp={moneyOf(order).keptEgp} /> : pill;
+  return (
+    <Card onPress={onOpen}>
+      <CardHeading {...look} title={t(`outcome.${name}`)} meta={order.storeName} trailing={trailing} />
+    </Card>
+  );
+}
+
+/** Home's way back to the order in hand, or to one whose end has not been seen. Otherwise it draws nothing. */
+export function ActiveOrderCard() {
+  const navigation = useNavigation();
+  const { order, phase, entries } = useDelivery();
+  const unsent = entries.find(({ state }) => state !== 'confirmed');
+  const Summary = phase === 'active' ? InHand : Finished;
+  return (
+    <>
+      <RefusedEntries onSupport={() => navigation.navigate('Chat')} />
+      {order && (
+        <Summary
+          order={order}
+          phase={phase}
+          pill={unsent && <EntryPill state={unsent.state} />}
+          onOpen={() => navigation.navigate('Delivery')}
+        />
+      )}
+    </>
+  );
+}

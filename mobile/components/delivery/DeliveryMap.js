@@ -1,0 +1,104 @@
+import { destinationOf, dropOf, storeOf } from '@sekka/core/rules/orderSteps.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFormat } from '../../context/FormatContext.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { makeStyles, useTheme } from '../../context/ThemeContext.js';
+import { useKmTo, usePosition } from '../../hooks/delivery/usePosition.js';
+import { Button, IconButton, Row, Text } from '../ui/index.js';
+import { MapPin } from './MapPin.js';
+import { PinPlan } from './PinPlan.js';
+
+const LIP = 22;
+const SHORT_PHONE = 700;
+const NEARBY_KM = 0.1;
+
+/** Our own plan shows until the tiles have loaded, and again if they fail. */
+function Pins({ order, targetId, padding }) {
+  const { t } = useTranslation('delivery');
+  const { MapView } = useServices().adapters;
+  const { dark } = useTheme();
+  const styles = useStyles();
+  const captain = usePosition();
+  const [hasTiles, setHasTiles] = useState(false);
+
+  const places = { ...(captain && { captain }), store: storeOf(order), customer: dropOf(order) };
+  const pins = Object.entries(places).map(([id, place]) => ({
+    id,
+    ...place,
+    element: <MapPin id={id} label={t(`map.${id}`)} />,
+  }));
+
+  return (
+    <>
+      {MapView && (
+        <View aria-hidden={!hasTiles} style={[StyleSheet.absoluteFill, styles.tiles, !hasTiles && styles.unseen]}>
+          <MapView
+            pins={pins}
+            dark={dark}
+            padding={padding}
+            onReady={() => setHasTiles(true)}
+            onFail={() => setHasTiles(false)}
+          />
+        </View>
+      )}
+      {!hasTiles && <PinPlan pins={pins} targetId={targetId} padding={{ ...padding, bottom: padding.bottom + LIP }} />}
+    </>
+  );
+}
+
+/** The top of the delivery screen, with the edge of the panel that overlaps it. `action` sits opposite the way back. */
+export function DeliveryMap({ order, action, onBack, onNavigate }) {
+  const { t } = useTranslation('delivery');
+  const format = useFormat();
+  const { space } = useTheme();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const destination = destinationOf(order);
+  const km = useKmTo(destination);
+  const isShort = height < SHORT_PHONE;
+
+  return (
+    <View style={[styles.map, { height: top + height * (isShort ? 0.3 : 0.34) }]}>
+      <Pins
+        order={order}
+        targetId={destination.place}
+        padding={{ top: top + (isShort ? 28 : 44), right: 88, bottom: isShort ? 52 : 64, left: 88 }}
+      />
+      <Row justify="space-between" style={[styles.controls, { marginTop: top + space.md }]}>
+        <IconButton icon="arrow-back" label={t('back')} style={styles.floating} onPress={onBack} />
+        {action}
+      </Row>
+      <View style={styles.lip} />
+      <Row justify="space-between" align="flex-end" style={styles.controls}>
+        <Text variant="tag" color="quiet" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.distance}>
+          {km !== null && (km < NEARBY_KM ? t('map.nearby') : t('map.away', { distance: format.km(km) }))}
+        </Text>
+        <Button compact pill variant="second" icon="navigate" label={t('navigate')} onPress={onNavigate} />
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, dark, radius, shadow, space }) => ({
+  map: { justifyContent: 'space-between', backgroundColor: dark ? colors.fill : colors.track },
+  // The map's logo and attribution, at its foot, must stay in view.
+  tiles: { bottom: LIP },
+  unseen: { opacity: 0 },
+  controls: { paddingHorizontal: space.lg, pointerEvents: 'box-none' },
+  floating: { backgroundColor: colors.card, boxShadow: shadow.raised },
+  distance: { flexShrink: 1, marginStart: space.sm },
+  lip: {
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    bottom: -1,
+    height: LIP + 3,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.page,
+  },
+}));

@@ -1,0 +1,66 @@
+import { callsMissing, waitEndsAt } from '@sekka/core/rules/orderSteps.js';
+import { MINUTE, SECOND } from '@sekka/core/rules/time.js';
+import { useTranslation } from 'react-i18next';
+import { useDialog } from '../../context/DialogContext.js';
+import { useFormat } from '../../context/FormatContext.js';
+import { useConfig } from '../../hooks/useAppData.js';
+import { useCountdown } from '../../hooks/useCountdown.js';
+import { Button, Card, Column, Pill, Row, Text } from '../ui/index.js';
+import { CountdownRing } from './CountdownRing.js';
+
+/** The wait for a customer who does not answer. The return opens when it ends, and asks first for any missing call. */
+export function WaitCard({ order, onCall, onReturn }) {
+  const { t } = useTranslation('delivery');
+  const format = useFormat();
+  const dialog = useDialog();
+  const config = useConfig();
+  const seconds = useCountdown(waitEndsAt(order, config));
+  const missing = callsMissing(order, config);
+  const time = format.countdown(seconds * SECOND);
+
+  async function startReturn() {
+    const [topic, icon, proceed] = missing ? ['callFirst', 'call', onCall] : ['confirm', 'arrow-undo', onReturn];
+    const say = (part) => t(`wait.${topic}.${part}`, { count: missing });
+    if (await dialog.confirm({ icon, title: say('title'), text: say('text'), confirmLabel: say('action') })) proceed();
+  }
+
+  return (
+    <Card>
+      <Row gap="lg">
+        <CountdownRing
+          size={88}
+          seconds={seconds}
+          total={(config.waitMinutes * MINUTE) / SECOND}
+          label={t('wait.left', { time })}
+        >
+          <Text tabular variant="heading" maxFontSizeMultiplier={1.1}>
+            {time}
+          </Text>
+        </CountdownRing>
+        <Column grow gap="xs">
+          <Text variant="strong">{t(seconds ? 'wait.title' : 'wait.over')}</Text>
+          <Text variant="small" color="quiet">
+            {t(seconds || missing ? 'wait.keepCalling' : 'wait.mayReturn')}
+          </Text>
+          <Pill
+            icon={missing ? 'call' : 'checkmark-circle'}
+            tone={missing ? 'warning' : 'success'}
+            label={
+              missing
+                ? t('wait.calls', { made: order.callsCount, needed: config.minCalls })
+                : t('wait.called', { count: order.callsCount })
+            }
+          />
+        </Column>
+      </Row>
+      <Button
+        compact
+        variant="second"
+        icon="arrow-undo"
+        label={t('wait.return')}
+        disabled={seconds > 0}
+        onPress={startReturn}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { outcomeOf } from '../../components/delivery/outcome.js';
+import { useDialog } from '../../context/DialogContext.js';
+import { useFormat } from '../../context/FormatContext.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { ignore } from '../../utils/ignore.js';
+
+/** Opens an order as it becomes the captain's, and tells of a cancellation on whatever screen is in front. */
+export function useDeliveryNews() {
+  const { t } = useTranslation('delivery');
+  const { delivery } = useServices();
+  const { money } = useFormat();
+  const navigation = useNavigation();
+  const dialog = useDialog();
+
+  const onChange = useEffectEvent(({ phase }, before) => {
+    if (phase === 'active' && before.phase !== 'active') navigation.navigate('Delivery', undefined, { pop: true });
+  });
+
+  const onCancelled = useEffectEvent((order) => {
+    notificationAsync(NotificationFeedbackType.Error).catch(ignore);
+    if (order.status === 'returning') {
+      const text = t('cancelledEnRoute', { amount: money(order.netEarningEgp) });
+      dialog.alert({ tone: 'warning', icon: 'arrow-undo', title: t('outcome.cancelled'), text });
+    } else if (navigation.getCurrentRoute().name !== 'Delivery') {
+      const { name, ...look } = outcomeOf(order, 'closed');
+      const text = order.paidEgp ? t('cancelledPay', { amount: money(order.paidEgp) }) : t('unpaid');
+      dialog.alert({ ...look, title: t(`outcome.${name}`), text });
+    }
+  });
+
+  useEffect(() => delivery.store.subscribe((state, before) => onChange(state, before)), [delivery]);
+  useEffect(() => delivery.onCancelled((order) => onCancelled(order)), [delivery]);
+}

@@ -1,0 +1,22 @@
+export const offer = {
+  title: 'طلب جديد',
+  youKeep: 'صافي ليك',
+  afterCommission: 'الأجرة {{earning}}، ناقص {{commission}} عمولة',
+  secondsLeft_zero: 'الوقت خلص',
+  secondsLeft_one: 'فاضل ثانية',
+  secondsLeft_two: 'فاضل ثانيتين',
+  secondsLeft_few: 'فاضل {{count}} ثواني',
+  secondsLeft_many: 'فاضل {{count}} ثانية',
+  secondsLeft_other: 'فاضل {{count}} ثانية',
+  payStore: 'هتدفع للمحل',
+  collect: 'هتحصّل من العميل',
+  accept: 'اقبل الطلب',
+  decline: 'ارفض',
+  noSignal: 'ردّك موصلش. دوّر على شبكة واقبل تاني قبل ما الوقت يخلص.',
+  lost: {
+    missed: 'فاتك طلب: وقته خلص.',
+    withdrawn: 'الطلب ده مبقاش متاح، ومش هيتحسب عليك.',
+    unconfirmed: 'معرفناش نأكّد الطلب. لو بقى بتاعك هيفتح أول ما الشبكة ترجع.',
+  },
+  notification: { title: 'طلب جديد: صافي ليك {{amount}}', body: '{{store}} · {{distance}}' },
+};
