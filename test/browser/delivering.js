@@ -7,7 +7,7 @@ export const ON_THE_WAY = { lat: HOME_POSITION.lat + 0.003, lng: HOME_POSITION.l
 
 /** The app of a captain who is waiting for orders. */
 export async function openOnline({ server, open }) {
-  await server.ops.opsUpdateConfig({ body: { commissionPct: 10 } });
+  await server.ops.opsUpdateSettings({ body: { commissionPct: 10 } });
   const captain = await (await server.newCaptain()).goOnline(ON_THE_WAY);
   const app = await open({ as: captain, phone: { position: ON_THE_WAY } });
   await expect(app.button('home:goOffline')).toBeVisible();
@@ -16,7 +16,7 @@ export async function openOnline({ server, open }) {
 
 /** The app of a captain whose order, posted with `fields`, has reached `status`. */
 export async function openDelivery({ server, open }, status = 'accepted', fields = {}) {
-  await server.ops.opsUpdateConfig({ body: { commissionPct: 10 } });
+  await server.ops.opsUpdateSettings({ body: { commissionPct: 10 } });
   const captain = await server.newCaptain();
   const accepted = await acceptedOrder(server, captain, fields);
   const order = status === 'accepted' ? accepted : await stepTo(captain, accepted, status);
