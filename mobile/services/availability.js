@@ -2,8 +2,8 @@ import { isOlder } from '@sekka/core/rules/gate.js';
 import { createStore } from 'zustand/vanilla';
 import { backoffMs, createAlarm } from '../utils/retry.js';
 
-function availabilityOf({ captain, order, break: currentBreak }, isLeaving) {
-  if (order) return 'on_delivery';
+function availabilityOf({ captain, order, break: currentBreak }, isLeaving, lastOrderId) {
+  if (order) return order.id === lastOrderId ? 'offline' : 'on_delivery';
   if (isLeaving || captain?.status !== 'approved' || captain.availability === 'offline') return 'offline';
   if (captain.availability === 'on_delivery' && captain.offlineAfterOrder) return 'offline';
   return currentBreak ? 'on_break' : 'online';
@@ -19,9 +19,13 @@ export function createAvailability({ adapters, api, config, connectivity, live, 
   let failures = 0;
   let sending = null;
   let saved = null;
+  let lastOrderId = null;
 
   const update = (isLeaving = store.getState().isLeaving) =>
-    store.setState({ isLeaving, availability: saved ? availabilityOf(live.store.getState(), isLeaving) : 'offline' });
+    store.setState({
+      isLeaving,
+      availability: saved ? availabilityOf(live.store.getState(), isLeaving, lastOrderId) : 'offline',
+    });
 
   function setLeaving(isLeaving) {
     update(isLeaving);
@@ -74,6 +78,13 @@ export function createAvailability({ adapters, api, config, connectivity, live, 
   return {
     store,
     goOffline,
+
+    /** Names an order that is finished on this phone alone, after which the captain chose to stop; or null. */
+    setLastOrder(id) {
+      if (id === lastOrderId) return;
+      lastOrderId = id;
+      update();
+    },
 
     /** Rejects with the ApiError if the server says no or cannot be reached. */
     async goOnline() {

@@ -9,7 +9,10 @@ export function serverWithOrder(fields) {
   server.setOrder = (changes) => {
     const order = (server.order = { ...server.order, ...changes });
     const afterwards = server.state.captain.offlineAfterOrder ? 'offline' : 'online';
-    server.change({ order: isActive(order) ? order : null, captain: { availability: isActive(order) ? 'on_delivery' : afterwards } });
+    server.change({
+      order: isActive(order) ? order : null,
+      captain: { availability: isActive(order) ? 'on_delivery' : afterwards },
+    });
     return order;
   };
 

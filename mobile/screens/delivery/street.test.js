@@ -12,7 +12,14 @@ const cancelled = (fields) => ({ status: 'cancelled', cancelledAt: inSeconds(0),
 
 test('Navigate leads to the store, the customer, and the store again on a return', async () => {
   const { phone, server } = await renderDelivery();
-  const trip = { accepted: STORE, at_store: STORE, picked_up: DOOR, at_customer: DOOR, no_answer_wait: DOOR, returning: STORE };
+  const trip = {
+    accepted: STORE,
+    at_store: STORE,
+    picked_up: DOOR,
+    at_customer: DOOR,
+    no_answer_wait: DOOR,
+    returning: STORE,
+  };
   for (const [status, place] of Object.entries(trip)) {
     await happen(() => server.setOrder({ status }));
     await tap('Navigate');
@@ -45,7 +52,11 @@ test('our own pins show until the tiles load, and again when they fail', async (
   phone.adapters.MapView = (props) => <View testID="tiles" {...props} />;
   await restart();
   const tiles = () => screen.getByTestId('tiles', { includeHiddenElements: true }).props;
-  expect(tiles().pins.map(({ id }) => id).sort()).toEqual(['captain', 'customer', 'store']);
+  expect(
+    tiles()
+      .pins.map(({ id }) => id)
+      .sort(),
+  ).toEqual(['captain', 'customer', 'store']);
   expect(screen.queryByTestId('tiles')).toBeNull();
   await happen(tiles().onReady);
   expect(screen.getByTestId('tiles')).toBeVisible();

@@ -1,5 +1,6 @@
 import { breakMinutesLeft } from '@sekka/core/rules/breaks.js';
 import { useTranslation } from 'react-i18next';
+import { ActiveOrderCard } from '../../components/delivery/ActiveOrderCard.js';
 import { BreakCard } from '../../components/home/BreakCard.js';
 import { GreetingCapsule } from '../../components/home/GreetingCapsule.js';
 import { LocationProblem } from '../../components/home/LocationProblem.js';
@@ -40,6 +41,7 @@ export function HomeScreen({ navigation }) {
       )}
       {!captain.trainingPassed && <TrainingBanner onPress={() => navigation.navigate('Training')} />}
       <LocationProblem />
+      <ActiveOrderCard />
       {WorkCard && <WorkCard captain={captain} hasNetwork={hasNetwork} />}
       <SavedDataLine />
       <Row gap="gap">

@@ -41,13 +41,16 @@ test('it counts down from 30 and ends as missed, with no word from the server', 
   expect(phone.sounding).toBe(false);
 });
 
-test('it covers an open sheet, which is still there after a decline', async () => {
-  const { answers } = await offered(() => tap('Break'));
+test('it covers an open modal, which is still there after a decline', async () => {
+  const { answers } = await offered(({ phone, services }) => {
+    phone.permissions.camera = 'undetermined';
+    return happen(() => services.permissions.ask('camera'));
+  });
   await wait(1000);
   await tap('Decline');
   expect(answers()).toEqual(['declined']);
   expect(screen.queryByText('New order')).toBeNull();
-  expect(screen.getAllByRole('radio')).toHaveLength(4);
+  expect(screen.getByRole('button', { name: 'Not now' })).toBeOnTheScreen();
 });
 
 test('off screen it is a notification on the offer channel, which goes when the offer is withdrawn', async () => {

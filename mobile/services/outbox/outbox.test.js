@@ -181,7 +181,7 @@ test('a storage that cannot be read at launch is not written over, and is read a
   const { getItem } = storage;
   before.setSignal(false);
   await before.add('at_store');
-  storage.getItem = failing(new Error('Busy'));
+  storage.getItem = (key) => (key.startsWith('outbox') ? Promise.reject(new Error('Busy')) : getItem(key));
 
   const { add, sent, setSignal } = await before.restart();
   setSignal(true);
