@@ -2,8 +2,9 @@ import { isOlder } from '@sekka/core/rules/gate.js';
 import { createStore } from 'zustand/vanilla';
 import { backoffMs, createAlarm } from '../utils/retry.js';
 
-function availabilityOf({ captain, order, break: currentBreak }, isLeaving, lastOrderId) {
-  if (order) return order.id === lastOrderId ? 'offline' : 'on_delivery';
+function availabilityOf({ captain, order, break: currentBreak }, { isLeaving, finishedOrder }) {
+  if (order && order.id !== finishedOrder?.id) return 'on_delivery';
+  if (order && finishedOrder.isLast) return 'offline';
   if (isLeaving || captain?.status !== 'approved' || captain.availability === 'offline') return 'offline';
   if (captain.availability === 'on_delivery' && captain.offlineAfterOrder) return 'offline';
   return currentBreak ? 'on_break' : 'online';
@@ -14,21 +15,19 @@ function availabilityOf({ captain, order, break: currentBreak }, isLeaving, last
  * until the server has heard it.
  */
 export function createAvailability({ adapters, api, config, connectivity, live, storage }) {
-  const store = createStore(() => ({ availability: 'offline', isLeaving: false }));
+  const store = createStore(() => ({ availability: 'offline', isLeaving: false, finishedOrder: null }));
   const retry = createAlarm();
   let failures = 0;
   let sending = null;
   let saved = null;
-  let lastOrderId = null;
 
-  const update = (isLeaving = store.getState().isLeaving) =>
-    store.setState({
-      isLeaving,
-      availability: saved ? availabilityOf(live.store.getState(), isLeaving, lastOrderId) : 'offline',
-    });
+  function update(changes) {
+    const state = { ...store.getState(), ...changes };
+    store.setState({ ...state, availability: saved ? availabilityOf(live.store.getState(), state) : 'offline' });
+  }
 
   function setLeaving(isLeaving) {
-    update(isLeaving);
+    update({ isLeaving });
     return isLeaving ? saved?.write(true) : saved?.remove();
   }
 
@@ -79,12 +78,11 @@ export function createAvailability({ adapters, api, config, connectivity, live, 
     store,
     goOffline,
 
-    /** Names an order that is finished on this phone alone, after which the captain chose to stop; or null. */
-    setLastOrder(id) {
-      if (id === lastOrderId) return;
-      lastOrderId = id;
-      update();
-    },
+    /**
+     * `{ id, isLast }` of an order that is finished on this phone alone, or null. It no longer keeps the captain from
+     * going offline, and `isLast` says that they have already chosen to.
+     */
+    setFinishedOrder: (finishedOrder) => update({ finishedOrder }),
 
     /** Rejects with the ApiError if the server says no or cannot be reached. */
     async goOnline() {
@@ -115,7 +113,7 @@ export function createAvailability({ adapters, api, config, connectivity, live, 
       const record = saved;
       saved = null;
       retry.clear();
-      update(false);
+      update(store.getInitialState());
       if (signedOut) await record?.remove();
     },
   };

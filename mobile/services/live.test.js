@@ -1,4 +1,6 @@
+import { REPLAYED_HEADER } from '@sekka/core/contract/general.js';
 import fc from 'fast-check';
+import { createMemoryServer } from '../../test/doubles/memoryServer.js';
 import { anOffer, anOrder, inSeconds } from '../../test/doubles/records.js';
 import { elapse, startServices } from '../../test/doubles/startServices.js';
 
@@ -46,6 +48,19 @@ test('a slow reply does not undo what a frame has said since', async () => {
     return { ...order, status: 'at_store' };
   });
   await services.api.takeStep({ params: order, body: { status: 'at_store' } });
+  expect(heldBy(services).order).toBeNull();
+});
+
+test('the remembered answer to a repeated step does not bring back an order that has ended', async () => {
+  const order = anOrder({ status: 'at_store' });
+  const server = createMemoryServer({ handlers: { takeStep: order } });
+  async function http(request) {
+    const reply = await server.http(request);
+    if (request.url.endsWith('/steps')) reply.headers[REPLAYED_HEADER] = 'true';
+    return reply;
+  }
+  const { services } = await startServices({ server: { ...server, http } });
+  await services.api.takeStep({ params: order, body: { status: 'at_store' }, idempotencyKey: 'again' });
   expect(heldBy(services).order).toBeNull();
 });
 

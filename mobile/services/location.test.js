@@ -96,6 +96,17 @@ test('a wish to go offline that meets an accepted order waits for that order', a
   expect(isSharing(phone)).toBe(true);
 });
 
+test('a captain who has finished an order with no signal can stop sharing', async () => {
+  const { services, phone, setSignal } = await startServices({
+    captain: { availability: 'on_delivery' },
+    state: { order: anOrder({ status: 'at_customer' }) },
+  });
+  setSignal(false);
+  await services.delivery.takeStep({ status: 'delivered', photoUri: 'file:///door.jpg', cashEgp: 250 });
+  await services.availability.goOffline();
+  expect(isSharing(phone)).toBe(false);
+});
+
 test('an app that must be updated leaves dispatch, at once or after the order in hand', async () => {
   const free = await startServices(ONLINE);
   const busy = await startServices({ captain: { availability: 'on_delivery' }, state: { order: anOrder() } });

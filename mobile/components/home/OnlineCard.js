@@ -10,14 +10,21 @@ import { Beacon, RestingDisc } from './Discs.js';
 import { GoOfflineButton } from './GoOfflineButton.js';
 import { WorkCardFrame } from './WorkCardFrame.js';
 
-const OBSTACLE_ICONS = { noNetwork: 'cloud-offline', noPosition: 'location-outline', connecting: 'sync' };
+const OBSTACLE_ICONS = {
+  noNetwork: 'cloud-offline',
+  noPosition: 'location-outline',
+  connecting: 'sync',
+  uploading: 'cloud-upload',
+};
 
 /** The card says that it is looking for orders only while an offer could really arrive. */
 function useObstacle(hasNetwork) {
   const { location, realtime } = useServices();
   const isConnected = useStore(realtime.store, (state) => state.connected);
   const isUnseen = useStore(location.store, ({ problem }) => problem !== null && problem !== 'approximate');
+  const hasUnsentOrder = useLive((live) => live.order !== null);
   if (!hasNetwork) return 'noNetwork';
+  if (hasUnsentOrder) return 'uploading';
   if (isUnseen) return 'noPosition';
   return isConnected ? null : 'connecting';
 }

@@ -66,7 +66,7 @@ export function createDelivery(services) {
 
   [held, live, outbox].forEach((source) => source.store.subscribe(publish));
   store.subscribe(({ order, phase, offlineAfterOrder }) =>
-    availability.setLastOrder(offlineAfterOrder && phase !== 'active' ? order.id : null),
+    availability.setFinishedOrder(order && phase !== 'active' ? { id: order.id, isLast: offlineAfterOrder } : null),
   );
   held.store.subscribe(({ order, isOver }, before) => isOver && before.order && !before.isOver && tidyUpAfter(order));
 
