@@ -1,4 +1,5 @@
 import { percentOf } from './money.js';
+import { isCompletion } from './orderSteps.js';
 
 /**
  * What an order puts in the ledger, as `{ type, reason, amountPiastres }` rows. An `order` is in piastres here, with
@@ -17,7 +18,7 @@ export const keptOf = (order, earnedPiastres) => earnedPiastres - commissionOn(o
 
 /** The gross pay for an order that ended at `stage`: all of it once delivered or returned, a share at the store. */
 export function earnedAt(stage, order, { storeCancelPayPct }) {
-  if (stage === 'delivered' || stage === 'returned') return order.earningPiastres;
+  if (isCompletion(stage)) return order.earningPiastres;
   return stage === 'at_store' ? percentOf(order.earningPiastres, storeCancelPayPct) : 0;
 }
 

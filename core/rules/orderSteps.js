@@ -26,17 +26,20 @@ export const nextSteps = (order) => NEXT_STEPS[order.status] ?? [];
 export const canStep = (order, status) => nextSteps(order).includes(status);
 export const needsPhoto = (status) => status in PHOTO_FIELDS;
 
+/** Delivered or returned: the steps that close an order, confirm cash and pay in full. */
+export const isCompletion = (status) => status in CASH_FIELDS;
+
 /** A captain has the order and has not finished it. */
 export const isActive = (order) => order.status in NEXT_STEPS;
 export const isBeforePickup = (order) => order.status === 'accepted' || order.status === 'at_store';
 export const isBoundForCustomer = (order) => order.status === 'picked_up' || AT_THE_DOOR.includes(order.status);
 
 /** What the customer should pay on delivery, or the store refund on return. Null for a step with no cash. */
-export const expectedCashEgp = (order, status) => (status in CASH_FIELDS ? order[CASH_FIELDS[status]] : null);
+export const expectedCashEgp = (order, status) => (isCompletion(status) ? order[CASH_FIELDS[status]] : null);
 
 /** The cash that a step confirms: the expected amount unless it names another. */
 export const confirmedCashEgp = (order, { status, cashEgp }) =>
-  status in CASH_FIELDS ? (cashEgp ?? expectedCashEgp(order, status)) : null;
+  isCompletion(status) ? (cashEgp ?? expectedCashEgp(order, status)) : null;
 
 export const cashDiffers = (order, step) =>
   toPiastres(confirmedCashEgp(order, step)) !== toPiastres(expectedCashEgp(order, step.status));
@@ -69,7 +72,7 @@ export function stepChanges(order, step) {
     status,
     ...(needsPhoto(status) && { [PHOTO_FIELDS[status]]: fileKey }),
     ...(status === 'no_answer_wait' && { waitStartedAt: occurredAt }),
-    ...(status in CASH_FIELDS && { cashConfirmedEgp: confirmedCashEgp(order, step), closedAt: occurredAt }),
+    ...(isCompletion(status) && { cashConfirmedEgp: confirmedCashEgp(order, step), closedAt: occurredAt }),
   };
 }
 

@@ -154,10 +154,10 @@ export const errors = {
     en: 'This order has not been picked up. Cancel or release it instead.',
     ar: 'الطلب ده لسه متستلمش من المحل. الغيه أو اسحبه من الكابتن.',
   },
-  order_picked_up: {
+  order_still_open: {
     status: 409,
-    en: 'The captain has picked this order up, so settle it as delivered or returned.',
-    ar: 'الكابتن استلم الطلب ده، فلازم يتسوّى على إنه اتسلّم أو رجع.',
+    en: 'The captain still has this order, so it can be settled only as delivered or returned.',
+    ar: 'الطلب لسه مع الكابتن، فينفع يتسوّى بس على إنه اتسلّم أو رجع.',
   },
   nothing_to_settle: {
     status: 409,

@@ -7,9 +7,25 @@ export const up = (knex) =>
       area_id uuid not null references areas,
       lat double precision,
       lng double precision,
-      seen_at timestamptz not null
+      seen_at timestamptz not null,
+      -- The delivery whose trail is being kept.
+      order_id uuid,
+      -- How this position compares with the one before it, which an update cannot otherwise return.
+      resumed boolean not null default false,
+      moved boolean not null default false
     ) with (fillfactor = 50);
     create index on positions (area_id);
+
+    -- Written with each batch of positions, which foreign keys would slow down and make wait for other locks.
+    create table trail_points (
+      order_id uuid not null,
+      captain_id uuid not null,
+      lat double precision not null,
+      lng double precision not null,
+      seen_at timestamptz not null
+    );
+    create index on trail_points (order_id);
+    create index on trail_points (seen_at);
 
     create table online_spans (
       id bigint generated always as identity primary key,
@@ -33,4 +49,4 @@ export const up = (knex) =>
     create index on breaks (captain_id, cairo_date);
   `);
 
-export const down = (knex) => knex.raw('drop table breaks, online_spans, positions');
+export const down = (knex) => knex.raw('drop table breaks, online_spans, trail_points, positions');

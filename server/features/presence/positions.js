@@ -2,7 +2,7 @@ import { coalesce } from '../../kernel/coalesce.js';
 import { positionQueries } from './queries.js';
 
 /** Keeps each captain's newest position in memory, and writes them all in one statement. */
-export function createPositions({ db, clock, events }) {
+export function createPositions({ db, clock, events, settings }) {
   const queries = positionQueries(db);
   let unsaved = new Map();
 
@@ -17,7 +17,8 @@ export function createPositions({ db, clock, events }) {
       columns.lngs.push(lng);
       columns.times.push(time);
     }
-    await queries.save(columns);
+    const areaIds = await queries.save(columns, settings.current().positionMaxAgeSeconds);
+    await events.emit('positions.resumed', { areaIds });
   }
 
   events.on('captain.area_changing', ({ captain, areaId }) => queries.setArea(captain.id, areaId));

@@ -1,18 +1,37 @@
+// About 10 m.
+const GPS_JITTER_DEGREES = 0.0001;
+
 export const positionQueries = (db) => ({
   all: () => db('positions'),
   find: (captainId) => db('positions').where({ captainId }).whereNotNull('lat').first(),
   insert: (row) => db('positions').insert(row),
   setArea: (captainId, areaId) => db('positions').where({ captainId }).update({ areaId }),
   delete: (captainId) => db('positions').where({ captainId }).delete(),
+  setOrder: (captainId, orderId) => db('positions').where({ captainId }).update({ orderId }),
 
-  /** An offline captain has no row, and a position from before going online is older than the row: both are dropped. */
-  save: ({ ids, lats, lngs, times }) =>
-    db.driverQuery(
-      `update positions set lat = sent.lat, lng = sent.lng, seen_at = to_timestamp(sent.ms / 1000)
-       from unnest($1::uuid[], $2::float8[], $3::float8[], $4::float8[]) sent (id, lat, lng, ms)
-       where captain_id = sent.id and seen_at <= to_timestamp(sent.ms / 1000)`,
-      [ids, lats, lngs, times],
-    ),
+  /**
+   * An offline captain has no row, and a position from before going online is older than the row: both are dropped.
+   * A captain on a delivery who has moved adds to its trail. Gives the areas in which a captain with no order was seen
+   * for the first time in `maxAgeSeconds`.
+   */
+  async save({ ids, lats, lngs, times }, maxAgeSeconds) {
+    const { rows } = await db.driverQuery(
+      `with saved as (
+         update positions was set lat = sent.lat, lng = sent.lng, seen_at = to_timestamp(sent.ms / 1000),
+           resumed = order_id is null and (was.lat is null or seen_at <= to_timestamp(sent.ms / 1000 - $5)),
+           moved = order_id is not null
+             and (was.lat is null or abs(was.lat - sent.lat) + abs(was.lng - sent.lng) > $6)
+         from unnest($1::uuid[], $2::float8[], $3::float8[], $4::float8[]) sent (id, lat, lng, ms)
+         where captain_id = sent.id and seen_at <= to_timestamp(sent.ms / 1000)
+         returning was.*
+       ), trailed as (
+         insert into trail_points select order_id, captain_id, lat, lng, seen_at from saved where moved
+       )
+       select distinct area_id from saved where resumed`,
+      [ids, lats, lngs, times, maxAgeSeconds, GPS_JITTER_DEGREES],
+    );
+    return rows.map((row) => row.area_id);
+  },
 
   idle: (captains, cutoff, limit) =>
     db('positions')
@@ -22,6 +41,21 @@ export const positionQueries = (db) => ({
       .where('seenAt', '<=', cutoff)
       .select('captainId', db.raw('greatest(seen_at, captain.availability_since) as idle_since'))
       .limit(limit),
+});
+
+export const trailQueries = (db) => ({
+  of: (orderId) => db('trailPoints').where({ orderId }).orderBy('seenAt'),
+  start: (captainId) =>
+    db.raw(
+      `insert into trail_points
+       select order_id, captain_id, lat, lng, seen_at from positions where captain_id = ? and lat is not null`,
+      [captainId],
+    ),
+  erase: (captainId, orderIds) => db('trailPoints').where({ captainId }).whereIn('orderId', orderIds).delete(),
+  deleteBefore: (time, limit) =>
+    db('trailPoints')
+      .whereRaw('ctid = any(array(select ctid from trail_points where seen_at < ? limit ?))', [time, limit])
+      .delete(),
 });
 
 export const spanQueries = (db) => ({

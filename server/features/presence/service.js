@@ -1,9 +1,11 @@
+import { DAY } from '@sekka/core/rules/time.js';
 import { addMinutes } from 'date-fns/addMinutes';
 import { Refusal } from '../../kernel/refusal.js';
 import { setOfflineForSilence } from './messages.js';
-import { positionQueries, spanQueries } from './queries.js';
+import { positionQueries, spanQueries, trailQueries } from './queries.js';
 
 const IDLE_BATCH = 200;
+const TRAIL_BATCH = 50_000;
 
 function checkMayWork({ status, trainingPassed }) {
   if (status === 'suspended') throw new Refusal('suspended');
@@ -15,6 +17,7 @@ function checkMayWork({ status, trainingPassed }) {
 export function createPresenceService({ db, clock, events, settings, areas, captains, notifications }) {
   const positions = positionQueries(db);
   const spans = spanQueries(db);
+  const trail = trailQueries(db);
 
   async function move(before, availability, at = clock.now()) {
     const { id, areaId, availability: from } = before;
@@ -54,8 +57,21 @@ export function createPresenceService({ db, clock, events, settings, areas, capt
         ? captains.update(captain.id, { offlineAfterOrder: true })
         : move(captain, 'offline'),
 
-    finishDelivery: (captain) =>
-      move(captain, captain.offlineAfterOrder || captain.status !== 'approved' ? 'offline' : 'online'),
+    /** The captain's positions are kept as the order's trail from here on. */
+    async startDelivery(captain, orderId) {
+      await move(captain, 'on_delivery');
+      await positions.setOrder(captain.id, orderId);
+      await trail.start(captain.id);
+    },
+
+    async finishDelivery(captain) {
+      await move(captain, captain.offlineAfterOrder || captain.status !== 'approved' ? 'offline' : 'online');
+      await positions.setOrder(captain.id, null);
+    },
+
+    trailOf: trail.of,
+    eraseTrails: trail.erase,
+    deleteOldTrails: (now) => trail.deleteBefore(new Date(now - settings.current().trailDays * DAY), TRAIL_BATCH),
 
     /** For each `{ captainId, from, to }`, the milliseconds not spent offline. `to` must not be in the future. */
     onlineMs: spans.onlineMs,

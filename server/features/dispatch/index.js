@@ -1,0 +1,16 @@
+import { createDispatchService } from './service.js';
+
+export function dispatch(services) {
+  const service = createDispatchService(services);
+  return {
+    service,
+    routes: { answerOffer: ({ caller, params, body }) => service.answer(caller.id, params.id, body.response) },
+    frames: {
+      offer_response: { captain: ({ caller, data }) => service.answer(caller.id, data.offerId, data.response) },
+    },
+    due: [
+      { name: 'expire-offers', everySeconds: 0.5, run: service.expireRunOut },
+      { name: 'offer-waiting-orders', everySeconds: 2, run: service.sweep },
+    ],
+  };
+}

@@ -1,0 +1,23 @@
+import { inFull } from './present.js';
+import { createOrderService } from './service.js';
+
+export function orders(services) {
+  const service = createOrderService(services);
+  const withPosition = async (order) => ({ ...inFull(order), captainPosition: await service.captainPosition(order) });
+  return {
+    service,
+    routes: {
+      listOrders: ({ caller, query }) => service.listOwn(caller.id, query),
+      getOrder: ({ caller, params }) => service.getOwn(caller.id, params.id),
+      takeStep: ({ caller, params, body }) => service.takeStep(caller.id, params.id, body),
+      recordCall: ({ caller, params, body }) => service.recordCall(caller.id, params.id, body),
+      platformCreateOrder: ({ body }) => service.create(body, 'platform').then(inFull),
+      platformGetOrder: ({ params }) => service.get(params.id).then(withPosition),
+      platformCancelOrder: ({ params, body }) => service.cancel(params.id, 'platform', body.reason).then(inFull),
+    },
+    due: [
+      { name: 'watch-searches', everySeconds: 5, run: service.deadlines.watchSearches },
+      { name: 'watch-silence', everySeconds: 15, run: service.deadlines.watchSilence },
+    ],
+  };
+}

@@ -1,0 +1,84 @@
+import { CLOSED_ORDER_STATUSES } from '@sekka/core/contract/enums.js';
+import { page } from '../../db/paging.js';
+
+export function orderQueries(db) {
+  const open = () => db('orders').whereNull('closedAt');
+  const searching = () => open().whereNull('captainId');
+  const active = () => open().whereNotNull('captainId');
+
+  function filtered({ status, id, words, areaId, captainId }) {
+    const query = db('orders');
+    if (CLOSED_ORDER_STATUSES.includes(status)) query.where({ outcome: status });
+    else if (status) query.where({ status, closedAt: null });
+    if (areaId) query.where({ areaId });
+    if (captainId) query.where({ captainId });
+    if (id) query.where((either) => either.where({ id }).orWhere({ externalId: id }));
+    else if (words) query.whereRaw('array_to_tsvector(search_words) @@ ?::tsquery', [words]);
+    return query;
+  }
+
+  return {
+    open,
+    searching,
+    all: () => db('orders'),
+    find: (where) => db('orders').where(where).first(),
+    many: (ids) => db('orders').whereRaw('id = any(?)', [ids]),
+    activeOf: (captainId) => open().where({ captainId }).first(),
+    lock: (id) => db('orders').where({ id }).forNoKeyUpdate().first(),
+    insert: async (order) => (await db('orders').insert(order, '*').onConflict('externalId').ignore())[0],
+    update: async (id, changes) => (await db('orders').where({ id }).update(changes, '*'))[0],
+
+    list: (filters, paging, present) =>
+      page(filtered(filters), paging, { by: filters.captainId ? ['acceptedAt', 'seq'] : ['seq'], present }),
+
+    /** Searches that have run out, and those that are late and not yet marked as stuck. */
+    overdue: ({ alertBefore, cancelBefore }, limit) =>
+      searching()
+        .whereRaw('(status_at <= ? or (status_at <= ? and stuck_at is null))', [cancelBefore, alertBefore])
+        .limit(limit)
+        .pluck('id'),
+
+    /** Active orders whose captain has fallen silent, or has been heard from again. */
+    silenceChanged: (positions, cutoff, limit) =>
+      db(active().as('order'))
+        .join(positions.as('position'), 'position.captainId', 'order.captainId')
+        .whereRaw('(greatest(heard_at, seen_at) <= ?) = (stuck_at is null)', [cutoff])
+        .select('order.id', 'sequence', 'stuckAt')
+        .limit(limit),
+
+    erasePhotos: (captainId) =>
+      db('orders').where({ captainId }).update({ pickupPhotoKey: null, dropPhotoKey: null, returnPhotoKey: null }),
+  };
+}
+
+export function eventQueries(db) {
+  const ordersHeldBy = (captainId) => db('orderEvents').where({ captainId, status: 'accepted' }).select('orderId');
+  return {
+    ordersHeldBy,
+    insert: (event) => db('orderEvents').insert(event),
+    list: (where) => db('orderEvents').where(where).orderBy('id'),
+    erase: (captainId) =>
+      db('orderEvents')
+        .where({ captainId })
+        .whereIn('orderId', ordersHeldBy(captainId))
+        .update({ note: null, photoKey: null, metersAway: null }),
+  };
+}
+
+export function cashQueries(db) {
+  const withOrders = () =>
+    db('cashDifferences as difference')
+      .join('orders', 'orders.id', 'difference.id')
+      .select('difference.*', 'externalId', 'storeName');
+  return {
+    insert: (difference) => db('cashDifferences').insert(difference),
+    find: (id) => withOrders().where('difference.id', id).first(),
+    update: (where, changes) => db('cashDifferences').where(where).update(changes),
+    list({ status, captainId, ...paging }, present) {
+      const query = withOrders();
+      if (status) query.where('difference.status', status);
+      if (captainId) query.where('difference.captainId', captainId);
+      return page(query, paging, { by: ['difference.seq'], present });
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import { id as uuid } from '@sekka/core/contract/fields.js';
+import { parsePhone, searchKey, tidy } from '@sekka/core/rules/typing.js';
+
+const wordsOf = (text) => searchKey(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+
+/** What an order is found by. */
+export const searchWordsOf = ({ externalId, storeName, customerPhone }) =>
+  wordsOf(`${externalId} ${storeName} ${customerPhone}`);
+
+/** Typed text as a filter: an `id`, or `words`, a tsquery for the start of each word or for a whole phone number. */
+export function searchFor(text) {
+  if (!text) return {};
+  if (uuid.safeParse(tidy(text)).success) return { id: tidy(text) };
+  const beginnings = wordsOf(text).map((word) => `${word}:*`);
+  const alternatives = [beginnings.join(' & '), ...wordsOf(parsePhone(text) ?? '')];
+  return { words: alternatives.join(' | ') };
+}
