@@ -13,3 +13,6 @@ export * as offers from './offers.js';
 export * as orders from './orders.js';
 export * as terms from './terms.js';
 export * as training from './training.js';
+export * as referrals from './referrals.js';
+export * as transfers from './transfers.js';
+export * as wallet from './wallet.js';

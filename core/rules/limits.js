@@ -12,6 +12,9 @@ export const LIMITS = {
   orderItems: 200,
   amountEgp: 1_000_000,
   pageRows: 100,
+  batchTransfers: 10_000,
+  payoutFileRows: 25_000,
+  payoutFileBytes: 5 * MB,
 };
 
 /** Requests, or socket frames, that one caller may send in a window. Carriers put many phones behind one address. */

@@ -7,6 +7,8 @@ export const toEgp = (piastres) => piastres / 100 + 0;
 /** A percentage (two decimals at most) of an amount that is not negative, rounded half up. */
 export const percentOf = (piastres, percent) => Math.floor((piastres * Math.round(percent * 100) + 5000) / 10000);
 
+export const sumOf = (records, field) => records.reduce((sum, record) => sum + record[field], 0);
+
 function convertFields(record, from, to, convert) {
   const converted = {};
   for (const key in record) {

@@ -10,10 +10,19 @@ export const up = (knex) =>
       source_key text not null unique,
       -- Which of its type's causes this row has, such as a deposit or a shortfall.
       reason text,
+      -- What the row is about. These records belong to features that are built on the wallet.
       order_id uuid,
+      booking_id uuid,
+      transfer_id uuid,
+      referral_id uuid,
+      receipt text,
       created_at timestamptz not null
     );
     create index on wallet_transactions (captain_id, seq);
+    create index on wallet_transactions (captain_id, type, seq);
+    create index on wallet_transactions (captain_id, created_at)
+      where type in ('earning', 'commission', 'bonus', 'guaranteed_min');
+    create index on wallet_transactions (order_id, seq) where order_id is not null;
 
     -- The sum of a captain's rows, kept by the database so that reading it does not slow down as history grows.
     create table wallets (

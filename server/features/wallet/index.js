@@ -1,3 +1,18 @@
 import { createLedger } from './ledger.js';
+import { createWalletService } from './service.js';
 
-export const wallet = (services) => ({ service: createLedger(services) });
+export function wallet(services) {
+  const { captains } = services;
+  const ledger = createLedger(services);
+  const service = createWalletService(services, ledger);
+  return {
+    service: { ...ledger, ...service },
+    routes: {
+      getWallet: ({ caller }) => service.summary(caller.id),
+      listTransactions: ({ caller, query }) => ledger.list(caller.id, query),
+      opsGetWallet: async ({ params }) => service.summary((await captains.get(params.id)).id),
+      opsListTransactions: async ({ params, query }) => ledger.list((await captains.get(params.id)).id, query),
+      opsRecordDeposit: ({ params, body }) => service.recordDeposit(params.id, body),
+    },
+  };
+}

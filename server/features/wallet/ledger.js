@@ -1,21 +1,50 @@
+import { inEgp } from '@sekka/core/rules/money.js';
+import { found } from '../../kernel/refusal.js';
 import { ledgerQueries } from './queries.js';
 
-export function createLedger({ db, clock }) {
+export function createLedger({ db, clock, bus, hub }) {
   const queries = ledgerQueries(db);
+
+  /** Sends a `wallet` frame to the captain of each of these records. One message serves a whole payout run. */
+  function announce(records) {
+    if (records.length) bus.publish('wallet.changed', [...new Set(records.map(({ captainId }) => captainId))]);
+  }
+  bus.subscribe('wallet.changed', (captainIds) => {
+    for (const id of captainIds.filter(hub.local.hasCaptain)) hub.local.toCaptain(id, 'wallet', {});
+  });
+
   return {
+    announce,
+
     /** In piastres. */
     balanceOf: queries.balanceOf,
+
+    /** The same, and no row can be posted to that wallet until the transaction ends. */
+    lockBalance: queries.lockBalance,
+
+    /** Locks the wallets in credit among these captains', and gives each one's `captainId` and `balancePiastres`. */
+    lockCredits: queries.lockCredits,
 
     /** A subquery of `captainId` and `balancePiastres` for another feature to join. An empty wallet has no row. */
     view: queries.balances,
 
+    /** `{ type, amountPiastres }` for each kind of earning that has rows in `[from, to)`. */
+    earnedBetween: queries.earnedBetween,
+
     /**
-     * Appends `{ captainId, type, amountPiastres, sourceKey, reason?, orderId? }` rows, leaving out zero amounts and
-     * source keys that were posted before. Gives the rows that it wrote.
+     * Appends `{ captainId, type, amountPiastres, sourceKey }` rows, leaving out zero amounts and source keys that were
+     * posted before. A row may have a `reason`, a `receipt`, and an `orderId`, `bookingId`, `transferId` or
+     * `referralId`. Gives the rows that it wrote.
      */
     async post(rows) {
       const moving = rows.filter(({ amountPiastres }) => amountPiastres !== 0);
-      return moving.length ? queries.insert(moving, clock.now()) : [];
+      const written = moving.length ? await queries.insert(moving, clock.now()) : [];
+      announce(written);
+      return written;
     },
+
+    /** These two give rows as the API does. */
+    list: (captainId, { type, ...paging }) => queries.list({ captainId, ...(type && { type }) }, paging, inEgp),
+    transactionOf: async (captainId, id) => inEgp(found(await queries.find({ captainId, id }))),
   };
 }

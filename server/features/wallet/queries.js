@@ -1,14 +1,41 @@
+import { EARNING_TYPES } from '@sekka/core/contract/enums.js';
+import { page } from '../../db/paging.js';
+
+const balanceIn = async (query) => (await query.first())?.balancePiastres ?? 0;
+
 export const ledgerQueries = (db) => ({
   insert: (rows, now) =>
     db.rows(
-      `insert into wallet_transactions (captain_id, type, amount_piastres, source_key, reason, order_id, created_at)
-       select "captainId", type, "amountPiastres", "sourceKey", reason, "orderId", ?
+      `insert into wallet_transactions (captain_id, type, amount_piastres, source_key, reason, receipt,
+         order_id, booking_id, transfer_id, referral_id, created_at)
+       select posted.*, ?
        from jsonb_to_recordset(?::jsonb) as posted
-         ("captainId" uuid, type text, "amountPiastres" bigint, "sourceKey" text, reason text, "orderId" uuid)
+         ("captainId" uuid, type text, "amountPiastres" bigint, "sourceKey" text, reason text, receipt text,
+          "orderId" uuid, "bookingId" uuid, "transferId" uuid, "referralId" uuid)
        on conflict (source_key) do nothing
        returning *`,
       [now, JSON.stringify(rows)],
     ),
+  find: (where) => db('walletTransactions').where(where).first(),
+  list: (where, paging, present) => page(db('walletTransactions').where(where), paging, { present }),
+
+  earnedBetween: (captainId, [from, to]) =>
+    db('walletTransactions')
+      .where({ captainId })
+      .whereIn('type', EARNING_TYPES)
+      .where('createdAt', '>=', from)
+      .where('createdAt', '<', to)
+      .groupBy('type')
+      .select('type')
+      .sum({ amountPiastres: 'amountPiastres' }),
+
   balances: () => db('wallets'),
-  balanceOf: async (captainId) => (await db('wallets').where({ captainId }).first())?.balancePiastres ?? 0,
+  balanceOf: (captainId) => balanceIn(db('wallets').where({ captainId })),
+  lockBalance: (captainId) => balanceIn(db('wallets').where({ captainId }).forUpdate()),
+  lockCredits: (captainIds) =>
+    db('wallets')
+      .whereRaw('captain_id = any(?)', [captainIds])
+      .where('balancePiastres', '>', 0)
+      .orderBy('captainId')
+      .forUpdate(),
 });

@@ -1,0 +1,28 @@
+import { isValidIBAN } from 'ibantools';
+import { compact, formatMobile, parseMobile, tidy } from './typing.js';
+
+/** An Egyptian IBAN with no spaces, or null. Banks come and go, so the bank code is not checked. */
+export function parseIban(text) {
+  const iban = compact(text)
+    .toUpperCase()
+    .replace(/^IBAN:?/, '');
+  return /^EG\d{27}$/.test(iban) && isValidIBAN(iban) ? iban : null;
+}
+
+/** `name@instapay`, a mobile number in E.164, or null. A dash in a name is kept: without it, it is another's name. */
+export function parseInstapay(text) {
+  const address = tidy(text)
+    .toLowerCase()
+    .replace(/[\s()[\]]/g, '');
+  return /^[a-z0-9][\w.-]{0,63}@instapay$/.test(address) ? address : parseMobile(text);
+}
+
+const DOTS = '••••';
+
+/** Enough of an address, a number or an IBAN for its owner to know it. */
+export function maskAccount(account) {
+  const [name, domain] = account.split('@');
+  if (domain) return `${name.slice(0, Math.min(3, Math.floor(name.length / 2)))}${DOTS}@${domain}`;
+  const start = account.startsWith('EG') ? account.slice(0, 4) : formatMobile(account).slice(0, 3);
+  return `${start} ${DOTS} ${account.slice(-4)}`;
+}

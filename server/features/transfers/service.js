@@ -1,0 +1,83 @@
+import { inEgp, toEgp, toPiastres } from '@sekka/core/rules/money.js';
+import { shiftDate } from '@sekka/core/rules/time.js';
+import { cairo } from '../../kernel/cairo.js';
+import { Refusal, found } from '../../kernel/refusal.js';
+import { debitsOf } from './ledgerRows.js';
+import { noticeOf } from './messages.js';
+import { presentDestination, presentTransfer } from './present.js';
+import { methodQueries, transferQueries } from './queries.js';
+
+function refusalOf({ pending, amountPiastres, method }) {
+  if (pending.length) return 'transfer_pending';
+  if (amountPiastres === 0) return 'balance_below_fee';
+  return method ? null : 'payout_method_required';
+}
+
+export function createTransferService({ db, clock, events, settings, captains, notifications, wallet }) {
+  const methods = methodQueries(db);
+  const queries = transferQueries(db);
+
+  /** Creates transfers, each to its `method`, and debits the wallets, which the caller has locked. */
+  async function open(drafts) {
+    const rows = drafts.map(({ method, ...draft }) => ({ ...method, methodKind: method.kind, ...draft }));
+    const opened = await queries.insert(rows, clock.now());
+    await wallet.post(opened.flatMap(debitsOf));
+    await notifications.send(opened.map(noticeOf));
+    return opened;
+  }
+
+  async function nextDayTerms(captainId, balancePiastres) {
+    const now = clock.now();
+    const feePiastres = toPiastres(settings.current().nextDayFeeEgp);
+    const terms = {
+      balancePiastres,
+      feePiastres,
+      amountPiastres: Math.max(0, balancePiastres - feePiastres),
+      arrivesOn: shiftDate(cairo.dateOf(now), 1),
+      weeklyOn: cairo.dateOf(wallet.nextPayout(now)),
+      method: await methods.find(captainId),
+      pending: await queries.pendingOf(captainId),
+    };
+    return { ...terms, refusal: refusalOf(terms) };
+  }
+
+  events.on('captain.erasing', async ({ captain }) => {
+    // Held to the end of the erasure, so that no transfer opens or fails beside it.
+    await wallet.lockBalance(captain.id);
+    if ((await queries.pendingOf(captain.id)).length) throw new Refusal('transfer_pending');
+    await methods.delete(captain.id);
+    await queries.erasePersonal(captain.id);
+  });
+
+  return {
+    open,
+    pendingOf: queries.pendingOf,
+    get: async (captainId, id) => presentTransfer(found(await queries.find({ captainId, id }))),
+    listOf: (captainId, paging) => queries.list({ captainId }, paging, presentTransfer),
+
+    async listForStaff({ cursor, limit, ...filters }) {
+      const { items, nextCursor } = await queries.list(filters, { cursor, limit }, presentTransfer);
+      const captainIds = items.map(({ captainId }) => captainId);
+      const owners = await captains.byIds(captainIds, ['name']);
+      return { nextCursor, items: items.map((item) => ({ ...item, captainName: owners.get(item.captainId).name })) };
+    },
+
+    async quote(captainId) {
+      const { method, pending, ...terms } = await nextDayTerms(captainId, await wallet.balanceOf(captainId));
+      const destination = method ? presentDestination(method) : null;
+      return { ...inEgp(terms), destination, pending: pending.map(presentTransfer) };
+    },
+
+    /** `quoted` holds the figures that the captain agreed to. */
+    requestNextDay: (captainId, quoted = {}) =>
+      captains.withLock(captainId, async () => {
+        const terms = await nextDayTerms(captainId, await wallet.lockBalance(captainId));
+        const { refusal, method, amountPiastres, feePiastres, arrivesOn } = terms;
+        if (refusal) throw new Refusal(refusal, { feeEgp: toEgp(feePiastres) });
+        const figures = inEgp(terms);
+        if (Object.keys(quoted).some((name) => quoted[name] !== figures[name])) throw new Refusal('quote_changed');
+        const [transfer] = await open([{ kind: 'next_day', method, amountPiastres, feePiastres, arrivesOn }]);
+        return presentTransfer(transfer);
+      }),
+  };
+}
