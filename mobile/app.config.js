@@ -1,7 +1,8 @@
 import { brand, palettes } from '@sekka/core/design/tokens.js';
 import { nativeTexts } from './locales/native.js';
 
-const { API_URL, MAPBOX_TOKEN, BUILD_NUMBER = '1' } = process.env;
+const API_URL = process.env.API_URL;
+const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
 if (!/^https?:\/\/\S+$/.test(API_URL)) {
   throw new Error("Set API_URL to the server's address, such as https://api.example.com. See mobile/.env.example.");
 }
@@ -28,7 +29,7 @@ export default ({ config }) => ({
   icon: './assets/images/icon.png',
   primaryColor: brand.orange,
   locales: { ar: localeOf(nativeTexts.ar), en: localeOf(nativeTexts.en) },
-  extra: { apiUrl: API_URL.replace(/\/+$/, ''), mapboxToken: MAPBOX_TOKEN },
+  extra: { apiUrl: API_URL.replace(/\/+$/, ''), mapboxToken: process.env.MAPBOX_TOKEN },
 
   android: {
     package: APP_ID,

@@ -6,6 +6,7 @@ const UNCOMPILED = [
   '@react-navigation',
   'standard-navigation',
   '@shopify',
+  '@rnmapbox',
 ];
 
 const projectFor = (platform) => ({

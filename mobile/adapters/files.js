@@ -18,8 +18,12 @@ export const files = {
     return name;
   },
   uriOf: async (name) => uriOf(name),
-  // Android's networking refuses a part that has no type.
-  formPart: async (name) => ({ uri: uriOf(name), name, type: 'image/jpeg' }),
+  async formPart(name) {
+    const uri = uriOf(name);
+    // React Native reports a part with no file, or with no type, as a network error, which would be retried for ever.
+    if (!new File(uri).exists) throw new Error(`There is no file named ${name}`);
+    return { uri, name, type: 'image/jpeg' };
+  },
   remove: async (name) => deleteFile(uriOf(name)),
   async list() {
     const entries = folder().exists ? folder().list() : [];

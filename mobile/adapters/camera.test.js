@@ -1,0 +1,73 @@
+import { ImageManipulator } from 'expo-image-manipulator';
+import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
+import { createCamera } from './camera.js';
+
+jest.mock('expo-image-picker');
+jest.mock('expo-image-manipulator', () => ({ ImageManipulator: {}, SaveFormat: { JPEG: 'jpeg' } }));
+
+const taken = (width, height) => ({ canceled: false, assets: [{ uri: 'original', width, height }] });
+
+/** A camera whose JPEGs come out at these sizes in kilobytes, one after another. */
+function cameraGiving(...sizes) {
+  const seen = { resized: [], discarded: [], held: 0 };
+  const hold = (methods) => {
+    seen.held += 1;
+    return { ...methods, release: () => (seen.held -= 1) };
+  };
+  async function saveAsync({ format }) {
+    const kilobytes = sizes.shift();
+    if (!kilobytes) throw new Error('No space left on device');
+    return { uri: `${kilobytes}.${format}`, base64: btoa('x'.repeat(kilobytes * 1024)) };
+  }
+  ImageManipulator.manipulate = () =>
+    hold({ resize: (size) => seen.resized.push(size), renderAsync: async () => hold({ saveAsync }) });
+  return { seen, camera: createCamera({ discard: (uri) => seen.discarded.push(uri) }) };
+}
+
+test('shrinks the long edge, and frees the original and its bitmaps', async () => {
+  launchCameraAsync.mockResolvedValue(taken(3000, 4000));
+  const { camera, seen } = cameraGiving(180);
+
+  expect(await camera.capture({ facing: 'front' })).toEqual({ uri: '180.jpeg' });
+  expect(launchCameraAsync).toHaveBeenLastCalledWith({ mediaTypes: ['images'], cameraType: 'front' });
+  expect(seen).toEqual({ resized: [{ height: 1280 }], discarded: ['original'], held: 0 });
+});
+
+test('compresses a grainy photo harder until it is small', async () => {
+  launchCameraAsync.mockResolvedValue(taken(4000, 3000));
+  const { camera, seen } = cameraGiving(1100, 480, 210);
+
+  expect(await camera.capture()).toEqual({ uri: '210.jpeg' });
+  expect(seen.discarded).toEqual(['1100.jpeg', '480.jpeg', 'original']);
+});
+
+test.each([
+  ['does not enlarge a small photo', taken(640, 480), []],
+  ['shrinks a photo of unknown size', taken(0, 0), [{ width: 1280 }]],
+])('%s', async (_name, result, resized) => {
+  launchCameraAsync.mockResolvedValue(result);
+  const { camera, seen } = cameraGiving(90);
+  await camera.capture();
+  expect(seen.resized).toEqual(resized);
+});
+
+test('a photo that cannot be saved is an error, and its bitmaps are still freed', async () => {
+  launchCameraAsync.mockResolvedValue(taken(4000, 3000));
+  const { camera, seen } = cameraGiving();
+  await expect(camera.capture()).rejects.toThrow('No space');
+  expect(seen.held).toBe(0);
+});
+
+test('a cancelled capture gives nothing', async () => {
+  launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
+  expect(await cameraGiving().camera.capture()).toBeNull();
+});
+
+test.each([
+  ['the photo', taken(4000, 3000), { uri: '200.jpeg' }],
+  ['nothing if the camera failed', { code: 'ERR_FAILED', message: 'Failed' }, null],
+  ['nothing if none was taken', null, null],
+])('after the app was killed behind the camera, recovers %s', async (_name, pending, photo) => {
+  getPendingResultAsync.mockResolvedValue(pending);
+  expect(await cameraGiving(200).camera.recover()).toEqual(photo);
+});
