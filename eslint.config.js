@@ -31,7 +31,7 @@ export default defineConfig([
     linterOptions: { reportUnusedDisableDirectives: 'error' },
   },
   {
-    files: ['{mobile,console,dev/preview,test/doubles}/**/*.{js,jsx}'],
+    files: ['{mobile,console,dev/preview,dev/panel,test/doubles}/**/*.{js,jsx}'],
     extends: [expo],
     // These three parse every imported package, which takes minutes and finds what the bundlers already refuse.
     rules: {

@@ -1,0 +1,7 @@
+import { stopOnSignal } from '@sekka/server/kernel/stopOnSignal.js';
+import { startSimulatedServer } from '../simulators/startSimulatedServer.js';
+
+// The launcher starts this again after each edit, and keeps the simulators' switches for it in between.
+const options = JSON.parse(process.argv[2]);
+const server = await startSimulatedServer({ ...options, onSwitched: (switches) => process.send(switches) });
+stopOnSignal(server.stop);

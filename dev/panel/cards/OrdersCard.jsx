@@ -1,0 +1,49 @@
+import { IoBagHandle } from 'react-icons/io5';
+import { sampleOrder } from '../../simulators/sampleOrder.js';
+import { Action, Card, inWords, Switch } from '../controls.jsx';
+import { usePhone } from '../phoneLink.js';
+import { call, callAsPlatform, useAreaOf, useServer } from '../server.js';
+
+const SIMULATORS = { orderFeed: 'Orders arrive by themselves', supportAgent: 'Support answers by itself' };
+
+export function OrdersCard() {
+  const { captain, order, position } = usePhone();
+  const area = useAreaOf(captain);
+  const switches = useServer('/dev/simulators') ?? {};
+
+  async function send(prepaid) {
+    const { externalId } = await callAsPlatform('post', '/platform/orders', sampleOrder({ area, position, prepaid }));
+    return captain.availability === 'online'
+      ? `Sent ${externalId}.`
+      : `${externalId} waits until you are online and free.`;
+  }
+
+  async function cancel() {
+    await callAsPlatform('post', `/platform/orders/${order.id}/cancel`, {});
+    return `Cancelled ${order.externalId}.`;
+  }
+
+  return (
+    <Card icon={IoBagHandle} title="Orders" aside={order && inWords(order.status)}>
+      <Action look="main" disabled={!area} run={() => send(false)}>
+        Send me an order
+      </Action>
+      <div className="chips">
+        <Action disabled={!area} run={() => send(true)}>
+          Send a prepaid one
+        </Action>
+        <Action disabled={!order} run={cancel}>
+          Cancel my order
+        </Action>
+      </div>
+      {Object.entries(switches).map(([name, on]) => (
+        <Switch
+          key={name}
+          label={SIMULATORS[name] ?? inWords(name)}
+          on={on}
+          set={(value) => call('patch', '/dev/simulators', { [name]: value })}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import { kmBetween } from '@sekka/core/rules/geo.js';
+import { DOOR_NOTES, STORES, STREETS, STREETS_ANYWHERE } from './catalogue.js';
+import { isInside, middleOf, moved } from './geometry.js';
+
+const ROAD_OVER_STRAIGHT_LINE = 1.3;
+const SERVICE_FEE_EGP = 10;
+
+const between = (min, max) => min + Math.random() * (max - min);
+const wholeBetween = (min, max) => Math.floor(between(min, max + 1));
+const oneOf = (choices) => choices[wholeBetween(0, choices.length - 1)];
+const near = (point, minKm, maxKm) => moved(point, between(minKm, maxKm), between(0, 2 * Math.PI));
+const rounded = (value, digits) => Number(value.toFixed(digits));
+const madeUpMobile = () => `0100000${wholeBetween(1000, 9999)}`;
+
+/**
+ * A body for POST /platform/orders that a bicycle could carry, from a store near `position`, or near the middle of the
+ * area if that is outside it. A prepaid order moves no cash.
+ */
+export function sampleOrder({ area, position, prepaid = false }) {
+  const origin = position && isInside(position, area.polygon) ? position : middleOf(area.polygon);
+  const store = [near(origin, 0.4, 1.1), origin].find((point) => isInside(point, area.polygon));
+  const drop = near(store, 0.9, 2.6);
+  const distanceKm = rounded(kmBetween(store, drop) * ROAD_OVER_STRAIGHT_LINE, 1);
+  const address = () =>
+    `${wholeBetween(3, 120)} شارع ${oneOf(STREETS[area.nameEn] ?? STREETS_ANYWHERE)}، ${area.nameAr}`;
+
+  const { name: storeName, goods } = oneOf(STORES);
+  const basket = goods
+    .slice(0, wholeBetween(2, 4))
+    .map(([name, egp, kg]) => ({ name, egp, kg, qty: wholeBetween(1, 3) }));
+  const total = (measure) => basket.reduce((sum, line) => sum + line[measure] * line.qty, 0);
+  const earningEgp = Math.round(25 + 6 * distanceKm);
+
+  return {
+    externalId: `SK-${wholeBetween(1_000_000, 9_999_999)}`,
+    storeName,
+    storeAddress: address(),
+    storePhone: madeUpMobile(),
+    storeLat: rounded(store.lat, 5),
+    storeLng: rounded(store.lng, 5),
+    dropLat: rounded(drop.lat, 5),
+    dropLng: rounded(drop.lng, 5),
+    dropAddress: address(),
+    dropNote: oneOf(DOOR_NOTES),
+    customerPhone: madeUpMobile(),
+    distanceKm,
+    earningEgp,
+    cashToStoreEgp: prepaid ? 0 : total('egp'),
+    cashToCollectEgp: prepaid ? 0 : total('egp') + earningEgp + SERVICE_FEE_EGP,
+    items: basket.map(({ name, qty }) => ({ name, qty })),
+    weightKg: rounded(total('kg'), 1),
+  };
+}
