@@ -26,12 +26,13 @@ export async function startDevServer({
   logger = createLogger('warn'),
   poolSize,
   startAt,
+  webhook,
   adapters,
   middleware,
 } = {}) {
   await createDatabaseIfMissing(databaseUrl);
   const db = openDatabase({ url: databaseUrl, poolSize, logger });
-  const options = { secret: DEV_SECRET, publicUrl: `http://127.0.0.1:${port}` };
+  const options = { webhook, secret: DEV_SECRET, publicUrl: `http://127.0.0.1:${port}` };
   const server = createServer({
     db,
     logger,

@@ -4,5 +4,5 @@ const TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTim
 
 export function createSmtpMail({ url, from }) {
   const transport = createTransport({ url, ...TIMEOUTS });
-  return { send: ({ to, subject, text }) => transport.sendMail({ from, to, subject, text }) };
+  return { send: ({ to, subject, text }) => transport.sendMail({ from, to, subject, text, textEncoding: 'base64' }) };
 }
