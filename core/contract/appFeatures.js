@@ -16,3 +16,5 @@ export * as training from './training.js';
 export * as referrals from './referrals.js';
 export * as transfers from './transfers.js';
 export * as wallet from './wallet.js';
+export * as demand from './demand.js';
+export * as shifts from './shifts.js';

@@ -14,3 +14,4 @@ export * as staff from './ops/staff.js';
 export * as terms from './ops/terms.js';
 export * as training from './ops/training.js';
 export * as wallet from './ops/wallet.js';
+export * as shifts from './ops/shifts.js';

@@ -5,6 +5,7 @@ import { timeFormats } from './times.js';
 export const createFormat = ({ language, calendar }) => ({
   ...numberFormats(language),
   ...timeFormats(language, calendar),
+  calendar,
   /** A record's text in this language: `nameAr` or `nameEn`. */
   localized: (record, field = 'name') => record[field + (language === 'ar' ? 'Ar' : 'En')],
 });

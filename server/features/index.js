@@ -23,3 +23,6 @@ export { terms } from './terms/index.js';
 export { training } from './training/index.js';
 export { transfers } from './transfers/index.js';
 export { wallet } from './wallet/index.js';
+export { demand } from './demand/index.js';
+export { shifts } from './shifts/index.js';
+export { webhooks } from './webhooks/index.js';

@@ -1,0 +1,42 @@
+import { DAY, HOUR, MINUTE } from './time.js';
+
+/** Elapsed time with both ends included, so a clock change moves none of them. A blocker is an error code, or null. */
+export const SHIFT_WINDOWS = { bookDays: 7, cancelHours: 12, checkInMinutes: 15 };
+
+/** A booking that holds the captain's time and has yet to be settled. */
+export const LIVE_BOOKING_STATUSES = ['booked', 'checked_in'];
+
+const ms = (instant) => new Date(instant).getTime();
+
+export const lastBookableStart = (now) => new Date(ms(now) + SHIFT_WINDOWS.bookDays * DAY);
+export const cancelDeadline = (shift) => new Date(ms(shift.start) - SHIFT_WINDOWS.cancelHours * HOUR);
+export const checkInOpensAt = (shift) => new Date(ms(shift.start) - SHIFT_WINDOWS.checkInMinutes * MINUTE);
+
+export const hasStarted = (shift, now) => ms(now) >= ms(shift.start);
+export const hasEnded = (shift, now) => ms(now) >= ms(shift.end);
+export const spotsLeft = (shift) => shift.capacity - shift.booked;
+
+export function bookingBlocker(shift, now) {
+  if (hasEnded(shift, now)) return 'shift_over';
+  if (ms(shift.start) > lastBookableStart(now)) return 'shift_too_far';
+  return spotsLeft(shift) > 0 ? null : 'shift_full';
+}
+
+export const cancelBlocker = (shift, now) => (ms(now) > cancelDeadline(shift) ? 'cancel_too_late' : null);
+
+export function checkInBlocker(shift, now) {
+  if (ms(now) < checkInOpensAt(shift)) return 'check_in_too_early';
+  return hasEnded(shift, now) ? 'shift_over' : null;
+}
+
+/** Rounded down, so that the figure shown reaches a minimum only when the time does. */
+export const attendanceOf = (shift, presentMs) =>
+  Math.min(100, Math.floor((100 * presentMs) / (ms(shift.end) - ms(shift.start))));
+
+export const meetsAttendance = (shift, attendancePct) => attendancePct >= (shift.minAttendancePct ?? 0);
+
+/** What a shift adds to the trips' own pay. The guarantee looks at earnings before commission. */
+export const shiftPay = (shift, { earnedPiastres, tripsCount, attendancePct }) => ({
+  topUpPiastres: meetsAttendance(shift, attendancePct) ? Math.max(0, shift.guaranteedMinPiastres - earnedPiastres) : 0,
+  bonusPiastres: shift.perTripBonusPiastres * tripsCount,
+});

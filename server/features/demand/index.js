@@ -1,0 +1,9 @@
+import { createDemandService } from './service.js';
+
+export function demand(services) {
+  const service = createDemandService(services);
+  return {
+    routes: { getDemand: service.ofAreas, getAreaDemand: ({ params }) => service.ofArea(params.id) },
+    due: [{ name: 'count-orders', cron: '5 * * * *', run: service.count }],
+  };
+}
