@@ -7,5 +7,6 @@ import * as icons from 'react-icons/io5';
  */
 // prettier-ignore
 export const registry = [
+  { name: 'shifts', group: 'fleet', rank: 3, icon: icons.IoCalendarOutline, needs: 'opsListShifts', load: () => import('./shifts/ShiftsPage.jsx') },
   { name: 'staff', group: 'admin', rank: 3, icon: icons.IoShieldCheckmarkOutline, needs: 'opsListStaff', load: () => import('./staff/StaffPage.jsx') },
 ];

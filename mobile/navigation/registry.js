@@ -2,3 +2,4 @@
 export * as auth from './features/auth.js';
 export * as delivery from './features/delivery.js';
 export * as home from './features/home.js';
+export * as shifts from './features/shifts.js';

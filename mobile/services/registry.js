@@ -21,3 +21,4 @@ export { createRealtime as realtime } from './realtime.js';
 export { createSession as session } from './session.js';
 export { createSignIn as signIn } from './signIn.js';
 export { createStorage as storage } from './storage.js';
+export { createShifts as shifts } from './shifts.js';

@@ -7,3 +7,4 @@ export { outbox } from './outbox.js';
 export { outside } from './outside.js';
 export { permissions } from './permissions.js';
 export { shell } from './shell.js';
+export { shifts } from './shifts.js';

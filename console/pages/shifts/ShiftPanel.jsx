@@ -1,0 +1,108 @@
+import { Button } from '@mantine/core';
+import { hasEnded } from '@sekka/core/rules/shifts.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IoPeopleOutline } from 'react-icons/io5';
+import {
+  CaptainLink,
+  confirm,
+  Fact,
+  Facts,
+  FormDialog,
+  Money,
+  NumberField,
+  PagedTable,
+  Panel,
+  StatusBadge,
+} from '../../components/index.js';
+import { useApiMutation, useFormat, useNow, usePagedQuery, useStaff } from '../../hooks/index.js';
+
+const TONES = { booked: 'info', checked_in: 'accent', completed: 'success', cancelled: 'neutral', no_show: 'danger' };
+
+function Bookings({ shiftId }) {
+  const { t } = useTranslation('shifts');
+  const format = useFormat();
+  const bookings = usePagedQuery('opsListShiftBookings', { params: { id: shiftId } });
+  const money = (egp) => <Money egp={egp} />;
+  const figure = (accessor, show) => ({
+    accessor,
+    title: t(`column.${accessor}`),
+    render: (row) => row.checkedInAt && show(row[accessor]),
+  });
+  const captainOf = ({ captainId, captainName }) => <CaptainLink id={captainId} name={captainName} />;
+  const statusOf = ({ status }) => <StatusBadge tone={TONES[status]}>{t(`booking.${status}`)}</StatusBadge>;
+
+  return (
+    <PagedTable
+      query={bookings}
+      empty={{ icon: IoPeopleOutline, title: t('noBookings') }}
+      columns={[
+        { accessor: 'captainName', title: t('captain'), render: captainOf },
+        { accessor: 'status', title: t('status'), render: statusOf },
+        figure('checkedInAt', format.time),
+        figure('attendancePct', format.percent),
+        figure('tripsCount', String),
+        figure('earnedEgp', money),
+        figure('topUpEgp', money),
+        figure('bonusEgp', money),
+      ]}
+    />
+  );
+}
+
+function ShiftActions({ shift: { id, capacity } }) {
+  const { t } = useTranslation('shifts');
+  const [isResizing, setResizing] = useState(false);
+  const callOff = useApiMutation('opsCancelShift', { done: t('callOff.done') });
+
+  async function askToCallOff() {
+    const question = { title: t('callOff.title'), text: t('callOff.text'), confirmLabel: t('callOff.action') };
+    if (await confirm({ ...question, tone: 'danger' })) callOff.mutate({ params: { id } });
+  }
+
+  return (
+    <>
+      <Button variant="default" onClick={() => setResizing(true)}>
+        {t('resize')}
+      </Button>
+      <Button variant="light" color="danger" loading={callOff.isPending} onClick={askToCallOff}>
+        {t('callOff.action')}
+      </Button>
+      {isResizing && (
+        <FormDialog
+          route="opsResizeShift"
+          request={{ params: { id } }}
+          title={t('resize')}
+          done={t('saved')}
+          initialValues={{ capacity }}
+          onClose={() => setResizing(false)}
+        >
+          {(form) => <NumberField label={t('field.capacity')} {...form.getInputProps('capacity')} />}
+        </FormDialog>
+      )}
+    </>
+  );
+}
+
+/** One shift: its terms, and who booked it, with attendance and pay. */
+export function ShiftPanel({ shift }) {
+  const { t } = useTranslation('shifts');
+  const format = useFormat();
+  const now = useNow();
+  const mayChange = useStaff().can('opsCancelShift') && !hasEnded(shift, now);
+  return (
+    <Panel
+      title={`${format.day(shift.start)} · ${format.timeRange(shift.start, shift.end)}`}
+      actions={mayChange && <ShiftActions shift={shift} />}
+    >
+      <Facts>
+        <Fact label={t('field.guaranteedMinEgp')}>{format.money(shift.guaranteedMinEgp)}</Fact>
+        <Fact label={t('field.perTripBonusEgp')}>{format.money(shift.perTripBonusEgp)}</Fact>
+        {shift.minAttendancePct > 0 && (
+          <Fact label={t('field.minAttendancePct')}>{format.percent(shift.minAttendancePct)}</Fact>
+        )}
+      </Facts>
+      <Bookings shiftId={shift.id} />
+    </Panel>
+  );
+}

@@ -1,0 +1,33 @@
+import { shiftDemand } from '@sekka/core/rules/demand.js';
+import { weekdayOf } from '@sekka/core/rules/time.js';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../context/FormatContext.js';
+import { EmptyState, QueryView } from '../ui/index.js';
+import { BusyHours } from './BusyHours.js';
+import { DayStrip } from './DayStrip.js';
+import { ShiftCard } from './ShiftCard.js';
+
+export function ShiftCalendar({ query, today, days, day, choose, weekdays, onOpen }) {
+  const { t } = useTranslation('shifts');
+  const { calendar } = useFormat();
+  const rates = weekdays[weekdayOf(day.date)];
+  const emptiness = days.some(({ slots }) => slots.length) ? 'emptyDay' : 'emptyWeek';
+
+  const cardOf = (slot) => (
+    <ShiftCard key={slot.shift.id} {...slot} demand={shiftDemand(weekdays, slot.shift, calendar)} onOpen={onOpen} />
+  );
+
+  return (
+    <>
+      <DayStrip days={days} today={today} value={day.date} onChange={choose} />
+      {rates && <BusyHours date={day.date} rates={rates} />}
+      <QueryView
+        query={query}
+        isEmpty={() => !day.slots.length}
+        empty={<EmptyState icon="calendar" title={t(`${emptiness}.title`)} text={t(`${emptiness}.text`)} />}
+      >
+        {() => day.slots.map(cardOf)}
+      </QueryView>
+    </>
+  );
+}

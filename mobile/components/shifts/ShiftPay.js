@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../context/FormatContext.js';
+import { Column, Hint, Icon, Money, Row, Text } from '../ui/index.js';
+
+/** What a shift promises, and on what condition. */
+export function ShiftPay({ shift }) {
+  const { t } = useTranslation('shifts');
+  const format = useFormat();
+  return (
+    <>
+      <Row align="flex-start">
+        <Column grow gap="xxs">
+          <Money variant="headline" egp={shift.guaranteedMinEgp} />
+          <Hint>{t('guarantee')}</Hint>
+        </Column>
+        <Column grow gap="xxs">
+          <Money variant="headline" signed egp={shift.perTripBonusEgp} />
+          <Hint>{t('bonus')}</Hint>
+        </Column>
+      </Row>
+      {shift.minAttendancePct > 0 && (
+        <Row gap="sm">
+          <Icon name="timer" size={18} color="warning" />
+          <Column grow>
+            <Text variant="small">{t('needsAttendance', { percent: format.percent(shift.minAttendancePct) })}</Text>
+          </Column>
+        </Row>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { toEgp, toPiastres } from '@sekka/core/rules/money.js';
+import { meetsAttendance } from '@sekka/core/rules/shifts.js';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../context/FormatContext.js';
+import { Inset, TotalRow, ValueRow } from '../ui/index.js';
+
+export function ShiftTotal({ booking: { topUpEgp, bonusEgp } }) {
+  const { t } = useTranslation('shifts');
+  return <TotalRow signed label={t('statement.total')} egp={toEgp(toPiastres(topUpEgp) + toPiastres(bonusEgp))} />;
+}
+
+function topUpCause({ shift, attendancePct, earnedEgp }) {
+  if (earnedEgp >= shift.guaranteedMinEgp) return 'passed';
+  return meetsAttendance(shift, attendancePct) ? 'difference' : 'absent';
+}
+
+/** How a completed shift's pay was worked out. */
+export function Statement({ booking }) {
+  const { t } = useTranslation('shifts');
+  const format = useFormat();
+  const { shift, tripsCount } = booking;
+  const trips = t('trips', { count: tripsCount });
+  return (
+    <>
+      <Inset>
+        <ValueRow label={t('guarantee')} egp={shift.guaranteedMinEgp} />
+        <ValueRow label={t('statement.earned')} hint={t('statement.earnedHint')} egp={booking.earnedEgp} />
+      </Inset>
+      <ValueRow
+        signed
+        label={t('statement.topUp')}
+        hint={t(`statement.${topUpCause(booking)}`)}
+        egp={booking.topUpEgp}
+      />
+      <ValueRow
+        signed
+        label={t('statement.bonus')}
+        hint={t('statement.bonusSum', { trips, amount: format.money(shift.perTripBonusEgp) })}
+        egp={booking.bonusEgp}
+      />
+      <ShiftTotal booking={booking} />
+    </>
+  );
+}
