@@ -165,9 +165,4 @@ export const errors = {
     ar: 'الكابتن ده ملوش حاجة تتسوّى في الطلب ده.',
   },
   shortfall_released: { status: 409, en: 'That amount has already been released.', ar: 'المبلغ ده اتفك خلاص.' },
-  captain_has_order: {
-    status: 409,
-    en: 'This captain still has an open order.',
-    ar: 'الكابتن ده لسه معاه طلب مفتوح.',
-  },
 };

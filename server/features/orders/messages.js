@@ -57,10 +57,13 @@ export const released = ({ storeName }) => ({
 });
 
 export const stepsKept = ({ storeName }) => ({
-  ar: { title: 'خطواتك محفوظة', body: `طلب ${storeName} اتغيّر قبل ما خطواتك توصلنا. الدعم هيراجعها ويحسب حقك.` },
+  ar: {
+    title: 'خطواتك محفوظة',
+    body: `طلب ${storeName} اتغيّر قبل ما خطواتك توصلنا. الدعم هيراجعها ويحسب حقك. لو الطلب لسه معاك، رجّعه للمحل.`,
+  },
   en: {
     title: 'Your steps are saved',
-    body: `The order from ${storeName} changed before your steps reached us. Support will review them and your pay.`,
+    body: `The order from ${storeName} changed before your steps reached us. Support will review them and your pay. If you still have the order, take it back to the store.`,
   },
 });
 

@@ -1,6 +1,7 @@
 import { inEgp } from '@sekka/core/rules/money.js';
 import { commissionOn, keptOf } from '@sekka/core/rules/orderMoney.js';
 import { isActive } from '@sekka/core/rules/orderSteps.js';
+import { found } from '../../kernel/refusal.js';
 import { standingOf } from './standing.js';
 
 /** The fields of an order that no captain has yet. */
@@ -44,6 +45,7 @@ export const asOffered = (order, commissionPct) => forCaptain({ ...order, ...UNT
 export function asSeenBy(captainId, order, entries) {
   if (order.captainId === captainId) return forCaptain(order);
   const { acceptance, interruption, earnedPiastres, underReview } = standingOf(entries);
+  const releasedAt = found(interruption).occurredAt;
   return forCaptain({
     ...order,
     ...UNTAKEN,
@@ -54,8 +56,8 @@ export function asSeenBy(captainId, order, entries) {
     released: true,
     commissionPct: acceptance.commissionPct,
     acceptedAt: acceptance.occurredAt,
-    cancelledAt: interruption.occurredAt,
-    closedAt: interruption.occurredAt,
+    cancelledAt: releasedAt,
+    closedAt: releasedAt,
   });
 }
 

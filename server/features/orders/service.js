@@ -21,7 +21,7 @@ export function createOrderService(services) {
   const steps = createSteps(services, lifecycle, cashDifferences);
 
   events.on('captain.erasing', async ({ captain: { id: captainId } }) => {
-    if (await queries.activeOf(captainId)) throw new Refusal('captain_has_order');
+    if (await queries.activeOf(captainId)) throw new Refusal('captain_on_delivery');
     await queries.erasePhotos(captainId);
     await timeline.erase(captainId);
     await cashQueries(db).update({ captainId }, { note: null });
