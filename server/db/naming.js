@@ -1,4 +1,7 @@
-/** Columns are snake_case in PostgreSQL and camelCase in the code. JSON values are left as they are. */
+/**
+ * Columns are snake_case in PostgreSQL and camelCase in the code. JSON values are left as they are. Knex's `pluck` reads
+ * the row before it is converted, so it alone takes the snake_case name.
+ */
 
 function remembering(convert) {
   const known = new Map();

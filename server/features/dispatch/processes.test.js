@@ -50,7 +50,7 @@ test('200 orders racing for 20 captains over two processes each get one captain,
   assert.deepEqual(log.faults, []);
   const ids = posted.map(({ id }) => id).sort();
   assert.deepEqual(log.accepted.sort(), ids);
-  assert.deepEqual((await server.db('offers').where({ response: 'accepted' }).pluck('orderId')).sort(), ids);
+  assert.deepEqual((await server.db('offers').where({ response: 'accepted' }).pluck('order_id')).sort(), ids);
 });
 
 test('an offer whose process is killed still runs out, and the order moves on', async (t) => {

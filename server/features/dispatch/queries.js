@@ -29,7 +29,7 @@ export function matchQueries({ db, captains, orders, presence, wallet }) {
 
   return {
     searchingCount: async () => (await db(orders.searchingView().as('searching')).count().first()).count,
-    areasWaiting: (since) => unoffered(since).groupBy('areaId').pluck('areaId'),
+    areasWaiting: (since) => unoffered(since).groupBy('areaId').pluck('area_id'),
 
     waitingOrders: ({ areaId, since, missedSince }) =>
       unoffered(since)

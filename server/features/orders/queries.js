@@ -13,7 +13,7 @@ export function orderQueries(db) {
     if (areaId) query.where({ areaId });
     if (captainId) query.where({ captainId });
     if (id) query.where((either) => either.where({ id }).orWhere({ externalId: id }));
-    else if (words) query.whereRaw('array_to_tsvector(search_words) @@ ?::tsquery', [words]);
+    else if (words !== undefined) query.whereRaw('array_to_tsvector(search_words) @@ ?::tsquery', [words]);
     return query;
   }
 
