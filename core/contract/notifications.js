@@ -5,6 +5,7 @@ import { id, instant, pageOf, pageQuery } from './fields.js';
 
 export const Notification = z.object({
   id,
+  seq: z.int(),
   captainId: id,
   kind: z.enum(NOTIFICATION_KINDS),
   title: z.string(),
@@ -16,7 +17,11 @@ export const Notification = z.object({
 });
 
 /** Counted up to 100, which a badge shows as 99+. */
-const unreadCount = z.int();
+export const Unread = z.object({ unreadCount: z.int() });
+
+/** A list with read state. `after` leaves out everything up to that `seq`, so that a reconnect reads only what is new. */
+export const feedQuery = pageQuery.extend({ after: z.coerce.number().int().min(0).default(0) });
+export const feedOf = (item) => pageOf(item).extend(Unread.shape);
 
 export const routes = {
   listNotifications: {
@@ -24,8 +29,8 @@ export const routes = {
     path: '/notifications',
     auth: 'captain',
     summary: "The inbox, newest first, in the captain's language",
-    query: pageQuery,
-    response: pageOf(Notification).extend({ unreadCount }),
+    query: feedQuery,
+    response: feedOf(Notification),
   },
   readNotifications: {
     method: 'post',
@@ -33,7 +38,7 @@ export const routes = {
     auth: 'captain',
     summary: 'Mark the given notifications as read, or all of them',
     body: z.object({ ids: z.array(id).max(LIMITS.pageRows).optional() }),
-    response: z.object({ unreadCount }),
+    response: Unread,
   },
 };
 

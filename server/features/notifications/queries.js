@@ -1,10 +1,9 @@
-import { LIMITS } from '@sekka/core/rules/limits.js';
-import { page } from '../../db/paging.js';
+import { countForBadge, feedPage } from '../../db/feeds.js';
 
 export function notificationQueries(db) {
   const unread = (captainId) => db('notifications').where({ captainId }).whereRaw('not read');
   return {
-    list: (captainId, paging, present) => page(db('notifications').where({ captainId }), paging, { present }),
+    list: (captainId, paging, present) => feedPage(db('notifications').where({ captainId }), paging, { present }),
 
     insert: (notices, now) =>
       db.rows(
@@ -20,8 +19,7 @@ export function notificationQueries(db) {
         .modify((query) => ids && query.whereIn('id', ids))
         .update({ read: true }),
 
-    unreadCount: async (captainId) =>
-      (await db(unread(captainId).select('captainId').limit(LIMITS.pageRows).as('unread')).count().first()).count,
+    unreadCount: (captainId) => countForBadge(db, unread(captainId)),
     deleteAll: (captainId) => db('notifications').where({ captainId }).delete(),
   };
 }

@@ -1,0 +1,33 @@
+import { createChat } from './chat.js';
+import { createReports } from './reports.js';
+import { createThread } from './thread.js';
+import { createTickets } from './tickets.js';
+
+export function support(services) {
+  const thread = createThread(services);
+  const tickets = createTickets(services, thread);
+  const reports = createReports(services, tickets);
+  const chat = createChat(services, thread, tickets);
+  return {
+    service: { openTicket: tickets.open },
+    routes: {
+      createReport: ({ caller, body }) => reports.create(caller.id, body),
+      listChatMessages: ({ caller, query }) => chat.history(caller.id, query),
+      sendChatMessage: ({ caller, body }) => chat.fromCaptain(caller.id, body),
+      readChat: ({ caller, body }) => chat.markRead(caller.id, body.upTo),
+      opsListTickets: ({ query }) => tickets.list(query),
+      opsGetTicket: ({ params }) => tickets.get(params.id),
+      opsResolveTicket: ({ params }) => tickets.resolve(params.id),
+      opsListChatMessages: ({ params, query }) => thread.list(params.id, query),
+      opsSendChatMessage: ({ caller, params, body }) => chat.fromAgent(caller, params.id, body),
+    },
+    frames: {
+      chat_send: { captain: ({ caller, data }) => chat.fromCaptain(caller.id, data) },
+      typing: {
+        immediate: true,
+        captain: ({ caller }) => chat.captainTypes(caller.id),
+        staff: ({ caller, data }) => chat.agentTypes(caller, data.captainId),
+      },
+    },
+  };
+}

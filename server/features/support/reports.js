@@ -1,0 +1,34 @@
+import { toEgp } from '@sekka/core/rules/money.js';
+
+/** The tickets that are about something: a captain's report or question, or an order that needs a person's review. */
+export function createReports({ events, captains, media, orders, wallet }, tickets) {
+  events.on('order.needs_review', ({ order, captainId, cause, note, photoKey, ...amounts }) => {
+    const cash = cause === 'cash_difference' && {
+      expectedEgp: toEgp(amounts.expectedPiastres),
+      confirmedEgp: toEgp(amounts.confirmedPiastres),
+    };
+    return captains.withLock(captainId, (captain) =>
+      tickets.open(captain, {
+        category: cause,
+        sourceKey: `${cause}:${order.id}:${captainId}`,
+        orderId: order.id,
+        note: note ?? '',
+        photoKey,
+        about: { order, ...(cash && { cash }) },
+      }),
+    );
+  });
+
+  return {
+    create: (captainId, report) =>
+      captains.withLock(captainId, async (captain) => {
+        const { transactionId, photoKey } = report;
+        const transaction = transactionId ? await wallet.transactionOf(captainId, transactionId) : undefined;
+        const orderId = report.orderId ?? transaction?.orderId;
+        const order = orderId ? await orders.getOwn(captainId, orderId) : undefined;
+        const ticket = await tickets.open(captain, { ...report, orderId, about: { order, transaction } });
+        if (photoKey) await media.claim({ key: photoKey, captainId, usedFor: `report:${ticket.id}` });
+        return ticket;
+      }),
+  };
+}
