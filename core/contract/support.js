@@ -64,9 +64,11 @@ export const ChatMessage = z.object({
   createdAt: instant,
 });
 
-/** When and where it happened, since a request may wait on the phone for a signal. */
+const clientId = text(100);
+
+/** A request may wait on the phone for a signal, so it says when and where it was made. Its card bears `clientId`. */
 export const Circumstances = z
-  .object({ orderId: id, occurredAt: instantInput, position: z.object({ lat: latitude, lng: longitude }) })
+  .object({ clientId, orderId: id, occurredAt: instantInput, position: z.object({ lat: latitude, lng: longitude }) })
   .partial();
 
 export const ReportInput = Circumstances.extend({
@@ -80,7 +82,7 @@ export const ReportInput = Circumstances.extend({
 /** These say nothing by themselves. */
 export const needsNote = (category) => ['other', 'question'].includes(category);
 
-export const ChatInput = z.object({ clientId: text(100), body: text(LIMITS.noteLength), ticketId: id.nullish() });
+export const ChatInput = z.object({ clientId, body: text(LIMITS.noteLength), ticketId: id.nullish() });
 
 export const routes = {
   createReport: {

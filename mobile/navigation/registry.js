@@ -3,3 +3,5 @@ export * as auth from './features/auth.js';
 export * as delivery from './features/delivery.js';
 export * as home from './features/home.js';
 export * as shifts from './features/shifts.js';
+export * as inbox from './features/inbox.js';
+export * as support from './features/support.js';

@@ -1,16 +1,20 @@
 // One line a service. Its factory takes the other services by name, and may give the hooks that lifecycle.js lists.
 export { createApi as api } from './api.js';
 export { createAvailability as availability } from './availability.js';
+export { createChat as chat } from './chat.js';
 export { createClock as clock } from './clock.js';
 export { createConfig as config } from './config.js';
 export { createConnectivity as connectivity } from './connectivity.js';
 export { createDelivery as delivery } from './delivery/index.js';
+export { createDrafts as drafts } from './drafts.js';
 export { createHttp as http } from './http.js';
+export { createInbox as inbox } from './inbox.js';
 export { createLifecycle as lifecycle } from './lifecycle.js';
 export { createLive as live } from './live.js';
 export { createLocation as location } from './location.js';
 export { createOfferAlert as offerAlert } from './offerAlert.js';
 export { createOffers as offers } from './offers.js';
+export { createNotifier as notifier } from './notifier.js';
 export { createOutbox as outbox } from './outbox/index.js';
 export { createPermissions as permissions } from './permissions.js';
 export { createPhotos as photos } from './photos.js';
@@ -22,3 +26,4 @@ export { createSession as session } from './session.js';
 export { createSignIn as signIn } from './signIn.js';
 export { createStorage as storage } from './storage.js';
 export { createShifts as shifts } from './shifts.js';
+export { createTickets as tickets } from './tickets.js';

@@ -11,6 +11,9 @@ import { usePullToRefresh } from './usePullToRefresh.js';
 const asTheyCome = (items) => items;
 const idOf = (row) => String(row.id);
 
+export const loadMore = (query) =>
+  query.hasNextPage && !query.isFetchNextPageError && !query.isFetchingNextPage && query.fetchNextPage();
+
 /**
  * The pages of an infinite query, each `{ items }`, with every state of `QueryView`, for a `Screen` that does not scroll.
  * `toRows(items)` may add rows of its own, such as day titles. Other props go to FlashList.
@@ -20,7 +23,6 @@ export function PagedList({ query, toRows = asTheyCome, header, empty, loading, 
   const pull = usePullToRefresh(onRefresh);
   const { data } = query;
   const rows = useMemo(() => (data ? toRows(data.pages.flatMap((page) => page.items)) : []), [data, toRows]);
-  const canLoadMore = query.hasNextPage && !query.isFetchNextPageError;
 
   return (
     <FlashList
@@ -32,7 +34,7 @@ export function PagedList({ query, toRows = asTheyCome, header, empty, loading, 
       // By default a new first row would arrive above the screen, unseen.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<RefreshControl {...pull} refreshing={pull.refreshing && !query.isPaused} />}
-      onEndReached={() => canLoadMore && !query.isFetchingNextPage && query.fetchNextPage()}
+      onEndReached={() => loadMore(query)}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={
         <>
@@ -55,7 +57,7 @@ function Gap() {
   return <View style={useStyles().below} />;
 }
 
-function NextPage({ query }) {
+export function NextPage({ query }) {
   const { t } = useTranslation();
   const styles = useStyles();
   if (query.isFetchingNextPage) {

@@ -17,7 +17,7 @@ export function createChat({ db, hub, captains }, thread, tickets) {
 
     fromCaptain: (captainId, message) =>
       captains.withLock(captainId, async (captain) => {
-        const sent = await messages.findSent(captainId, message.clientId);
+        const sent = await thread.findSent(captainId, message.clientId);
         if (!sent) return write(captain, { ...message, sender: 'captain' });
         // The echo is the only receipt that a frame gets, and the first one may have been lost.
         hub.toCaptain(captainId, 'chat', sent);

@@ -9,6 +9,8 @@ export function createThread({ db, clock, hub, captains }) {
   const messages = messageQueries(db);
 
   return {
+    findSent: messages.findSent,
+
     /**
      * Adds a message, moves its ticket on and tells both sides. The caller holds the captain's lock, so messages commit
      * in the order of their `seq`, and a phone that asks for what came after one misses none.

@@ -1,6 +1,6 @@
 import { Ticket, URGENT_CATEGORIES } from '@sekka/core/contract/support.js';
 import { MINUTE } from '@sekka/core/rules/time.js';
-import { found } from '../../kernel/refusal.js';
+import { Refusal, found } from '../../kernel/refusal.js';
 import { ticketQueries } from './queries.js';
 
 /** While a captain's alert is open and this new, another like it would only fill the staff's mail. */
@@ -48,12 +48,13 @@ export function createTickets({ db, clock, events, alerts, captains, presence },
     get,
     list: queries.list,
 
-    /** Makes a ticket and puts its card in the thread. One `sourceKey` opens one ticket, ever. */
-    async open(captain, fields) {
-      const earlier = fields.sourceKey && (await queries.find({ sourceKey: fields.sourceKey }));
+    /** Makes a ticket and puts its card in the thread. One `sourceKey`, or one `clientId`, opens one ticket, ever. */
+    async open(captain, { clientId, sourceKey = clientId && `${captain.id}:${clientId}`, ...fields }) {
+      const earlier = sourceKey && (await queries.find({ sourceKey }));
       if (earlier) return earlier;
-      const ticket = await create(captain, fields);
-      return (await thread.append(ticket, { sender: 'captain', kind: 'opened', body: ticket.note })).ticket;
+      if (clientId && (await thread.findSent(captain.id, clientId))) throw new Refusal('idempotency_mismatch');
+      const ticket = await create(captain, { ...fields, sourceKey });
+      return (await thread.append(ticket, { clientId, sender: 'captain', kind: 'opened', body: ticket.note })).ticket;
     },
 
     /** The ticket that a message names, else the open one that was last spoken of, else a new one for general chat. */

@@ -1,0 +1,54 @@
+import { ReportInput, Ticket } from '@sekka/core/contract/support.js';
+import { useFormik } from 'formik';
+import { useEffect, useState } from 'react';
+import { useServices } from '../../context/ServicesContext.js';
+import { useSave } from '../outbox/useSave.js';
+import { useApiQuery } from '../useApiQuery.js';
+import { useLive } from '../useAppData.js';
+import { usePhoto } from '../usePhoto.js';
+import { useValidate } from '../useValidate.js';
+
+const findTransaction = (client, id) =>
+  client
+    .getQueriesData({ queryKey: ['listTransactions'] })
+    .flatMap(([, data]) => data?.pages?.flatMap(({ items }) => items) ?? [])
+    .find((transaction) => transaction.id === id);
+
+/** As much of the subject as the phone has. The server fills in the rest from the ids. */
+function useAbout({ orderId, transactionId }) {
+  const { queries } = useServices();
+  const active = useLive(({ order }) => (order?.id === orderId ? order : null));
+  const past = useApiQuery('getOrder', { params: { id: orderId } }, { enabled: Boolean(orderId) && !active });
+  const [transaction] = useState(() => findTransaction(queries.client, transactionId));
+  return Ticket.shape.about.parse({ order: active ?? past.data, transaction });
+}
+
+/** The form of a report. Each `subject`, `{ question, orderId, transactionId }`, keeps a draft and a photo of its own. */
+export function useReport(subject, onSaved) {
+  const { question, orderId, transactionId } = subject;
+  const { drafts, tickets } = useServices();
+  const name = [question ? 'question' : 'report', orderId, transactionId].join(':');
+  const photo = usePhoto(name);
+  const about = useAbout(subject);
+  const save = useSave();
+  const [initialValues] = useState(
+    () => drafts.get(name)?.values ?? { category: question ? 'question' : '', note: '' },
+  );
+
+  async function onSubmit(values) {
+    const report = ReportInput.parse({ ...values, orderId, transactionId });
+    if (!(await save(tickets.report(report, { about, photoUri: photo.draft?.uri })))) return;
+    await Promise.all([drafts.set(name), photo.discard()]);
+    onSaved();
+  }
+
+  const form = useFormik({ initialValues, validate: useValidate(ReportInput), onSubmit });
+  const { dirty, values } = form;
+  const isWorthKeeping = dirty || photo.isTaking;
+
+  useEffect(() => {
+    if (isWorthKeeping || drafts.get(name)) drafts.set(name, { report: subject, values });
+  }, [drafts, isWorthKeeping, name, subject, values]);
+
+  return { form, photo, about };
+}

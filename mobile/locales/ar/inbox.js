@@ -1,0 +1,15 @@
+export const inbox = {
+  title: 'الإشعارات',
+  unread_zero: 'مفيش جديد',
+  unread_one: 'إشعار واحد جديد',
+  unread_two: 'إشعارين جداد',
+  unread_few: '{{count}} إشعارات جديدة',
+  unread_many: '{{count}} إشعار جديد',
+  unread_other: '{{count}} إشعار جديد',
+  manyUnread: 'أكتر من 99 إشعار جديد',
+  readAll: 'قريت الكل',
+  new: 'جديد',
+  support: { hint: 'كلّم فريقنا في الشات', wrote: 'بعتنالك رسالة' },
+  empty: { title: 'لسه مفيش إشعارات', text: 'أخبار طلباتك ومحفظتك وشيفتاتك هتلاقيها هنا.' },
+  channels: { offers: 'الطلبات الجديدة', general: 'الطلبات والمحفظة والشيفتات والدعم' },
+};

@@ -1,0 +1,50 @@
+import { TYPING } from '@sekka/core/rules/chat.js';
+import { ignore } from '../utils/ignore.js';
+import { createFeed } from './feed.js';
+
+/** The chat's lane in the outbox, its topic in a link, and the id of its one notification. */
+export const CHAT = 'chat';
+
+export function createChat(services) {
+  const { adapters, i18n, notifier, outbox, queries, realtime } = services;
+  let toldTypingAt = -Infinity;
+
+  function announce({ kind, body, ticket }) {
+    const words = kind === 'text' ? body : i18n.t('support:chat.resolved', { number: ticket.number });
+    notifier.show({ id: CHAT, title: i18n.t('support:chat.title'), body: words, link: { to: CHAT } });
+  }
+
+  const feed = createFeed(services, { listRoute: 'listChatMessages', readRoute: 'readChat', frame: 'chat', announce });
+
+  outbox.onConfirmed(({ entry, reply }) => {
+    if (entry.lane === CHAT) feed.keep(reply);
+    // A ticket's card comes as a frame, where there is a socket.
+    else if (entry.meta.ticket && !realtime.store.getState().connected) queries.refresh(['listChatMessages']);
+  });
+
+  return {
+    store: feed.store,
+
+    /** Resolves once the message is saved on the phone. The outbox sees it through; the frame only makes it prompt. */
+    async send(body) {
+      const message = { clientId: adapters.newId(), body };
+      await outbox.add({ id: message.clientId, lane: CHAT, route: 'sendChatMessage', request: { body: message } });
+      const next = outbox.store.getState().entries.find(({ lane }) => lane === CHAT);
+      if (next?.id === message.clientId) realtime.send('chat_send', message);
+      toldTypingAt = -Infinity;
+    },
+
+    tellTyping() {
+      if (performance.now() - toldTypingAt < TYPING.everyMs) return;
+      toldTypingAt = performance.now();
+      realtime.send('typing', {});
+    },
+
+    markRead(upTo) {
+      notifier.dismiss(CHAT);
+      return feed.markRead({ upTo }, ({ seq }) => seq <= upTo).catch(ignore);
+    },
+
+    close: feed.reset,
+  };
+}

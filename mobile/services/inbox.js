@@ -1,0 +1,35 @@
+import { ignore } from '../utils/ignore.js';
+import { createFeed } from './feed.js';
+
+export const INBOX_LINK = { to: 'inbox' };
+
+export function createInbox(services) {
+  const { notifier } = services;
+  const announced = new Set();
+
+  function announce({ id, title, body, link }) {
+    announced.add(id);
+    notifier.show({ id, title, body, link: link ?? INBOX_LINK });
+  }
+
+  const names = { listRoute: 'listNotifications', readRoute: 'readNotifications', frame: 'notification' };
+  const feed = createFeed(services, { ...names, announce });
+
+  return {
+    store: feed.store,
+
+    /** With no signal it stays unread, which loses nothing. */
+    markRead(id) {
+      notifier.dismiss(id);
+      return feed.markRead({ ids: [id] }, (item) => item.id === id).catch(ignore);
+    },
+
+    async markAllRead() {
+      await feed.markRead({}, () => true);
+      announced.forEach((id) => notifier.dismiss(id));
+      announced.clear();
+    },
+
+    close: feed.reset,
+  };
+}

@@ -1,0 +1,57 @@
+import { createStore } from 'zustand/vanilla';
+import { ignore } from '../utils/ignore.js';
+
+/** The phone's own notifications: their channels, showing one, and the tap on one. */
+export function createNotifier({ adapters: { appState, push }, i18n }) {
+  /** `tapped` waits here for the screens, which a tap that started the app is ahead of. */
+  const store = createStore(() => ({ tapped: null }));
+  const shown = new Set();
+  let topicOnScreen = null;
+  let stopListening = ignore;
+
+  const nameChannels = () =>
+    push
+      .register({
+        offerChannelName: i18n.t('inbox:channels.offers'),
+        generalChannelName: i18n.t('inbox:channels.general'),
+      })
+      .catch(ignore);
+
+  function dismiss(id) {
+    shown.delete(id);
+    push.dismiss(id).catch(ignore);
+  }
+
+  return {
+    store,
+    dismiss,
+
+    /** Takes `{ id, title, body, link }`. It replaces an earlier one of the same id. */
+    show(message) {
+      if (appState.isActive() && message.link.to === topicOnScreen) return;
+      shown.add(message.id);
+      push.show(message).catch(ignore);
+    },
+
+    /** The captain is looking at this topic, so it needs no notifications. Gives the function that ends that. */
+    mute(topic) {
+      topicOnScreen = topic;
+      return () => void (topicOnScreen = null);
+    },
+
+    start() {
+      nameChannels();
+      i18n.on('languageChanged', nameChannels);
+      stopListening = push.onOpen((tapped) => store.setState({ tapped }));
+    },
+
+    close({ signedOut }) {
+      if (signedOut) [...shown].forEach(dismiss);
+    },
+
+    stop() {
+      i18n.off('languageChanged', nameChannels);
+      stopListening();
+    },
+  };
+}
