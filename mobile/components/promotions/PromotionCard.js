@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
 import { makeStyles } from '../../context/ThemeContext.js';
 import { Column, Icon, Row, Text, Touchable } from '../ui/index.js';
-import { GROUNDS, PromotionArt } from './PromotionArt.js';
+import { groundOf, PromotionArt } from './PromotionArt.js';
 
 export const CARD_HEIGHT = 150;
 
@@ -11,7 +11,7 @@ export function PromotionCard({ promotion, isNarrow, ...props }) {
   const format = useFormat();
   const styles = useStyles();
   return (
-    <Touchable style={[styles.card, { backgroundColor: GROUNDS[promotion.art] }]} {...props}>
+    <Touchable style={[styles.card, groundOf(promotion.art)]} {...props}>
       <Column grow gap="sm">
         <Text variant={isNarrow ? 'strong' : 'heading'} color="onAccent" numberOfLines={3} maxFontSizeMultiplier={1.1}>
           {format.localized(promotion, 'title')}

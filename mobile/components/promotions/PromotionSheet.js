@@ -4,7 +4,7 @@ import { useFormat } from '../../context/FormatContext.js';
 import { useOpenLink } from '../../context/LinkContext.js';
 import { makeStyles } from '../../context/ThemeContext.js';
 import { Button, Pill, Sheet, Text } from '../ui/index.js';
-import { GROUNDS, PromotionArt } from './PromotionArt.js';
+import { groundOf, PromotionArt } from './PromotionArt.js';
 
 export function PromotionSheet({ promotion, onClose }) {
   const { t } = useTranslation('promotions');
@@ -24,7 +24,7 @@ export function PromotionSheet({ promotion, onClose }) {
 
   return (
     <Sheet title={format.localized(promotion, 'title')} footer={<Button {...action} />} onClose={onClose}>
-      <View style={[styles.picture, { backgroundColor: GROUNDS[art] }]}>
+      <View style={[styles.picture, groundOf(art)]}>
         <PromotionArt art={art} size={120} />
       </View>
       <Pill icon="calendar" label={t('until', { time: format.dateTime(endsAt) })} />

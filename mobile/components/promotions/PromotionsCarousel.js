@@ -82,3 +82,5 @@ export function PromotionsCarousel() {
     </>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({ bleed: { marginHorizontal: -space.lg } }));
