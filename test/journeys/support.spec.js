@@ -10,7 +10,7 @@ test('a report with a photo, made with no signal, survives a kill behind the cam
 }) => {
   const { app, captain, order } = await openDelivery({ server, open }, 'at_store');
   await app.phone.set({ network: false, camera: 'killed' });
-  await app.button('delivery:report').click();
+  await app.button('delivery:reportProblem').click();
   await app.radio('support:category.store_closed').click();
   await app.field('support:report.optionalNote').fill('الباب مقفول');
   await buttonWith(app, 'support:report.addPhoto').click();
@@ -23,7 +23,7 @@ test('a report with a photo, made with no signal, survives a kill behind the cam
   await expect(app.text('outbox:kept')).toBeVisible();
 
   await app.restart();
-  await expect(app.button('delivery:report')).toBeVisible();
+  await expect(app.button('delivery:reportProblem')).toBeVisible();
   expect(await ticketsOf(server, captain)).toEqual([]);
   await app.phone.set({ network: true });
   await expect

@@ -18,7 +18,7 @@ walk((language) => {
 
   test('a report and its chat, on the phone and in the console', async ({ server, open, openConsole, shot }) => {
     const { app, captain } = await openDelivery({ server, open }, 'at_store');
-    await app.button('delivery:report').click();
+    await app.button('delivery:reportProblem').click();
     await expect(app.text('support:report.what')).toBeVisible();
     await shot('report');
     await app.radio('support:category.accident').click();

@@ -12,6 +12,7 @@ import { OrderRoute } from '../../components/delivery/OrderRoute.js';
 import { ReviewBanner } from '../../components/delivery/ReviewBanner.js';
 import { Stepper } from '../../components/delivery/Stepper.js';
 import { TaskCard } from '../../components/delivery/TaskCard.js';
+import { EmergencyButton } from '../../components/emergency/EmergencyButton.js';
 import { WaitCard } from '../../components/delivery/WaitCard.js';
 import { LocationProblem } from '../../components/home/LocationProblem.js';
 import { Banner, Card, IconButton, MenuCard, Row, Screen, TextLink, TotalRow } from '../../components/ui/index.js';
@@ -40,7 +41,14 @@ export function ActiveDelivery({ order, entries, ticked, offlineAfterOrder, onLe
 
   return (
     <Screen
-      header={<DeliveryMap order={order} onBack={onLeave} onNavigate={contact.navigate} />}
+      header={
+        <DeliveryMap
+          order={order}
+          action={<EmergencyButton orderId={order.id} />}
+          onBack={onLeave}
+          onNavigate={contact.navigate}
+        />
+      }
       footer={<NextStep key={next} order={order} status={next} onStep={takeStep} />}
       scrollProps={{ ref: panel }}
     >

@@ -1,6 +1,7 @@
 import { breakMinutesLeft } from '@sekka/core/rules/breaks.js';
 import { useTranslation } from 'react-i18next';
 import { ActiveOrderCard } from '../../components/delivery/ActiveOrderCard.js';
+import { EmergencyButton } from '../../components/emergency/EmergencyButton.js';
 import { BreakCard } from '../../components/home/BreakCard.js';
 import { GreetingCapsule } from '../../components/home/GreetingCapsule.js';
 import { LocationProblem } from '../../components/home/LocationProblem.js';
@@ -8,6 +9,8 @@ import { OfflineCard } from '../../components/home/OfflineCard.js';
 import { OnlineCard } from '../../components/home/OnlineCard.js';
 import { SavedDataLine } from '../../components/home/SavedDataLine.js';
 import { TrainingBanner } from '../../components/home/TrainingBanner.js';
+import { InboxCapsule } from '../../components/inbox/InboxCapsule.js';
+import { PromotionsCarousel } from '../../components/promotions/PromotionsCarousel.js';
 import { Banner, Row, Screen, StatTile } from '../../components/ui/index.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useExitGuard } from '../../hooks/home/useExitGuard.js';
@@ -30,6 +33,10 @@ export function HomeScreen({ navigation }) {
     <Screen inTabs onRefresh={refresh}>
       <Row gap="sm" justify="space-between">
         <GreetingCapsule captain={captain} onPress={() => navigation.navigate('AreaPicker')} />
+        <Row gap="sm">
+          <EmergencyButton />
+          <InboxCapsule />
+        </Row>
       </Row>
       {captain.status === 'suspended' && (
         <Banner
@@ -47,6 +54,7 @@ export function HomeScreen({ navigation }) {
       <Row gap="gap">
         <StatTile icon="cafe" tone="info" label={t('break.tile')} value={format.minutes(breakMinutesLeft(captain))} />
       </Row>
+      <PromotionsCarousel />
     </Screen>
   );
 }
