@@ -4,7 +4,6 @@ export { delivery } from './delivery.js';
 export { home } from './home.js';
 export { offer } from './offer.js';
 export { emergency } from './emergency.js';
-export { home } from './home.js';
 export { inbox } from './inbox.js';
 export { outbox } from './outbox.js';
 export { outside } from './outside.js';

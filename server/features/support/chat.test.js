@@ -126,6 +126,6 @@ test('a completed deletion erases the tickets and the chat, and nobody can write
 
   assert.deepEqual(await ticketsOf(server, captain), []);
   assert.deepEqual((await server.ops.opsListChatMessages({ params: captain })).items, []);
-  assert.doesNotMatch(JSON.stringify(await server.db('auditLog')), /Your address/);
+  assert.doesNotMatch(JSON.stringify(await server.db('auditEntries')), /Your address/);
   await assert.rejects(agentWrites(server, captain, 'Hello?'), { status: 404 });
 });
