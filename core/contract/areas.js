@@ -12,6 +12,8 @@ export const Area = z.object({
   polygon: z.object({ type: z.enum(['Polygon', 'MultiPolygon']), coordinates: z.array(z.unknown()) }).optional(),
 });
 
+const polygons = z.stringbool().default(true);
+
 export const routes = {
   listGovernorates: {
     method: 'get',
@@ -26,10 +28,18 @@ export const routes = {
     path: '/areas',
     auth: 'open',
     summary: 'Open and closed areas. `polygons=false` leaves out their shapes',
-    query: pageQuery.extend({ polygons: z.stringbool().default(true) }),
+    query: pageQuery.extend({ polygons }),
     response: pageOf(Area),
   },
-  getArea: { method: 'get', path: '/areas/:id', auth: 'open', summary: 'One area', params: byId, response: Area },
+  getArea: {
+    method: 'get',
+    path: '/areas/:id',
+    auth: 'open',
+    summary: 'One area',
+    params: byId,
+    query: z.object({ polygons }),
+    response: Area,
+  },
 };
 
 export const errors = {

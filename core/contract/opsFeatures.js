@@ -17,3 +17,5 @@ export * as terms from './ops/terms.js';
 export * as training from './ops/training.js';
 export * as wallet from './ops/wallet.js';
 export * as shifts from './ops/shifts.js';
+export * as audit from './ops/audit.js';
+export * as platformKeys from './ops/platformKeys.js';

@@ -12,6 +12,9 @@ export const ALERT_ROLES = {
   deletion_request: 'support',
 };
 
+/** The kinds in which someone may be hurt. */
+export const EMERGENCY_KINDS = ['emergency', 'accident'];
+
 export const Alert = z.object({
   id,
   kind: z.enum(Object.keys(ALERT_ROLES)),
@@ -24,6 +27,8 @@ export const Alert = z.object({
   resolvedAt: instant.nullable(),
 });
 
+const AlertWithCaptain = Alert.extend({ captainName: z.string().nullable(), captainPhone: z.string().nullable() });
+
 export const routes = {
   opsListAlerts: {
     method: 'get',
@@ -32,7 +37,16 @@ export const routes = {
     roles: STAFF_ROLES,
     summary: "The open alerts of the caller's role, most urgent first",
     query: pageQuery,
-    response: pageOf(Alert),
+    response: pageOf(AlertWithCaptain),
+  },
+  opsGetAlert: {
+    method: 'get',
+    path: '/ops/alerts/:id',
+    auth: 'staff',
+    roles: STAFF_ROLES,
+    summary: 'One alert, open or handled',
+    params: byId,
+    response: AlertWithCaptain,
   },
   opsResolveAlert: {
     method: 'post',

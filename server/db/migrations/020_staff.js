@@ -21,15 +21,20 @@ export const up = (knex) =>
 
     create table audit_entries (
       id uuid primary key default gen_random_uuid(),
-      seq bigint generated always as identity unique,
+      seq bigint generated always as identity,
       staff_id uuid not null references staff,
       action text not null,
       subject_id text,
+      subject_name text,
+      captain_id uuid,
       details jsonb not null,
       created_at timestamptz not null
     );
-    create index on audit_entries (staff_id, seq);
-    create index on audit_entries (subject_id, seq);
+    create index on audit_entries (created_at, seq);
+    create index on audit_entries (staff_id, created_at, seq);
+    create index on audit_entries (action, created_at, seq);
+    create index on audit_entries (staff_id, action, created_at, seq);
+    create index on audit_entries (captain_id, created_at, seq) where captain_id is not null;
 
     create table platform_keys (
       id uuid primary key default gen_random_uuid(),

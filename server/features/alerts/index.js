@@ -6,6 +6,7 @@ export function alerts(services) {
     service,
     routes: {
       opsListAlerts: ({ caller, query }) => service.listFor(caller, query),
+      opsGetAlert: ({ caller, params }) => service.getFor(caller, params.id),
       opsResolveAlert: ({ caller, params }) => service.resolveAs(caller, params.id),
     },
     queues: { mail: (message) => services.mail.send(message) },

@@ -8,7 +8,7 @@ const KINDS = Object.keys(ALERT_ROLES);
 const kindsOf = (member) => KINDS.filter((kind) => hasRole(member, [ALERT_ROLES[kind]]));
 
 /** What needs a person in operations. */
-export function createAlertService({ db, clock, events, hub, jobs, options, settings, staff }) {
+export function createAlertService({ db, clock, events, hub, jobs, options, settings, captains, staff }) {
   const queries = alertQueries(db);
   const tell = (alert) => hub.toStaff([ALERT_ROLES[alert.kind]], 'alert', alert);
 
@@ -21,6 +21,16 @@ export function createAlertService({ db, clock, events, hub, jobs, options, sett
   async function resolve(kinds, where) {
     (await queries.resolve(kinds, where, clock.now())).forEach(tell);
   }
+
+  async function withCaptains(alerts) {
+    const known = await captains.byIds(alerts.map(({ captainId }) => captainId).filter(Boolean), ['name', 'phone']);
+    return alerts.map((alert) => {
+      const { name = null, phone = null } = known.get(alert.captainId) ?? {};
+      return { ...alert, captainName: name, captainPhone: phone };
+    });
+  }
+
+  const getFor = async (member, id) => (await withCaptains([found(await queries.find(id, kindsOf(member)))]))[0];
 
   events.on('captain.erasing', ({ captain }) => queries.erasePositions(captain.id));
 
@@ -39,11 +49,16 @@ export function createAlertService({ db, clock, events, hub, jobs, options, sett
 
     /** A subquery of the open alerts, for another feature to join. */
     view: () => queries.open(KINDS),
-    listFor: (member, paging) => queries.listOpen(kindsOf(member), paging),
+    getFor,
+
+    async listFor(member, paging) {
+      const { items, nextCursor } = await queries.listOpen(kindsOf(member), paging);
+      return { items: await withCaptains(items), nextCursor };
+    },
 
     async resolveAs(member, id) {
       await resolve(kindsOf(member), { id });
-      return found(await queries.find(id, kindsOf(member)));
+      return getFor(member, id);
     },
   };
 }

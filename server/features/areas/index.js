@@ -7,7 +7,7 @@ export function areas(services) {
     routes: {
       listGovernorates: ({ query }) => service.governorates(query),
       listAreas: ({ query }) => service.list(query),
-      getArea: ({ params }) => service.getWithShape(params.id),
+      getArea: ({ params, query }) => (query.polygons ? service.getWithShape : service.get)(params.id),
       opsCreateArea: ({ body }) => service.create(body),
       opsUpdateArea: ({ params, body }) => service.update(params.id, body),
     },

@@ -54,7 +54,13 @@ export function createMediaService({ db, clock, events, fileStore, secrets, sett
       const photo = found(await queries.find({ key }));
       if (!photo.deleteAfter) {
         const details = { document: photo.usedFor };
-        await audit.record({ staffId, action: 'viewDocument', subjectId: photo.captainId, details });
+        await audit.record({
+          staffId,
+          action: 'viewDocument',
+          subjectId: photo.captainId,
+          captainId: photo.captainId,
+          details,
+        });
       }
       return contentOf(photo);
     },

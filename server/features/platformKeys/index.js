@@ -1,4 +1,4 @@
-import { Refusal } from '../../kernel/refusal.js';
+import { Refusal, found } from '../../kernel/refusal.js';
 import { fingerprint, randomToken } from '../../kernel/secrets.js';
 import { platformKeyQueries } from './queries.js';
 
@@ -17,5 +17,13 @@ export function platformKeys({ db, clock }) {
     return { kind: 'platform', id: live.id };
   }
 
-  return { service: { create }, authenticate: { platform: authenticate } };
+  return {
+    service: { create },
+    authenticate: { platform: authenticate },
+    routes: {
+      opsListPlatformKeys: ({ query }) => queries.list(query),
+      opsCreatePlatformKey: ({ body }) => create(body.name),
+      opsRevokePlatformKey: async ({ params }) => found(await queries.revoke(params.id, clock.now())),
+    },
+  };
 }

@@ -6,7 +6,7 @@ import { staffQueries } from './queries.js';
 
 const SIGN_IN = { tries: 5, lockMinutes: 15, lifetimeMs: 12 * HOUR };
 
-export function createStaffService({ db, clock, hub, secrets }) {
+export function createStaffService({ db, clock, events, hub, secrets }) {
   const queries = staffQueries(db);
 
   const get = async (id) => found(await queries.find({ id }));
@@ -54,7 +54,12 @@ export function createStaffService({ db, clock, hub, secrets }) {
     /** A subquery of ids and names, for another feature to join. */
     view: queries.names,
 
-    signIn: async ({ email, password }) => signInOf(await checkPassword(email, password, 'wrong_password')),
+    async signIn({ email, password }) {
+      const member = await checkPassword(email, password, 'wrong_password');
+      await events.emit('staff.signed_in', member);
+      return signInOf(member);
+    },
+
     signOut: async (id) => void (await updateAndSignOut(id, {})),
 
     async add(fields) {
