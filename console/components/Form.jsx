@@ -24,7 +24,8 @@ export const Form = ({ form, footer, children, ...props }) => (
  * A dialog that sends a form to `route` and closes. Render it only while it is open. Its child is `(form) => fields`,
  * and the props that are not named here are the options of `useApiForm`.
  */
-export function FormDialog({ route, title, hint, submitLabel, tone, size, onClose, onDone, children, ...options }) {
+export function FormDialog(props) {
+  const { route, title, hint, submitLabel, cancelLabel, tone, size, onClose, onDone, children, ...options } = props;
   const { t } = useTranslation();
   const form = useApiForm(route, {
     ...options,
@@ -38,7 +39,7 @@ export function FormDialog({ route, title, hint, submitLabel, tone, size, onClos
   const footer = (
     <Group justify="flex-end" gap="xs" mt="xs">
       <Button variant="default" onClick={leave}>
-        {t('cancel')}
+        {cancelLabel ?? t('cancel')}
       </Button>
       <Button type="submit" color={tone} loading={form.busy}>
         {submitLabel ?? t('save')}

@@ -2,7 +2,7 @@ import { Badge } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import classes from './parts.module.css';
 
-const TONES = {
+export const TONES = {
   orderStatus: {
     offered: 'warning',
     accepted: 'info',

@@ -1,7 +1,8 @@
 import { Anchor, Text } from '@mantine/core';
+import { MINUTE } from '@sekka/core/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { useFormat } from '../hooks/useFormat.js';
+import { useFormat, useNow } from '../hooks/useFormat.js';
 import { serverNow } from '../services/api.js';
 import classes from './parts.module.css';
 
@@ -15,6 +16,14 @@ export const Money = ({ egp, signed, ...props }) => (
 );
 
 export const When = ({ at }) => <time dateTime={at}>{useFormat().dateTime(at, serverNow())}</time>;
+
+/** How long ago, counting on by itself. */
+export function Ago({ at }) {
+  const { t } = useTranslation();
+  const { duration } = useFormat();
+  const minutes = Math.floor((useNow() - Date.parse(at)) / MINUTE);
+  return <time dateTime={at}>{minutes < 1 ? t('justNow') : t('ago', { time: duration(minutes) })}</time>;
+}
 
 export const Phone = ({ number }) => (
   <Anchor href={`tel:${number}`} inherit c="inherit" fw="inherit">

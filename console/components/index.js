@@ -1,7 +1,9 @@
 export { confirm, toast } from '../utils/messages.jsx';
 export { AreaSelect } from './AreaSelect.jsx';
 export { BilingualFields } from './BilingualFields.jsx';
+export { FilterSelect } from './FilterSelect.jsx';
 export { Form, FormDialog, LeaveGuard } from './Form.jsx';
+export { ListRow } from './ListRow.jsx';
 export { PagedTable } from './PagedTable.jsx';
 export { PageHeader } from './PageHeader.jsx';
 export { Panel, StatTile } from './Panel.jsx';
@@ -10,4 +12,4 @@ export { SearchField } from './SearchField.jsx';
 export { EmptyState, ErrorState, LoadingState, LoadMore, QueryView } from './States.jsx';
 export { StatusBadge } from './StatusBadge.jsx';
 export { AmountField, DateField, DateTimeField, NumberField, TimeField, TypedField } from './TypedFields.jsx';
-export { CaptainLink, Fact, Facts, Money, Phone, UserText, When } from './Values.jsx';
+export { Ago, CaptainLink, Fact, Facts, Money, Phone, UserText, When } from './Values.jsx';

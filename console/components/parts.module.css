@@ -22,6 +22,7 @@
 
   & dt {
     flex-shrink: 0;
+    max-width: 70%;
     color: var(--quiet);
   }
 
@@ -56,4 +57,19 @@
 
 button.photo {
   cursor: zoom-in;
+}
+
+.listRow {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  width: 100%;
+  padding: 10px;
+  border-radius: var(--mantine-radius-lg);
+  outline-offset: -2px;
+  text-align: start;
+
+  &:hover {
+    background: var(--fill);
+  }
 }

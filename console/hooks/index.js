@@ -5,4 +5,4 @@ export { useAreas, useAreaShape } from './useAreas.js';
 export { useFormat, useNow } from './useFormat.js';
 export { useFrame } from './useFrame.js';
 export { useStaff } from './useStaff.js';
-export { useUrlParam } from './useUrlParam.js';
+export { useOpen, useUrlParam } from './useUrlParam.js';

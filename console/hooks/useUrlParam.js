@@ -1,16 +1,24 @@
-import { useSearchParams } from 'react-router';
+import { useLocation, useNavigate, useSearchParams } from 'react-router';
 
 /** State that lives in the address, so that it survives a reload and can be sent as a link. */
 export function useUrlParam(name, fallback = null) {
   const [params, setParams] = useSearchParams();
+  const { state } = useLocation();
 
   function set(value) {
     // From the address itself, so that two changes in one event both hold.
     const next = new URLSearchParams(location.search);
     if (value && value !== fallback) next.set(name, value);
     else next.delete(name);
-    setParams(next, { replace: true });
+    setParams(next, { replace: true, state });
   }
 
   return [params.get(name) ?? fallback, set];
+}
+
+/** Gives a function that opens a record's page, whose back button then leads here, filters and all. */
+export function useOpen() {
+  const navigate = useNavigate();
+  const { pathname, search } = useLocation();
+  return (path) => navigate(path, { state: { back: pathname + search } });
 }

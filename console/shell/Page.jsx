@@ -7,6 +7,7 @@ import { Link, Navigate } from 'react-router';
 import { EmptyState, LoadingState } from '../components/States.jsx';
 import { useStaff } from '../hooks/useStaff.js';
 import { pages } from './pages.js';
+import { useEmergencies } from './useEmergencies.js';
 
 function DeadEnd({ icon, words }) {
   const { t } = useTranslation('shell');
@@ -23,7 +24,8 @@ export const NoSuchPage = () => <DeadEnd icon={IoCompassOutline} words="noSuchPa
 
 export function Page({ page: { name, needs, Content } }) {
   const { t } = useTranslation(name);
-  useDocumentTitle(`${t('title')} · ${t('appName')}`);
+  const [emergency] = useEmergencies();
+  useDocumentTitle(`${emergency ? t(`alerts:kinds.${emergency.kind}.title`) : t('title')} · ${t('appName')}`);
   if (!useStaff().can(needs)) return <DeadEnd icon={IoLockClosedOutline} words="notAllowed" />;
   return (
     <Suspense fallback={<LoadingState />}>

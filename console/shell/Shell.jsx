@@ -8,6 +8,7 @@ import { useApiQuery } from '../hooks/useApiQuery.js';
 import { socket } from '../services/socket.js';
 import { AccountMenu } from './AccountMenu.jsx';
 import { Brand } from './Brand.jsx';
+import { EmergencyBar } from './EmergencyBar.jsx';
 import { Navigation } from './Navigation.jsx';
 import classes from './shell.module.css';
 
@@ -44,6 +45,7 @@ export function Shell() {
 
       <AppShell.Main>
         <Stack gap="lg" maw={1560} mx="auto">
+          <EmergencyBar />
           {status === 'lost' && lastingStatus === 'lost' && (
             <Alert color="warning" icon={<IoCloudOffline size={20} />} title={t('lineLost')} />
           )}

@@ -21,7 +21,7 @@
 }
 
 .group {
-  padding: 12px 12px 2px;
+  padding: 8px 12px 1px;
   color: var(--on-hero-quiet);
   font-size: var(--mantine-font-size-xs);
 }
@@ -44,7 +44,7 @@
 }
 
 .link {
-  min-height: 32px;
+  min-height: 30px;
   padding-inline: 12px 8px;
   border-radius: var(--mantine-radius-md);
   font-weight: 600;
@@ -102,5 +102,30 @@
 
   @media (max-width: 47.99em) {
     display: none;
+  }
+}
+
+.emergency {
+  position: sticky;
+  top: calc(var(--app-shell-header-offset) + 8px);
+  /* Above dialogs too. */
+  z-index: 260;
+  padding: 12px 16px;
+  border-radius: var(--mantine-radius-xl);
+  background: var(--danger);
+  color: var(--card);
+
+  @media (prefers-reduced-motion: no-preference) {
+    animation: alarm 1.6s ease-out infinite;
+  }
+}
+
+@keyframes alarm {
+  from {
+    box-shadow: 0 0 0 0 var(--danger);
+  }
+
+  to {
+    box-shadow: 0 0 0 16px transparent;
   }
 }

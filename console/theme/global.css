@@ -80,7 +80,8 @@ body {
   white-space: nowrap;
 }
 
-.mantine-datatable td {
+.mantine-datatable :is(th, td) {
+  border-inline: 0;
   font-variant-numeric: tabular-nums;
 }
 

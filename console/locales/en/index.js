@@ -4,3 +4,7 @@ export { shell } from './shell.js';
 export { staff } from './staff.js';
 export { shifts } from './shifts.js';
 export { support } from './support.js';
+export { alerts } from './alerts.js';
+export { board } from './board.js';
+export { orders } from './orders.js';
+export { cash } from './cash.js';

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { IoSearch } from 'react-icons/io5';
+import { useAreas } from '../hooks/useAreas.js';
+import { useUrlParam } from '../hooks/useUrlParam.js';
+import { FilterSelect } from './FilterSelect.jsx';
+import { SearchField } from './SearchField.jsx';
+
+/** A list's search, status and area, kept in the address: their values, their `controls`, and the state for `noMatch`. */
+export function useListFilters(searchLabel, statusKind, statuses) {
+  const { t } = useTranslation();
+  const { areas, areaName } = useAreas();
+  const [search, setSearch] = useUrlParam('search');
+  const [status, setStatus] = useUrlParam('status');
+  const [areaId, setAreaId] = useUrlParam('area');
+
+  const controls = (
+    <>
+      <SearchField label={searchLabel} defaultValue={search} onSearch={setSearch} />
+      <FilterSelect
+        label={t('status')}
+        all={t('anyStatus')}
+        values={statuses}
+        wordsOf={(each) => t(`${statusKind}.${each}`)}
+        value={status}
+        onChange={setStatus}
+      />
+      <FilterSelect
+        label={t('area')}
+        all={t('anyArea')}
+        values={areas.map(({ id }) => id)}
+        wordsOf={areaName}
+        value={areaId}
+        onChange={setAreaId}
+      />
+    </>
+  );
+  const noMatch = (search || status || areaId) && {
+    icon: IoSearch,
+    title: t('noMatch.title'),
+    text: t('noMatch.text'),
+  };
+  return { search, status, areaId, controls, noMatch };
+}

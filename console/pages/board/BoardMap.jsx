@@ -1,0 +1,80 @@
+import { ColorSwatch, Group } from '@mantine/core';
+import { dropOf, storeOf } from '@sekka/core/rules/orderSteps.js';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IoStorefront } from 'react-icons/io5';
+import { Panel } from '../../components/index.js';
+import { Line, Outline, Pin } from '../../components/map/Layers.jsx';
+import { OutlineMap } from '../../components/map/OutlineMap.jsx';
+import { useAreaShape, useOpen } from '../../hooks/index.js';
+import { captainIcon, captainTone, orderTone } from './looks.js';
+
+/** Past this many pins, those that are not in trouble shrink to dots. */
+const CROWD = 60;
+const LEGEND = {
+  success: 'availability.online',
+  info: 'availability.on_delivery',
+  warning: 'availability.on_break',
+  quiet: 'silent',
+  accent: 'orders:customer',
+};
+
+export function BoardMap({ board: { areaId, captains, orders }, pointedAt }) {
+  const { t } = useTranslation('board');
+  const open = useOpen();
+  const shape = useAreaShape(areaId);
+  const standsOut = (id, tone) => captains.length + orders.length <= CROWD || tone === 'danger' || id === pointedAt;
+
+  const pin = (id, tone, icon) => ({
+    color: tone === 'neutral' ? 'quiet' : tone,
+    named: tone === 'danger' || id === pointedAt,
+    pulse: tone === 'danger' || id === pointedAt,
+    ...(standsOut(id, tone) ? { icon } : { size: 12 }),
+  });
+
+  // The lists put trouble first, and what is drawn last is on top.
+  return (
+    <Panel p="sm" gap="xs" h="100%">
+      <OutlineMap label={t('outline')} shapes={[shape]} height={460}>
+        <Outline shape={shape} />
+        {orders.toReversed().map((order) => (
+          <Fragment key={order.id}>
+            {standsOut(order.id, orderTone(order)) && (
+              <>
+                <Line through={[storeOf(order), dropOf(order)]} dashed />
+                <Pin at={dropOf(order)} color="accent" size={13} name={order.dropAddress} />
+              </>
+            )}
+            <Pin
+              at={storeOf(order)}
+              name={order.storeName}
+              square
+              onClick={() => open(`/orders/${order.id}`)}
+              {...pin(order.id, orderTone(order), IoStorefront)}
+            />
+          </Fragment>
+        ))}
+        {captains
+          .filter(({ lat }) => lat !== null)
+          .reverse()
+          .map((captain) => (
+            <Pin
+              key={captain.id}
+              at={captain}
+              name={captain.name}
+              onClick={() => open(`/captains/${captain.id}`)}
+              {...pin(captain.id, captainTone(captain), captainIcon(captain))}
+            />
+          ))}
+      </OutlineMap>
+      <Group gap="sm" justify="center" fz="xs" c="dimmed">
+        {Object.entries(LEGEND).map(([color, words]) => (
+          <Group key={color} gap={5}>
+            <ColorSwatch color={`var(--${color})`} size={10} withShadow={false} />
+            {t(words)}
+          </Group>
+        ))}
+      </Group>
+    </Panel>
+  );
+}

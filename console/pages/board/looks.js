@@ -1,0 +1,17 @@
+import { IoBicycle, IoCar, IoSpeedometer } from 'react-icons/io5';
+import { TONES } from '../../components/StatusBadge.jsx';
+
+const VEHICLE_ICONS = { motorbike: IoSpeedometer, bicycle: IoBicycle, car: IoCar };
+
+/** A captain or an order wears the same icon and tone on the map and in the list beside it. */
+export const captainIcon = ({ vehicleType }) => VEHICLE_ICONS[vehicleType];
+
+export function captainTone({ emergency, silent, availability }) {
+  if (emergency) return 'danger';
+  return (!silent && TONES.availability[availability]) || 'neutral';
+}
+
+export function orderTone({ emergency, stuckAt, captainId }) {
+  if (emergency || stuckAt) return 'danger';
+  return captainId ? 'neutral' : 'warning';
+}

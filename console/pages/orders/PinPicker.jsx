@@ -1,0 +1,73 @@
+import { SegmentedControl, SimpleGrid } from '@mantine/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AreaSelect, Panel, TypedField } from '../../components/index.js';
+import { Outline } from '../../components/map/Layers.jsx';
+import { OutlineMap } from '../../components/map/OutlineMap.jsx';
+import { useAreas, useAreaShape, useUrlParam } from '../../hooks/index.js';
+import { mistyped } from '../../utils/formErrors.js';
+import { isInEgypt, parsePlace, writePlace } from '../../utils/places.js';
+import { RoutePins } from './RoutePins.jsx';
+
+const placed = (pin) => (pin?.lat ? pin : null);
+
+/** The form's two pins, each null until it can be drawn. */
+export const pinsOf = ({ store, drop }) => ({ store: placed(store), drop: placed(drop) });
+
+export function PinPicker({ form }) {
+  const { t } = useTranslation('orders');
+  const [areaId, setAreaId] = useUrlParam('area', useAreas().areas.find(({ open }) => open)?.id);
+  const shape = useAreaShape(areaId);
+  const [placing, setPlacing] = useState('store');
+  const pins = pinsOf(form.values);
+
+  function pick(place) {
+    form.setFieldValue(placing, place);
+    setPlacing('drop');
+  }
+
+  function read(text) {
+    const place = parsePlace(text);
+    return place && !isInEgypt(place) ? mistyped(t('create.notInEgypt')) : place;
+  }
+
+  return (
+    <Panel title={t('create.pins')} hint={t('create.pinsHint')} pos="sticky" top={16}>
+      <SimpleGrid cols={{ base: 1, xs: 2 }}>
+        <AreaSelect openOnly allowDeselect={false} value={areaId} onChange={setAreaId} />
+        <SegmentedControl
+          aria-label={t('create.placing')}
+          value={placing}
+          onChange={setPlacing}
+          data={[
+            { value: 'store', label: t('store') },
+            { value: 'drop', label: t('customer') },
+          ]}
+        />
+      </SimpleGrid>
+      <OutlineMap
+        label={t('create.pins')}
+        shapes={[shape]}
+        points={Object.values(pins).filter(Boolean)}
+        height={380}
+        onPick={pick}
+      >
+        <Outline shape={shape} />
+        <RoutePins {...pins} />
+      </OutlineMap>
+      <SimpleGrid cols={{ base: 1, xs: 2 }}>
+        {Object.keys(pins).map((pin) => (
+          <TypedField
+            key={pin}
+            label={t(`create.${pin}Pin`)}
+            placeholder={t('create.pinShape')}
+            problem={t('create.pinProblem')}
+            read={read}
+            write={writePlace}
+            {...form.getInputProps(pin)}
+          />
+        ))}
+      </SimpleGrid>
+    </Panel>
+  );
+}
