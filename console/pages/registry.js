@@ -12,5 +12,11 @@ export const registry = [
   { name: 'alerts', group: 'live', rank: 2, icon: icons.IoWarningOutline, needs: 'opsListAlerts', waiting: ['opsListAlerts', {}, ['alert']], load: () => import('./alerts/AlertsPage.jsx') },
   { name: 'orders', group: 'live', rank: 4, icon: icons.IoCubeOutline, needs: 'opsListOrders', load: () => import('./orders/OrdersPage.jsx') },
   { name: 'cash', group: 'money', rank: 2, icon: icons.IoCashOutline, needs: 'opsListCashDifferences', waiting: ['opsListCashDifferences', { status: 'open' }, ['ticket']], load: () => import('./cash/CashPage.jsx') },
+  { name: 'applications', group: 'fleet', rank: 1, icon: icons.IoIdCardOutline, needs: 'opsListApplications', waiting: ['opsListApplications', {}, ['application']], load: () => import('./applications/ApplicationsPage.jsx') },
+  { name: 'captains', group: 'fleet', rank: 2, icon: icons.IoPeopleOutline, needs: 'opsListCaptains', load: () => import('./captains/CaptainsPage.jsx') },
+  { name: 'areas', group: 'fleet', rank: 4, icon: icons.IoMapOutline, needs: 'opsCreateArea', load: () => import('./areas/AreasPage.jsx') },
+  { name: 'settings', group: 'admin', rank: 1, icon: icons.IoOptionsOutline, needs: 'opsUpdateSettings', load: () => import('./settings/SettingsPage.jsx') },
+  { name: 'keys', group: 'admin', rank: 2, icon: icons.IoKeyOutline, needs: 'opsListPlatformKeys', load: () => import('./keys/KeysPage.jsx') },
+  { name: 'audit', group: 'admin', rank: 4, icon: icons.IoReaderOutline, needs: 'opsListAudit', load: () => import('./audit/AuditPage.jsx') },
   { name: 'staff', group: 'admin', rank: 3, icon: icons.IoShieldCheckmarkOutline, needs: 'opsListStaff', load: () => import('./staff/StaffPage.jsx') },
 ];

@@ -1,6 +1,6 @@
 import { tidy } from '@sekka/core/rules/typing.js';
 
-const DEGREES = String.raw`(\d{1,2}(?:\.\d+)?)`;
+const DEGREES = String.raw`(\d\d\.\d+)`;
 
 /** In a map link the pin comes before the middle of the view, which follows the @. */
 const DECIMAL_SPELLINGS = [

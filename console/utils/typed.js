@@ -6,8 +6,8 @@ export function parseNumber(text) {
   const typed = tidy(text)
     .replace(/٫/g, '.')
     .replace(/[٬،]/g, ',')
-    .replace(/[%٪\s]/g, '');
-  if (/^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/.test(typed)) return Number(typed.replaceAll(',', ''));
+    .replace(/\s*[%٪]\s*/, '');
+  if (/^[1-9]\d{0,2}([,\s]\d{3})+(\.\d*)?$/.test(typed)) return Number(typed.replace(/[,\s]/g, ''));
   return /^(\d+[.,]?\d*|[.,]\d+)$/.test(typed) ? Number(typed.replace(',', '.')) : null;
 }
 

@@ -42,6 +42,7 @@
     fill: var(--accent-wash);
     stroke: var(--accent);
     stroke-width: 2;
+    pointer-events: none;
   }
 
   &[data-pressable]:hover {

@@ -11,7 +11,7 @@ function subjectOf({ route, params, body, result }) {
   if (ABOUT_A_CAPTAIN.test(route.path)) return { subjectId, captainId: subjectId };
   return {
     subjectId,
-    subjectName: result.externalId ?? result.name ?? result.nameAr ?? result.titleAr,
+    subjectName: result.externalId ?? result.name ?? result.titleAr,
     captainId: body?.captainId ?? result.captainId ?? result.inviterId,
   };
 }

@@ -1,0 +1,32 @@
+export const applications = {
+  title: 'Applications',
+  subtitle: 'People waiting to ride with us, the longest wait first.',
+  start: 'Start reviewing',
+  sent: 'Applied',
+  empty: { title: 'Nobody is waiting', text: 'A new application shows here by itself.' },
+  approve: 'Approve the captain',
+  approved: 'Approved. The captain has been told.',
+  sendBack: {
+    title: 'Send back',
+    hint: 'The captain retakes only the rejected documents, and applies again.',
+    done: 'Sent back to the captain',
+  },
+  accept: 'Accept',
+  reject: 'Reject',
+  captainReads: 'The captain reads this as you write it.',
+  notPhotographed: 'Not photographed yet',
+  kinds: {
+    id_front: 'ID, front',
+    id_back: 'ID, back',
+    vehicle_licence: 'Vehicle licence',
+    personal_photo: 'Personal photo',
+  },
+  statuses: { missing: 'Missing', uploaded: 'To review', approved: 'Accepted', rejected: 'Rejected' },
+  reasons: {
+    unclear: { label: 'Unclear', text: 'The photo is not clear. Take it again in good light.' },
+    cropped: { label: 'Cut off', text: 'Part of it is cut off. Show all four corners.' },
+    expired: { label: 'Expired', text: 'It has expired. Photograph a valid one.' },
+    mismatch: { label: 'Another name', text: 'The name on it is not the name on your account.' },
+    wrong: { label: 'Wrong document', text: 'This is not the document that we asked for.' },
+  },
+};

@@ -1,0 +1,135 @@
+import { Button, Grid, Switch, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { searchKey } from '@sekka/core/rules/typing.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IoAdd, IoMapOutline } from 'react-icons/io5';
+import { Link, Route, Routes } from 'react-router';
+import {
+  BilingualFields,
+  confirm,
+  FormDialog,
+  PagedTable,
+  PageHeader,
+  Panel,
+  SearchField,
+} from '../../components/index.js';
+import { Outline } from '../../components/map/Layers.jsx';
+import { OutlineMap } from '../../components/map/OutlineMap.jsx';
+import { useApiMutation, useAreas, useAreaShape, useFormat, useUrlParam } from '../../hooks/index.js';
+import { ImportAreas } from './ImportAreas.jsx';
+
+function OpenSwitch({ area }) {
+  const { t } = useTranslation('areas');
+  const name = useFormat().localized(area);
+  const update = useApiMutation('opsUpdateArea');
+
+  async function toggle() {
+    const question = { title: t('closing.title', { name }), text: t('closing.text'), tone: 'danger' };
+    if (!area.open || (await confirm(question))) update.mutate({ params: { id: area.id }, body: { open: !area.open } });
+  }
+
+  return <Switch checked={area.open} onChange={toggle} color="success" label={t(area.open ? 'open' : 'closed')} />;
+}
+
+function AreaPanel({ area }) {
+  const { t } = useTranslation('areas');
+  const name = useFormat().localized(area);
+  const shape = useAreaShape(area.id);
+  const [renaming, rename] = useDisclosure();
+  const actions = (
+    <>
+      <Button size="xs" variant="default" onClick={rename.open}>
+        {t('rename')}
+      </Button>
+      <Button size="xs" variant="default" component={Link} to={`/areas/import?replace=${area.id}`}>
+        {t('reshape')}
+      </Button>
+    </>
+  );
+
+  return (
+    <Panel title={name} actions={actions} pos="sticky" top={16}>
+      <OutlineMap label={name} shapes={[shape]} height={420}>
+        <Outline shape={shape} />
+      </OutlineMap>
+      {renaming && (
+        <FormDialog
+          route="opsUpdateArea"
+          request={{ params: { id: area.id } }}
+          title={t('rename')}
+          size="lg"
+          initialValues={{ nameAr: area.nameAr, nameEn: area.nameEn }}
+          onClose={rename.close}
+        >
+          {(form) => <BilingualFields form={form} name="name" label={t('name')} />}
+        </FormDialog>
+      )}
+    </Panel>
+  );
+}
+
+function AreaList() {
+  const { t } = useTranslation('areas');
+  const { localized } = useFormat();
+  const { query, areas, governorateName } = useAreas();
+  const [search, setSearch] = useState('');
+  const [chosenId, choose] = useUrlParam('id');
+  const items = areas
+    .filter((area) =>
+      searchKey(`${area.nameAr} ${area.nameEn} ${governorateName(area.governorateId)}`).includes(search),
+    )
+    .sort((a, b) => a.governorateId - b.governorateId);
+  const chosen = items.find(({ id }) => id === chosenId) ?? items[0];
+  const emptyWords = search ? 'noMatch' : 'empty';
+
+  const nameOf = (area) => (
+    <Text size="sm" fw={700}>
+      {localized(area)}
+    </Text>
+  );
+
+  return (
+    <>
+      <PageHeader title={t('title')} subtitle={t('subtitle')}>
+        <Button component={Link} to="/areas/import" leftSection={<IoAdd size={20} />}>
+          {t('import.title')}
+        </Button>
+      </PageHeader>
+      <Grid gap="lg" grow>
+        <Grid.Col span={{ base: 12, md: 6.5 }}>
+          <Panel>
+            <SearchField label={t('search')} onSearch={(text) => setSearch(searchKey(text))} />
+            <PagedTable
+              query={{ ...query, items }}
+              empty={{ icon: IoMapOutline, title: t(`${emptyWords}.title`), text: t(`${emptyWords}.text`) }}
+              onOpen={({ id }) => choose(id)}
+              rowStyle={(area) => (area === chosen ? { background: 'var(--accent-wash)' } : undefined)}
+              columns={[
+                { accessor: 'name', title: t('area'), render: nameOf },
+                {
+                  accessor: 'governorateId',
+                  title: t('governorate'),
+                  render: (area) => governorateName(area.governorateId),
+                },
+                { accessor: 'open', title: t('status'), noWrap: true, render: (area) => <OpenSwitch area={area} /> },
+              ]}
+            />
+          </Panel>
+        </Grid.Col>
+        {chosen && (
+          <Grid.Col span={{ base: 12, md: 5.5 }}>
+            <AreaPanel area={chosen} />
+          </Grid.Col>
+        )}
+      </Grid>
+    </>
+  );
+}
+
+export const Page = () => (
+  <Routes>
+    <Route index element={<AreaList />} />
+    <Route path="import" element={<ImportAreas />} />
+  </Routes>
+);

@@ -1,0 +1,30 @@
+import { Group } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { PageHeader, Phone, StatusBadge, UserText } from '../../components/index.js';
+import { useAreas } from '../../hooks/index.js';
+
+export function CaptainBadges({ captain: { status, availability, deletionRequestedAt, erasedAt } }) {
+  const { t } = useTranslation('captains');
+  if (erasedAt) return <StatusBadge>{t('erased')}</StatusBadge>;
+  return (
+    <Group gap={4}>
+      <StatusBadge kind="captainStatus" value={status} />
+      {availability !== 'offline' && <StatusBadge kind="availability" value={availability} />}
+      {deletionRequestedAt && <StatusBadge tone="warning">{t('leaving')}</StatusBadge>}
+    </Group>
+  );
+}
+
+export function CaptainHeader({ captain, ...props }) {
+  const { t } = useTranslation('captains');
+  const { areaName } = useAreas();
+  const { name, phone, vehicleType, areaId } = captain;
+  const subtitle = (
+    <Group gap="4px 12px" mt={4}>
+      <CaptainBadges captain={captain} />
+      {phone && <Phone number={phone} />}
+      <span>{[vehicleType && t(`vehicle.${vehicleType}`), areaName(areaId)].filter(Boolean).join(' · ')}</span>
+    </Group>
+  );
+  return <PageHeader title={<UserText>{name ?? t('unnamed')}</UserText>} subtitle={subtitle} {...props} />;
+}

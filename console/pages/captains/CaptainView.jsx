@@ -1,0 +1,115 @@
+import { Alert, Button, Group, SimpleGrid, Tabs } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { IoCalendar, IoGift, IoSchool, IoWallet } from 'react-icons/io5';
+import { Link, useParams } from 'react-router';
+import { Money, Panel, QueryView, StatTile, UserText } from '../../components/index.js';
+import { useApiQuery, useFormat, useStaff, useUrlParam } from '../../hooks/index.js';
+import { Documents } from '../applications/Documents.jsx';
+import { AuditTable } from '../audit/AuditTable.jsx';
+import { CashTable } from '../cash/CashTable.jsx';
+import { OrderTable } from '../orders/OrderTable.jsx';
+import { CorrectButton, DepositButton, EraseButton, ReinstateButton, SuspendButton } from './CaptainActions.jsx';
+import { CaptainHeader } from './CaptainHeader.jsx';
+import { Ledger } from './Ledger.jsx';
+
+const Papers = ({ query: { captainId: id } }) => (
+  <QueryView query={useApiQuery('opsGetApplication', { params: { id } })}>
+    {(application) => <Documents application={application} />}
+  </QueryView>
+);
+
+const TABS = [
+  { name: 'ledger', needs: 'opsListTransactions', Content: Ledger },
+  { name: 'orders', needs: 'opsListOrders', Content: OrderTable },
+  { name: 'cash', needs: 'opsListCashDifferences', Content: CashTable },
+  { name: 'documents', needs: 'opsGetApplication', Content: Papers },
+  { name: 'audit', needs: 'opsListAudit', Content: AuditTable },
+];
+
+function Records({ captainId }) {
+  const { t } = useTranslation('captains');
+  const { can } = useStaff();
+  const [tab, setTab] = useUrlParam('tab', 'ledger');
+  const tabs = TABS.filter(({ needs }) => can(needs));
+  return (
+    <Panel pt="xs">
+      <Tabs value={tab} onChange={setTab} keepMounted={false}>
+        <Tabs.List mb="md">
+          {tabs.map(({ name }) => (
+            <Tabs.Tab key={name} value={name}>
+              {t(`tabs.${name}`)}
+            </Tabs.Tab>
+          ))}
+        </Tabs.List>
+        {tabs.map(({ name, Content }) => (
+          <Tabs.Panel key={name} value={name}>
+            <Content query={{ captainId }} />
+          </Tabs.Panel>
+        ))}
+      </Tabs>
+    </Panel>
+  );
+}
+
+function Captain({ captain }) {
+  const { t } = useTranslation('captains');
+  const { fullDate } = useFormat();
+  const { can } = useStaff();
+  const { id, status, statusReason, balanceEgp, deletionRequestedAt, erasedAt } = captain;
+  const owes = balanceEgp < 0;
+
+  return (
+    <>
+      <CaptainHeader captain={captain} back="/captains">
+        <CorrectButton captain={captain} />
+        {status === 'approved' && <SuspendButton captain={captain} />}
+        {status === 'suspended' && <ReinstateButton captain={captain} />}
+        {status === 'under_review' && can('opsGetApplication') && (
+          <Button component={Link} to={`/applications/${id}`} color="neutral">
+            {t('review')}
+          </Button>
+        )}
+        <DepositButton captain={captain} />
+      </CaptainHeader>
+
+      {statusReason && (
+        <Alert color="danger" title={t(`captainStatus.${status}`)}>
+          <UserText>{statusReason}</UserText>
+        </Alert>
+      )}
+      {deletionRequestedAt && !erasedAt && (
+        <Alert color="warning">
+          <Group justify="space-between">
+            {t('askedToLeave', { date: fullDate(deletionRequestedAt) })}
+            <EraseButton captain={captain} />
+          </Group>
+        </Alert>
+      )}
+
+      <SimpleGrid cols={{ base: 1, xs: 2, lg: 4 }}>
+        <StatTile icon={IoWallet} tone={owes ? 'danger' : 'accent'} label={t(owes ? 'owes' : 'balance')}>
+          <Money egp={Math.abs(balanceEgp)} fw="inherit" />
+        </StatTile>
+        <StatTile icon={IoSchool} tone="success" label={t('training')}>
+          {t(captain.trainingPassed ? 'passed' : 'notPassed')}
+        </StatTile>
+        <StatTile icon={IoGift} tone="info" label={t('inviteCode')}>
+          {captain.inviteCode}
+        </StatTile>
+        <StatTile icon={IoCalendar} tone="neutral" label={t('joined')}>
+          {fullDate(captain.createdAt)}
+        </StatTile>
+      </SimpleGrid>
+      <Records captainId={id} />
+    </>
+  );
+}
+
+export function CaptainView() {
+  const { id } = useParams();
+  return (
+    <QueryView query={useApiQuery('opsGetCaptain', { params: { id } })}>
+      {(captain) => <Captain captain={captain} />}
+    </QueryView>
+  );
+}

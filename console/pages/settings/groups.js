@@ -1,0 +1,40 @@
+/** Each setting but the maintenance window, by group, with its unit or its kind of field. */
+export const GROUPS = {
+  app: { latestVersion: 'text', minVersion: 'text', androidStoreUrl: 'text', iosStoreUrl: 'text' },
+  money: {
+    commissionPct: 'percent',
+    nextDayFeeEgp: 'egp',
+    cashLimitEgp: 'egp',
+    storeCancelPayPct: 'percent',
+    captainRewardEgp: 'egp',
+    partnerRewardEgp: 'egp',
+    weeklyPayoutHour: 'count',
+  },
+  dispatch: {
+    offerSeconds: 'seconds',
+    reofferMinutes: 'minutes',
+    positionMaxAgeSeconds: 'seconds',
+    kmPerMinuteWaited: 'km',
+    searchCancelMinutes: 'minutes',
+    areaMarginMeters: 'meters',
+  },
+  vehicles: { bicycleMaxKg: 'kg', bicycleMaxKm: 'km', motorbikeMaxKg: 'kg', carMaxKg: 'kg' },
+  delivery: { waitMinutes: 'minutes', minCalls: 'count', farArrivalMeters: 'meters' },
+  day: {
+    breakAllowanceMin: 'minutes',
+    shiftReminderMinutes: 'minutes',
+    missedOffersLimit: 'count',
+    idleMinutes: 'minutes',
+  },
+  alerts: { searchAlertMinutes: 'minutes', silentAlertMinutes: 'minutes', alertEmails: 'emails' },
+  security: {
+    codeMinutes: 'minutes',
+    codesPerHour: 'count',
+    codesPerDay: 'count',
+    codesPerAddressHour: 'count',
+    accessTokenMinutes: 'minutes',
+    refreshTokenDays: 'days',
+    trailDays: 'days',
+    photoDays: 'days',
+  },
+};
