@@ -1,10 +1,8 @@
-import { calendarFromOffsets, DAY } from '@sekka/core/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../context/FormatContext.js';
 import { makeStyles } from '../../context/ThemeContext.js';
-import { useApiQuery } from '../../hooks/useApiQuery.js';
-import { useConfig } from '../../hooks/useAppData.js';
+import { useAreaName } from '../../hooks/useAreaName.js';
 import { useServerTime } from '../../hooks/useCountdown.js';
 import { Avatar, Icon, Row, Text, Touchable } from '../ui/index.js';
 
@@ -15,17 +13,13 @@ const isMorning = ({ hour }) => hour >= 4 && hour < 12;
 /** The captain's initial, a greeting, and the area that they work in, which a tap changes. */
 export function GreetingCapsule({ captain, onPress }) {
   const { t } = useTranslation('home');
-  const format = useFormat();
+  const { calendar } = useFormat();
   const styles = useStyles();
-  const calendar = calendarFromOffsets(useConfig().cairoOffsets);
   const timeOfDay = useServerTime((now) => (isMorning(calendar.timeOf(now)) ? 'morning' : 'evening'));
-  const request = { params: { id: captain.areaId }, query: { polygons: false } };
-  const { data: area } = useApiQuery('getArea', request, { staleTime: DAY });
-
+  const areaName = useAreaName(captain.areaId) || t('yourArea');
   const greeting = t(`greeting.${timeOfDay}`, { name: FIRST_NAME.exec(captain.name ?? '')?.[0] });
-  const areaName = area ? format.localized(area) : t('yourArea');
   return (
-    <Touchable aria-label={`${greeting}. ${areaName}. ${t('changeArea')}`} style={styles.capsule} onPress={onPress}>
+    <Touchable accessibilityHint={t('changeArea')} style={styles.capsule} onPress={onPress}>
       <Avatar name={captain.name} />
       <View style={styles.shrinking}>
         <Text variant="caption" color="quiet" numberOfLines={1}>

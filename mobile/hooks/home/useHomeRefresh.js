@@ -7,9 +7,9 @@ import { useServerTime } from '../useCountdown.js';
 /** Gives what reads Home again, and calls it when Cairo's date changes, since the day's figures then start over. */
 export function useHomeRefresh() {
   const { live, queries } = useServices();
-  const format = useFormat();
-  const readOn = useLive(({ updatedAt }) => updatedAt && format.dayOfMonth(updatedAt));
-  const today = useServerTime(format.dayOfMonth);
+  const { calendar } = useFormat();
+  const readOn = useLive(({ updatedAt }) => updatedAt && calendar.dateOf(updatedAt));
+  const today = useServerTime(calendar.dateOf);
   const isFromAnotherDay = Boolean(readOn) && readOn !== today;
 
   const refresh = () => Promise.all([live.refresh(), queries.client.refetchQueries({ type: 'active' })]);

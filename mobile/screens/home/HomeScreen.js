@@ -11,6 +11,7 @@ import { SavedDataLine } from '../../components/home/SavedDataLine.js';
 import { TrainingBanner } from '../../components/home/TrainingBanner.js';
 import { InboxCapsule } from '../../components/inbox/InboxCapsule.js';
 import { PromotionsCarousel } from '../../components/promotions/PromotionsCarousel.js';
+import { NextShift } from '../../components/shifts/NextShift.js';
 import { Banner, Row, Screen, StatTile } from '../../components/ui/index.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useExitGuard } from '../../hooks/home/useExitGuard.js';
@@ -54,6 +55,7 @@ export function HomeScreen({ navigation }) {
       <Row gap="gap">
         <StatTile icon="cafe" tone="info" label={t('break.tile')} value={format.minutes(breakMinutesLeft(captain))} />
       </Row>
+      <NextShift />
       <PromotionsCarousel />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import { refusal } from '../../../test/doubles/memoryServer.js';
 import { aBreak } from '../../../test/doubles/records.js';
 import { happen, renderApp, tap, wait } from '../../../test/doubles/renderApp.js';
@@ -115,6 +116,19 @@ test('with no network the toggle is hidden, and stopping holds through a restart
   expect(started).not.toHaveBeenCalled();
   expect(button('Go online')).toBeEnabled();
 });
+
+if (Platform.OS === 'android') {
+  test('the back button takes an online captain offline before it closes the app, if they agree', async () => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
+    const { server } = await renderApp(ONLINE);
+    await happen(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    expect(exitApp).not.toHaveBeenCalled();
+
+    await tap('Go offline and close');
+    expect(server.state.captain.availability).toBe('offline');
+    expect(exitApp).toHaveBeenCalled();
+  });
+}
 
 test('a suspended captain sees why, and cannot go online', async () => {
   const { server, phone } = await renderApp(ONLINE);
