@@ -15,7 +15,7 @@ export const isUniqueViolation = (error) => error.code === '23505';
 
 /**
  * `db('table')` is a Knex query. Inside `db.transaction(work)` every query, in any service, joins that transaction,
- * and so does a nested `db.transaction`.
+ * and so does a nested `db.transaction`. Names are camelCase, except in Knex's `pluck`, which needs the column's own.
  */
 export function openDatabase({ url, poolSize = 10, logger }) {
   const connection = { connectionString: url, connectionTimeoutMillis: 10_000, keepAlive: true };

@@ -27,7 +27,7 @@ export function createApp({ routes, handlers, access, services, trustProxy, midd
   // A fixed segment must be tried before a parameter in the same place.
   const parameters = ([, route]) => route.path.split(':').length;
   for (const [name, route] of Object.entries(routes).sort((a, b) => parameters(a) - parameters(b))) {
-    if (!handlers[name]) continue;
+    if (!handlers[name]) throw new Error(`No feature handles the route ${name}`);
     app[route.method](route.path, serveRoute(name, route, handlers[name], { access, db, events, idempotency }));
   }
 
