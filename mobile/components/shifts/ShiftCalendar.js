@@ -20,7 +20,6 @@ export function ShiftCalendar({ query, today, days, day, choose, weekdays, onOpe
   return (
     <>
       <DayStrip days={days} today={today} value={day.date} onChange={choose} />
-      {rates && <BusyHours date={day.date} rates={rates} />}
       <QueryView
         query={query}
         isEmpty={() => !day.slots.length}
@@ -28,6 +27,7 @@ export function ShiftCalendar({ query, today, days, day, choose, weekdays, onOpe
       >
         {() => day.slots.map(cardOf)}
       </QueryView>
+      {rates && <BusyHours date={day.date} rates={rates} />}
     </>
   );
 }
