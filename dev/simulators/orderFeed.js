@@ -25,7 +25,7 @@ export function orderFeed({ server: { services }, platform, isOn }) {
     wait.until = Date.now() + PAUSE_MS;
     if (wait.orderId) await withdrawIfUntaken(wait.orderId);
     const prepaid = Boolean(wait.orderId) && Math.random() < 0.25;
-    const body = sampleOrder({ area: await areas.get(captain.areaId), position: { lat, lng }, prepaid });
+    const body = sampleOrder({ area: await areas.getWithShape(captain.areaId), position: { lat, lng }, prepaid });
     wait.orderId = (await platform.platformCreateOrder({ body })).id;
   }
 
@@ -36,9 +36,12 @@ export function orderFeed({ server: { services }, platform, isOn }) {
     for (const position of positions) await serve(position, waits.get(position.captainId));
   });
 
-  const timer = setInterval(
-    () => serveEveryone().catch((err) => logger.warn({ err }, 'A sample order failed')),
-    SECOND,
-  );
-  return () => clearInterval(timer);
+  let round;
+  const timer = setInterval(() => {
+    round = serveEveryone().catch((err) => logger.warn({ err }, 'a sample order failed'));
+  }, SECOND);
+  return async () => {
+    clearInterval(timer);
+    await round;
+  };
 }

@@ -8,17 +8,22 @@ const SERVICE_FEE_EGP = 10;
 const between = (min, max) => min + Math.random() * (max - min);
 const wholeBetween = (min, max) => Math.floor(between(min, max + 1));
 const oneOf = (choices) => choices[wholeBetween(0, choices.length - 1)];
-const near = (point, minKm, maxKm) => moved(point, between(minKm, maxKm), between(0, 2 * Math.PI));
 const rounded = (value, digits) => Number(value.toFixed(digits));
 const madeUpMobile = () => `0100000${wholeBetween(1000, 9999)}`;
+
+function near(point, minKm, maxKm) {
+  const { lat, lng } = moved(point, between(minKm, maxKm), between(0, 2 * Math.PI));
+  return { lat: rounded(lat, 5), lng: rounded(lng, 5) };
+}
 
 /**
  * A body for POST /platform/orders that a bicycle could carry, from a store near `position`, or near the middle of the
  * area if that is outside it. A prepaid order moves no cash.
  */
 export function sampleOrder({ area, position, prepaid = false }) {
-  const origin = position && isInside(position, area.polygon) ? position : middleOf(area.polygon);
-  const store = [near(origin, 0.4, 1.1), origin].find((point) => isInside(point, area.polygon));
+  const middle = middleOf(area.polygon);
+  const sites = [near(position ?? middle, 0.4, 1.1), near(middle, 0.4, 1.1), middle];
+  const store = sites.find((site) => isInside(site, area.polygon));
   const drop = near(store, 0.9, 2.6);
   const distanceKm = rounded(kmBetween(store, drop) * ROAD_OVER_STRAIGHT_LINE, 1);
   const address = () =>
@@ -36,10 +41,10 @@ export function sampleOrder({ area, position, prepaid = false }) {
     storeName,
     storeAddress: address(),
     storePhone: madeUpMobile(),
-    storeLat: rounded(store.lat, 5),
-    storeLng: rounded(store.lng, 5),
-    dropLat: rounded(drop.lat, 5),
-    dropLng: rounded(drop.lng, 5),
+    storeLat: store.lat,
+    storeLng: store.lng,
+    dropLat: drop.lat,
+    dropLng: drop.lng,
     dropAddress: address(),
     dropNote: oneOf(DOOR_NOTES),
     customerPhone: madeUpMobile(),
