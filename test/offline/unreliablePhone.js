@@ -1,9 +1,12 @@
+import assert from 'node:assert/strict';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SERVER_TIME_HEADER } from '@sekka/core/contract/general.js';
-import { createServices } from '@sekka/mobile/services/createServices.js';
 import { packSession, SESSION_KEY } from '@sekka/mobile/services/savedSession.js';
 import axios from 'axios';
 import { WebSocket } from 'ws';
 import { createFakePhone } from '../doubles/fakePhone.js';
+
+const PATIENCE_MS = 180_000;
 
 const lose = () => Promise.reject(new Error('Network Error'));
 const fail = (now) => ({
@@ -27,10 +30,10 @@ export const FAULTS = {
 };
 
 /**
- * The app's real services, on the real server's API and socket. Each write takes the next of `phone.faults`, and
+ * The services that `build` makes, on the real server. Each write takes the next of `phone.faults`, and
  * `met` counts them. A killed app can neither save nor send from that instant, and a new one starts on what it left.
  */
-export async function startUnreliablePhone(server, captain, met) {
+export async function startUnreliablePhone({ server, captain, met, build }) {
   const http = axios.getAdapter('http');
   const { secrets } = server.services;
   const expiredToken = await secrets.signToken(await secrets.readToken(captain.tokens.accessToken, 'captain'), -60_000);
@@ -56,7 +59,7 @@ export async function startUnreliablePhone(server, captain, met) {
     const mortal = (adapter) =>
       Object.fromEntries(Object.entries(adapter).map(([name, work]) => [name, whileAlive(work)]));
     const { files, secureStore, storage } = phone.adapters;
-    app.services = createServices({
+    app.services = build({
       ...phone.adapters,
       files: mortal(files),
       secureStore: mortal(secureStore),
@@ -76,6 +79,17 @@ export async function startUnreliablePhone(server, captain, met) {
   /** A promise of the app that is running, as `{ services, isAlive }`. */
   phone.app = launch();
   phone.kill = () => (phone.app = phone.app.then(end).then(launch));
-  phone.switchOff = () => phone.app.then(end);
+  const gps = setInterval(() => phone.moveTo(phone.position), 5000);
+  phone.switchOff = () => phone.app.then(end).finally(() => clearInterval(gps));
+
+  /** Meanwhile the system keeps reporting a connection, which cuts each backoff short. */
+  phone.until = async (holds) => {
+    const deadline = Date.now() + PATIENCE_MS;
+    while (!(await phone.app.then(async (app) => (await holds(app.services)) && app.isAlive))) {
+      if (Date.now() > deadline) assert.fail(`The phone is stuck with ${[...phone.storage].join('\n')}`);
+      phone.reportNetwork(true);
+      await sleep(40);
+    }
+  };
   return phone;
 }
