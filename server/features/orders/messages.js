@@ -1,13 +1,10 @@
-import { numberFormats } from '@sekka/core/format/numbers.js';
-import { toEgp } from '@sekka/core/rules/money.js';
+import { sumOf, toEgp } from '@sekka/core/rules/money.js';
 import { keptOf, shortfallOf } from '@sekka/core/rules/orderMoney.js';
+import { formats } from '../../kernel/formats.js';
 
-const moneyIn = (language) => {
-  const { money } = numberFormats(language);
-  return (piastres, options) => money(toEgp(piastres), options);
-};
-const ar = moneyIn('ar');
-const en = moneyIn('en');
+const ar = (piastres, options) => formats.ar.money(toEgp(piastres), options);
+const en = (piastres, options) => formats.en.money(toEgp(piastres), options);
+const sentences = (...parts) => parts.filter(Boolean).join(' ');
 
 const CLOSING_TITLES = {
   delivered: { ar: 'الطلب اتسلّم', en: 'Order delivered' },
@@ -21,13 +18,22 @@ function closingBody(order, cash) {
   const held = cash && shortfallOf(cash);
   if (cash) {
     return {
-      ar: `كسبت ${ar(kept)} من طلب ${storeName}.${held ? ` فرق الكاش ${ar(held)} محجوز لحد ما الدعم يراجعه.` : ''}`,
-      en: `You earned ${en(kept)} on the order from ${storeName}.${held ? ` The missing ${en(held)} is held until support reviews it.` : ''}`,
+      ar: sentences(
+        `كسبت ${ar(kept)} من طلب ${storeName}.`,
+        held && `فرق الكاش ${ar(held)} محجوز لحد ما الدعم يراجعه.`,
+      ),
+      en: sentences(
+        `You earned ${en(kept)} on the order from ${storeName}.`,
+        held && `The missing ${en(held)} is held until support reviews it.`,
+      ),
     };
   }
   return {
-    ar: `متستلمش طلب ${storeName}.${kept ? ` نزلّك ${ar(kept)} عن مشوارك للمحل.` : ''}`,
-    en: `Do not pick up the order from ${storeName}.${kept ? ` You were paid ${en(kept)} for reaching the store.` : ''}`,
+    ar: sentences(`متستلمش طلب ${storeName}.`, kept && `نزلّك ${ar(kept)} عن مشوارك للمحل.`),
+    en: sentences(
+      `Do not pick up the order from ${storeName}.`,
+      kept && `You were paid ${en(kept)} for reaching the store.`,
+    ),
   };
 }
 
@@ -68,7 +74,7 @@ export const stepsKept = ({ storeName }) => ({
 });
 
 export function settled({ storeName }, rows) {
-  const total = rows.reduce((sum, row) => sum + row.amountPiastres, 0);
+  const total = sumOf(rows, 'amountPiastres');
   const change = {
     ar: total ? `رصيدك اتغيّر ${ar(total, { signed: true })}` : 'رصيدك زي ما هو',
     en: total ? `Your balance changed by ${en(total, { signed: true })}` : 'Your balance is unchanged',
