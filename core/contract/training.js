@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { Captain } from './captain.js';
 import { byId, id } from './fields.js';
 import { fileKey } from './media.js';
 
@@ -56,7 +55,6 @@ export const routes = {
       correct: z.int(),
       total: z.int(),
       rewatch: z.array(z.object({ lessonId: id, missed: z.int() })),
-      captain: Captain,
     }),
   },
   getTrainingVideo: {

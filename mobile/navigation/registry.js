@@ -5,3 +5,6 @@ export * as home from './features/home.js';
 export * as shifts from './features/shifts.js';
 export * as inbox from './features/inbox.js';
 export * as support from './features/support.js';
+export * as account from './features/account.js';
+export * as signup from './features/signup.js';
+export * as training from './features/training.js';

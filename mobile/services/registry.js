@@ -27,3 +27,4 @@ export { createSignIn as signIn } from './signIn.js';
 export { createStorage as storage } from './storage.js';
 export { createShifts as shifts } from './shifts.js';
 export { createTickets as tickets } from './tickets.js';
+export { createSignUp as signUp } from './signUp.js';

@@ -19,3 +19,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(60),
   };
 });
+
+// expo-video cannot be imported without its native module. Playing is tested in Chromium.
+jest.mock('expo-video', () => ({}));

@@ -3,7 +3,6 @@ import { createQuiz } from './quiz.js';
 import { createVideos } from './videos.js';
 
 export function training(services) {
-  const { me } = services;
   const videos = createVideos(services);
   const lessons = createLessons(services, videos);
   const quiz = createQuiz(services, lessons);
@@ -18,10 +17,7 @@ export function training(services) {
       saveLessonProgress: ({ caller, params, body }) => lessons.saveProgress(caller.id, params.id, body),
       getTrainingVideo: ({ params, headers }) => videos.sendVideo(params.fileKey, headers.range),
       getTrainingPoster: ({ params }) => videos.sendPoster(params.fileKey),
-      async submitQuiz({ caller, body }) {
-        const result = await quiz.grade(caller.id, body);
-        return { ...result, captain: await me.present(result.captain) };
-      },
+      submitQuiz: ({ caller, body }) => quiz.grade(caller.id, body),
 
       opsGetTraining: async () => ({ lessons: await lessons.all(), questions: (await quiz.current()).questions }),
       opsCreateLesson: ({ body }) => lessons.create(body),

@@ -35,8 +35,8 @@ export function createQuiz({ db, captains }, lessons) {
       const total = quiz.questions.length;
       const correct = total - missed.length;
       const passed = correct >= quiz.passMark;
-      const captain = await (passed ? captains.update(captainId, { trainingPassed: true }) : captains.get(captainId));
-      return { passed, correct, total, rewatch: lessonsToRewatch(missed), captain };
+      if (passed) await captains.update(captainId, { trainingPassed: true });
+      return { passed, correct, total, rewatch: lessonsToRewatch(missed) };
     },
   };
 }

@@ -1,0 +1,68 @@
+import { useEvent, useEventListener } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext.js';
+import { useKeepProgress } from '../../hooks/training/useCourse.js';
+import { Card, EmptyState } from '../ui/index.js';
+
+const SAVE_EVERY_SECONDS = 5;
+// The header, the footer, and a glimpse of what is under the video.
+const ROOM_AROUND = 230;
+
+/** Plays a lesson from where it was left, and keeps the place. Trying again starts a new player. */
+export function LessonVideo({ lesson }) {
+  const [attempt, setAttempt] = useState(0);
+  return <Player key={`${lesson.video.uri}:${attempt}`} lesson={lesson} onRetry={() => setAttempt(attempt + 1)} />;
+}
+
+function Player({ lesson: { id, video, positionSeconds, watched }, onRetry }) {
+  const { t } = useTranslation('training');
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const keep = useKeepProgress(id);
+  const hasStarted = useRef(false);
+  const player = useVideoPlayer({ uri: video.uri, useCaching: true }, (created) => {
+    created.timeUpdateEventInterval = SAVE_EVERY_SECONDS;
+  });
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+
+  useEffect(() => {
+    if (status !== 'readyToPlay' || hasStarted.current) return;
+    hasStarted.current = true;
+    player.seekBy(positionSeconds);
+    player.play();
+  }, [player, positionSeconds, status]);
+
+  useEventListener(player, 'timeUpdate', ({ currentTime }) => {
+    if (player.playing && currentTime >= 1) keep({ positionSeconds: Math.floor(currentTime), watched });
+  });
+  useEventListener(player, 'playToEnd', () => hasStarted.current && keep({ positionSeconds: 0, watched: true }));
+
+  if (status === 'error') {
+    const action = { label: t('retry'), icon: 'refresh', onPress: onRetry };
+    return (
+      <Card>
+        <EmptyState
+          compact
+          role="alert"
+          icon="videocam-off"
+          title={t('noVideo.title')}
+          text={t('noVideo.text')}
+          action={action}
+        />
+      </Card>
+    );
+  }
+  return (
+    <View style={[styles.frame, { height: height - ROOM_AROUND }]}>
+      <VideoView player={player} playsInline contentFit="contain" surfaceType="textureView" style={styles.video} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius }) => ({
+  frame: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.onAccent },
+  video: { width: '100%', height: '100%' },
+}));

@@ -1,0 +1,1 @@
+export const VEHICLE_ICONS = { motorbike: 'speedometer', bicycle: 'bicycle', car: 'car' };

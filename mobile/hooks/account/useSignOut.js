@@ -1,0 +1,25 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { useDialog } from '../../context/DialogContext.js';
+import { useServices } from '../../context/ServicesContext.js';
+
+/** Gives what signs out, after a question that says what would be left undone. */
+export function useSignOut() {
+  const { t } = useTranslation('settings');
+  const { live, outbox, session } = useServices();
+  const dialog = useDialog();
+
+  function consequence() {
+    const count = outbox.store.getState().entries.length;
+    if (count > 0) return `${t('signOut.unsent', { count })} ${t('signOut.keptForLater')}`;
+    return t(live.store.getState().order ? 'signOut.withOrder' : 'signOut.text');
+  }
+
+  return async () => {
+    const question = { title: t('signOut.title'), text: consequence(), confirmLabel: t('signOut.confirm') };
+    if (!(await dialog.confirm({ tone: 'danger', icon: 'log-out', ...question }))) return;
+    session.signOut();
+    // It holds the pictures of the captain's documents.
+    await Image.clearDiskCache();
+  };
+}

@@ -1,0 +1,15 @@
+export const account = {
+  standing: { active: 'كابتن معتمد', training: 'في التدريب', suspended: 'موقوف' },
+  since: 'كابتن من',
+  money: 'الفلوس',
+  trips: 'المشاوير والأرباح',
+  payoutMethod: 'طريقة الاستلام',
+  invite: 'ادعي واكسب',
+  work: 'الشغل',
+  area: 'منطقتي',
+  help: 'المساعدة',
+  inbox: 'الإشعارات',
+  support: 'شات الدعم',
+  terms: 'الشروط',
+  newTerms: 'فيه نسخة جديدة مستنياك',
+};

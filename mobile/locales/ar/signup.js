@@ -1,0 +1,27 @@
+export const signup = {
+  step: 'خطوة {{number}} من {{total}}',
+  allDone: 'خلّصت كل الخطوات',
+  terms: {
+    title: 'اتفاقنا معاك',
+    version: 'نسخة رقم {{version}}، بتاريخ {{date}}',
+    scroll: 'انزل لآخر الشروط عشان توافق',
+    atEnd: 'وصلت لآخر الشروط',
+    agree: 'موافق',
+    accepted: 'انت وافقت على النسخة دي',
+    changed: { title: 'الشروط اتغيّرت', text: 'اقرا النسخة الجديدة لما تفضى دقيقة.', read: 'اقراها دلوقتي' },
+  },
+  profile: {
+    title: 'عرّفنا بيك',
+    text: 'تقدر تغيّر منطقتك بعدين.',
+    edit: 'عدّل بياناتك',
+    name: 'الاسم بالكامل',
+    nameHint: 'زي ما هو في البطاقة',
+    area: 'المحافظة والمنطقة',
+    chooseArea: 'اختار منطقة',
+    areaMissing: 'اختار هتشتغل فين.',
+    vehicle: 'مركبتك',
+    vehicleMissing: 'اختار هتوصّل بإيه.',
+  },
+  vehicle: { motorbike: 'موتوسيكل', bicycle: 'عجلة', car: 'عربية' },
+  suits: { motorbike: 'مناسب لأغلب الطلبات', bicycle: 'طلبات خفيفة وقريبة', car: 'بتشيل الكبير والتقيل كمان' },
+};

@@ -1,0 +1,15 @@
+export const account = {
+  standing: { active: 'Approved captain', training: 'In training', suspended: 'Suspended' },
+  since: 'Captain since',
+  money: 'Money',
+  trips: 'Trips and earnings',
+  payoutMethod: 'Payout method',
+  invite: 'Invite and earn',
+  work: 'Work',
+  area: 'My area',
+  help: 'Help',
+  inbox: 'Notifications',
+  support: 'Support chat',
+  terms: 'Terms',
+  newTerms: 'A new version waits for you',
+};

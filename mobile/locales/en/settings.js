@@ -1,0 +1,28 @@
+export const settings = {
+  title: 'Settings',
+  language: { title: 'Language', hint: 'The app reopens in the new language. Nothing is lost.' },
+  theme: { title: 'Appearance', system: 'Same as the phone', light: 'Light', dark: 'Dark' },
+  account: 'Your account',
+  version: 'Sekka Captain, version {{version}}',
+  signOut: {
+    open: 'Sign out',
+    title: 'Sign out?',
+    text: 'You go offline, and need a code by SMS to come back.',
+    withOrder: 'You have an order in hand. It stays yours, and you must sign in again to finish it.',
+    unsent_one: '1 step or message has not reached us yet.',
+    unsent_other: '{{count}} steps or messages have not reached us yet.',
+    keptForLater: 'Nothing more is sent, or paid, until you sign in again on this phone.',
+    confirm: 'Yes, sign out',
+  },
+  deletion: {
+    open: 'Delete my account',
+    title: 'Delete your account?',
+    text: 'Once no order or transfer is open and your balance is zero, we erase your name, number, documents and chat for good. Until then you can change your mind.',
+    confirm: 'Ask for deletion',
+    requested: 'Deletion requested',
+    waiting: 'You asked on {{date}}. We complete it once no order or transfer is open and your balance is zero.',
+    withdraw: 'Keep my account',
+    withdrawn: 'Your account stays.',
+    failed: 'That did not go through',
+  },
+};

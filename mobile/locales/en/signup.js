@@ -1,0 +1,31 @@
+export const signup = {
+  step: 'Step {{number}} of {{total}}',
+  allDone: 'All steps done',
+  terms: {
+    title: 'Our agreement',
+    version: 'Version {{version}} · {{date}}',
+    scroll: 'Scroll to the end to agree',
+    atEnd: 'You have reached the end',
+    agree: 'I agree',
+    accepted: 'You agreed to this version',
+    changed: {
+      title: 'Our terms have changed',
+      text: 'Read the new version when you have a minute.',
+      read: 'Read it now',
+    },
+  },
+  profile: {
+    title: 'About you',
+    text: 'You can change your area later.',
+    edit: 'Edit your details',
+    name: 'Full name',
+    nameHint: 'As on your ID',
+    area: 'Governorate and area',
+    chooseArea: 'Choose an area',
+    areaMissing: 'Choose where you will work.',
+    vehicle: 'Your vehicle',
+    vehicleMissing: 'Choose what you will deliver with.',
+  },
+  vehicle: { motorbike: 'Motorbike', bicycle: 'Bicycle', car: 'Car' },
+  suits: { motorbike: 'Suits most orders', bicycle: 'Light orders, close by', car: 'Large and heavy orders too' },
+};

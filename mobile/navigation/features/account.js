@@ -1,0 +1,9 @@
+import { AccountScreen } from '../../screens/account/AccountScreen.js';
+import { SettingsScreen } from '../../screens/account/SettingsScreen.js';
+import { SIGNED_IN } from '../stages.js';
+
+export const tabs = { Account: AccountScreen };
+
+export const screens = { Settings: { component: SettingsScreen, stages: SIGNED_IN } };
+
+export const links = { account: () => ({ screen: 'Account' }) };

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { AccountHero } from '../../components/account/AccountHero.js';
+import { IdentityCard } from '../../components/account/IdentityCard.js';
+import { Banner, MenuCard, MenuRow, Row, Screen, StatTile, TextLink } from '../../components/ui/index.js';
+import { useFormat } from '../../context/FormatContext.js';
+import { useSignOut } from '../../hooks/account/useSignOut.js';
+import { useArea } from '../../hooks/areas/useArea.js';
+import { useNewTerms } from '../../hooks/signup/useNewTerms.js';
+import { useCaptain } from '../../hooks/useAppData.js';
+import { DeletionCard } from '../../components/account/DeletionCard.js';
+
+export function AccountScreen({ navigation }) {
+  const { t } = useTranslation('account');
+  const format = useFormat();
+  const captain = useCaptain();
+  const area = useArea(captain.areaId);
+  const newTerms = useNewTerms();
+  const signOut = useSignOut();
+  const open = (screen) => () => navigation.navigate(screen);
+
+  return (
+    <Screen inTabs header={<AccountHero onOpenSettings={open('Settings')} />}>
+      <IdentityCard captain={captain} />
+      {captain.status === 'suspended' && (
+        <Banner tone="danger" title={t('home:suspended.title')} text={captain.statusReason} />
+      )}
+      {captain.deletionRequestedAt && <DeletionCard />}
+      <Row gap="gap">
+        <StatTile icon="calendar" tone="info" label={t('since')} value={format.fullDate(captain.createdAt)} />
+      </Row>
+      <MenuCard title={t('money')}>
+        <MenuRow icon="receipt" label={t('trips')} onPress={open('Trips')} />
+        <MenuRow icon="card" label={t('payoutMethod')} onPress={open('PayoutMethod')} />
+        <MenuRow icon="gift" label={t('invite')} onPress={open('Invite')} />
+      </MenuCard>
+      <MenuCard title={t('work')}>
+        <MenuRow icon="location" label={t('area')} hint={area && format.localized(area)} onPress={open('AreaPicker')} />
+        <MenuRow icon="school" label={t('training:title')} onPress={open('Training')} />
+        <MenuRow icon="id-card" label={t('documents:title')} onPress={open('Documents')} />
+      </MenuCard>
+      <MenuCard title={t('help')}>
+        <MenuRow icon="notifications" label={t('inbox')} onPress={open('Inbox')} />
+        <MenuRow icon="headset" label={t('support')} onPress={open('Chat')} />
+        <MenuRow icon="document-text" label={t('terms')} hint={newTerms && t('newTerms')} onPress={open('Terms')} />
+      </MenuCard>
+      <TextLink icon="log-out-outline" color="danger" label={t('settings:signOut.open')} onPress={signOut} />
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { linesOf } from '@sekka/core/format/prose.js';
+import { useTranslation } from 'react-i18next';
+import { LessonVideo } from '../../components/training/LessonVideo.js';
+import {
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  Header,
+  Icon,
+  QueryView,
+  Row,
+  Screen,
+  SectionTitle,
+  Text,
+} from '../../components/ui/index.js';
+import { useCourse, useKeepProgress } from '../../hooks/training/useCourse.js';
+
+export function LessonScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation('training');
+  const query = useCourse();
+  const keep = useKeepProgress(params.id);
+  const lesson = query.data?.lessons.find(({ id }) => id === params.id);
+
+  if (!lesson) {
+    return (
+      <Screen header={<Header title={t('title')} onBack={navigation.goBack} />}>
+        <QueryView query={query}>{() => <EmptyState title={t('removed')} />}</QueryView>
+      </Screen>
+    );
+  }
+
+  const next = query.data.lessons[lesson.number];
+  function goOn() {
+    if (!lesson.video) keep({ positionSeconds: 0, watched: true });
+    if (next) navigation.replace('Lesson', { id: next.id });
+    else navigation.replace('Quiz');
+  }
+
+  const header = (
+    <Header title={t('lesson', { number: lesson.number })} subtitle={lesson.title} onBack={navigation.goBack} />
+  );
+  const isRead = lesson.watched || !lesson.video;
+  const footer = (
+    <Button variant={isRead ? 'accent' : 'quiet'} label={t(next ? 'nextLesson' : 'quiz.start')} onPress={goOn} />
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      {lesson.video && <LessonVideo lesson={lesson} />}
+      <SectionTitle title={t('points')} />
+      <Card>
+        {linesOf(lesson.text).map((point, place) => (
+          <Row key={place} gap="sm" align="flex-start">
+            <Icon name="checkmark-circle" color="accentIcon" />
+            <Column grow>
+              <Text variant="small">{point}</Text>
+            </Column>
+          </Row>
+        ))}
+      </Card>
+    </Screen>
+  );
+}
