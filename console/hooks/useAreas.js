@@ -1,18 +1,16 @@
-import { LIMITS } from '@sekka/core/rules/limits.js';
+import { allPages } from '@sekka/core/client/allPages.js';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../services/api.js';
 import { useApiQuery } from './useApiQuery.js';
 import { useFormat } from './useFormat.js';
 
-async function allAreas(cursor) {
-  const { items, nextCursor } = await api.listAreas({ query: { polygons: false, limit: LIMITS.pageRows, cursor } });
-  return nextCursor ? [...items, ...(await allAreas(nextCursor))] : items;
-}
-
 /** Every area without its shape, the governorates, and the name of either by its id. */
 export function useAreas() {
   const { localized } = useFormat();
-  const query = useQuery({ queryKey: ['listAreas', 'all'], queryFn: () => allAreas() });
+  const query = useQuery({
+    queryKey: ['listAreas', 'all'],
+    queryFn: () => allPages(api.listAreas, { polygons: false }),
+  });
   const areas = query.data ?? [];
   const governorates = useApiQuery('listGovernorates', {}, { staleTime: 'static' }).data?.items ?? [];
   const nameIn = (records) => (id) => localized(records.find((record) => record.id === id) ?? {});

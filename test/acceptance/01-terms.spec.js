@@ -1,10 +1,11 @@
 import { expect, inBothLanguages, test } from '../browser/fixtures.js';
-import { scrollTerms, signInByCode } from '../browser/signingUp.js';
+import { signIn } from '../browser/signIn.js';
+import { scrollTerms } from '../browser/signingUp.js';
 
 inBothLanguages(() => {
   test('1. a fresh install signs in to the terms, and Agree waits for their end', async ({ server, open }) => {
     const app = await open();
-    await signInByCode(app, server, '01012345678');
+    await signIn(app, server, '01012345678');
     const agree = app.button('signup:terms.agree');
     await expect(app.text('signup:terms.title')).toBeVisible();
     await expect(agree).toBeDisabled();

@@ -7,13 +7,6 @@ export const wordingOf = (app, record, field = 'text') => record[field + (app.la
 /** A control whose name holds these words and more, such as a card with a title and a status. */
 export const holding = (app, role, key, values) => app.page.getByRole(role, { name: app.t(key, values) });
 
-export async function signInByCode(app, server, phone) {
-  await app.field('auth:phone.number').fill(phone);
-  await app.button('auth:phone.send').click();
-  await expect(app.field('auth:verify.code')).toBeVisible();
-  await app.field('auth:verify.code').fill((await server.api.devSms()).items[0].code);
-}
-
 export async function scrollTerms(app, pixels) {
   await expect(app.button('signup:terms.agree')).toBeVisible();
   await app.page.mouse.move(160, 300);

@@ -1,4 +1,5 @@
 import { expect, test } from '../browser/fixtures.js';
+import { signIn } from '../browser/signIn.js';
 import * as applicant from '../browser/signingUp.js';
 import { postOrder } from '../support/orders.js';
 
@@ -6,7 +7,7 @@ const { areaRow, expectDocument, holding, photograph, tileOf } = applicant;
 
 test('in Arabic, from a fresh install through one rejected document to the first offer', async ({ server, open }) => {
   const app = await open({ language: 'ar' });
-  await applicant.signInByCode(app, server, '٠١٠١٢٣٤٥٦٧٨');
+  await signIn(app, server, '٠١٠١٢٣٤٥٦٧٨');
   await applicant.agreeToTerms(app);
 
   await app.field('signup:profile.name').fill('حسام عبد العزيز');

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useFormat } from '../../context/FormatContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
+import { DemandPill } from '../shifts/ShiftPills.js';
 import { ChoiceRow, Pill } from '../ui/index.js';
 
 /** An area, or a governorate that has none yet. Only an open area can be chosen. */
-export function AreaRow({ place, isPending, ...props }) {
+export function AreaRow({ place, demand, isPending, ...props }) {
   const { t } = useTranslation('areas');
   const { colors } = useTheme();
   const label = useFormat().localized(place);
@@ -14,5 +15,5 @@ export function AreaRow({ place, isPending, ...props }) {
     return <ChoiceRow disabled label={label} trailing={<Pill icon="time-outline" label={t('soon')} />} {...props} />;
   }
   const spinner = isPending && <ActivityIndicator aria-label={t('loading')} color={colors.accentIcon} />;
-  return <ChoiceRow label={label} trailing={spinner} {...props} />;
+  return <ChoiceRow label={label} trailing={spinner || <DemandPill level={demand?.level} />} {...props} />;
 }

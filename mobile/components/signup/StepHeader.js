@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useUnread } from '../../hooks/inbox/useUnread.js';
 import { Column, Header, IconButton, ProgressBar, Row, Text } from '../ui/index.js';
 
 const STEPS = ['terms', 'profile', 'documents'];
@@ -8,11 +9,17 @@ const STEPS = ['terms', 'profile', 'documents'];
 export function StepHeader({ step, isDone }) {
   const { t } = useTranslation('signup');
   const navigation = useNavigation();
+  const unread = useUnread();
   const number = STEPS.indexOf(step) + 1;
   const label = isDone ? t('allDone') : t('step', { number, total: STEPS.length });
   const links = (
     <Row gap="sm">
-      <IconButton icon="headset-outline" label={t('account:support')} onPress={() => navigation.navigate('Chat')} />
+      <IconButton
+        icon="headset-outline"
+        label={t('account:support')}
+        count={unread.chat}
+        onPress={() => navigation.navigate('Chat')}
+      />
       <IconButton icon="settings-outline" label={t('settings:title')} onPress={() => navigation.navigate('Settings')} />
     </Row>
   );

@@ -1,19 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { AccountHero } from '../../components/account/AccountHero.js';
+import { DeletionCard } from '../../components/account/DeletionCard.js';
 import { IdentityCard } from '../../components/account/IdentityCard.js';
 import { Banner, MenuCard, MenuRow, Row, Screen, StatTile, TextLink } from '../../components/ui/index.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useSignOut } from '../../hooks/account/useSignOut.js';
-import { useArea } from '../../hooks/areas/useArea.js';
+import { useUnread } from '../../hooks/inbox/useUnread.js';
 import { useNewTerms } from '../../hooks/signup/useNewTerms.js';
 import { useCaptain } from '../../hooks/useAppData.js';
-import { DeletionCard } from '../../components/account/DeletionCard.js';
+import { useAreaName } from '../../hooks/useAreaName.js';
 
 export function AccountScreen({ navigation }) {
   const { t } = useTranslation('account');
   const format = useFormat();
   const captain = useCaptain();
-  const area = useArea(captain.areaId);
+  const areaName = useAreaName(captain.areaId);
+  const unread = useUnread();
   const newTerms = useNewTerms();
   const signOut = useSignOut();
   const open = (screen) => () => navigation.navigate(screen);
@@ -34,13 +36,13 @@ export function AccountScreen({ navigation }) {
         <MenuRow icon="gift" label={t('invite')} onPress={open('Invite')} />
       </MenuCard>
       <MenuCard title={t('work')}>
-        <MenuRow icon="location" label={t('area')} hint={area && format.localized(area)} onPress={open('AreaPicker')} />
+        <MenuRow icon="location" label={t('area')} hint={areaName} onPress={open('AreaPicker')} />
         <MenuRow icon="school" label={t('training:title')} onPress={open('Training')} />
         <MenuRow icon="id-card" label={t('documents:title')} onPress={open('Documents')} />
       </MenuCard>
       <MenuCard title={t('help')}>
-        <MenuRow icon="notifications" label={t('inbox')} onPress={open('Inbox')} />
-        <MenuRow icon="headset" label={t('support')} onPress={open('Chat')} />
+        <MenuRow icon="notifications" label={t('inbox')} count={unread.notifications} onPress={open('Inbox')} />
+        <MenuRow icon="headset" label={t('support')} count={unread.chat} onPress={open('Chat')} />
         <MenuRow icon="document-text" label={t('terms')} hint={newTerms && t('newTerms')} onPress={open('Terms')} />
       </MenuCard>
       <TextLink icon="log-out-outline" color="danger" label={t('settings:signOut.open')} onPress={signOut} />

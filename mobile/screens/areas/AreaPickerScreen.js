@@ -4,6 +4,7 @@ import { AreaList } from '../../components/areas/AreaList.js';
 import { Field, Header, QueryView, SavedDataNotice, Screen } from '../../components/ui/index.js';
 import { useAreas } from '../../hooks/areas/useAreas.js';
 import { useChangeArea } from '../../hooks/areas/useChangeArea.js';
+import { useDemand } from '../../hooks/shifts/useDemand.js';
 import { useCaptain } from '../../hooks/useAppData.js';
 import { useWayBack } from '../../hooks/useWayBack.js';
 import { areaRows } from '../../utils/areaRows.js';
@@ -15,6 +16,7 @@ export function AreaPickerScreen({ navigation, route }) {
   const { forProfile, areaId = captain.areaId } = route.params ?? {};
   const goBack = useWayBack();
   const query = useAreas();
+  const demand = useDemand();
   const { change, pendingId } = useChangeArea(goBack);
   const [typed, setTyped] = useState('');
 
@@ -44,6 +46,7 @@ export function AreaPickerScreen({ navigation, route }) {
       {query.data ? (
         <AreaList
           rows={areaRows(query.data, typed)}
+          demand={demand}
           header={<SavedDataNotice query={query} />}
           selectedId={areaId}
           pendingId={pendingId}
