@@ -19,4 +19,6 @@ export const registry = [
   { name: 'keys', group: 'admin', rank: 2, icon: icons.IoKeyOutline, needs: 'opsListPlatformKeys', load: () => import('./keys/KeysPage.jsx') },
   { name: 'audit', group: 'admin', rank: 4, icon: icons.IoReaderOutline, needs: 'opsListAudit', load: () => import('./audit/AuditPage.jsx') },
   { name: 'staff', group: 'admin', rank: 3, icon: icons.IoShieldCheckmarkOutline, needs: 'opsListStaff', load: () => import('./staff/StaffPage.jsx') },
+  { name: 'training', group: 'content', rank: 2, icon: icons.IoSchoolOutline, needs: 'opsGetTraining', load: () => import('./training/TrainingPage.jsx') },
+  { name: 'terms', group: 'content', rank: 3, icon: icons.IoDocumentTextOutline, needs: 'opsListTerms', load: () => import('./terms/TermsPage.jsx') },
 ];

@@ -14,3 +14,5 @@ export { audit } from './audit.js';
 export { captains } from './captains.js';
 export { keys } from './keys.js';
 export { settings } from './settings.js';
+export { terms } from './terms.js';
+export { training } from './training.js';

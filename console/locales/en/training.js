@@ -1,0 +1,36 @@
+export const training = {
+  title: 'Training',
+  subtitle: 'The course before a first order. A video is an MP4 of up to 50 MB, and captains pay for each megabyte.',
+  lesson: {
+    number: 'Lesson {{number}}',
+    add: 'Add a lesson',
+    edit: 'Edit the lesson',
+    hint: 'Write one point a line. Captains read them under the video, and in its place when it cannot load.',
+    title: 'Title',
+    points: 'Points',
+    removeTitle: 'Remove “{{title}}”?',
+    removeText: 'Its videos go with it. Captains who have passed stay passed.',
+    removed: 'Removed',
+  },
+  video: {
+    ar: 'Upload in Arabic',
+    en: 'Upload in English',
+    none: 'No video in this language',
+    tooLarge: 'That video is over 50 MB.',
+    done: 'The video is in the course.',
+  },
+  quiz: {
+    title: 'Quiz',
+    hint: '{{needed}} of {{total}} passes. Open a question to change it, as you should after changing a setting that it names.',
+  },
+  question: {
+    edit: 'Edit the question',
+    text: 'Question',
+    answer: 'Right answer',
+    lesson: 'Taught in',
+    option: 'Answer {{number}}',
+    isRight: '{{label}} is right',
+    remove: 'Remove: {{label}}',
+    add: 'Add an answer',
+  },
+};
