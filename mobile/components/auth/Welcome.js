@@ -40,7 +40,7 @@ const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
   roomy: { paddingBottom: space.md },
   bar: { paddingBottom: space.sm },
   scene: {
-    height: 224,
+    height: 264,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useFormat } from '../../context/FormatContext.js';
 import { makeStyles } from '../../context/ThemeContext.js';
 import { useAreaName } from '../../hooks/useAreaName.js';
@@ -15,12 +15,18 @@ export function GreetingCapsule({ captain, onPress }) {
   const { t } = useTranslation('home');
   const { calendar } = useFormat();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForInitial = width / fontScale >= 360;
   const timeOfDay = useServerTime((now) => (isMorning(calendar.timeOf(now)) ? 'morning' : 'evening'));
   const areaName = useAreaName(captain.areaId) || t('yourArea');
   const greeting = t(`greeting.${timeOfDay}`, { name: FIRST_NAME.exec(captain.name ?? '')?.[0] });
   return (
-    <Touchable accessibilityHint={t('changeArea')} style={styles.capsule} onPress={onPress}>
-      <Avatar name={captain.name} />
+    <Touchable
+      accessibilityHint={t('changeArea')}
+      style={[styles.capsule, !hasRoomForInitial && styles.wordsAlone]}
+      onPress={onPress}
+    >
+      {hasRoomForInitial && <Avatar name={captain.name} />}
       <View style={styles.shrinking}>
         <Text variant="caption" color="quiet" numberOfLines={1}>
           {greeting}
@@ -49,5 +55,6 @@ const useStyles = makeStyles(({ colors, lift, radius, space }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.card,
   },
+  wordsAlone: { paddingStart: space.lg },
   shrinking: { flexShrink: 1 },
 }));

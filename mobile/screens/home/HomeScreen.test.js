@@ -151,6 +151,7 @@ test("the day's break minutes start over at Cairo's midnight while Home is open"
 });
 
 test('a tick of the break redraws only its figure, and a new position redraws nothing', async () => {
+  jest.setSystemTime(Date.parse('2027-01-10T12:00:00Z'));
   const onRender = jest.fn();
   const { phone } = await renderApp({
     captain: { availability: 'on_break' },
