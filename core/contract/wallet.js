@@ -25,7 +25,10 @@ export const WalletTxn = z.object({
   createdAt: instant,
 });
 
-export const transactionsQuery = pageQuery.extend({ type: z.enum(TRANSACTION_TYPES).optional() });
+export const transactionsQuery = pageQuery.extend({
+  type: z.enum(TRANSACTION_TYPES).optional(),
+  orderId: id.optional(),
+});
 
 export const routes = {
   getWallet: {
@@ -41,7 +44,7 @@ export const routes = {
     auth: 'captain',
     summary: 'The ledger, newest first',
     query: transactionsQuery,
-    response: pageOf(WalletTxn),
+    response: pageOf(WalletTxn.extend({ storeName: z.string().nullable() })),
   },
 };
 

@@ -9,6 +9,9 @@ export const percentOf = (piastres, percent) => Math.floor((piastres * Math.roun
 
 export const sumOf = (records, field) => records.reduce((sum, record) => sum + record[field], 0);
 
+/** Adds pounds as piastres, so that 0.1 + 0.2 is 0.3. */
+export const sumEgp = (amounts) => toEgp(amounts.reduce((sum, egp) => sum + toPiastres(egp), 0));
+
 function convertFields(record, from, to, convert) {
   const converted = {};
   for (const key in record) {

@@ -26,3 +26,10 @@ export function maskAccount(account) {
   const start = account.startsWith('EG') ? account.slice(0, 4) : formatMobile(account).slice(0, 3);
   return `${start} ${DOTS} ${account.slice(-4)}`;
 }
+
+/** In groups, to be checked by eye. */
+export const spellAccount = (account) =>
+  account.startsWith('EG') ? account.replace(/.{4}(?!$)/g, '$& ') : formatMobile(account);
+
+/** As long as a whole IBAN, mobile number or InstaPay address, so that typing more will not mend it. */
+export const looksComplete = (text) => /^(?:[a-z]{2}\d{27}|01\d{9}|.*@.{8})/i.test(compact(text));

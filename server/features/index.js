@@ -9,6 +9,7 @@ export { captains } from './captains/index.js';
 export { dispatch } from './dispatch/index.js';
 export { documents } from './documents/index.js';
 export { emergencies } from './emergencies/index.js';
+export { earnings } from './earnings/index.js';
 export { health } from './health/index.js';
 export { idempotency } from './idempotency/index.js';
 export { me } from './me/index.js';

@@ -28,7 +28,7 @@ export function createLedger({ db, clock, bus, hub }) {
     /** A subquery of `captainId` and `balancePiastres` for another feature to join. An empty wallet has no row. */
     view: queries.balances,
 
-    /** `{ type, amountPiastres }` for each kind of earning that has rows in `[from, to)`. */
+    /** The `type`, `amountPiastres` and `createdAt` of the rows in `[from, to)` that count as earnings. */
     earnedBetween: queries.earnedBetween,
 
     /**
@@ -44,7 +44,8 @@ export function createLedger({ db, clock, bus, hub }) {
     },
 
     /** These two give rows as the API does. */
-    list: (captainId, { type, ...paging }) => queries.list({ captainId, ...(type && { type }) }, paging, inEgp),
+    list: (captainId, { cursor, limit, ...filters }) =>
+      queries.list({ ...filters, captainId }, { cursor, limit }, inEgp),
     transactionOf: async (captainId, id) => inEgp(found(await queries.find({ captainId, id }))),
   };
 }

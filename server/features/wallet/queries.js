@@ -25,9 +25,7 @@ export const ledgerQueries = (db) => ({
       .whereIn('type', EARNING_TYPES)
       .where('createdAt', '>=', from)
       .where('createdAt', '<', to)
-      .groupBy('type')
-      .select('type')
-      .sum({ amountPiastres: 'amountPiastres' }),
+      .select('type', 'amountPiastres', 'createdAt'),
 
   balances: () => db('wallets'),
   balanceOf: (captainId) => balanceIn(db('wallets').where({ captainId })),
