@@ -8,3 +8,4 @@ export * as support from './features/support.js';
 export * as account from './features/account.js';
 export * as signup from './features/signup.js';
 export * as training from './features/training.js';
+export * as money from './features/money.js';

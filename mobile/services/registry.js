@@ -28,3 +28,4 @@ export { createStorage as storage } from './storage.js';
 export { createShifts as shifts } from './shifts.js';
 export { createTickets as tickets } from './tickets.js';
 export { createSignUp as signUp } from './signUp.js';
+export { createWallet as wallet } from './wallet.js';

@@ -24,6 +24,7 @@ export const common = {
   labelWithCount: '{{label}}، الجديد {{number}}',
   savedData: 'بيانات محفوظة من {{time}}',
   moreFailed: 'معرفناش نحمّل الباقي.',
+  leave: { title: 'تخرج من غير ما تحفظ؟', text: 'اللي كتبته هيضيع.', confirm: 'اخرج' },
   failed: { title: 'معرفناش نحمّل البيانات', text: 'حصلت مشكلة عندنا. جرّب تاني كمان شوية.' },
   noNetwork: { title: 'مفيش نت', text: 'اتأكد من الشبكة أو الباقة، وجرّب تاني.' },
 };

@@ -24,6 +24,7 @@ export const common = {
   labelWithCount: '{{label}}, {{number}} new',
   savedData: 'Saved data · {{time}}',
   moreFailed: 'The rest did not load.',
+  leave: { title: 'Leave without saving?', text: 'What you typed will be lost.', confirm: 'Leave' },
   failed: { title: 'That did not load', text: 'Something went wrong on our side. Try again in a moment.' },
   noNetwork: { title: 'No connection', text: 'Check your signal or mobile data, then try again.' },
 };

@@ -13,6 +13,8 @@ import { InboxCapsule } from '../../components/inbox/InboxCapsule.js';
 import { PromotionsCarousel } from '../../components/promotions/PromotionsCarousel.js';
 import { NextShift } from '../../components/shifts/NextShift.js';
 import { Banner, Row, Screen, StatTile } from '../../components/ui/index.js';
+import { CashLimitWarning } from '../../components/wallet/CashLimit.js';
+import { TodayEarningsTile } from '../../components/wallet/TodayEarningsTile.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useExitGuard } from '../../hooks/home/useExitGuard.js';
 import { useHomeRefresh } from '../../hooks/home/useHomeRefresh.js';
@@ -51,8 +53,10 @@ export function HomeScreen({ navigation }) {
       <LocationProblem />
       <ActiveOrderCard />
       {WorkCard && <WorkCard captain={captain} hasNetwork={hasNetwork} />}
+      <CashLimitWarning />
       <SavedDataLine />
-      <Row gap="gap">
+      <Row gap="gap" align="stretch">
+        <TodayEarningsTile onPress={() => navigation.navigate('Trips')} />
         <StatTile icon="cafe" tone="info" label={t('break.tile')} value={format.minutes(breakMinutesLeft(captain))} />
       </Row>
       <NextShift />

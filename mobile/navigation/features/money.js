@@ -1,0 +1,24 @@
+import { InviteScreen } from '../../screens/invite/InviteScreen.js';
+import { PayoutMethodScreen } from '../../screens/transfers/PayoutMethodScreen.js';
+import { TransfersScreen } from '../../screens/transfers/TransfersScreen.js';
+import { TripScreen } from '../../screens/trips/TripScreen.js';
+import { TripsScreen } from '../../screens/trips/TripsScreen.js';
+import { WalletScreen } from '../../screens/wallet/WalletScreen.js';
+
+export const tabs = { Wallet: WalletScreen };
+
+export const screens = {
+  Invite: { component: InviteScreen },
+  PayoutMethod: { component: PayoutMethodScreen },
+  Transfers: { component: TransfersScreen },
+  Trip: { component: TripScreen },
+  Trips: { component: TripsScreen },
+};
+
+export const links = {
+  invite: () => ({ screen: 'Invite' }),
+  payout_method: () => ({ screen: 'PayoutMethod' }),
+  transfer: () => ({ screen: 'Transfers' }),
+  trip: (id) => ({ screen: 'Trip', params: { id } }),
+  wallet: () => ({ screen: 'Wallet' }),
+};
