@@ -7,6 +7,7 @@ import * as icons from 'react-icons/io5';
  */
 // prettier-ignore
 export const registry = [
+  { name: 'payouts', group: 'money', rank: 1, icon: icons.IoCardOutline, needs: 'opsGetPayouts', load: () => import('./payouts/PayoutsPage.jsx') },
   { name: 'shifts', group: 'fleet', rank: 3, icon: icons.IoCalendarOutline, needs: 'opsListShifts', load: () => import('./shifts/ShiftsPage.jsx') },
   { name: 'board', group: 'live', rank: 1, icon: icons.IoPulse, needs: 'opsGetBoard', load: () => import('./board/BoardPage.jsx') },
   { name: 'alerts', group: 'live', rank: 2, icon: icons.IoWarningOutline, needs: 'opsListAlerts', waiting: ['opsListAlerts', {}, ['alert']], load: () => import('./alerts/AlertsPage.jsx') },

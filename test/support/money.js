@@ -25,10 +25,6 @@ export async function allOf(list, query = {}) {
 
 export const balanceOf = async (captain) => (await captain.api.getWallet()).balanceEgp;
 
-/** `[type, amountEgp]` of each row, oldest first. */
-export const ledgerOf = async (captain) =>
-  (await allOf(captain.api.listTransactions)).map(({ type, amountEgp }) => [type, amountEgp]).reverse();
-
 export const recordResult = (server, { id }, body) => server.ops.opsRecordTransferResult({ params: { id }, body });
 
 export async function erase(server, captain) {

@@ -1,7 +1,7 @@
 export { common } from './common.js';
 export { offers } from './offers.js';
+export { payouts } from './payouts.js';
 export { shell } from './shell.js';
-export { staff } from './staff.js';
 export { shifts } from './shifts.js';
 export { support } from './support.js';
 export { alerts } from './alerts.js';
@@ -16,3 +16,4 @@ export { keys } from './keys.js';
 export { settings } from './settings.js';
 export { terms } from './terms.js';
 export { training } from './training.js';
+export { staff } from './staff.js';

@@ -100,6 +100,9 @@ export const routes = {
   },
 };
 
+/** To finance: transfers were opened, exported or settled. */
+export const framesToApp = { transfers: z.object({}) };
+
 export const errors = {
   transfer_settled: {
     status: 409,

@@ -8,7 +8,7 @@ import { batchQueries } from './queries.js';
 const present = (batch, pendingCount) => ({ ...inEgp(batch), number: batch.seq, pendingCount });
 
 /** What finance takes to the bank. A transfer joins one batch, ever, and leaves its file once it has a result. */
-export function createBatches({ db, clock, audit, captains, wallet }) {
+export function createBatches({ db, clock, audit, captains, wallet }, transfers) {
   const queries = batchQueries(db);
   return {
     overview: async () => ({
@@ -30,6 +30,8 @@ export function createBatches({ db, clock, audit, captains, wallet }) {
           exportedBy: member.name,
           createdAt: clock.now(),
         });
+        wallet.announce(claimed);
+        transfers.tellFinance();
         return present(batch, claimed.length);
       }),
 

@@ -7,10 +7,9 @@ import { createWeeklyRun } from './weeklyRun.js';
 export function transfers(services) {
   const service = createTransferService(services);
   const methods = createPayoutMethods(services);
-  const batches = createBatches(services);
-  const results = createResults(services);
+  const batches = createBatches(services, service);
+  const results = createResults(services, service);
   return {
-    service: { setPayoutMethod: methods.set, requestNextDay: service.requestNextDay, pendingOf: service.pendingOf },
     routes: {
       getPayoutMethod: ({ caller }) => methods.get(caller.id),
       setPayoutMethod: ({ caller, body }) => methods.set(caller.id, body),

@@ -69,6 +69,6 @@ export function batchQueries(db) {
     claimRequested: (batchId, limit) =>
       withStatus('requested')
         .whereRaw('id = any(array ?)', [withStatus('requested').select('id').orderBy('seq').limit(limit)])
-        .update({ batchId, status: 'processing' }, ['amountPiastres']),
+        .update({ batchId, status: 'processing' }, ['captainId', 'amountPiastres']),
   };
 }

@@ -29,7 +29,7 @@ function reportOn(reviewed, language) {
 }
 
 /** What the bank made of each transfer, told one at a time or by file. */
-export function createResults({ db, clock, alerts, notifications, wallet }) {
+export function createResults({ db, clock, alerts, notifications, wallet }, transfers) {
   const queries = transferQueries(db);
 
   /** Finance changes transfers one request at a time, so what a request read is still so when it writes. */
@@ -41,6 +41,7 @@ export function createResults({ db, clock, alerts, notifications, wallet }) {
     await notifications.send(settled.map(noticeOf));
     await wallet.post(failed.flatMap(reversalsOf));
     wallet.announce(settled.filter(({ status }) => status === 'paid'));
+    transfers.tellFinance();
     if (!failed.length) return;
     // One alert for a whole file: a bank that turns a batch down must not bury the others.
     const captainId = failed.length === 1 ? failed[0].captainId : null;

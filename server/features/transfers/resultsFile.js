@@ -1,10 +1,10 @@
 import { LIMITS } from '@sekka/core/rules/limits.js';
 import { searchKey, tidy } from '@sekka/core/rules/typing.js';
-import { parse } from 'csv-parse/sync';
+import { CsvError, parse } from 'csv-parse/sync';
 import { Refusal } from '../../kernel/refusal.js';
 
 const DELIMITERS = [',', ';', '\t'];
-const MOST_ROWS_ABOVE_HEADER = 50;
+const HEADER_WITHIN_BYTES = 16 * 1024;
 
 /** The columns that are read, each with the names that it may go by, best first. */
 const COLUMNS = {
@@ -17,15 +17,15 @@ const COLUMNS = {
 
 const nameOf = (cell) => searchKey(cell).replace(/[^a-z]/g, '');
 
-function readRecords(bytes, delimiter, to) {
-  try {
-    const lenient = { bom: true, relax_column_count: true, relax_quotes: true, ltrim: delimiter !== '\t' };
-    return parse(bytes, { ...lenient, delimiter, to, record_delimiter: ['\r\n', '\n', '\r'] });
-  } catch (error) {
-    if (error.code !== 'CSV_QUOTE_NOT_CLOSED') throw new Refusal('results_no_header');
-    throw new Refusal('results_open_quote', { row: error.records + 1 });
-  }
-}
+const readRecords = (bytes, options) =>
+  parse(bytes, {
+    bom: true,
+    relax_column_count: true,
+    relax_quotes: true,
+    ltrim: options.delimiter !== '\t',
+    record_delimiter: ['\r\n', '\n', '\r'],
+    ...options,
+  });
 
 /** Where each column is, if this record is the header. */
 function placesIn(record) {
@@ -38,26 +38,34 @@ function placesIn(record) {
   return places;
 }
 
+/** The file's delimiter is the one under which it has a header. */
 function findHeader(bytes) {
-  for (let row = 1; row <= MOST_ROWS_ABOVE_HEADER; row++) {
-    for (const delimiter of DELIMITERS) {
-      const places = placesIn(readRecords(bytes, delimiter, row)[row - 1] ?? []);
-      if (places) return { row, delimiter, places };
-    }
+  for (const delimiter of DELIMITERS) {
+    const top = readRecords(bytes.subarray(0, HEADER_WITHIN_BYTES), { delimiter, skip_records_with_error: true });
+    const places = top.map(placesIn).find(Boolean);
+    if (places) return { delimiter, places };
   }
   throw new Refusal('results_no_header');
+}
+
+function readAll(bytes, delimiter) {
+  try {
+    return readRecords(bytes, { delimiter, to: LIMITS.payoutFileRows + 1 });
+  } catch (error) {
+    throw error instanceof CsvError ? new Refusal('results_open_quote', { row: error.records + 1 }) : error;
+  }
 }
 
 /** The `{ row, id, status, amount, reference, reason }` of each row of a results file that speaks of a transfer. */
 export function readResultsFile(bytes) {
   const header = findHeader(bytes);
-  const records = readRecords(bytes, header.delimiter, LIMITS.payoutFileRows + 1);
+  const records = readAll(bytes, header.delimiter);
   if (records.length > LIMITS.payoutFileRows) {
     throw new Refusal('results_too_many_rows', { limit: LIMITS.payoutFileRows });
   }
   const cellsOf = (record) => Object.entries(header.places).map(([column, at]) => [column, tidy(record[at] ?? '')]);
   return records
     .map((record, index) => ({ row: index + 1, ...Object.fromEntries(cellsOf(record)) }))
-    .slice(header.row)
+    .slice(records.findIndex(placesIn))
     .filter(({ id, status }) => (id || status) && !COLUMNS.id.includes(nameOf(id)));
 }

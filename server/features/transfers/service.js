@@ -13,9 +13,10 @@ function refusalOf({ pending, amountPiastres, method }) {
   return method ? null : 'payout_method_required';
 }
 
-export function createTransferService({ db, clock, events, settings, captains, notifications, wallet }) {
+export function createTransferService({ db, clock, events, hub, settings, captains, notifications, wallet }) {
   const methods = methodQueries(db);
   const queries = transferQueries(db);
+  const tellFinance = () => hub.toStaff(['finance'], 'transfers', {});
 
   /** Creates transfers, each to its `method`, and debits the wallets, which the caller has locked. */
   async function open(drafts) {
@@ -23,6 +24,7 @@ export function createTransferService({ db, clock, events, settings, captains, n
     const opened = await queries.insert(rows, clock.now());
     await wallet.post(opened.flatMap(debitsOf));
     await notifications.send(opened.map(noticeOf));
+    tellFinance();
     return opened;
   }
 
@@ -51,7 +53,7 @@ export function createTransferService({ db, clock, events, settings, captains, n
 
   return {
     open,
-    pendingOf: queries.pendingOf,
+    tellFinance,
     get: async (captainId, id) => presentTransfer(found(await queries.find({ captainId, id }))),
     listOf: (captainId, paging) => queries.list({ captainId }, paging, presentTransfer),
 

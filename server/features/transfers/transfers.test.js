@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { IBAN, balanceOf, captainWith, deposit, erase, ledgerOf, recordResult } from '../../../test/support/money.js';
+import { IBAN, balanceOf, captainWith, deposit, erase, recordResult } from '../../../test/support/money.js';
+import { ledgerOf } from '../../../test/support/orders.js';
 import { startTestServer } from '../../../test/support/server.js';
 
 const server = await startTestServer({ startAt: '2027-03-02T08:00:00Z' });
@@ -39,7 +40,7 @@ test('a next-day transfer of 500 posts -495 and -5, once, and keeps its destinat
   const tries = await Promise.allSettled([1, 2, 3, 4, 5].map(() => captain.api.requestTransfer()));
   assert.equal(tries.filter(({ reason }) => reason?.code === 'transfer_pending').length, 4);
   // prettier-ignore
-  assert.deepEqual(await ledgerOf(captain), [['cash_adjust', 500], ['transfer', -495], ['transfer_fee', -5]]);
+  assert.deepEqual(await ledgerOf(server, captain), [['cash_adjust', 500], ['transfer', -495], ['transfer_fee', -5]]);
 
   await captain.api.setPayoutMethod({ body: { kind: 'bank', iban: IBAN } });
   const [{ id, status, arrivesOn, destination }] = (await captain.api.listTransfers()).items;
@@ -56,7 +57,7 @@ test('it needs a balance above the fee and a payout method, as its quote says be
   for (const [captain, code] of cases) {
     assert.equal((await captain.api.getTransferQuote()).refusal, code);
     await assert.rejects(captain.api.requestTransfer(), { status: 409, code });
-    assert.equal((await ledgerOf(captain)).length, 1);
+    assert.equal((await ledgerOf(server, captain)).length, 1);
   }
   assert.equal((await (await captainWith(server, 5.01)).api.requestTransfer()).amountEgp, 0.01);
 });
@@ -69,7 +70,7 @@ test('figures that changed after the captain saw them are not charged', async (t
 
   await assert.rejects(captain.api.requestTransfer({ body: { quoted } }), { code: 'quote_changed' });
   await captain.api.requestTransfer({ body: { quoted: await captain.api.getTransferQuote() } });
-  assert.deepEqual((await ledgerOf(captain)).slice(1), [['transfer', -100]]);
+  assert.deepEqual((await ledgerOf(server, captain)).slice(1), [['transfer', -100]]);
 });
 
 test('a failure returns the amount and the fee once, each under its own type, and tells both sides', async () => {
@@ -80,7 +81,7 @@ test('a failure returns the amount and the fee once, each under its own type, an
   await assert.rejects(recordResult(server, transfer, { status: 'paid' }), { code: 'transfer_settled' });
 
   // prettier-ignore
-  assert.deepEqual((await ledgerOf(captain)).slice(3), [['transfer', 495], ['transfer_fee', 5]]);
+  assert.deepEqual((await ledgerOf(server, captain)).slice(3), [['transfer', 495], ['transfer_fee', 5]]);
   assert.equal((await captain.api.getTransfer({ params: transfer })).failureReason, failure.reason);
   const told = (await inboxOf(captain)).filter(({ body }) => /500\sEGP is back/.test(body));
   assert.equal(told.length, 1);
