@@ -1,6 +1,7 @@
+import { EMERGENCY_KINDS } from '@sekka/core/contract/ops/alerts.js';
 import { addSeconds } from 'date-fns/addSeconds';
 import { withCaptainNames } from './names.js';
-import { EMERGENCY_KINDS, boardQueries } from './queries.js';
+import { boardQueries } from './queries.js';
 
 /** Sorts by each measure in turn, greatest first, and otherwise keeps the order. */
 const worstFirst = (records, ...measures) =>

@@ -1,4 +1,4 @@
-export const EMERGENCY_KINDS = ['emergency', 'accident'];
+import { EMERGENCY_KINDS } from '@sekka/core/contract/ops/alerts.js';
 
 export function boardQueries({ db, alerts, captains, orders, presence }) {
   const working = () =>

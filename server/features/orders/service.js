@@ -43,7 +43,7 @@ export function createOrderService(services) {
     view: queries.all,
     openView: queries.open,
     searchingView: queries.searching,
-    present: { asOffered, forCaptain, inFull },
+    present: { asOffered, inFull },
 
     get: async (id) => found(await queries.find({ id })),
     byIds: async (ids) => new Map((await queries.many(ids)).map((order) => [order.id, order])),
