@@ -1,3 +1,5 @@
+export const DEV_SECRET = 'a secret for development, known to everyone';
+
 export const PLATFORM_KEY = 'sekka_dev_platform_key';
 
 export const STAFF_LOGIN = { email: 'admin@sekka.test', password: 'sekka-dev-admin' };

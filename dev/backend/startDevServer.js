@@ -4,6 +4,7 @@ import { createLogger } from '@sekka/server/adapters/logger.js';
 import { createServer } from '@sekka/server/createServer.js';
 import { openDatabase } from '@sekka/server/db/database.js';
 import { devFeature, devRoutes } from './devRoutes.js';
+import { DEV_SECRET } from './logins.js';
 import { createDatabaseIfMissing, devDatabaseUrl } from './postgres.js';
 import { seedBasics } from './seeds/basics.js';
 import * as sampleSeeds from './seeds/registry.js';
@@ -11,7 +12,6 @@ import { sharedClock } from './sharedClock.js';
 import { createMovableClock } from './standIns/clock.js';
 import { createRecorder } from './standIns/recorder.js';
 
-export const DEV_SECRET = 'a secret for development, known to everyone';
 const FILES = fileURLToPath(new URL('../../.data/dev-files', import.meta.url));
 
 /**

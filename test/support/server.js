@@ -14,6 +14,12 @@ import { captainClient } from './captainClient.js';
 export const throwawayDatabaseUrl = () =>
   withDatabaseName(devDatabaseUrl(), `sekka_test_${randomUUID().replaceAll('-', '')}`);
 
+const filesOf = (databaseUrl) => path.join(tmpdir(), new URL(databaseUrl).pathname);
+
+/** Drops a test server's database and deletes its files. */
+export const throwAway = (databaseUrl) =>
+  Promise.all([dropDatabase(databaseUrl), rm(filesOf(databaseUrl), { recursive: true, force: true })]);
+
 export function square({ lat, lng }, half) {
   const corner = ([x, y]) => [lng + x * half, lat + y * half];
   // prettier-ignore
@@ -29,13 +35,12 @@ let areasMade = 0;
  */
 export async function startTestServer({ databaseUrl: sharedUrl, adapters, ...options } = {}) {
   const databaseUrl = sharedUrl ?? throwawayDatabaseUrl();
-  const files = path.join(tmpdir(), new URL(databaseUrl).pathname);
   const running = await startDevServer({
     databaseUrl,
     samples: false,
     poolSize: 6,
     logger: createLogger('error'),
-    adapters: { media: createDiskStore(files), ...adapters },
+    adapters: { media: createDiskStore(filesOf(databaseUrl)), ...adapters },
     ...options,
   });
   const { url, services } = running;
@@ -92,7 +97,7 @@ export async function startTestServer({ databaseUrl: sharedUrl, adapters, ...opt
 
     async stop() {
       await running.stop();
-      if (!sharedUrl) await Promise.all([dropDatabase(databaseUrl), rm(files, { recursive: true, force: true })]);
+      if (!sharedUrl) await throwAway(databaseUrl);
     },
   };
   return server;

@@ -1,0 +1,35 @@
+/** The far side of processes.js. */
+
+const offered = {
+  async start(moduleUrl, options) {
+    const { start } = await import(moduleUrl);
+    const entries = Object.entries(Object.assign(offered, await start(options)));
+    const isFunction = ([, value]) => typeof value === 'function';
+    return {
+      fields: Object.fromEntries(entries.filter((entry) => !isFunction(entry))),
+      functions: entries.filter(isFunction).map(([name]) => name),
+    };
+  },
+
+  /** Of all threads, in the kernel too. */
+  cpuMicros() {
+    const { user, system } = process.cpuUsage();
+    return user + system;
+  },
+
+  /** Bytes, after a full collection. */
+  memory() {
+    globalThis.gc();
+    const { rss, heapUsed, external } = process.memoryUsage();
+    return { resident: rss, live: heapUsed + external };
+  },
+};
+
+process.on('disconnect', () => process.exit());
+process.on('message', async ({ id, name, values }) => {
+  try {
+    process.send({ id, result: await offered[name](...values) });
+  } catch (error) {
+    process.send({ id, error });
+  }
+});
