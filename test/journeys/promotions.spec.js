@@ -25,7 +25,7 @@ inBothLanguages((language) => {
     for (const number of [2, 3]) {
       await mouse.move(isArabic ? 60 : 330, first.y + 10);
       await mouse.down();
-      await mouse.move(isArabic ? 330 : 60, first.y + 10, { steps: 12 });
+      await mouse.move(isArabic ? 330 : 60, first.y + 10, { steps: 30 });
       await mouse.up();
       await expectOffer(number);
     }

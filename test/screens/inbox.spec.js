@@ -1,6 +1,6 @@
 import { buttonWith } from '../browser/supporting.js';
 import { expect, test, walk } from '../browser/walk.js';
-import { acceptedOrder, cancelOrder, deliveredOrder } from '../support/orders.js';
+import { acceptedOrder, cancelOrder } from '../support/orders.js';
 import { agentWrites } from '../support/tickets.js';
 
 walk((language) => {
@@ -9,7 +9,7 @@ walk((language) => {
     await captain.api.updateMe({ body: { language } });
     await cancelOrder(server, await acceptedOrder(server, captain));
     await captain.api.readNotifications();
-    await deliveredOrder(server, captain);
+    await captain.api.setPayoutMethod({ body: { kind: 'instapay', handle: 'ahmed@instapay' } });
     await agentWrites(server, captain, '?');
 
     const app = await open({ as: captain });

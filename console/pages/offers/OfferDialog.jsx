@@ -1,8 +1,9 @@
-import { Select, SimpleGrid } from '@mantine/core';
+import { MultiSelect, Select, SimpleGrid } from '@mantine/core';
 import { PROMOTION_ARTS, PROMOTION_LINKS } from '@sekka/core/contract/promotions.js';
 import { DAY, MINUTE } from '@sekka/core/rules/time.js';
 import { useTranslation } from 'react-i18next';
-import { AreaSelect, BilingualFields, DateTimeField, FormDialog } from '../../components/index.js';
+import { BilingualFields, DateTimeField, FormDialog } from '../../components/index.js';
+import { useAreas, useFormat } from '../../hooks/index.js';
 import { OfferPreview } from './OfferArt.jsx';
 
 export function newOffer(now) {
@@ -23,6 +24,8 @@ export function newOffer(now) {
 
 export function OfferDialog({ offer: { id, ...initialValues }, onClose }) {
   const { t } = useTranslation('offers');
+  const { areas } = useAreas();
+  const { localized } = useFormat();
   const choices = (values, words) => values.map((value) => ({ value, label: t(`${words}.${value}`) }));
   const purpose = id
     ? { route: 'opsUpdatePromotion', request: { params: { id } }, title: t('change'), done: t('saved') }
@@ -56,10 +59,10 @@ export function OfferDialog({ offer: { id, ...initialValues }, onClose }) {
             <DateTimeField label={t('fields.startsAt')} {...form.getInputProps('startsAt')} />
             <DateTimeField label={t('fields.endsAt')} {...form.getInputProps('endsAt')} />
           </SimpleGrid>
-          <AreaSelect
-            multiple
+          <MultiSelect
+            searchable
             label={t('fields.areas')}
-            aria-label={t('fields.areas')}
+            data={areas.map((area) => ({ value: area.id, label: localized(area) }))}
             description={t('areasHint')}
             {...form.getInputProps('areaIds')}
           />

@@ -26,7 +26,7 @@ function TicketFacts({ ticket: { about, category, position, occurredAt, createdA
       <Fact label={t('facts.expected')}>{cash && <Money egp={cash.expectedEgp} />}</Fact>
       <Fact label={t('facts.confirmed')}>{cash && <Money egp={cash.confirmedEgp} />}</Fact>
       {transaction && (
-        <Fact label={t(`transactionType.${transaction.type}`)}>
+        <Fact label={t(`captains:ledger.types.${transaction.type}`)}>
           <Money signed egp={transaction.amountEgp} />
         </Fact>
       )}

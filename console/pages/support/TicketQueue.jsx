@@ -40,7 +40,7 @@ export function TicketQueue({ captainId, chosenId, onChoose }) {
   const tickets = usePagedQuery(
     'opsListTickets',
     { query: captainId ? { captainId } : { status } },
-    { refreshOn: ['chat'] },
+    { refreshOn: ['ticket'] },
   );
   const queues = TICKET_QUEUES.map((value) => ({ value, label: t(`queue.${value}`) }));
 

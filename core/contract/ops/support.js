@@ -64,3 +64,6 @@ export const routes = {
     response: ChatMessage,
   },
 };
+
+/** A ticket was opened, written on or resolved. */
+export const framesToApp = { ticket: Ticket.pick({ id: true, captainId: true }) };

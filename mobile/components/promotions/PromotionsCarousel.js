@@ -8,10 +8,12 @@ import { CARD_HEIGHT, PromotionCard } from './PromotionCard.js';
 import { PromotionSheet } from './PromotionSheet.js';
 
 const NARROW_WIDTH = 360;
+/** A finger that moves further than this is swiping. */
+const SLOP = 10;
 
 /** Up and down stays with the page. */
 function sidewaysOnly(pan) {
-  pan.activeOffsetX([-10, 10]).failOffsetY([-12, 12]);
+  pan.activeOffsetX([-SLOP, SLOP]).failOffsetY([-SLOP, SLOP]);
   pan.config.touchAction = 'pan-y';
 }
 
@@ -19,19 +21,24 @@ function Slides({ promotions, isReversed, onOpen }) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const carousel = useRef(null);
+  const touchedAt = useRef(0);
   const [current, setCurrent] = useState(0);
   const slides = useMemo(() => (isReversed ? [...promotions].reverse() : promotions), [isReversed, promotions]);
   const count = promotions.length;
   /** From a promotion's place to its slide's, and back. */
   const turned = (index) => (isReversed ? count - 1 - index : index);
 
+  // The card travels with the finger, so a browser takes the end of a swipe for a press on it.
+  const noteTouch = ({ nativeEvent }) => void (touchedAt.current = nativeEvent.pageX);
+  const endsSwipe = ({ nativeEvent: { pageX } = {} } = {}) => pageX > 0 && Math.abs(pageX - touchedAt.current) > SLOP;
+
   const renderSlide = ({ item, index }) => (
-    <View>
+    <View onStartShouldSetResponderCapture={noteTouch}>
       <PromotionCard
         promotion={item}
         isNarrow={width < NARROW_WIDTH}
         tabIndex={turned(index) === current ? 0 : -1}
-        onPress={() => onOpen(item)}
+        onPress={(event) => endsSwipe(event) || onOpen(item)}
       />
     </View>
   );
@@ -43,6 +50,8 @@ function Slides({ promotions, isReversed, onOpen }) {
         data={slides}
         defaultIndex={turned(0)}
         loop={false}
+        snapMode="nearest"
+        snapMomentum={0.15}
         scrollEnabled={count > 1}
         style={{ width, height: CARD_HEIGHT }}
         renderItem={renderSlide}
