@@ -39,11 +39,12 @@ export function MessageLayer() {
   return <Messages layer={layer} />;
 }
 
-/** Draws a modal above everything, an open sheet included. Dialogs and toasts wait until it is null again. */
+/** Draws a modal above everything, an open sheet included. Dialogs wait until it is null again. */
 export function useCover(cover) {
   const { store } = useContext(MessagesContext);
   useEffect(() => {
-    store.setState({ cover });
+    if (!cover) return undefined;
+    store.setState({ cover, toast: null });
     return () => store.setState({ cover: null });
   }, [cover, store]);
 }

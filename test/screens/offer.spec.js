@@ -13,7 +13,7 @@ const LONG_ORDER = {
 
 walk(() => {
   test('offer', async ({ server, open, shot }) => {
-    await server.ops.opsUpdateSettings({ body: { offerSeconds: 120 } });
+    await server.ops.opsUpdateSettings({ body: { offerSeconds: 90 } });
     const { app } = await openOnline({ server, open });
     await postOrder(server);
     await expect(app.button('offer:accept')).toBeVisible();

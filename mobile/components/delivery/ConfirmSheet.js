@@ -3,12 +3,11 @@ import { cashDiffers, expectedCashEgp } from '@sekka/core/rules/orderSteps.js';
 import { Image } from 'expo-image';
 import { FormikProvider, useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useFormat } from '../../context/FormatContext.js';
 import { makeStyles } from '../../context/ThemeContext.js';
 import { useValidate } from '../../hooks/useValidate.js';
 import { cashForm, typedEgp } from '../../services/delivery/cash.js';
-import { Button, FormField, Sheet } from '../ui/index.js';
+import { Button, FormField, Row, Sheet } from '../ui/index.js';
 import { TapGuard } from './TapGuard.js';
 import { CashDue } from './TaskCard.js';
 
@@ -47,7 +46,7 @@ export function ConfirmSheet({ order, status, photoUri, visible, onRetake, onCon
   return (
     <FormikProvider value={form}>
       <Sheet visible={visible} title={t(`confirm.${status}.title`)} footer={footer} onClose={onClose}>
-        <View style={styles.photo}>
+        <Row justify="space-between">
           <Image
             source={photoUri}
             alt={t(`entry.${status}`)}
@@ -64,7 +63,7 @@ export function ConfirmSheet({ order, status, photoUri, visible, onRetake, onCon
             style={styles.retake}
             onPress={onRetake}
           />
-        </View>
+        </Row>
         <CashDue order={order} />
         {expectedEgp > 0 && (
           <FormField
@@ -91,8 +90,7 @@ export function ConfirmSheet({ order, status, photoUri, visible, onRetake, onCon
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, space }) => ({
-  photo: { height: 132, overflow: 'hidden', borderRadius: radius.button, backgroundColor: colors.fill },
-  picture: { flex: 1 },
-  retake: { position: 'absolute', end: space.sm, bottom: space.sm },
+const useStyles = makeStyles(({ colors, radius }) => ({
+  picture: { width: 96, height: 84, borderRadius: radius.panel, backgroundColor: colors.fill },
+  retake: { flexShrink: 1 },
 }));

@@ -7,12 +7,14 @@ import { useFormat } from '../../context/FormatContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { makeStyles, useTheme } from '../../context/ThemeContext.js';
 import { useKmTo, usePosition } from '../../hooks/delivery/usePosition.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { Button, IconButton, Row, Text } from '../ui/index.js';
 import { MapPin } from './MapPin.js';
 import { PinPlan } from './PinPlan.js';
 
-const LIP = 22;
-const SHORT_PHONE = 700;
+const LIP = 28;
+const LOW_HEIGHT = 172;
+const ON_THE_ROAD = ['accepted', 'picked_up', 'returning'];
 const NEARBY_KM = 0.1;
 
 /** Our own plan shows until the tiles have loaded, and again if they fail. */
@@ -59,14 +61,15 @@ export function DeliveryMap({ order, action, onBack, onNavigate }) {
   const { height } = useWindowDimensions();
   const destination = destinationOf(order);
   const km = useKmTo(destination);
-  const isShort = height < SHORT_PHONE;
+  // Once the captain has arrived, what there is to do matters more than the way.
+  const isLow = useIsShortScreen() || !ON_THE_ROAD.includes(order.status);
 
   return (
-    <View style={[styles.map, { height: top + height * (isShort ? 0.3 : 0.34) }]}>
+    <View style={[styles.map, { height: top + (isLow ? LOW_HEIGHT : height * 0.33) }]}>
       <Pins
         order={order}
         targetId={destination.place}
-        padding={{ top: top + (isShort ? 28 : 44), right: 88, bottom: isShort ? 52 : 64, left: 88 }}
+        padding={{ top: top + (isLow ? 28 : 44), right: 92, bottom: isLow ? 40 : 52, left: 92 }}
       />
       <Row justify="space-between" style={[styles.controls, { marginTop: top + space.md }]}>
         <IconButton icon="arrow-back" label={t('back')} style={styles.floating} onPress={onBack} />
@@ -90,7 +93,7 @@ const useStyles = makeStyles(({ colors, dark, radius, shadow, space }) => ({
   unseen: { opacity: 0 },
   controls: { paddingHorizontal: space.lg, pointerEvents: 'box-none' },
   floating: { backgroundColor: colors.card, boxShadow: shadow.raised },
-  distance: { flexShrink: 1, marginStart: space.sm },
+  distance: { flexShrink: 1, marginStart: space.sm, marginBottom: space.xxs },
   lip: {
     position: 'absolute',
     start: 0,

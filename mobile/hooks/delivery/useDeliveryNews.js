@@ -16,8 +16,9 @@ export function useDeliveryNews() {
   const navigation = useNavigation();
   const dialog = useDialog();
 
-  const onChange = useEffectEvent(({ phase }, before) => {
-    if (phase === 'active' && before.phase !== 'active') navigation.navigate('Delivery', undefined, { pop: true });
+  const onChange = useEffectEvent(({ order, phase }, before) => {
+    const isNew = before.phase !== 'active' || before.order.id !== order?.id;
+    if (phase === 'active' && isNew) navigation.navigate('Delivery', undefined, { pop: true });
   });
 
   const onCancelled = useEffectEvent((order) => {

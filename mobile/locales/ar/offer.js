@@ -9,7 +9,7 @@ export const offer = {
   secondsLeft_many: 'فاضل {{count}} ثانية',
   secondsLeft_other: 'فاضل {{count}} ثانية',
   payStore: 'هتدفع للمحل',
-  collect: 'هتحصّل من العميل',
+  collect: 'هتحصّل كاش',
   accept: 'اقبل الطلب',
   decline: 'ارفض',
   noSignal: 'ردّك موصلش. دوّر على شبكة واقبل تاني قبل ما الوقت يخلص.',

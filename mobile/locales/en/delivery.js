@@ -49,7 +49,7 @@ export const delivery = {
   contact: { callStore: 'Call store', callCustomer: 'Call customer', whatsApp: 'WhatsApp', askForPin: 'Ask for a pin' },
   items: { count_one: '{{count}} item', count_other: '{{count}} items', ticked: 'Checked {{done}} of {{total}}' },
   change: {
-    question: 'Need change? They handed you',
+    question: 'Change from how much?',
     other: 'Other',
     handed: 'Amount handed over',
     due: 'Give back',
@@ -117,6 +117,7 @@ export const delivery = {
   unpaid: 'Do not carry on with it. No pay was added for it.',
   cancelledPay: 'Do not carry on with it. {{amount}} was added to your wallet for your trip.',
   cancelledEnRoute: 'Take it back to the store. You still get your full {{amount}}.',
+  getCashBack: 'If you had already paid the store, get your money back before you leave.',
   cancelReason: 'Reason',
   review: {
     title: 'Support is reviewing your steps',

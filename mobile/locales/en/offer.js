@@ -5,7 +5,7 @@ export const offer = {
   secondsLeft_one: '{{count}} second left',
   secondsLeft_other: '{{count}} seconds left',
   payStore: 'Pay the store',
-  collect: 'Collect at the door',
+  collect: 'Then collect',
   accept: 'Accept order',
   decline: 'Decline',
   noSignal: 'That did not get through. Find a signal and accept again before the time is up.',

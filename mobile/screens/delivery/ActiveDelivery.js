@@ -1,3 +1,4 @@
+import { space } from '@sekka/core/design/tokens.js';
 import { canStep, isBoundForCustomer, nextSteps } from '@sekka/core/rules/orderSteps.js';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,8 +13,8 @@ import { OrderRoute } from '../../components/delivery/OrderRoute.js';
 import { ReviewBanner } from '../../components/delivery/ReviewBanner.js';
 import { Stepper } from '../../components/delivery/Stepper.js';
 import { TaskCard } from '../../components/delivery/TaskCard.js';
-import { EmergencyButton } from '../../components/emergency/EmergencyButton.js';
 import { WaitCard } from '../../components/delivery/WaitCard.js';
+import { EmergencyButton } from '../../components/emergency/EmergencyButton.js';
 import { LocationProblem } from '../../components/home/LocationProblem.js';
 import { Banner, Card, IconButton, MenuCard, Row, Screen, TextLink, TotalRow } from '../../components/ui/index.js';
 import { useFormat } from '../../context/FormatContext.js';
@@ -50,6 +51,7 @@ export function ActiveDelivery({ order, entries, ticked, offlineAfterOrder, onLe
         />
       }
       footer={<NextStep key={next} order={order} status={next} onStep={takeStep} />}
+      contentStyle={{ paddingTop: space.md }}
       scrollProps={{ ref: panel }}
     >
       <Stepper status={status} entries={entries} />

@@ -5,28 +5,31 @@ import { MoneyCard } from '../../components/delivery/MoneyCard.js';
 import { OfflineAfterSwitch } from '../../components/delivery/OfflineAfterSwitch.js';
 import { EntriesCard, RefusedEntries } from '../../components/delivery/OrderEntries.js';
 import { outcomeOf } from '../../components/delivery/outcome.js';
+import { OutcomeMark } from '../../components/delivery/OutcomeMark.js';
 import { ReviewBanner } from '../../components/delivery/ReviewBanner.js';
 import { TapGuard } from '../../components/delivery/TapGuard.js';
 import {
+  Banner,
   Button,
   Column,
-  IconTile,
   Inset,
   MenuCard,
   Money,
   Screen,
   Text,
+  TextLink,
   useMotion,
 } from '../../components/ui/index.js';
 import { moneyOf } from '../../services/delivery/cash.js';
 
 /** How the order ended and what it paid. Money is called paid only once the server has posted it. */
-export function FinishedDelivery({ order, phase, entries, offlineAfterOrder, onLeave, onSupport }) {
+export function FinishedDelivery({ order, phase, entries, offlineAfterOrder, onLeave, onSupport, onReport }) {
   const { t } = useTranslation('delivery');
   const spring = useMotion('spring');
   const { name, ...look } = outcomeOf(order, phase);
   const keptEgp = phase === 'ending' ? 0 : moneyOf(order).keptEgp;
   const isPosted = phase === 'closed';
+  const mayHavePaid = order.status === 'cancelled' && keptEgp > 0 && order.cashToStoreEgp > 0 && !order.underReview;
 
   const footer = (
     <TapGuard>
@@ -38,7 +41,7 @@ export function FinishedDelivery({ order, phase, entries, offlineAfterOrder, onL
     <Screen footer={footer} contentStyle={styles.content}>
       <Column align="center" gap="sm" aria-live="polite" style={styles.summary}>
         <Animated.View key={phase} style={spring}>
-          <IconTile round size={96} {...look} />
+          <OutcomeMark {...look} />
         </Animated.View>
         <Text role="heading" variant="headline" align="center">
           {t(`outcome.${name}`)}
@@ -50,6 +53,7 @@ export function FinishedDelivery({ order, phase, entries, offlineAfterOrder, onL
       </Column>
       <RefusedEntries onSupport={onSupport} />
       {order.underReview && <ReviewBanner onSupport={onSupport} />}
+      {mayHavePaid && <Banner tone="warning" text={t('getCashBack')} />}
       {Boolean(order.cancelReason) && (
         <Inset title={t('cancelReason')}>
           <Text variant="small">{order.cancelReason}</Text>
@@ -62,12 +66,13 @@ export function FinishedDelivery({ order, phase, entries, offlineAfterOrder, onL
           <OfflineAfterSwitch checked={offlineAfterOrder} />
         </MenuCard>
       )}
+      <TextLink icon="flag-outline" color="quiet" label={t('reportProblem')} onPress={onReport} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
-  summary: { padding: 16 },
+  summary: { paddingHorizontal: 16, paddingBottom: 8 },
   pay: { fontSize: 48, lineHeight: 64 },
 });

@@ -12,6 +12,7 @@ import { Banner, Button, Card, IconButton, Row, Screen, StatTile } from '../../c
 import { useServices } from '../../context/ServicesContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useKmTo } from '../../hooks/delivery/usePosition.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { ignore } from '../../utils/ignore.js';
 
 /** Android's back button does nothing here, so that habit cannot throw an order away. */
@@ -20,6 +21,7 @@ export function OfferScreen({ offer }) {
   const { direction, size } = useTheme();
   const { offers } = useServices();
   const { isAccepting, error } = useStore(offers.store);
+  const isShort = useIsShortScreen();
   const { order } = offer;
   const kmToStore = useKmTo(storeOf(order));
 
@@ -52,8 +54,13 @@ export function OfferScreen({ offer }) {
               <OrderRoute order={order} kmToStore={kmToStore} />
             </Card>
             <Row gap="gap">
-              <StatTile icon="storefront" tone="warning" label={t('payStore')} egp={order.cashToStoreEgp} />
-              <StatTile icon="cash" tone="success" label={t('collect')} egp={order.cashToCollectEgp} />
+              <StatTile
+                icon={!isShort && 'storefront'}
+                tone="warning"
+                label={t('payStore')}
+                egp={order.cashToStoreEgp}
+              />
+              <StatTile icon={!isShort && 'cash'} tone="success" label={t('collect')} egp={order.cashToCollectEgp} />
             </Row>
             <ItemsCard order={order} />
           </Screen>
