@@ -27,3 +27,6 @@ export const RATE = {
   operator: 100,
   address: 1000,
 };
+
+/** The app compresses a photo until it is no larger. A day's 40 photos are most of what a captain pays for in data. */
+export const PHOTO_TARGET_BYTES = 230 * KB;

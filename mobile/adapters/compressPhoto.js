@@ -1,6 +1,5 @@
+import { PHOTO_TARGET_BYTES } from '@sekka/core/rules/limits.js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-
-const TARGET_BYTES = 230 * 1024;
 
 // The first is sharp enough to read an ID card. At the last, not even pure noise comes near the limit of 1 MB.
 const ATTEMPTS = [
@@ -33,7 +32,7 @@ export async function compressPhoto(photo, discard) {
   for (const attempt of ATTEMPTS) {
     if (jpeg) discard(jpeg.uri);
     jpeg = await saveJpeg(photo, attempt);
-    if (jpeg.bytes <= TARGET_BYTES) break;
+    if (jpeg.bytes <= PHOTO_TARGET_BYTES) break;
   }
   discard(photo.uri);
   return { uri: jpeg.uri };

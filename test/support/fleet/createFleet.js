@@ -18,8 +18,8 @@ const isRefusal = ({ status }) => status < 500 && ![408, 429].includes(status);
  * and delivers it with `photo`, taking `stepMs` over each step. Like the app, it repeats a write under one
  * Idempotency-Key until it is answered, and catches up after a reconnection. A failure sends it to the next server.
  *
- * `events` tells of each 'offer' `(offer, phone)`, each 'acknowledged' acceptance or step `(order, phone)`, and each
- * write that was 'refused' or 'retried' `(error, phone)`.
+ * `events` tells of each 'offer' `(offer, phone)`, each 'acknowledged' acceptance or step `(order, phone)`, each
+ * write that was 'refused' or 'retried' `(error, phone)`, and each 'position' `(phone)`.
  */
 export async function createFleet({ urls, members, photo, stepMs = 0 }) {
   const events = new EventEmitter();
@@ -96,6 +96,7 @@ export async function createFleet({ urls, members, photo, stepMs = 0 }) {
     const phone = phones[turn % phones.length];
     if (phone.socket.readyState !== WebSocket.OPEN) return;
     phone.socket.send(JSON.stringify({ type: 'location', data: nextPosition(phone) }));
+    events.emit('position', phone);
   }
 
   return {
