@@ -1,6 +1,6 @@
 import { Alert, Button, Group, Modal, Stack, Text } from '@mantine/core';
 import { useWindowEvent } from '@mantine/hooks';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoAlertCircle } from 'react-icons/io5';
 import { useBlocker } from 'react-router';
@@ -34,7 +34,16 @@ export function FormDialog(props) {
       onDone?.(reply);
     },
   });
-  const leave = async () => (!form.isDirty() || (await confirmDiscard())) && onClose();
+  const [isAsking, setAsking] = useState(false);
+  // Mantine gives the focus back only to a dialog that stays mounted.
+  const [opener] = useState(() => document.activeElement);
+  useEffect(() => () => opener.focus(), [opener]);
+
+  async function leave() {
+    setAsking(true);
+    if (!form.isDirty() || (await confirmDiscard())) onClose();
+    setAsking(false);
+  }
 
   const footer = (
     <Group justify="flex-end" gap="xs" mt="xs">
@@ -48,7 +57,7 @@ export function FormDialog(props) {
   );
 
   return (
-    <Modal opened title={title} size={size} onClose={leave} withCloseButton={false}>
+    <Modal opened closeOnEscape={!isAsking} title={title} size={size} onClose={leave} withCloseButton={false}>
       <Form form={form} footer={footer}>
         {hint && (
           <Text c="dimmed" size="sm">

@@ -63,9 +63,9 @@ export function AccountMenu({ isLive }) {
     <>
       <Menu position="top" width="target">
         <Menu.Target>
-          <UnstyledButton className={classes.account} aria-label={t('account', { name })}>
+          <UnstyledButton className={classes.account}>
             <Indicator color={isLive ? 'success' : 'warning'} position="bottom-end" offset={5}>
-              <Avatar variant="filled" color="accent">
+              <Avatar variant="filled" color="accent" aria-hidden>
                 {[...name][0]}
               </Avatar>
             </Indicator>

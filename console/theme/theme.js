@@ -63,6 +63,7 @@ export const theme = createTheme({
     ActionIcon: { defaultProps: { variant: 'subtle', color: 'neutral', size: 'lg' } },
     Alert: { defaultProps: { radius: 'lg' } },
     Anchor: { defaultProps: { fw: 700, underline: 'always' } },
+    Badge: { defaultProps: { variant: 'filled' } },
     Button: { defaultProps: { radius: radius.button } },
     Drawer: { defaultProps: { ...overlay, position: 'right', offset: 12, radius: radius.dialog } },
     InputWrapper: { defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] } },

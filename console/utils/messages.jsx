@@ -26,11 +26,6 @@ export const confirm = ({ title, text, confirmLabel = i18n.t('confirm'), cancelL
       withCloseButton: false,
       labels: { confirm: confirmLabel, cancel: cancelLabel },
       confirmProps: { color: tone },
-      // Escape closes this question alone, not the dialog under it.
-      cancelProps: {
-        'data-mantine-stop-propagation': true,
-        onKeyUp: ({ key }) => key === 'Escape' && modals.closeAll(),
-      },
       onConfirm: () => resolve(true),
       onClose: () => resolve(false),
     }),

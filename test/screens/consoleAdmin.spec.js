@@ -35,7 +35,7 @@ walk(() => {
 
     await desk.goTo('audit');
     await expect(desk.row(desk.t('audit:did.opsUpdateSettings')).scope).toHaveCount(2);
-    await desk.button('shell:account', server.ops.member).click();
+    await desk.page.getByRole('button', { name: server.ops.member.name }).click();
     await shot('audit');
   });
 

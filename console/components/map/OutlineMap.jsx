@@ -10,7 +10,6 @@ import { IoAdd, IoRemove } from 'react-icons/io5';
 import { useFormat } from '../../hooks/useFormat.js';
 import classes from './map.module.css';
 
-const MARGIN = 40;
 // About 300 m, so that a single point does not zoom in without end.
 const LEAST_SPAN = 0.003;
 const SCALE_KM = [500, 200, 100, 50, 20, 10, 5, 2, 1, 0.5, 0.2, 0.1];
@@ -18,9 +17,9 @@ const SCALE_PIXELS = 140;
 
 export const MapContext = createContext(null);
 
-function projectionOf([west, south, east, north], width, height) {
+function projectionOf([west, south, east, north], width, height, margin) {
   // prettier-ignore
-  const projection = geoMercator().fitExtent([[MARGIN, MARGIN], [width - MARGIN, height - MARGIN]], {
+  const projection = geoMercator().fitExtent([[margin, margin], [width - margin, height - margin]], {
     type: 'MultiPoint',
     coordinates: [[west - LEAST_SPAN, south - LEAST_SPAN], [east + LEAST_SPAN, north + LEAST_SPAN]],
   });
@@ -50,7 +49,7 @@ function ScaleBar({ placeAt }) {
  * A map with no tiles, fitted to `shapes` (GeoJSON) and `points` (`{ lat, lng }`). It can be dragged and zoomed, its
  * children are the layers of Layers.jsx, and `onPick` gets the place that was clicked.
  */
-export function OutlineMap({ label, shapes = [], points = [], height, onPick, children }) {
+export function OutlineMap({ label, shapes = [], points = [], height, margin = 40, onPick, children }) {
   const { t } = useTranslation();
   const { ref: frame, width } = useElementSize();
   const canvas = useRef(null);
@@ -67,8 +66,8 @@ export function OutlineMap({ label, shapes = [], points = [], height, onPick, ch
   const geometries = [...shapes, { type: 'MultiPoint', coordinates: points.map(({ lat, lng }) => [lng, lat]) }];
   const [[west, south], [east, north]] = geoPath().bounds({ type: 'GeometryCollection', geometries });
   const fitted = useMemo(
-    () => width > 0 && west <= east && projectionOf([west, south, east, north], width, height),
-    [west, south, east, north, width, height],
+    () => width > 0 && west <= east && projectionOf([west, south, east, north], width, height, margin),
+    [west, south, east, north, width, height, margin],
   );
   useEffect(() => void select(canvas.current).call(zooming).call(zooming.transform, zoomIdentity), [zooming, fitted]);
 

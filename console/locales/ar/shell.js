@@ -2,7 +2,6 @@ export const shell = {
   operations: 'غرفة العمليات',
   menu: 'القايمة',
   otherLanguage: 'English',
-  account: 'حساب {{name}}',
   live: 'متصل',
   connecting: 'بنتصل',
   signOut: 'سجّل خروج',

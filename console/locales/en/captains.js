@@ -4,6 +4,7 @@ export const captains = {
   search: 'Name or phone',
   empty: { title: 'No captains yet', text: 'They show here once they sign up in the app.' },
   noneLeaving: { title: 'No deletion requests', text: 'Captains ask for one in the settings of the app.' },
+  chat: 'Chat',
   rides: 'Vehicle',
   balance: 'Balance',
   owes: 'Owes',

@@ -2,7 +2,6 @@ export const shell = {
   operations: 'Operations',
   menu: 'Menu',
   otherLanguage: 'العربية',
-  account: 'Account of {{name}}',
   live: 'Live',
   connecting: 'Connecting',
   signOut: 'Sign out',

@@ -59,7 +59,7 @@ export function ShapePicker({ shapes, picked, merged, onChange, children }) {
           hint={merged ? <PlaceCheck shape={merged} /> : t('import.pickHint')}
           actions={children}
         >
-          <OutlineMap label={t('import.shapes')} shapes={inView} height={480}>
+          <OutlineMap label={t('import.shapes')} shapes={inView} height={480} margin={merged ? 130 : 20}>
             {shapes.map((shape) => (
               <Outline
                 key={shape.id}

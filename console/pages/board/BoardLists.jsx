@@ -1,5 +1,5 @@
-import { ScrollArea, SegmentedControl } from '@mantine/core';
-import { memo } from 'react';
+import { Button, ScrollArea, SegmentedControl } from '@mantine/core';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoBicycle, IoCubeOutline, IoStorefront } from 'react-icons/io5';
 import { Ago, EmptyState, ListRow, Panel, StatusBadge, UserText } from '../../components/index.js';
@@ -45,6 +45,7 @@ function CaptainRow({ record: captain, ...props }) {
   );
 }
 
+const ROWS_AT_A_TIME = 100;
 const LISTS = { orders: { Row: OrderRow, icon: IoCubeOutline }, captains: { Row: CaptainRow, icon: IoBicycle } };
 
 /** `onPoint(id)` tells the map which row is under the pointer or has the focus. */
@@ -52,6 +53,7 @@ export const BoardLists = memo(function BoardLists({ board, onPoint }) {
   const { t } = useTranslation('board');
   const open = useOpen();
   const [chosen, choose] = useUrlParam('list', 'orders');
+  const [shown, setShown] = useState(ROWS_AT_A_TIME);
   const list = chosen in LISTS ? chosen : 'orders';
   const { Row, icon } = LISTS[list];
   const tabs = Object.keys(LISTS).map((value) => ({
@@ -63,7 +65,7 @@ export const BoardLists = memo(function BoardLists({ board, onPoint }) {
     <Panel p="sm" gap="xs" h="100%">
       <SegmentedControl aria-label={t('show')} data={tabs} value={list} onChange={choose} />
       <ScrollArea.Autosize mah={440} type="auto" onMouseLeave={() => onPoint(null)}>
-        {board[list].map((record) => (
+        {board[list].slice(0, shown).map((record) => (
           <Row
             key={record.id}
             record={record}
@@ -72,6 +74,11 @@ export const BoardLists = memo(function BoardLists({ board, onPoint }) {
             onFocus={() => onPoint(record.id)}
           />
         ))}
+        {board[list].length > shown && (
+          <Button variant="default" fullWidth onClick={() => setShown(shown + ROWS_AT_A_TIME)}>
+            {t('more')}
+          </Button>
+        )}
         {!board[list].length && <EmptyState icon={icon} title={t(`${list}.none`)} text={t(`${list}.noneText`)} />}
       </ScrollArea.Autosize>
     </Panel>

@@ -61,6 +61,11 @@ function Captain({ captain }) {
   return (
     <>
       <CaptainHeader captain={captain} back="/captains">
+        {can('opsSendChatMessage') && !erasedAt && (
+          <Button component={Link} to={`/support?captain=${id}`} variant="default">
+            {t('chat')}
+          </Button>
+        )}
         <CorrectButton captain={captain} />
         {status === 'approved' && <SuspendButton captain={captain} />}
         {status === 'suspended' && <ReinstateButton captain={captain} />}
