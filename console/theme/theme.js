@@ -54,7 +54,7 @@ export const theme = createTheme({
     dark: [dark.text, dark.quiet, dark.quiet, dark.outline, dark.track, dark.track, dark.inset, dark.card, dark.page, dark.page],
   },
   variantColorResolver,
-  radius: { xs: '6px', sm: '8px', md: px(radius.field), lg: px(radius.panel), xl: px(radius.card) },
+  radius: { xs: '5px', sm: '8px', md: px(radius.field), lg: px(radius.panel), xl: px(radius.card) },
   defaultRadius: 'md',
   shadows: { xs: shadow.raised, md: shadow.card },
   cursorType: 'pointer',
@@ -65,6 +65,7 @@ export const theme = createTheme({
     Anchor: { defaultProps: { fw: 700, underline: 'always' } },
     Badge: { defaultProps: { variant: 'filled' } },
     Button: { defaultProps: { radius: radius.button } },
+    Checkbox: { defaultProps: { radius: 'xs' } },
     Drawer: { defaultProps: { ...overlay, position: 'right', offset: 12, radius: radius.dialog } },
     InputWrapper: { defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] } },
     Menu: { defaultProps: { radius: 'lg', shadow: 'md', withInitialFocusPlaceholder: false } },
@@ -77,6 +78,8 @@ function variablesOf(palette) {
   const toneVariables = ([name, { text, wash, fill }]) => [
     [`--mantine-color-${name}-text`, token(text)],
     [`--mantine-color-${name}-filled`, token(fill)],
+    // A menu item's text takes this shade, whatever the theme.
+    [`--mantine-color-${name}-6`, token(fill)],
     [`--mantine-color-${name}-light`, token(wash)],
     [`--mantine-color-${name}-light-color`, token(text)],
   ];
