@@ -125,8 +125,8 @@ export const errors = {
   },
   balance_below_fee: {
     status: 409,
-    en: 'Your balance must be more than the fee of {{feeEgp}} EGP.',
-    ar: 'لازم رصيدك يبقى أكتر من الرسوم، وهي {{feeEgp}} ج.م.',
+    en: 'Your balance must be more than the fee of {{feeEgp}}\u00a0EGP.',
+    ar: 'لازم رصيدك يبقى أكتر من الرسوم، وهي {{feeEgp}}\u00a0ج.م.',
   },
   transfer_pending: {
     status: 409,

@@ -18,6 +18,7 @@ export const captains = {
   review: 'راجع طلب الانضمام',
   askedToLeave: 'طلب يمسح حسابه يوم {{date}}. لازم الرصيد يبقى صفر ومفيش طلب أو تحويل مفتوح.',
   tabs: {
+    transfers: 'التحويلات',
     ledger: 'كشف الحساب',
     orders: 'الطلبات',
     cash: 'فروق الكاش',

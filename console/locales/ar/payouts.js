@@ -3,7 +3,7 @@ export const payouts = {
   subtitle: 'صدّر دفعة، ادفعها، اكتب paid أو failed في عمود status، وبعدين استوردها.',
   toExport: 'مستني التصدير: {{number}}',
   atBank: 'مستني النتيجة: {{number}}',
-  nextRun: 'التحويل الأسبوعي الجاي، الساعة {{time}}',
+  nextRun: 'التحويل الجاي، الساعة {{time}}',
   transfers: 'التحويلات',
   batch: 'الدفعة',
   to: 'رايح على',

@@ -18,6 +18,7 @@ export const captains = {
   review: 'Review the application',
   askedToLeave: 'Asked for deletion on {{date}}. It needs a zero balance and no open order or transfer.',
   tabs: {
+    transfers: 'Transfers',
     ledger: 'Ledger',
     orders: 'Orders',
     cash: 'Cash differences',

@@ -8,6 +8,7 @@ import { Documents } from '../applications/Documents.jsx';
 import { AuditTable } from '../audit/AuditTable.jsx';
 import { CashTable } from '../cash/CashTable.jsx';
 import { OrderTable } from '../orders/OrderTable.jsx';
+import { TransferTable } from '../payouts/TransferTable.jsx';
 import { CorrectButton, DepositButton, EraseButton, ReinstateButton, SuspendButton } from './CaptainActions.jsx';
 import { CaptainHeader } from './CaptainHeader.jsx';
 import { Ledger } from './Ledger.jsx';
@@ -20,6 +21,7 @@ const Papers = ({ query: { captainId: id } }) => (
 
 const TABS = [
   { name: 'ledger', needs: 'opsListTransactions', Content: Ledger },
+  { name: 'transfers', needs: 'opsListTransfers', Content: TransferTable },
   { name: 'orders', needs: 'opsListOrders', Content: OrderTable },
   { name: 'cash', needs: 'opsListCashDifferences', Content: CashTable },
   { name: 'documents', needs: 'opsGetApplication', Content: Papers },

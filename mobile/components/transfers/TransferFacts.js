@@ -1,3 +1,4 @@
+import { sumEgp } from '@sekka/core/rules/money.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
 import { Banner, Column, Pill, TotalRow, ValueRow } from '../ui/index.js';
@@ -32,7 +33,8 @@ export function TransferFacts({ transfer, today, onFix }) {
         <ValueRow label={t('expected')} value={format.day(transfer.arrivesOn, today)} />
       )}
       {Boolean(reference) && <ValueRow ltr label={t('reference')} value={reference} />}
-      {feeEgp ? <ValueRow label={t('fee')} egp={feeEgp} /> : <ValueRow label={t('fee')} value={t('free')} />}
+      {feeEgp > 0 && <ValueRow label={t('fromWallet')} egp={sumEgp([transfer.amountEgp, feeEgp])} />}
+      {feeEgp ? <ValueRow label={t('fee')} egp={-feeEgp} /> : <ValueRow label={t('fee')} value={t('free')} />}
       <TotalRow label={t('amount')} egp={transfer.amountEgp} />
     </Column>
   );

@@ -10,9 +10,10 @@ import { TripHeading } from './TripHeading.js';
 import { TripSum } from './TripSum.js';
 
 /** Why the pay is what it is, where that is not simply "delivered". */
-function noteOn({ status, closedAt, paidEgp }) {
+function noteOn({ status, closedAt, paidEgp, timeline }) {
   if (!closedAt) return 'active';
-  if (status === 'cancelled') return paidEgp ? 'stoppedWithPay' : 'stoppedWithoutPay';
+  if (status === 'cancelled' && paidEgp) return 'stoppedWithPay';
+  if (status === 'cancelled' && timeline.every((step) => step.status !== 'at_store')) return 'stoppedWithoutPay';
   return status === 'returned' ? 'returned' : null;
 }
 

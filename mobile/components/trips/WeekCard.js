@@ -82,7 +82,7 @@ function Figures({ trips, onlineMinutes, perHourEgp, parts }) {
   const figures = {
     trips: format.number(trips),
     hours: format.number(Math.round(onlineMinutes / 6) / 10),
-    perHour: perHourEgp === null ? '–' : format.amount(perHourEgp),
+    perHour: perHourEgp === null ? '–' : format.number(Math.round(perHourEgp)),
   };
   return (
     <>

@@ -4,7 +4,7 @@ import { useFormat } from '../../context/FormatContext.js';
 import { makeStyles } from '../../context/ThemeContext.js';
 import { Text, Touchable } from '../ui/index.js';
 
-const BAR = { tallest: 96, shortest: 6 };
+const BAR = { tallest: 96, shortest: 4 };
 
 /** A bar for each day, from Sunday. Tapping one chooses it, and tapping it again chooses none. */
 export function WeekChart({ days, today, chosen, onChoose }) {
@@ -18,7 +18,7 @@ export function WeekChart({ days, today, chosen, onChoose }) {
       {days.map(({ date, earningsEgp }, weekday) => {
         const isChosen = date === chosen;
         const isLit = chosen ? isChosen : earningsEgp > 0;
-        const height = Math.max(BAR.shortest, (BAR.tallest * earningsEgp) / best);
+        const height = earningsEgp && Math.max(BAR.shortest, (BAR.tallest * earningsEgp) / best);
         const figure = earningsEgp > 0 ? String(Math.round(earningsEgp)) : '';
         const name = t(`weekdays.${weekday}`);
         return (
@@ -33,9 +33,12 @@ export function WeekChart({ days, today, chosen, onChoose }) {
             <Text variant="tag" color={isLit ? 'text' : 'quiet'} maxFontSizeMultiplier={1}>
               {figure}
             </Text>
-            <View style={[styles.bar, isLit && styles.lit, { height }]} />
+            <View style={styles.track}>
+              <View style={[styles.bar, isLit && styles.lit, { height }]} />
+            </View>
             <Text
-              variant={date === today ? 'tag' : 'caption'}
+              variant="caption"
+              style={date === today && styles.today}
               color={date === today ? 'accentText' : 'quiet'}
               maxFontSizeMultiplier={1}
             >
@@ -54,6 +57,15 @@ const useStyles = makeStyles(({ colors, space }) => ({
   // Out to the card's edges, so that seven targets fit on a small phone.
   chart: { height: CHART_HEIGHT, flexDirection: 'row', marginHorizontal: -space.md },
   day: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: space.xs },
-  bar: { width: '60%', borderRadius: 9, backgroundColor: colors.track },
+  track: {
+    width: '60%',
+    height: BAR.tallest,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: 9,
+    backgroundColor: colors.fill,
+  },
+  bar: { borderTopLeftRadius: 9, borderTopRightRadius: 9, backgroundColor: colors.outline },
+  today: { textDecorationLine: 'underline' },
   lit: { backgroundColor: colors.accent },
 }));

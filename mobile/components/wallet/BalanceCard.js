@@ -20,11 +20,11 @@ export function BalanceCard({ wallet, destination, today, onTransfer, onMethod }
         <Row gap="sm">
           <Icon name="calendar-outline" size={16} color="onHeroQuiet" />
           <Text variant="small" color="onHeroQuiet" style={styles.words}>
-            {t(owes ? 'noPayout' : 'nextPayout', { day: format.day(wallet.nextPayoutAt, today) })}
+            {t(owes ? 'payoutDay' : 'nextPayout', { day: format.day(wallet.nextPayoutAt, today) })}
           </Text>
         </Row>
       </Column>
-      <Button compact icon="flash" label={t('transfers:nextDay.request')} onPress={onTransfer} />
+      <Button compact variant={owes ? 'quiet' : 'accent'} label={t('transfers:nextDay.request')} onPress={onTransfer} />
       <DashedRule />
       <Touchable style={styles.method} onPress={onMethod}>
         <Row grow wrap gap="xxs" justify="space-between">

@@ -7,6 +7,7 @@ export const transfers = {
   settled: { paid: 'وقت الدفع', failed: 'وقت الرجوع' },
   expected: 'ميعاد الوصول',
   reference: 'رقم المرجع',
+  fromWallet: 'من محفظتك',
   fee: 'الرسوم',
   free: 'ببلاش',
   amount: 'المبلغ',

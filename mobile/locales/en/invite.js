@@ -1,6 +1,6 @@
 export const invite = {
   title: 'Invite & earn',
-  subtitle: 'One code for captains and stores',
+  subtitle: 'For captains and stores',
   yourCode: 'Your code',
   shareCode: 'Share your code',
   message: 'Join Sekka as a captain or a partner store, and sign up with my invite code: {{code}}',

@@ -7,6 +7,7 @@ export const transfers = {
   settled: { paid: 'Paid on', failed: 'Returned on' },
   expected: 'Expected',
   reference: 'Reference',
+  fromWallet: 'From your wallet',
   fee: 'Fee',
   free: 'Free',
   amount: 'Amount',

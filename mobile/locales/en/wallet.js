@@ -4,7 +4,7 @@ export const wallet = {
   balance: 'Balance',
   youOwe: 'You owe',
   nextPayout: 'Next free payout: {{day}}',
-  noPayout: 'Next payout, if you are in credit: {{day}}',
+  payoutDay: 'Payout day: {{day}}',
   addMethod: 'Add one to get paid',
   todayEarnings: 'Today’s earnings',
   trips: 'Trips',

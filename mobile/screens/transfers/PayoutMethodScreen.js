@@ -21,6 +21,7 @@ import { useFormat } from '../../context/FormatContext.js';
 import { usePayoutForm } from '../../hooks/transfers/usePayoutForm.js';
 import { useTransferQuote } from '../../hooks/transfers/useTransfers.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
+import { useWayBack } from '../../hooks/useWayBack.js';
 
 const KEYBOARDS = {
   instapay: { inputMode: 'email', autoCapitalize: 'none', placeholder: 'name@instapay' },
@@ -28,10 +29,11 @@ const KEYBOARDS = {
   bank: { autoCapitalize: 'characters', placeholder: 'EG00 0000 0000 …' },
 };
 
-export function PayoutMethodScreen({ navigation }) {
+export function PayoutMethodScreen() {
   const { t } = useTranslation('transfers');
   const format = useFormat();
   const toast = useToast();
+  const goBack = useWayBack();
   const { destination, pending } = useTransferQuote().data ?? {};
   const { form, saving, account, hasTyping, chooseKind } = usePayoutForm(destination);
   const { kind } = form.values;
@@ -39,13 +41,13 @@ export function PayoutMethodScreen({ navigation }) {
 
   const leave = useEffectEvent(() => {
     toast(t('method.saved'));
-    navigation.goBack();
+    goBack();
   });
   useEffect(() => {
     if (saving.isSuccess) leave();
   }, [saving.isSuccess]);
 
-  const header = <Header title={t('method.title')} subtitle={t('method.subtitle')} onBack={navigation.goBack} />;
+  const header = <Header title={t('method.title')} subtitle={t('method.subtitle')} onBack={goBack} />;
   const footer = (
     <>
       <FieldError>{saving.error?.message}</FieldError>
@@ -79,6 +81,7 @@ export function PayoutMethodScreen({ navigation }) {
         <FormField
           ltr
           key={kind}
+          autoFocus={form.dirty}
           name={account.name}
           label={t(`method.${kind}.field`)}
           hint={hint}

@@ -93,7 +93,7 @@ test('a file gives the same result however a spreadsheet or a person saved it', 
     'every cell quoted': csvOf(filled('paid', 'failed'), { delimiter: ';', quoted: true, quoted_empty: true }),
     'Unicode text': Buffer.from(csvOf(filled('paid', 'failed'), { delimiter: '\t', bom: true }), 'utf16le'),
     'a code page that lost the names': Buffer.from(plain.replace(/[\u0600-\u06ff]/g, 'ã'), 'latin1'),
-    'typed loosely': csvOf(filled(' PAID ', 'Rejected', { amount_egp: 'EGP 1,250.50' })).toUpperCase(),
+    'typed loosely': csvOf(filled(' PAID. ', 'Rejected', { amount_egp: 'EGP 1,250.50' })).toUpperCase(),
     'typed in Arabic': csvOf(filled('تم الدفع', 'مرفوض', { amount_egp: '١٢٥٠٫٥' })),
     'a title, gaps and a total': ['March payouts', '', header, first, ',,,', header, second, 'Total,,,,,,2501'].join(
       '\r',

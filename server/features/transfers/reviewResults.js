@@ -11,6 +11,7 @@ const STATUS_WORDS = {
 const STATUS_OF = new Map(
   Object.entries(STATUS_WORDS).flatMap(([status, words]) => words.map((word) => [searchKey(word), status])),
 );
+const statusIn = (cell) => STATUS_OF.get(searchKey(cell.slice(0, 40)).replace(/[.!]/g, '').trim());
 
 const ROUNDED_NUMBER = /^\d(?:[.,]\d+)?E\+\d+$/i;
 // What is left of Arabic that was saved in a code page other than Unicode.
@@ -23,7 +24,7 @@ const problem = (code, value = '', details) => ({
 });
 
 function judge(cells, transfer) {
-  const status = STATUS_OF.get(searchKey(cells.status).trim());
+  const status = statusIn(cells.status);
   // A total or a note under the table has no status and names no transfer.
   if (status === 'blank') return { outcome: transfer ? 'blank' : 'other' };
 
@@ -47,7 +48,7 @@ function judge(cells, transfer) {
  * error's `code` and `details`, 'unchanged', 'blank' or 'other'. `transfers` holds the known ones by id.
  */
 export function reviewResults(rows, transfers) {
-  const claimOf = ({ id, status }) => `${id} ${STATUS_OF.get(searchKey(status))}`;
+  const claimOf = ({ id, status }) => `${id} ${statusIn(status)}`;
   const firstRowOf = new Map(rows.toReversed().map((cells) => [claimOf(cells), cells.row]));
 
   return rows.map((cells) => {
