@@ -1,6 +1,8 @@
 import { openDelivery } from '../browser/delivering.js';
 import { buttonWith, goToChat, writeToSupport } from '../browser/supporting.js';
 import { expect, test, walk } from '../browser/walk.js';
+import { openWallet } from '../browser/wallet.js';
+import { deliveredOrder } from '../support/orders.js';
 import { agentWrites, resolveTicket, ticketsOf } from '../support/tickets.js';
 
 const TALK = {
@@ -52,6 +54,19 @@ walk((language) => {
     await expect(app.text('support:chat.waiting')).toBeVisible();
     await app.field('support:chat.field').fill(answer);
     await shot('chat-no-signal', app.page);
+  });
+
+  test('a question about a wallet row', async ({ server, open, shot }) => {
+    const captain = await server.newCaptain();
+    await deliveredOrder(server, captain);
+    const app = await openWallet(open, captain);
+    await app.rows('commission').click();
+    await app.button('wallet:question').click();
+    await app.field('support:question.note').fill(language === 'ar' ? 'العمولة دي بتاعة إيه؟' : 'What is this for?');
+    await shot('question');
+    await app.button('support:report.send').click();
+    await expect(app.text('support:ticket.open')).toBeVisible();
+    await expect(app.text('wallet:types.commission')).toBeVisible();
   });
 
   test('an empty chat', async ({ server, open, shot }) => {
