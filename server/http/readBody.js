@@ -7,6 +7,8 @@ import { Refusal } from '../kernel/refusal.js';
 const tooLarge = (bytes) =>
   new Refusal('too_large', { limit: bytes < 2 ** 20 ? `${bytes / 2 ** 10} KB` : `${bytes / 2 ** 20} MB` });
 
+const MULTIPART_OVERHEAD = 16 * 1024;
+
 function jsonReader(limit) {
   const read = promisify(express.json({ limit, type: () => true }));
   return (request, response) =>
@@ -15,13 +17,10 @@ function jsonReader(limit) {
     });
 }
 
-const MULTIPART_OVERHEAD = 16 * 1024;
-
 function uploadReader(limit) {
   const limits = { fileSize: limit, files: 1, fields: 10, fieldSize: 1024 };
   const read = promisify(multer({ limits }).single('file'));
   return async (request, response) => {
-    if (request.headers['content-length'] > limit + MULTIPART_OVERHEAD) throw tooLarge(limit);
     await read(request, response).catch((error) => {
       throw error.code === 'LIMIT_FILE_SIZE' ? tooLarge(limit) : new Refusal('file_required');
     });
@@ -29,8 +28,25 @@ function uploadReader(limit) {
   };
 }
 
+/** Both parsers read an oversized body to its end before they say so. This refuses at the byte that passes the limit. */
+function refusingEarly(readerOf, limit, overhead = 0) {
+  const read = readerOf(limit);
+  return (request, response) =>
+    new Promise((resolve, reject) => {
+      if (request.headers['content-length'] > limit + overhead) throw tooLarge(limit);
+      read(request, response).then(resolve, reject);
+      let bytes = 0;
+      request.on('data', function count(chunk) {
+        bytes += chunk.length;
+        if (bytes <= limit + overhead) return;
+        request.off('data', count);
+        reject(tooLarge(limit));
+      });
+    });
+}
+
 /** A function that reads the route's body into `request.body` or `request.file`, or null if it takes none. */
 export function bodyReaderFor(route) {
-  if (route.uploadBytes) return uploadReader(route.uploadBytes);
-  return route.body ? jsonReader(route.bodyBytes ?? LIMITS.jsonBytes) : null;
+  if (route.uploadBytes) return refusingEarly(uploadReader, route.uploadBytes, MULTIPART_OVERHEAD);
+  return route.body ? refusingEarly(jsonReader, route.bodyBytes ?? LIMITS.jsonBytes) : null;
 }
