@@ -18,7 +18,12 @@ export const isUniqueViolation = (error) => error.code === '23505';
  * and so does a nested `db.transaction`. Names are camelCase, except in Knex's `pluck`, which needs the column's own.
  */
 export function openDatabase({ url, poolSize = 10, logger }) {
-  const connection = { connectionString: url, connectionTimeoutMillis: 10_000, keepAlive: true };
+  const connection = {
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
   const warn = (message) => logger.warn(String(message));
   const knex = createKnex({
     client: 'pg',

@@ -4,6 +4,7 @@ export function dispatch(services) {
   const service = createDispatchService(services);
   return {
     service,
+    start: service.resendPending,
     routes: { answerOffer: ({ caller, params, body }) => service.answer(caller.id, params.id, body.response) },
     frames: {
       offer_response: { captain: ({ caller, data }) => service.answer(caller.id, data.offerId, data.response) },

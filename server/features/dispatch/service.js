@@ -69,6 +69,9 @@ export function createDispatchService(services) {
     sweep,
     offersOf: queries.ofOrder,
 
+    /** A process may have died between storing an offer and sending it. Phones know a repeat by its id. */
+    resendPending: async () => send(await queries.pending().where('expiresAt', '>', clock.now())),
+
     async pendingFor(captainId) {
       const offer = await queries.find({ captainId, response: 'pending' });
       return offer && (await withOrders([offer]))[0];
