@@ -42,6 +42,18 @@ test('an oversized frame or a flood closes that socket alone', async () => {
   assert.ok(flooding.frames.slice(0, 100).every(({ type }) => type === 'pong'));
 });
 
+test('a client that has stopped reading is dropped, not buffered for', async () => {
+  const captain = await server.newCaptain();
+  const socket = await captain.connect();
+  const { local } = server.services.hub;
+  socket.raw.pause();
+  await eventually(() => {
+    local.toCaptain(captain.id, 'error', { code: 'internal', message: ' '.repeat(2 ** 20) });
+    assert.equal(local.hasCaptain(captain.id), false);
+  });
+  socket.raw.terminate();
+});
+
 function notify(services, captain, body) {
   const words = { title: 'عنوان', body };
   return services.notifications.send({ captainId: captain.id, kind: 'system', text: { ar: words, en: words } });

@@ -14,7 +14,7 @@ import { captainClient } from './captainClient.js';
 export const throwawayDatabaseUrl = () =>
   withDatabaseName(devDatabaseUrl(), `sekka_test_${randomUUID().replaceAll('-', '')}`);
 
-const filesOf = (databaseUrl) => path.join(tmpdir(), new URL(databaseUrl).pathname);
+export const filesOf = (databaseUrl) => path.join(tmpdir(), new URL(databaseUrl).pathname);
 
 /** Drops a test server's database and deletes its files. */
 export const throwAway = (databaseUrl) =>

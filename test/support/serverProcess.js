@@ -4,9 +4,11 @@ import { startTestServer } from './server.js';
 
 const IS_ERROR = /^{"level":[56]0/;
 
-export async function start(options) {
+export async function start({ showsErrors = true, ...options }) {
   // Every line is made, as in production, so that its cost is measured. Only errors are shown.
-  const logger = createLogger('info', { write: (line) => IS_ERROR.test(line) && process.stderr.write(line) });
+  const logger = createLogger('info', {
+    write: (line) => showsErrors && IS_ERROR.test(line) && process.stderr.write(line),
+  });
   const { url, port, stop } = await startTestServer({ logger, ...options });
   return { url, port, stop };
 }
