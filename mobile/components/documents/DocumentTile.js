@@ -75,7 +75,7 @@ export function DocumentTile({ document, editable }) {
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  tile: { width: '47.5%' },
+  tile: { width: '47.5%', marginBottom: space.gap },
   button: { gap: 6 },
   square: {
     aspectRatio: 1,

@@ -1,5 +1,6 @@
 import { useField } from 'formik';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useFormat } from '../../context/FormatContext.js';
 import { makeStyles } from '../../context/ThemeContext.js';
 import { useAreas } from '../../hooks/areas/useAreas.js';
@@ -17,13 +18,14 @@ export function AreaField({ onPress }) {
   return (
     <Column gap="sm">
       <Text variant="label">{t('profile.area')}</Text>
-      <MenuRow
-        icon="location"
-        label={area ? localized(area) : t('profile.chooseArea')}
-        hint={area && localized(governorates.find(({ id }) => id === area.governorateId))}
-        style={[styles.box, isWrong && styles.wrong]}
-        onPress={onPress}
-      />
+      <View style={[styles.box, isWrong && styles.wrong]}>
+        <MenuRow
+          icon="location"
+          label={area ? localized(area) : t('profile.chooseArea')}
+          hint={area && localized(governorates.find(({ id }) => id === area.governorateId))}
+          onPress={onPress}
+        />
+      </View>
       <FieldError>{isWrong && t('profile.areaMissing')}</FieldError>
     </Column>
   );
@@ -32,7 +34,6 @@ export function AreaField({ onPress }) {
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   box: {
     paddingHorizontal: space.gap,
-    paddingVertical: space.sm,
     borderRadius: radius.field,
     borderWidth: 1,
     borderColor: colors.outline,

@@ -50,6 +50,8 @@ const useStyles = makeStyles(({ colors, radius }) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.panel,
+    borderWidth: 1,
+    borderColor: colors.track,
     backgroundColor: colors.hero,
   },
   disc: { padding: 9, borderRadius: radius.pill, backgroundColor: colors.accent },

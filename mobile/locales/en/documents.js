@@ -21,7 +21,7 @@ export const documents = {
     uploading: 'Uploading',
     uploaded: 'Uploaded',
     approved: 'Approved',
-    rejected: 'Rejected: retake',
+    rejected: 'Rejected',
   },
   use: 'Use this photo',
   retake: 'Retake',
@@ -37,5 +37,5 @@ export const documents = {
     title: 'Under review',
     text: 'We are checking your documents. You can close the app; the answer will be here.',
   },
-  rejected: { title: 'A change is needed', text: 'Retake what is marked below, then send it again.' },
+  rejected: { title: 'A change is needed', text: 'Tap each rejected photo to retake it, then send again.' },
 };

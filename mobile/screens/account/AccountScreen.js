@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { AccountHero } from '../../components/account/AccountHero.js';
 import { DeletionCard } from '../../components/account/DeletionCard.js';
 import { IdentityCard } from '../../components/account/IdentityCard.js';
-import { Banner, MenuCard, MenuRow, Row, Screen, StatTile, TextLink } from '../../components/ui/index.js';
-import { useFormat } from '../../context/FormatContext.js';
+import { WeekTiles } from '../../components/account/WeekTiles.js';
+import { Banner, MenuCard, MenuRow, Screen, TextLink } from '../../components/ui/index.js';
 import { useSignOut } from '../../hooks/account/useSignOut.js';
 import { useUnread } from '../../hooks/inbox/useUnread.js';
 import { useNewTerms } from '../../hooks/signup/useNewTerms.js';
@@ -12,7 +12,6 @@ import { useAreaName } from '../../hooks/useAreaName.js';
 
 export function AccountScreen({ navigation }) {
   const { t } = useTranslation('account');
-  const format = useFormat();
   const captain = useCaptain();
   const areaName = useAreaName(captain.areaId);
   const unread = useUnread();
@@ -27,13 +26,11 @@ export function AccountScreen({ navigation }) {
         <Banner tone="danger" title={t('home:suspended.title')} text={captain.statusReason} />
       )}
       {captain.deletionRequestedAt && <DeletionCard />}
-      <Row gap="gap">
-        <StatTile icon="calendar" tone="info" label={t('since')} value={format.fullDate(captain.createdAt)} />
-      </Row>
+      <WeekTiles onPress={open('Trips')} />
       <MenuCard title={t('money')}>
-        <MenuRow icon="receipt" label={t('trips')} onPress={open('Trips')} />
-        <MenuRow icon="card" label={t('payoutMethod')} onPress={open('PayoutMethod')} />
-        <MenuRow icon="gift" label={t('invite')} onPress={open('Invite')} />
+        <MenuRow icon="receipt" label={t('trips:title')} onPress={open('Trips')} />
+        <MenuRow icon="card" label={t('transfers:method.title')} onPress={open('PayoutMethod')} />
+        <MenuRow icon="gift" label={t('invite:title')} onPress={open('Invite')} />
       </MenuCard>
       <MenuCard title={t('work')}>
         <MenuRow icon="location" label={t('area')} hint={areaName} onPress={open('AreaPicker')} />
@@ -41,7 +38,7 @@ export function AccountScreen({ navigation }) {
         <MenuRow icon="id-card" label={t('documents:title')} onPress={open('Documents')} />
       </MenuCard>
       <MenuCard title={t('help')}>
-        <MenuRow icon="notifications" label={t('inbox')} count={unread.notifications} onPress={open('Inbox')} />
+        <MenuRow icon="notifications" label={t('inbox:title')} count={unread.notifications} onPress={open('Inbox')} />
         <MenuRow icon="headset" label={t('support')} count={unread.chat} onPress={open('Chat')} />
         <MenuRow icon="document-text" label={t('terms')} hint={newTerms && t('newTerms')} onPress={open('Terms')} />
       </MenuCard>

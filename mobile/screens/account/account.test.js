@@ -24,7 +24,7 @@ test('signing out warns of what has not been sent', async () => {
   await tap('Sign out');
   expect(screen.getByText(/1 step or message has not reached us/)).toBeOnTheScreen();
   await tap('Yes, sign out');
-  expect(await screen.findByText('Welcome, captain')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Mobile number')).toBeOnTheScreen();
 });
 
 test('a deletion is asked for after a question, and can be withdrawn', async () => {

@@ -6,14 +6,12 @@ import { SubmitFooter } from '../../components/documents/SubmitFooter.js';
 import { StepHeader } from '../../components/signup/StepHeader.js';
 import { Banner, DashedRule, Header, MenuRow, QueryView, Row, Screen } from '../../components/ui/index.js';
 import { VEHICLE_ICONS } from '../../constants/vehicles.js';
-import { makeStyles } from '../../context/ThemeContext.js';
 import { useApiQuery } from '../../hooks/useApiQuery.js';
 import { useCaptain } from '../../hooks/useAppData.js';
 import { useWayBack } from '../../hooks/useWayBack.js';
 
 export function DocumentsScreen({ navigation }) {
   const { t } = useTranslation('documents');
-  const styles = useStyles();
   const captain = useCaptain();
   const goBack = useWayBack();
   const query = useApiQuery('listDocuments');
@@ -32,7 +30,7 @@ export function DocumentsScreen({ navigation }) {
       <ApplicationStatus captain={captain} />
       <QueryView query={query}>
         {({ items }) => (
-          <Row wrap gap="xs" align="flex-start" justify="space-between" style={styles.grid}>
+          <Row wrap gap="xs" align="flex-start" justify="space-between">
             {items.map((document) => (
               <DocumentTile key={document.kind} document={document} editable={editable.includes(document)} />
             ))}
@@ -45,8 +43,7 @@ export function DocumentsScreen({ navigation }) {
           <MenuRow
             icon={VEHICLE_ICONS[captain.vehicleType]}
             label={t('signup:profile.edit')}
-            hint={captain.name}
-            value={t(`signup:vehicle.${captain.vehicleType}`)}
+            hint={[captain.name, t(`signup:vehicle.${captain.vehicleType}`)].join(' · ')}
             onPress={() => navigation.navigate('Profile')}
           />
         </>
@@ -55,7 +52,3 @@ export function DocumentsScreen({ navigation }) {
     </Screen>
   );
 }
-
-const useStyles = makeStyles(({ space }) => ({
-  grid: { rowGap: space.xl, paddingVertical: space.xs },
-}));

@@ -14,9 +14,11 @@ export function ProfileScreen({ navigation, route }) {
   const pickArea = () => navigation.navigate('AreaPicker', { forProfile: true, areaId: form.values.areaId });
 
   const header = goBack ? <Header title={t('profile.edit')} onBack={goBack} /> : <StepHeader step="profile" />;
+  // The vehicles are the last field, and on a small phone out of sight, so their error is pinned under them.
+  const noVehicle = form.touched.vehicleType && form.errors.vehicleType;
   const footer = (
     <>
-      <FieldError>{failure}</FieldError>
+      <FieldError>{noVehicle ? t('profile.vehicleMissing') : failure}</FieldError>
       <Button label={t(goBack ? 'save' : 'continue')} busy={isSaving} onPress={form.submitForm} />
     </>
   );

@@ -77,7 +77,7 @@ test('the profile names what is missing, and keeps what was typed through a fail
 
 test('the area picker searches both languages, greys what is closed, and explains a refusal', async () => {
   const { server } = await renderApp({ handlers: PLACES });
-  await tap(/Change area/);
+  await tap(/Maadi/);
   for (const name of [/Shubra/, /Aswan/]) expect(await screen.findByRole('radio', { name })).toBeDisabled();
   for (const typed of ['معادى', 'EL MAADI', 'القاهره المعادي']) {
     await type('Search', typed);

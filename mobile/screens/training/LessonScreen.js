@@ -34,7 +34,7 @@ export function LessonScreen({ navigation, route: { params } }) {
   function goOn() {
     if (!lesson.video) keep({ positionSeconds: 0, watched: true });
     if (next) navigation.replace('Lesson', { id: next.id });
-    else navigation.replace('Quiz');
+    else navigation.popTo('Quiz');
   }
 
   const header = (
