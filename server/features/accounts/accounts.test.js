@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { eventually } from '../../../test/support/eventually.js';
+import { acceptedOrder, stepTo, workingCaptain } from '../../../test/support/orders.js';
 import { startTestServer } from '../../../test/support/server.js';
 
 const server = await startTestServer();
@@ -25,6 +26,21 @@ test('a suspended captain goes offline and sees why, until reinstated', async ()
   await captain.goOnline();
   const { id } = await server.newApplicant();
   await assert.rejects(ops.opsReinstateCaptain({ params: { id } }), { code: 'captain_status_changed' });
+});
+
+test('an order in hand outlasts a suspension, and holds off a deletion and a change of vehicle', async () => {
+  const captain = await workingCaptain(server);
+  const order = await acceptedOrder(server, captain);
+  const params = { id: captain.id };
+  await ops.opsSuspendCaptain({ params, body: { reason: 'A customer complaint' } });
+  await captain.api.requestDeletion();
+  await assert.rejects(ops.opsEraseCaptain({ params }), { code: 'captain_on_delivery' });
+  await assert.rejects(ops.opsUpdateCaptain({ params, body: { vehicleType: 'car' } }), { code: 'captain_on_delivery' });
+  await captain.api.withdrawDeletion();
+
+  assert.equal((await stepTo(captain, order, 'delivered')).paidEgp, 36);
+  const { availability, vehicleType } = await captain.api.getMe();
+  assert.deepEqual([availability, vehicleType], ['offline', 'motorbike']);
 });
 
 test('a corrected vehicle reopens the application only when it needs a new document', async () => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import fc from 'fast-check';
 import { eventually } from '../../../test/support/eventually.js';
 import { startTestServer } from '../../../test/support/server.js';
 
@@ -83,4 +84,40 @@ test('the queue is oldest first, and of two decisions at once only one counts', 
 
   const both = await Promise.allSettled([ops.opsApproveCaptain(decision), ops.opsRejectCaptain(decision)]);
   assert.deepEqual(both.map(({ reason }) => reason?.code).sort(), ['captain_status_changed', undefined]);
+});
+
+test('in whatever order the captain and staff act, nobody is approved without every document', async () => {
+  const decide = (route) => (captain) => ops[route]({ params: captain, body: { reason: 'Checked' } });
+  const changeVehicle = (vehicleType) => (captain) => captain.api.updateMe({ body: { vehicleType } });
+  const actions = {
+    approve: decide('opsApproveCaptain'),
+    reject: decide('opsRejectCaptain'),
+    suspend: decide('opsSuspendCaptain'),
+    reinstate: decide('opsReinstateCaptain'),
+    submit: (captain) => captain.api.submitDocuments(),
+    rejectId: (captain) => review(captain, 'id_front', { status: 'rejected', reason: 'Blurred' }),
+    retakeId: (captain) => put(captain, 'id_front'),
+    addLicence: (captain) => put(captain, 'vehicle_licence'),
+    chooseCar: changeVehicle('car'),
+    chooseBicycle: changeVehicle('bicycle'),
+    correctToCar: (captain) => ops.opsUpdateCaptain({ params: captain, body: { vehicleType: 'car' } }),
+  };
+  const stories = fc.array(fc.constantFrom('approve', 'submit', ...Object.keys(actions)), {
+    minLength: 10,
+    maxLength: 14,
+  });
+  let approvals = 0;
+
+  const holds = fc.asyncProperty(stories, async (story) => {
+    const captain = await server.newApplicant({ vehicleType: 'bicycle' });
+    for (const name of story) {
+      await actions[name](captain).catch((error) => assert.equal(error.status, 409));
+      const { status, documents } = await ops.opsGetApplication({ params: captain });
+      if (status !== 'approved') continue;
+      approvals += 1;
+      assert.ok(documents.every((document) => document.status === 'approved'));
+    }
+  });
+  await fc.assert(holds, { seed: 3, numRuns: 8 });
+  assert.ok(approvals > 0);
 });

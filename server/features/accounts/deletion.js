@@ -25,7 +25,6 @@ export function createDeletion({ clock, events, captains, alerts, wallet }, stan
     complete: (captainId) =>
       standing.withAccount(captainId, async (captain) => {
         if (!captain.deletionRequestedAt) throw new Refusal('deletion_not_requested');
-        if (captain.availability === 'on_delivery') throw new Refusal('captain_on_delivery');
         await events.emit('captain.erasing', { captain });
         // Read last, so that it counts anything that a listener has just settled.
         const balance = await wallet.balanceOf(captainId);

@@ -88,3 +88,13 @@ test('an uploaded video is served whole and by range, until it is replaced', asy
   assert.equal(lessons.length, 3);
   await assert.rejects(ops.opsDeleteLesson({ params: lessons[0] }), { code: 'lesson_has_questions' });
 });
+
+test('each built-in lesson has, in both languages, a poster and an H.264 video under 1 MB', async () => {
+  const { lessons } = await ops.opsGetTraining();
+  for (const { url, posterUrl } of lessons.flatMap(({ videoAr, videoEn }) => [videoAr, videoEn])) {
+    const video = Buffer.from(await (await download(url)).arrayBuffer());
+    assert.ok(video.length < 1_000_000 && video.includes('avc1'), url);
+    assert.ok(video.indexOf('moov') < video.indexOf('mdat'), `${url} plays before it has all arrived`);
+    assert.equal((await (await download(posterUrl)).blob()).type, 'image/jpeg');
+  }
+});
