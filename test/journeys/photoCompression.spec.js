@@ -2,10 +2,15 @@ import sharp from 'sharp';
 import { expectTask, openDelivery } from '../browser/delivering.js';
 import { expect, test } from '../browser/fixtures.js';
 
-test('a grainy 5-megapixel file from the chooser is compressed to about 200 KB before it is sent', async ({ server, open }) => {
+test('a grainy 5-megapixel file from the chooser is compressed to about 200 KB before it is sent', async ({
+  server,
+  open,
+}) => {
   const { app, onServer } = await openDelivery({ server, open }, 'at_store');
   const noise = { type: 'gaussian', mean: 128, sigma: 80 };
-  const buffer = await sharp({ create: { width: 1920, height: 2560, channels: 3, noise } }).jpeg({ quality: 95 }).toBuffer();
+  const buffer = await sharp({ create: { width: 1920, height: 2560, channels: 3, noise } })
+    .jpeg({ quality: 95 })
+    .toBuffer();
   expect(buffer.length).toBeGreaterThan(2_000_000);
 
   await app.phone.set({ camera: 'chooser' });
