@@ -76,10 +76,14 @@ export function DeliveryMap({ order, action, onBack, onNavigate }) {
         {action}
       </Row>
       <View style={styles.lip} />
-      <Row justify="space-between" align="flex-end" style={styles.controls}>
-        <Text variant="tag" color="quiet" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.distance}>
-          {km !== null && (km < NEARBY_KM ? t('map.nearby') : t('map.away', { distance: format.km(km) }))}
-        </Text>
+      <Row justify={km === null ? 'flex-end' : 'space-between'} style={styles.controls}>
+        {km !== null && (
+          <View style={[styles.distance, styles.floating]}>
+            <Text variant="tag" numberOfLines={1}>
+              {km < NEARBY_KM ? t('map.nearby') : t('map.away', { distance: format.km(km) })}
+            </Text>
+          </View>
+        )}
         <Button compact pill variant="second" icon="navigate" label={t('navigate')} onPress={onNavigate} />
       </Row>
     </View>
@@ -93,7 +97,7 @@ const useStyles = makeStyles(({ colors, dark, radius, shadow, space }) => ({
   unseen: { opacity: 0 },
   controls: { paddingHorizontal: space.lg, pointerEvents: 'box-none' },
   floating: { backgroundColor: colors.card, boxShadow: shadow.raised },
-  distance: { flexShrink: 1, marginStart: space.sm, marginBottom: space.xxs },
+  distance: { flexShrink: 1, paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: radius.pill },
   lip: {
     position: 'absolute',
     start: 0,

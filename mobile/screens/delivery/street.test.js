@@ -8,6 +8,7 @@ import { renderDelivery, tapInTurn } from '../../../test/doubles/renderDelivery.
 const STORE = '29.9602,31.2569';
 const DOOR = '29.9711,31.2765';
 const sees = (text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+const Tiles = (props) => <View testID="tiles" {...props} />;
 const cancelled = (fields) => ({ status: 'cancelled', cancelledAt: inSeconds(0), paidEgp: 0, ...fields });
 
 test('Navigate leads to the store, the customer, and the store again on a return', async () => {
@@ -49,7 +50,7 @@ test.each([
 
 test('our own pins show until the tiles load, and again when they fail', async () => {
   const { phone, restart } = await renderDelivery();
-  phone.adapters.MapView = (props) => <View testID="tiles" {...props} />;
+  phone.adapters.MapView = Tiles;
   await restart();
   const tiles = () => screen.getByTestId('tiles', { includeHiddenElements: true }).props;
   expect(
