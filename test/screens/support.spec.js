@@ -75,7 +75,7 @@ walk((language) => {
     await app.phone.set({ network: false });
     await goToChat(app);
     await expect(app.field('support:chat.field')).toBeVisible();
-    await expect(app.text('noNetwork.title')).toBeVisible();
+    await expect(app.text('noNetwork.text')).toBeVisible();
     await shot('chat-not-loaded');
     await app.phone.set({ network: true });
     await expect(app.text('support:chat.empty.title')).toBeVisible();
