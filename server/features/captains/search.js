@@ -4,6 +4,12 @@ const wordsOf = (text) => searchKey(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 const endingsOf = (digits) => Array.from(digits.slice(2), (_, start) => digits.slice(start));
 const startsWith = (word) => `'${word}':*`;
 
+/** The short openings add no match. They show the planner how many numbers start alike, so it need not read them all. */
+function phoneWords(phone) {
+  const openings = [1, 2, 3].map((start) => phone.slice(start, 6));
+  return [phone.slice(1), ...endingsOf(phone.slice(2)), ...openings];
+}
+
 /**
  * What a captain is found by, each matched from its start: the words of the name, each two of them joined (people write
  * both "عبد الله" and "عبدالله"), and every ending of the phone, so that any part of it matches.
@@ -11,7 +17,7 @@ const startsWith = (word) => `'${word}':*`;
 export function searchWords({ name, phone }) {
   const words = wordsOf(name ?? '');
   const joined = words.slice(1).map((word, before) => words[before] + word);
-  return [...words, ...joined, ...(phone ? [phone.slice(1), ...endingsOf(phone.slice(2))] : [])];
+  return [...words, ...joined, ...(phone ? phoneWords(phone) : [])];
 }
 
 /** A tsquery over `searchWords`. It holds only letters and digits of what was typed. */
