@@ -21,6 +21,10 @@
       * {
         scrollbar-width: none;
       }
+      /* A phone detaches the tabs that are not in front. A browser only stacks them behind, in reach of the keyboard. */
+      [style*='z-index: -1'] > [aria-hidden='true'] {
+        visibility: hidden;
+      }
 
       #notifications > :not([hidden]) {
         position: fixed;

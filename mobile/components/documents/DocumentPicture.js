@@ -20,6 +20,12 @@ export function DocumentPicture({ draft, fileKey, label, contentFit }) {
   // The image loader cannot renew an expired token, and any call through the API does.
   const renewToken = () => api.getMe().then(() => setToken(session.accessToken()), ignore);
   return (
-    <Image source={source} alt={label} contentFit={contentFit} style={StyleSheet.absoluteFill} onError={renewToken} />
+    <Image
+      source={source}
+      accessibilityLabel={label}
+      contentFit={contentFit}
+      style={StyleSheet.absoluteFill}
+      onError={renewToken}
+    />
   );
 }

@@ -25,7 +25,7 @@ export function LessonCard({ lesson: { number, title, video, watched, positionSe
     <Card onPress={onPress}>
       <Row gap="gap">
         <View aria-hidden style={styles.poster}>
-          {video?.poster && <Image source={video.poster} alt={title} style={StyleSheet.absoluteFill} />}
+          {video?.poster && <Image source={video.poster} style={StyleSheet.absoluteFill} />}
           <View style={styles.disc}>
             <Icon name={video ? 'play' : 'reader'} size={18} color="onAccent" />
           </View>
