@@ -3,13 +3,18 @@ import { fileURLToPath } from 'node:url';
 import createKnex from 'knex';
 import pg from 'pg';
 import { postProcessResponse, wrapIdentifier } from './naming.js';
+import { STALE_STATEMENT, driverQuery, runPrepared } from './prepared.js';
 
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 
+createKnex.QueryBuilder.extend('prepared', function prepared() {
+  return runPrepared(this);
+});
+
 const DEADLOCK = '40P01';
-const DEADLOCK_TRIES = 3;
+const MOST_TRIES = 3;
 
 export const isUniqueViolation = (error) => error.code === '23505';
 
@@ -72,7 +77,7 @@ export function openDatabase({ url, poolSize = 10, logger }) {
       try {
         return await attempt(work);
       } catch (error) {
-        if (error.code !== DEADLOCK || tries === DEADLOCK_TRIES) throw error;
+        if (![DEADLOCK, STALE_STATEMENT].includes(error.code) || tries === MOST_TRIES) throw error;
       }
     }
   }
@@ -85,6 +90,8 @@ export function openDatabase({ url, poolSize = 10, logger }) {
     transaction,
     raw,
     rows: async (...sqlAndBindings) => (await raw(...sqlAndBindings)).rows,
+    /** `rows`, as a prepared statement. */
+    prepared: (...sqlAndBindings) => runPrepared(raw(...sqlAndBindings)),
 
     /** Waits for a named lock, across processes, and holds it until the transaction ends. */
     lock,
@@ -102,15 +109,7 @@ export function openDatabase({ url, poolSize = 10, logger }) {
     },
 
     /** A query in the driver's own form, with $1 bindings and untouched column names. */
-    async driverQuery(...query) {
-      const { client } = current();
-      const held = await client.acquireConnection();
-      try {
-        return await held.query(...query);
-      } finally {
-        await client.releaseConnection(held);
-      }
-    },
+    driverQuery: (...query) => driverQuery(current().client, ...query),
 
     /** Knex fails a second migrator; the lock makes it wait instead. Gives the names of the migrations it ran. */
     migrate: () => transaction(() => lock('migrate').then(async () => (await knex.migrate.latest())[1])),

@@ -1,5 +1,5 @@
-import { createHash, createHmac, hkdfSync, randomBytes, subtle } from 'node:crypto';
-import { CompactEncrypt, SignJWT, compactDecrypt, errors, jwtVerify } from 'jose';
+import { createCipheriv, createDecipheriv, createHash, createHmac, hkdfSync, randomBytes, subtle } from 'node:crypto';
+import { SignJWT, errors, jwtVerify } from 'jose';
 import { Refusal } from './refusal.js';
 
 export const randomToken = (bytes = 32) => randomBytes(bytes).toString('base64url');
@@ -18,11 +18,18 @@ export function createSecrets({ secret, clock }) {
   return {
     keyedHash: (...parts) => createHmac('sha256', hashKey).update(JSON.stringify(parts)).digest('base64url'),
 
-    seal: (value) =>
-      new CompactEncrypt(Buffer.from(JSON.stringify(value)))
-        .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
-        .encrypt(sealKey),
-    unseal: async (sealed) => JSON.parse(Buffer.from((await compactDecrypt(sealed, sealKey)).plaintext)),
+    seal(value) {
+      const iv = randomBytes(12);
+      const cipher = createCipheriv('aes-256-gcm', sealKey, iv);
+      const text = Buffer.concat([cipher.update(JSON.stringify(value)), cipher.final()]);
+      return [iv, cipher.getAuthTag(), text].map((part) => part.toString('base64url')).join('.');
+    },
+
+    unseal(sealed) {
+      const [iv, tag, text] = sealed.split('.').map((part) => Buffer.from(part, 'base64url'));
+      const decipher = createDecipheriv('aes-256-gcm', sealKey, iv, { authTagLength: 16 }).setAuthTag(tag);
+      return JSON.parse(Buffer.concat([decipher.update(text), decipher.final()]));
+    },
 
     signToken: async ({ kind, id, session }, lifetimeMs) =>
       new SignJWT({ sub: id, aud: kind, sid: session, jti: randomToken(6) })

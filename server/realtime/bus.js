@@ -3,6 +3,7 @@ import { createListener } from './listener.js';
 
 const CHANNEL = 'sekka';
 const RETRY_MS = 1000;
+const LINGER_MS = 100;
 // A NOTIFY payload must stay under 8,000 bytes.
 const PIECE_LENGTH = 7900;
 
@@ -20,6 +21,7 @@ export function createBus({ db, logger }) {
   let incoming = '';
   let sending = false;
   let retry;
+  let lingering = null;
   let stopped = false;
 
   function deliver([topic, message]) {
@@ -47,8 +49,10 @@ export function createBus({ db, logger }) {
     ]);
   }
 
-  async function send(entry) {
-    outgoing.push(entry);
+  async function send(...entries) {
+    outgoing.push(...entries);
+    clearTimeout(lingering);
+    lingering = null;
     if (sending) return;
     sending = true;
     try {
@@ -76,12 +80,21 @@ export function createBus({ db, logger }) {
         deliver([topic, message]);
         return send([topic, message]);
       }),
+
+    /** For the many messages of each order that another process can hear a moment later, with the next batch. */
+    publishSoon: (topic, message) =>
+      db.afterCommit(() => {
+        deliver([topic, message]);
+        outgoing.push([topic, message]);
+        lingering ??= setTimeout(db.afterCommit, LINGER_MS, send);
+      }),
+
     isListening: listener.isListening,
     start: listener.start,
-    stop() {
+    async stop() {
       stopped = true;
       clearTimeout(retry);
-      return listener.stop();
+      await Promise.all([send(), listener.stop()]);
     },
   };
 }

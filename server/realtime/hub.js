@@ -44,7 +44,7 @@ export function createHub({ bus }) {
     toCaptain: (id, type, data) => bus.publish('frame.captain', { id, text: encodeFrame(type, data) }),
     toAllCaptains: (type, data) => bus.publish('frame.captains', { text: encodeFrame(type, data) }),
     /** To admins and the given roles. */
-    toStaff: (roles, type, data) => bus.publish('frame.staff', { roles, text: encodeFrame(type, data) }),
+    toStaff: (roles, type, data) => bus.publishSoon('frame.staff', { roles, text: encodeFrame(type, data) }),
     /** Closes a caller's sockets, but for those of `keepSession`. `reason` is an error code. */
     signOut: ({ kind, id, keepSession, reason = 'unauthorized' }) =>
       bus.publish('sign-out', { kind, id, keepSession, reason }),

@@ -11,7 +11,7 @@ export const codeQueries = (db) => ({
 });
 
 export const sessionQueries = (db) => ({
-  find: (id) => db('sessions').where({ id }).first(),
+  find: (id) => db('sessions').where({ id }).first().prepared(),
   lock: (id) => db('sessions').where({ id }).forNoKeyUpdate().first(),
   endedAmong: (ids) => db('sessions').whereRaw('id = any(?)', [ids]).whereNotNull('endedAt'),
   insert: async (session) => (await db('sessions').insert(session, '*'))[0],

@@ -1,5 +1,5 @@
 export const breakQueries = (db) => ({
-  onDate: (captainId, cairoDate) => db('breaks').where({ captainId, cairoDate }),
+  onDate: (captainId, cairoDate) => db('breaks').where({ captainId, cairoDate }).prepared(),
   running: (captainId) => db('breaks').where({ captainId, endedAt: null }).first(),
   runOut: (now, limit) => db('breaks').where({ endedAt: null }).where('endsAt', '<=', now).limit(limit),
   insert: async (row) => (await db('breaks').insert(row, '*'))[0],

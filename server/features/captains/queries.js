@@ -1,7 +1,7 @@
 export const captainQueries = (db) => ({
   all: () => db('captains'),
-  find: (where) => db('captains').where(where).first(),
-  lock: (id) => db('captains').where({ id }).forNoKeyUpdate().first(),
+  find: (where) => db('captains').where(where).first().prepared(),
+  lock: (id) => db('captains').where({ id }).forNoKeyUpdate().first().prepared(),
   many: (ids, columns) => db('captains').whereRaw('id = any(?)', [ids]).select(columns),
   insert: async (captain) => (await db('captains').insert(captain, '*').onConflict('inviteCode').ignore())[0],
   update: async (id, changes) =>
@@ -9,6 +9,7 @@ export const captainQueries = (db) => ({
       await db('captains')
         .where({ id })
         .update({ id, ...changes }, '*')
+        .prepared()
     )[0],
 
   index: ({ id, seq }, words) =>

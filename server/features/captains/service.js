@@ -12,7 +12,7 @@ export function createCaptainService({ db, clock, bus }) {
   const queries = captainQueries(db);
 
   /** Has the captain's phone sent a fresh `status` frame after the commit. */
-  const announce = (id) => bus.publish('captain.changed', id);
+  const announce = (id) => bus.publishSoon('captain.changed', id);
 
   const index = (captain) => queries.index(captain, searchWords(captain));
 

@@ -1,12 +1,14 @@
 export function offerQueries(db) {
-  const pending = () => db('offers').where({ response: 'pending' });
+  const pending = () => db('offers').whereRaw("response = 'pending'");
   return {
     pending,
-    find: (where) => db('offers').where(where).first(),
+    find: (where) => db('offers').where(where).first().prepared(),
+    pendingFor: (captainId) => pending().where({ captainId }).first().prepared(),
     ofOrder: (orderId) => db('offers').where({ orderId }).orderBy('sentAt'),
-    runOut: (now, limit) => pending().where('expiresAt', '<=', now).limit(limit),
-    answer: (id, response, now) => pending().where({ id }).where('expiresAt', '>', now).update({ response }),
-    expire: async (where, missed) => (await pending().where(where).update({ response: 'expired', missed }, '*'))[0],
+    runOut: (now, limit) => pending().where('expiresAt', '<=', now).limit(limit).prepared(),
+    answer: (id, response, now) => pending().where({ id }).where('expiresAt', '>', now).update({ response }).prepared(),
+    expire: async (where, missed) =>
+      (await pending().where(where).update({ response: 'expired', missed }, '*').prepared())[0],
 
     /** Whether each of the captain's last offers was missed, newest first. Withdrawn ones are left out. */
     lastOutcomes: (captainId, since, limit) =>
@@ -45,14 +47,15 @@ export function matchQueries({ db, captains, orders, presence, wallet }) {
              ) as passed_by`,
             [missedSince],
           ),
-        ),
+        )
+        .prepared(),
 
     /**
      * Up to `limit` free captains (all if null), checked-in ones first and then the nearest to a point. The narrow
      * positions are sorted first, and `offset 0` keeps the planner from looking up any captain beyond the limit.
      */
     freeCaptains: ({ areaId, now, seenSince, near, limit }) =>
-      db.rows(
+      db.prepared(
         `select captain.*, place.lat, place.lng, place.checked_in
          from (
            select captain_id, lat, lng,
@@ -87,7 +90,7 @@ export function matchQueries({ db, captains, orders, presence, wallet }) {
      * its order is busy, has changed since it was read, or has been given another offer.
      */
     insertOffers: (matches, terms) =>
-      db.rows(
+      db.prepared(
         `insert into offers (order_id, captain_id, commission_pct, sent_at, expires_at)
          select waiting.id, waiting.captain_id, :commissionPct, :sentAt, :expiresAt
          from unnest(cast(:orderIds as uuid[]), cast(:captainIds as uuid[])) pair (order_id, captain_id),

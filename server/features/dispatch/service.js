@@ -21,7 +21,7 @@ export function createDispatchService(services) {
   async function send(offers) {
     for (const offer of await withOrders(offers)) {
       hub.toCaptain(offer.captainId, 'offer', offer);
-      captains.announce(offer.captainId);
+      bus.publish('offer.sent', offer.captainId);
     }
   }
 
@@ -73,7 +73,7 @@ export function createDispatchService(services) {
     resendPending: async () => send(await queries.pending().where('expiresAt', '>', clock.now())),
 
     async pendingFor(captainId) {
-      const offer = await queries.find({ captainId, response: 'pending' });
+      const offer = await queries.pendingFor(captainId);
       return offer && (await withOrders([offer]))[0];
     },
 

@@ -18,12 +18,11 @@ export function idempotency({ db, clock, secrets }) {
     const key = secrets.keyedHash(caller?.id ?? requestHash, routeName, params, idempotencyKey);
 
     return db.transaction(async () => {
-      await db.lock(key);
-      const first = await queries.find(key);
+      const first = await queries.lockAndFind(key);
       if (first && first.requestHash !== requestHash) throw new Refusal('idempotency_mismatch');
-      if (first) return { result: await secrets.unseal(first.sealedAnswer), replayed: true };
+      if (first) return { result: secrets.unseal(first.sealedAnswer), replayed: true };
       const result = await answer(call);
-      await queries.insert({ key, requestHash, sealedAnswer: await secrets.seal(result), createdAt: clock.now() });
+      await queries.insert({ key, requestHash, sealedAnswer: secrets.seal(result), createdAt: clock.now() });
       return { result };
     });
   }

@@ -1,5 +1,6 @@
 export const idempotencyQueries = (db) => ({
-  find: (key) => db('rememberedAnswers').where({ key }).first(),
-  insert: (row) => db('rememberedAnswers').insert(row),
+  /** Waits for a simultaneous request with this key to end. */
+  lockAndFind: async (key) => (await db.prepared('select * from lock_remembered_answer(?)', [key]))[0],
+  insert: (row) => db('rememberedAnswers').insert(row).prepared(),
   deleteBefore: (time) => db('rememberedAnswers').where('createdAt', '<', time).delete(),
 });

@@ -19,6 +19,20 @@ test('a photo is stored upright and without its metadata', async () => {
   assert.deepEqual([stored.width, stored.height, stored.exif], [40, 60, undefined]);
 });
 
+test('an upright photo keeps its very pixels, and loses its tags, its comment and what follows its end', async () => {
+  const grain = { width: 200, height: 150, channels: 3, noise: { type: 'gaussian', mean: 128, sigma: 60 } };
+  const tagged = sharp({ create: grain }).withExif({ IFD0: { Artist: 'where I live' } });
+  const comment = Buffer.from('\xff\xfe\x00\x0ewhere I live', 'latin1');
+
+  for (const progressive of [false, true]) {
+    const jpeg = await tagged.jpeg({ progressive }).toBuffer();
+    const params = await upload(Buffer.concat([jpeg.subarray(0, 2), comment, jpeg.subarray(2), comment]));
+    const stored = Buffer.from(await (await captain.api.getPhoto({ params })).arrayBuffer());
+    assert.ok(!stored.includes('where I live'));
+    if (!progressive) assert.deepEqual(await sharp(stored).raw().toBuffer(), await sharp(jpeg).raw().toBuffer());
+  }
+});
+
 test('what is no photo, or too large a one, is refused with the reason', async () => {
   const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
   const cutShort = (await picture(900, 900).jpeg().toBuffer()).subarray(0, 1500);

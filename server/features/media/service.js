@@ -42,10 +42,8 @@ export function createMediaService({ db, clock, events, fileStore, secrets, sett
 
     /** Binds a captain's photo to its one use, such as `pickup:<order id>`. A document is kept until it is discarded. */
     async claim({ key, captainId, usedFor, document = false }) {
-      const photo = await queries.lock(key, captainId);
-      if (!photo) throw new Refusal('unknown_photo');
-      if (photo.usedFor && photo.usedFor !== usedFor) throw new Refusal('photo_already_used');
-      await queries.update({ key }, { usedFor, deleteAfter: document ? null : usualEnd() });
+      if (await queries.claim({ key, captainId }, { usedFor, deleteAfter: document ? null : usualEnd() })) return;
+      throw new Refusal((await queries.find({ key, captainId })) ? 'photo_already_used' : 'unknown_photo');
     },
 
     readOwn: async (captainId, key) => contentOf(found(await queries.find({ key, captainId }))),

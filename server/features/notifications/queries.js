@@ -6,7 +6,7 @@ export function notificationQueries(db) {
     list: (captainId, paging, present) => feedPage(db('notifications').where({ captainId }), paging, { present }),
 
     insert: (notices, now) =>
-      db.rows(
+      db.prepared(
         `insert into notifications (captain_id, kind, text, link, created_at)
          select "captainId", kind, text, link, ?
          from jsonb_to_recordset(?::jsonb) as notice ("captainId" uuid, kind text, text jsonb, link jsonb)

@@ -21,12 +21,12 @@ export function orderQueries(db) {
     open,
     searching,
     all: () => db('orders'),
-    find: (where) => db('orders').where(where).first(),
-    many: (ids) => db('orders').whereRaw('id = any(?)', [ids]),
-    activeOf: (captainId) => open().where({ captainId }).first(),
-    lock: (id) => db('orders').where({ id }).forNoKeyUpdate().first(),
-    insert: async (order) => (await db('orders').insert(order, '*').onConflict('externalId').ignore())[0],
-    update: async (id, changes) => (await db('orders').where({ id }).update(changes, '*'))[0],
+    find: (where) => db('orders').where(where).first().prepared(),
+    many: (ids) => db('orders').whereRaw('id = any(?)', [ids]).prepared(),
+    activeOf: (captainId) => open().where({ captainId }).first().prepared(),
+    lock: (id) => db('orders').where({ id }).forNoKeyUpdate().first().prepared(),
+    insert: async (order) => (await db('orders').insert(order, '*').onConflict('externalId').ignore().prepared())[0],
+    update: async (id, changes) => (await db('orders').where({ id }).update(changes, '*').prepared())[0],
 
     list: (filters, paging, present) =>
       page(filtered(filters), paging, { by: filters.captainId ? ['acceptedAt', 'seq'] : ['seq'], present }),
@@ -55,8 +55,8 @@ export function eventQueries(db) {
   const ordersHeldBy = (captainId) => db('orderEvents').where({ captainId, status: 'accepted' }).select('orderId');
   return {
     ordersHeldBy,
-    insert: (event) => db('orderEvents').insert(event),
-    list: (where) => db('orderEvents').where(where).orderBy('id'),
+    insert: (event) => db('orderEvents').insert(event).prepared(),
+    list: (where) => db('orderEvents').where(where).orderBy('id').prepared(),
     erase: (captainId) =>
       db('orderEvents')
         .where({ captainId })

@@ -1,7 +1,7 @@
 import { page } from '../../db/paging.js';
 
 export const platformKeyQueries = (db) => ({
-  findLive: (keyHash) => db('platformKeys').where({ keyHash, revokedAt: null }).first('id'),
+  findLive: (keyHash) => db('platformKeys').where({ keyHash, revokedAt: null }).first('id').prepared(),
   insert: async (row) => (await db('platformKeys').insert(row, '*'))[0],
   list: (paging) => page(db('platformKeys'), paging),
 

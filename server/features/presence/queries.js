@@ -3,11 +3,10 @@ const GPS_JITTER_DEGREES = 0.0001;
 
 export const positionQueries = (db) => ({
   all: () => db('positions'),
-  find: (captainId) => db('positions').where({ captainId }).whereNotNull('lat').first(),
+  find: (captainId) => db('positions').where({ captainId }).whereNotNull('lat').first().prepared(),
   insert: (row) => db('positions').insert(row),
   setArea: (captainId, areaId) => db('positions').where({ captainId }).update({ areaId }),
   delete: (captainId) => db('positions').where({ captainId }).delete(),
-  setOrder: (captainId, orderId) => db('positions').where({ captainId }).update({ orderId }),
 
   /**
    * An offline captain has no row, and a position from before going online is older than the row: both are dropped.
@@ -45,12 +44,13 @@ export const positionQueries = (db) => ({
 
 export const trailQueries = (db) => ({
   of: (orderId) => db('trailPoints').where({ orderId }).orderBy('seenAt'),
-  start: (captainId) =>
-    db.raw(
-      `insert into trail_points
-       select order_id, captain_id, lat, lng, seen_at from positions where captain_id = ? and lat is not null`,
-      [captainId],
+  start: (captainId, orderId) =>
+    db.prepared(
+      `with tracked as (update positions set order_id = ? where captain_id = ? returning *)
+       insert into trail_points select order_id, captain_id, lat, lng, seen_at from tracked where lat is not null`,
+      [orderId, captainId],
     ),
+  stop: (captainId) => db('positions').where({ captainId }).update({ orderId: null }).prepared(),
   erase: (captainId, orderIds) => db('trailPoints').where({ captainId }).whereIn('orderId', orderIds).delete(),
   deleteBefore: (time, limit) =>
     db('trailPoints')

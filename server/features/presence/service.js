@@ -60,13 +60,12 @@ export function createPresenceService({ db, clock, events, settings, areas, capt
     /** The captain's positions are kept as the order's trail from here on. */
     async startDelivery(captain, orderId) {
       await move(captain, 'on_delivery');
-      await positions.setOrder(captain.id, orderId);
-      await trail.start(captain.id);
+      await trail.start(captain.id, orderId);
     },
 
     async finishDelivery(captain) {
       await move(captain, captain.offlineAfterOrder || captain.status !== 'approved' ? 'offline' : 'online');
-      await positions.setOrder(captain.id, null);
+      await trail.stop(captain.id);
     },
 
     trailOf: trail.of,

@@ -5,7 +5,7 @@ const balanceIn = async (query) => (await query.first())?.balancePiastres ?? 0;
 
 export const ledgerQueries = (db) => ({
   insert: (rows, now) =>
-    db.rows(
+    db.prepared(
       `insert into wallet_transactions (captain_id, type, amount_piastres, source_key, reason, receipt,
          order_id, booking_id, transfer_id, referral_id, created_at)
        select posted.*, ?
