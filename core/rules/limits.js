@@ -28,5 +28,5 @@ export const RATE = {
   address: 1000,
 };
 
-/** The app compresses a photo until it is no larger. A day's 40 photos are most of what a captain pays for in data. */
-export const PHOTO_TARGET_BYTES = 230 * KB;
+/** What the app compresses a photo to. A document must be read; a day's 40 other photos are most of a captain's data. */
+export const PHOTO_TARGET_BYTES = { document: 230 * KB, other: 130 * KB };

@@ -5,6 +5,7 @@ import { createCamera } from './camera.js';
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: {}, SaveFormat: { JPEG: 'jpeg' } }));
 
+const targetBytes = 230 * 1024;
 const taken = (width, height) => ({ canceled: false, assets: [{ uri: 'original', width, height }] });
 
 /** A camera whose JPEGs come out at these sizes in kilobytes, one after another. */
@@ -28,7 +29,7 @@ test('shrinks the long edge, and frees the original and its bitmaps', async () =
   launchCameraAsync.mockResolvedValue(taken(3000, 4000));
   const { camera, seen } = cameraGiving(180);
 
-  expect(await camera.capture({ facing: 'front' })).toEqual({ uri: '180.jpeg' });
+  expect(await camera.capture({ facing: 'front', targetBytes })).toEqual({ uri: '180.jpeg' });
   expect(launchCameraAsync).toHaveBeenLastCalledWith({ mediaTypes: ['images'], cameraType: 'front' });
   expect(seen).toEqual({ resized: [{ height: 1280 }], discarded: ['original'], held: 0 });
 });
@@ -37,7 +38,7 @@ test('compresses a grainy photo harder until it is small', async () => {
   launchCameraAsync.mockResolvedValue(taken(4000, 3000));
   const { camera, seen } = cameraGiving(1100, 480, 210);
 
-  expect(await camera.capture()).toEqual({ uri: '210.jpeg' });
+  expect(await camera.capture({ targetBytes })).toEqual({ uri: '210.jpeg' });
   expect(seen.discarded).toEqual(['1100.jpeg', '480.jpeg', 'original']);
 });
 
@@ -47,20 +48,20 @@ test.each([
 ])('%s', async (_name, result, resized) => {
   launchCameraAsync.mockResolvedValue(result);
   const { camera, seen } = cameraGiving(90);
-  await camera.capture();
+  await camera.capture({ targetBytes });
   expect(seen.resized).toEqual(resized);
 });
 
 test('a photo that cannot be saved is an error, and its bitmaps are still freed', async () => {
   launchCameraAsync.mockResolvedValue(taken(4000, 3000));
   const { camera, seen } = cameraGiving();
-  await expect(camera.capture()).rejects.toThrow('No space');
+  await expect(camera.capture({ targetBytes })).rejects.toThrow('No space');
   expect(seen.held).toBe(0);
 });
 
 test('a cancelled capture gives nothing', async () => {
   launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
-  expect(await cameraGiving().camera.capture()).toBeNull();
+  expect(await cameraGiving().camera.capture({ targetBytes })).toBeNull();
 });
 
 test.each([
@@ -69,5 +70,5 @@ test.each([
   ['nothing if none was taken', null, null],
 ])('after the app was killed behind the camera, recovers %s', async (_name, pending, photo) => {
   getPendingResultAsync.mockResolvedValue(pending);
-  expect(await cameraGiving(200).camera.recover()).toEqual(photo);
+  expect(await cameraGiving(200).camera.recover({ targetBytes })).toEqual(photo);
 });

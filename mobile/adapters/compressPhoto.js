@@ -1,4 +1,3 @@
-import { PHOTO_TARGET_BYTES } from '@sekka/core/rules/limits.js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 // The first is sharp enough to read an ID card. At the last, not even pure noise comes near the limit of 1 MB.
@@ -26,13 +25,13 @@ async function saveJpeg({ uri, width, height }, { longEdge, quality }) {
   }
 }
 
-/** Makes a JPEG of about 200 KB. `discard` is given the original and each attempt that was too large. */
-export async function compressPhoto(photo, discard) {
+/** Makes a JPEG within `targetBytes`. `discard` is given the original and each attempt that was too large. */
+export async function compressPhoto(photo, targetBytes, discard) {
   let jpeg;
   for (const attempt of ATTEMPTS) {
     if (jpeg) discard(jpeg.uri);
     jpeg = await saveJpeg(photo, attempt);
-    if (jpeg.bytes <= PHOTO_TARGET_BYTES) break;
+    if (jpeg.bytes <= targetBytes) break;
   }
   discard(photo.uri);
   return { uri: jpeg.uri };

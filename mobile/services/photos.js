@@ -1,5 +1,8 @@
+import { PHOTO_TARGET_BYTES } from '@sekka/core/rules/limits.js';
 import { createStore } from 'zustand/vanilla';
 import { ignore } from '../utils/ignore.js';
+
+const targetFor = (purpose) => PHOTO_TARGET_BYTES[purpose.startsWith('document:') ? 'document' : 'other'];
 
 /**
  * The camera. Android may kill the app behind it, so what a photo is for is saved before it opens, and the photo is then
@@ -50,7 +53,7 @@ export function createPhotos({ adapters: { camera, files }, permissions, storage
       awaited = purpose;
       store.setState({ interrupted: null });
       await save();
-      return keep(purpose, camera.capture({ facing }));
+      return keep(purpose, camera.capture({ facing, targetBytes: targetFor(purpose) }));
     },
 
     /** Deletes a draft that has been used, or is no longer wanted. */
@@ -63,7 +66,7 @@ export function createPhotos({ adapters: { camera, files }, permissions, storage
         names.map(async ([purpose, name]) => [purpose, await draftOf(name).catch(ignore)]),
       );
       store.setState({ interrupted, drafts: Object.fromEntries(drafts.filter(([, draft]) => draft)) });
-      if (interrupted) await keep(interrupted, camera.recover()).catch(ignore);
+      if (interrupted) await keep(interrupted, camera.recover({ targetBytes: targetFor(interrupted) })).catch(ignore);
     },
 
     close() {

@@ -11,14 +11,27 @@ import { serveRoute } from './serveRoute.js';
 // The console shows private photos from blobs. TLS is the proxy's business.
 const CONTENT_POLICY = { directives: { imgSrc: ["'self'", 'data:', 'blob:'], upgradeInsecureRequests: null } };
 
+// A phone pays for every header of every reply, and those left out here govern only pages.
+const API_HEADERS = {
+  contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] } },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+};
+
 export function createApp({ routes, handlers, access, services, trustProxy, middleware }) {
   const { clock, db, events, idempotency, logger } = services;
   const app = express().set('trust proxy', trustProxy).set('etag', false);
 
   if (middleware) app.use(middleware);
-  app.use(helmet({ contentSecurityPolicy: CONTENT_POLICY }), compression());
+  app.use(helmet(API_HEADERS), compression());
   app.get('/', (_request, response) => response.redirect('/console/'));
-  app.use('/console', consolePages());
+  app.use('/console', helmet({ contentSecurityPolicy: CONTENT_POLICY }), consolePages());
 
   app.use(requestLog(logger), (_request, response, next) => {
     response.setHeader(SERVER_TIME_HEADER, clock.now().toISOString()).setHeader('Cache-Control', 'no-store');

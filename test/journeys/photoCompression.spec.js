@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { expectTask, openDelivery } from '../browser/delivering.js';
 import { expect, test } from '../browser/fixtures.js';
 
-test('a grainy 5-megapixel file from the chooser is compressed to about 200 KB before it is sent', async ({
+test('a grainy 5-megapixel file from the chooser is compressed to 130 KB before it is sent', async ({
   server,
   open,
 }) => {
@@ -20,7 +20,7 @@ test('a grainy 5-megapixel file from the chooser is compressed to about 200 KB b
     app.button('delivery:next.picked_up').click(),
   ]);
 
-  expect(Number(await upload.headerValue('content-length'))).toBeLessThan(240_000);
+  expect(Number(await upload.headerValue('content-length'))).toBeLessThan(135_000);
   await expectTask(app, 'picked_up');
   await expect.poll(async () => (await onServer()).status).toBe('picked_up');
 });

@@ -15,14 +15,14 @@ function sceneFor(facing) {
   return ['accepted', 'at_store', 'returning'].includes(order.status) ? 'counter' : 'doorstep';
 }
 
-async function takeSample(scene) {
+async function takeSample(scene, targetBytes) {
   const photo = { number: (phone.get().photos.at(-1)?.number ?? 0) + 1, scene };
   phone.record('photos', photo);
-  return compressPhoto(await drawSamplePhoto(photo), discard);
+  return compressPhoto(await drawSamplePhoto(photo), targetBytes, discard);
 }
 
 const MODES = {
-  sample: ({ facing }) => takeSample(sceneFor(facing)),
+  sample: ({ facing, targetBytes }) => takeSample(sceneFor(facing), targetBytes),
   chooser: chooser.capture,
   cancel: async () => null,
   killed({ facing }) {
@@ -32,11 +32,11 @@ const MODES = {
 };
 
 export const camera = {
-  capture: (options = {}) => MODES[phone.get().camera](options),
+  capture: (options) => MODES[phone.get().camera](options),
 
-  async recover() {
+  async recover({ targetBytes }) {
     const scene = phone.get().photoToRecover;
     phone.set({ photoToRecover: null });
-    return scene && takeSample(scene);
+    return scene && takeSample(scene, targetBytes);
   },
 };
