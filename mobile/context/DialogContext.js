@@ -22,7 +22,7 @@ function Messages({ layer }) {
   const { cover, dialogs, toast, layers } = useStore(store);
   if (layers.at(-1) !== layer) return null;
   if (cover) return cover;
-  const dialog = dialogs.find(({ blocking }) => blocking) ?? dialogs[0];
+  const [dialog] = dialogs;
   return (
     <>
       {toast && <Toast key={toast.id} {...toast} onHide={hideToast} />}

@@ -31,9 +31,6 @@ export function createMessages() {
       alert: ask,
       /** Also takes `cancelLabel`, and resolves to true or false. */
       confirm: (options) => ask({ ...options, cancellable: true }),
-      /** Its button calls `onConfirm` and closes nothing. Only the function that this returns takes it away. */
-      block: ({ onConfirm, ...options }) =>
-        add('dialogs', { ...options, blocking: true, onAnswer: (confirmed) => confirmed && onConfirm() }),
     },
   };
 }

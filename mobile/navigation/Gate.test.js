@@ -4,7 +4,8 @@ import { aCaptain, anOrder } from '../../test/doubles/records.js';
 import { happen, renderApp, tap, wait } from '../../test/doubles/renderApp.js';
 import { buildServices } from '../../test/doubles/startServices.js';
 import { Text } from '../components/ui/index.js';
-import { stageOf } from './stages.js';
+import { screens } from './declared.js';
+import { SIGNED_IN, stageOf } from './stages.js';
 
 const STORES = { androidStoreUrl: 'https://store.test/android', iosStoreUrl: 'https://store.test/ios' };
 const home = () => screen.queryByRole('tab', { name: 'Home' });
@@ -20,6 +21,10 @@ test.each([
   [{ status: 'suspended' }, 'working'],
 ])('a captain with %j is at the stage %s', (fields, stage) => {
   expect(stageOf(aCaptain(fields))).toBe(stage);
+});
+
+test('chat, the inbox and settings are open at every signed-in stage', () => {
+  for (const name of ['Chat', 'Inbox', 'Settings']) expect(screens[name].stages).toEqual(SIGNED_IN);
 });
 
 test('a first launch with no signal says so, and goes on by itself when signal comes', async () => {

@@ -10,11 +10,9 @@ export function Tabs() {
   const { t } = useTranslation('shell');
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {Object.entries(ICONS)
-        .filter(([name]) => tabs[name])
-        .map(([name, icon]) => (
-          <Tab.Screen key={name} name={name} component={tabs[name]} options={{ icon, title: t(`tabs.${name}`) }} />
-        ))}
+      {Object.entries(ICONS).map(([name, icon]) => (
+        <Tab.Screen key={name} name={name} component={tabs[name]} options={{ icon, title: t(`tabs.${name}`) }} />
+      ))}
     </Tab.Navigator>
   );
 }

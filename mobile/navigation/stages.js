@@ -8,9 +8,8 @@ export const FIRST_SCREEN = {
 };
 
 export const SIGNED_OUT = ['signedOut'];
-export const APPLYING = ['terms', 'profile', 'documents'];
 export const WORKING = ['working'];
-export const SIGNED_IN = [...APPLYING, ...WORKING];
+export const SIGNED_IN = ['terms', 'profile', 'documents', ...WORKING];
 
 /** The first step that a signed-in captain has not finished. */
 export function stageOf(captain) {

@@ -25,7 +25,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
             onPress={() => open(route, isActive)}
           >
             <Icon name={isActive ? icon : `${icon}-outline`} size={24} color={isActive ? 'accentIcon' : 'quiet'} />
-            <Text variant="tag" color={isActive ? 'text' : 'quiet'} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <Text variant="tag" color={isActive ? 'text' : 'quiet'} maxFontSizeMultiplier={1.3}>
               {title}
             </Text>
             <View style={[styles.dot, isActive && styles.activeDot]} />

@@ -1,3 +1,4 @@
+import { isValidElement } from 'react';
 import { makeStyles, useTheme } from '../../context/ThemeContext.js';
 import { Card } from './Card.js';
 import { IconTile } from './IconTile.js';
@@ -11,11 +12,12 @@ export function StatTile({ icon, tone = 'accent', label, egp, value, hint, flat,
   const { colors } = useTheme();
   const styles = useStyles();
   const tint = flat && [styles.flat, { backgroundColor: colors[tones[tone].wash] }];
+  const figure = isValidElement(value) ? value : <Text variant="heading">{value}</Text>;
   return (
     <Card style={[styles.tile, tint, style]} {...props}>
       {icon && <IconTile icon={icon} tone={tone} size={36} style={flat && styles.iconOnTint} />}
       <Column gap="xxs">
-        {egp === undefined ? <Text variant="heading">{value}</Text> : <Money egp={egp} variant={figureVariant(egp)} />}
+        {egp === undefined ? figure : <Money egp={egp} variant={figureVariant(egp)} />}
         <Text variant="small" color="quiet">
           {label}
         </Text>

@@ -2,14 +2,14 @@ import { useEffect, useEffectEvent } from 'react';
 import { useFormat } from '../../context/FormatContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useLive } from '../useAppData.js';
-import { useServerTime } from '../useCountdown.js';
+import { useToday } from '../useToday.js';
 
 /** Gives what reads Home again, and calls it when Cairo's date changes, since the day's figures then start over. */
 export function useHomeRefresh() {
   const { live, queries } = useServices();
   const { calendar } = useFormat();
   const readOn = useLive(({ updatedAt }) => updatedAt && calendar.dateOf(updatedAt));
-  const today = useServerTime(calendar.dateOf);
+  const today = useToday();
   const isFromAnotherDay = Boolean(readOn) && readOn !== today;
 
   const refresh = () => Promise.all([live.refresh(), queries.client.refetchQueries({ type: 'active' })]);

@@ -1,8 +1,8 @@
-import { breakMinutesLeft } from '@sekka/core/rules/breaks.js';
 import { useTranslation } from 'react-i18next';
 import { ActiveOrderCard } from '../../components/delivery/ActiveOrderCard.js';
 import { EmergencyButton } from '../../components/emergency/EmergencyButton.js';
 import { BreakCard } from '../../components/home/BreakCard.js';
+import { BreakTile } from '../../components/home/BreakTile.js';
 import { GreetingCapsule } from '../../components/home/GreetingCapsule.js';
 import { LocationProblem } from '../../components/home/LocationProblem.js';
 import { OfflineCard } from '../../components/home/OfflineCard.js';
@@ -12,10 +12,9 @@ import { TrainingBanner } from '../../components/home/TrainingBanner.js';
 import { InboxCapsule } from '../../components/inbox/InboxCapsule.js';
 import { PromotionsCarousel } from '../../components/promotions/PromotionsCarousel.js';
 import { NextShift } from '../../components/shifts/NextShift.js';
-import { Banner, Row, Screen, StatTile } from '../../components/ui/index.js';
+import { Banner, Row, Screen } from '../../components/ui/index.js';
 import { CashLimitWarning } from '../../components/wallet/CashLimit.js';
 import { TodayEarningsTile } from '../../components/wallet/TodayEarningsTile.js';
-import { useFormat } from '../../context/FormatContext.js';
 import { useExitGuard } from '../../hooks/home/useExitGuard.js';
 import { useHomeRefresh } from '../../hooks/home/useHomeRefresh.js';
 import { useAvailability, useCaptain, useHasNetwork } from '../../hooks/useAppData.js';
@@ -24,7 +23,6 @@ const WORK_CARDS = { offline: OfflineCard, online: OnlineCard, on_break: BreakCa
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation('home');
-  const format = useFormat();
   const captain = useCaptain();
   const availability = useAvailability();
   const hasNetwork = useHasNetwork();
@@ -57,7 +55,7 @@ export function HomeScreen({ navigation }) {
       <SavedDataLine />
       <Row gap="gap" align="stretch">
         <TodayEarningsTile onPress={() => navigation.navigate('Trips')} />
-        <StatTile icon="cafe" tone="info" label={t('break.tile')} value={format.minutes(breakMinutesLeft(captain))} />
+        <BreakTile captain={captain} />
       </Row>
       <NextShift />
       <PromotionsCarousel />
