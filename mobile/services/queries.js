@@ -2,7 +2,7 @@ import { MINUTE } from '@sekka/core/rules/time.js';
 import { QueryClient } from '@tanstack/query-core';
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/query-persist-client-core';
 import { ignore } from '../utils/ignore.js';
-import { persistenceFor } from './queryPersistence.js';
+import { firstPage, persistenceFor } from './queryPersistence.js';
 
 /** The cache of server data, kept per captain. A query's key starts with the name of its route. */
 export function createQueries({ adapters, connectivity, lifecycle, realtime }) {
@@ -26,6 +26,10 @@ export function createQueries({ adapters, connectivity, lifecycle, realtime }) {
     const filter = { predicate: ({ queryKey }) => routeNames.includes(queryKey[0]) };
     // A first load that is under way may have been read before the change.
     await client.cancelQueries(filter);
+    // Every page that is held would be read again, so a list that nobody is looking at keeps only its first.
+    for (const query of client.getQueryCache().findAll({ ...filter, type: 'inactive' })) {
+      if (query.state.data?.pageParams) query.setState({ data: firstPage(query.state.data) });
+    }
     await client.invalidateQueries(filter);
   }
 

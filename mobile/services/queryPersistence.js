@@ -4,7 +4,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 const FORMAT = 1;
 const KEPT_QUERIES = 40;
 
-const firstPage = (data) =>
+export const firstPage = (data) =>
   data.pageParams ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
 
 /** The newest queries, a page each, and their data alone: a failed refresh must not cost a screen its last copy. */

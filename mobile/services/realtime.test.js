@@ -78,6 +78,18 @@ describe('the socket', () => {
   });
 });
 
+test('a frame leaves a long list that is off screen with its first page, to be read again', async () => {
+  const { services, server } = await startServices();
+  const { client, refreshOn } = services.queries;
+  const key = ['listOrders', {}, 'pages'];
+  client.setQueryData(key, { pages: ['first', 'second'], pageParams: [null, 'next'] });
+  refreshOn('status', ['listOrders']);
+  server.change({});
+  await elapse();
+
+  expect(client.getQueryState(key)).toMatchObject({ isInvalidated: true, data: { pages: ['first'] } });
+});
+
 describe('connectivity', () => {
   test('is online when NetInfo says no but the server answers', async () => {
     const { services, phone } = await startServices();
