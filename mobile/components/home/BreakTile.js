@@ -5,12 +5,11 @@ import { StatTile, Text } from '../ui/index.js';
 /** Set like the money beside it: a large figure and a quiet unit. */
 export function BreakTile({ captain }) {
   const { t } = useTranslation('home');
-  const count = breakMinutesLeft(captain);
   const value = (
     <Text variant="headline">
-      {count}
+      {breakMinutesLeft(captain)}
       <Text dir={undefined} variant="label" color="quiet">
-        {` ${t('break.unit', { count })}`}
+        {` ${t('break.unit')}`}
       </Text>
     </Text>
   );
