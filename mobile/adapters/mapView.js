@@ -3,6 +3,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 const MAX_ZOOM = 16;
+/** Mapbox's logo and attribution must stay in view, above the controls that overlap the map's foot. */
+const CREDITS_BOTTOM = 26;
 
 function boundsOf(pins) {
   const lngs = pins.map((pin) => pin.lng);
@@ -39,6 +41,8 @@ export function createMapView({ mapboxToken }) {
       <MapView
         style={styles.map}
         styleURL={dark ? StyleURL.Dark : StyleURL.Street}
+        logoPosition={{ bottom: CREDITS_BOTTOM, left: 8 }}
+        attributionPosition={{ bottom: CREDITS_BOTTOM, right: 8 }}
         scaleBarEnabled={false}
         rotateEnabled={false}
         pitchEnabled={false}
