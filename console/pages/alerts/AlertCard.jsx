@@ -56,6 +56,11 @@ export function AlertCard({ alert, ...props }) {
           </Text>
         </Stack>
         <Group gap="xs">
+          {isEmergency && (
+            <Button variant="default" onClick={() => open(`/support?captain=${captainId}`)}>
+              {t('captains:chat')}
+            </Button>
+          )}
           {orderId && (
             <Button variant="default" onClick={() => open(`/orders/${orderId}`)}>
               {t('orders:open')}
