@@ -7,6 +7,7 @@ import { createApp } from './http/createApp.js';
 import { createDueWork } from './jobs/dueWork.js';
 import { createJobQueue } from './jobs/queue.js';
 import { composeFeatures } from './kernel/compose.js';
+import { createEachApart } from './kernel/eachApart.js';
 import { createEvents } from './kernel/events.js';
 import { createMetrics } from './kernel/metrics.js';
 import { createSecrets } from './kernel/secrets.js';
@@ -38,9 +39,10 @@ export function createServer({ db, clock, sms, mail, media, logger, options, ext
   const jobs = createJobQueue({ db, logger, metrics });
   const secrets = createSecrets({ secret: options.secret, clock });
   const events = createEvents();
+  const eachApart = createEachApart(logger);
   const { services, parts, merged } = composeFeatures(
     { ...features, ...extension.features },
-    { db, clock, sms, mail, fileStore: media, logger, options, bus, hub, jobs, metrics, secrets, events },
+    { db, clock, sms, mail, fileStore: media, logger, options, bus, hub, jobs, metrics, secrets, events, eachApart },
   );
 
   const access = createAccess(merged('authenticate'));

@@ -7,7 +7,7 @@ import { breakQueries } from './queries.js';
 
 const BATCH = 200;
 
-export function createBreakService({ db, clock, events, settings, captains, presence, notifications }) {
+export function createBreakService({ db, clock, eachApart, events, settings, captains, presence, notifications }) {
   const queries = breakQueries(db);
 
   /** Derived from the day's rows: Cairo has dates with no midnight, on which a reset job would never run. */
@@ -46,14 +46,14 @@ export function createBreakService({ db, clock, events, settings, captains, pres
 
     async endRunOut(now) {
       const runOut = await queries.runOut(now, BATCH);
-      for (const { id, captainId } of runOut) {
-        await captains.withLock(captainId, async (captain) => {
+      const done = await eachApart(runOut, ({ id, captainId }) =>
+        captains.withLock(captainId, async (captain) => {
           if ((await queries.running(captainId))?.id !== id) return;
           await presence.move(captain, 'online');
           await notifications.send({ captainId, kind: 'system', text: breakOver, link: { to: 'home' } });
-        });
-      }
-      return runOut.length;
+        }),
+      );
+      return done.length;
     },
   };
 }

@@ -11,7 +11,7 @@ const MOST_ROUNDS = 3;
 
 /** Decides who is offered what. It keeps nothing between runs, so any process may run it, or die, at any time. */
 export function createDispatcher(services, send) {
-  const { db, clock, metrics, settings } = services;
+  const { db, clock, eachApart, metrics, settings } = services;
   const queries = matchQueries(services);
   const latency = metrics.histogram('offer_latency_seconds', 'From an order being posted to its first offer');
   metrics.gauge('waiting_orders', 'Orders that no captain has accepted yet', queries.searchingCount);
@@ -68,7 +68,7 @@ export function createDispatcher(services, send) {
 
     /** For what no event announces: a wait that has passed, the end of maintenance, a process that died. */
     async sweep(now) {
-      for (const areaId of await queries.areasWaiting(searchStart(now))) await serve(areaId);
+      await eachApart(await queries.areasWaiting(searchStart(now)), serve);
     },
   };
 }

@@ -8,7 +8,7 @@ const BATCH = 200;
 
 /** An offer, from being sent to being answered, missed or withdrawn. */
 export function createDispatchService(services) {
-  const { db, clock, bus, events, hub, settings, captains, notifications, orders, presence } = services;
+  const { db, clock, bus, eachApart, events, hub, settings, captains, notifications, orders, presence } = services;
   const queries = offerQueries(db);
   const { wake, sweep } = createDispatcher(services, send);
 
@@ -98,12 +98,12 @@ export function createDispatchService(services) {
 
     async expireRunOut(now) {
       const runOut = await queries.runOut(now, BATCH);
-      for (const { id, captainId } of runOut) {
-        await captains.withLock(captainId, async (captain) => {
+      const done = await eachApart(runOut, ({ id, captainId }) =>
+        captains.withLock(captainId, async (captain) => {
           if (await expire({ id }, captain.areaId, { missed: true })) await checkStillThere(captain);
-        });
-      }
-      return runOut.length;
+        }),
+      );
+      return done.length;
     },
   };
 }

@@ -6,15 +6,14 @@ import { photoQueries } from './queries.js';
 
 const DELETE_BATCH = 200;
 
-export function createMediaService({ db, clock, events, fileStore, secrets, settings, audit }) {
+export function createMediaService({ db, clock, eachApart, events, fileStore, secrets, settings, audit }) {
   const queries = photoQueries(db);
   const usualEnd = () => new Date(clock.now().getTime() + settings.current().photoDays * DAY);
   const contentOf = async ({ key }) => ({ content: await fileStore.read(key).catch(storeFailed) });
 
   async function deleteExpired(now) {
     const keys = await queries.expiredKeys(now, DELETE_BATCH);
-    await Promise.all(keys.map((key) => fileStore.remove(key)));
-    return queries.delete(keys);
+    return queries.delete(await eachApart(keys, (key) => fileStore.remove(key)));
   }
 
   /** If the file store fails now, the next sweep deletes them. */

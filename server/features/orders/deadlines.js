@@ -7,7 +7,7 @@ const BATCH = 200;
 const NO_CAPTAIN = 'no_captain_found';
 
 /** Orders that nobody takes, and orders whose captain has gone silent. */
-export function createDeadlines({ db, settings, alerts, presence }, lifecycle, interventions) {
+export function createDeadlines({ db, eachApart, settings, alerts, presence }, lifecycle, interventions) {
   const queries = orderQueries(db);
 
   async function markStuck(order, kind, now) {
@@ -23,29 +23,29 @@ export function createDeadlines({ db, settings, alerts, presence }, lifecycle, i
       const alertBefore = addMinutes(now, -searchAlertMinutes);
       const cancelBefore = addMinutes(now, -searchCancelMinutes);
       const ids = await queries.overdue({ alertBefore, cancelBefore }, BATCH);
-      for (const id of ids) {
-        await lifecycle.withOrder(id, async ({ order }) => {
+      const done = await eachApart(ids, (id) =>
+        lifecycle.withOrder(id, async ({ order }) => {
           if (order.status !== 'offered') return;
           if (order.statusAt <= cancelBefore) await interventions.cancel(id, 'system', NO_CAPTAIN);
           else if (order.statusAt <= alertBefore && !order.stuckAt) await markStuck(order, 'order_unassigned', now);
-        });
-      }
-      return ids.length;
+        }),
+      );
+      return done.length;
     },
 
     /** The order stays with its captain, who may have paid and picked up with no signal. */
     async watchSilence(now) {
       const cutoff = addMinutes(now, -settings.current().silentAlertMinutes);
       const changed = await queries.silenceChanged(presence.positions.view(), cutoff, BATCH);
-      for (const seen of changed) {
-        await lifecycle.withOrder(seen.id, async ({ order }) => {
+      const done = await eachApart(changed, (seen) =>
+        lifecycle.withOrder(seen.id, async ({ order }) => {
           if (order.sequence !== seen.sequence || Boolean(order.stuckAt) !== Boolean(seen.stuckAt)) return;
           if (!order.stuckAt) return markStuck(order, 'order_silent', now);
           await lifecycle.amend(order, { stuckAt: null });
           await lifecycle.clearAlerts(order);
-        });
-      }
-      return changed.length;
+        }),
+      );
+      return done.length;
     },
   };
 }

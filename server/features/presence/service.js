@@ -14,7 +14,7 @@ function checkMayWork({ status, trainingPassed }) {
 }
 
 /** Availability. A function that takes a `captain` expects the row that `captains.withLock` gave. */
-export function createPresenceService({ db, clock, events, settings, areas, captains, notifications }) {
+export function createPresenceService({ db, clock, eachApart, events, settings, areas, captains, notifications }) {
   const positions = positionQueries(db);
   const spans = spanQueries(db);
   const trail = trailQueries(db);
@@ -79,14 +79,14 @@ export function createPresenceService({ db, clock, events, settings, areas, capt
       const { idleMinutes } = settings.current();
       const cutoff = addMinutes(now, -idleMinutes);
       const idle = await positions.idle(captains.view(), cutoff, IDLE_BATCH);
-      for (const { captainId, idleSince } of idle) {
-        await captains.withLock(captainId, async (captain) => {
+      const done = await eachApart(idle, ({ captainId, idleSince }) =>
+        captains.withLock(captainId, async (captain) => {
           if (captain.availability !== 'online' || captain.availabilitySince > cutoff) return;
           await move(captain, 'offline', addMinutes(idleSince, idleMinutes));
           await notifications.send({ captainId, kind: 'system', text: setOfflineForSilence, link: { to: 'home' } });
-        });
-      }
-      return idle.length;
+        }),
+      );
+      return done.length;
     },
   };
 }

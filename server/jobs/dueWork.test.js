@@ -1,0 +1,42 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { currentOffer, offerOf, postOrder, workingCaptain } from '../../test/support/orders.js';
+import { startTestServer } from '../../test/support/server.js';
+import { createLogger } from '../adapters/logger.js';
+
+const logged = [];
+const server = await startTestServer({ logger: createLogger('error', { write: (line) => logged.push(line) }) });
+after(server.stop);
+
+/** Makes a method fail whenever its first argument is `faulty`. */
+function failFor(t, owner, method, faulty) {
+  const real = owner[method];
+  const failing = (first, ...rest) =>
+    first === faulty ? Promise.reject(new Error('a faulty record')) : real(first, ...rest);
+  return t.mock.method(owner, method, failing).mock;
+}
+
+test('an offer that cannot be expired holds up no other, and is tried again', async (t) => {
+  const [faulty, sound] = [await workingCaptain(server), await workingCaptain(server)];
+  for (const captain of [faulty, sound]) await offerOf(captain, await postOrder(server, { at: captain.area.centre }));
+  const fault = failFor(t, server.services.captains, 'withLock', faulty.id);
+
+  await server.advance(31);
+  assert.equal(await currentOffer(server, sound), null);
+  assert.notEqual(await currentOffer(server, faulty), null);
+  assert.match(logged.join(), /a faulty record/);
+
+  fault.restore();
+  await server.advance(0);
+  assert.equal(await currentOffer(server, faulty), null);
+});
+
+test('a photo that the store will not delete keeps no other past its time', async (t) => {
+  const captain = await server.newCaptain();
+  const stuck = await captain.uploadPhoto();
+  await captain.uploadPhoto();
+  failFor(t, server.services.fileStore, 'remove', stuck);
+
+  await server.advance(91 * 86_400);
+  assert.deepEqual(await server.db('photos').pluck('key'), [stuck]);
+});
