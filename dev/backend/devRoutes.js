@@ -28,6 +28,7 @@ export const devRoutes = {
   }),
   devSignIn: route('post', '/dev/sign-in', { body: z.object({ phone: mobile }), response: SignedIn }),
   devMoveClock: route('post', '/dev/clock', {
+    ownIdempotency: true,
     body: z.union([z.object({ now: instantInput }), z.object({ advanceSeconds: z.number().min(0).max(1e9) })]),
     response: z.object({ now: instant }),
   }),
@@ -37,12 +38,18 @@ export const devRoutes = {
 const LATENESS_MS = 5000;
 
 export const devFeature = (runDueWork) => (services) => {
-  const { clock, sms, mail, auth, captains, sharedClock } = services;
+  const { clock, sms, mail, auth, captains, idempotency, sharedClock } = services;
 
-  async function moveClock({ now, advanceSeconds }) {
+  async function move({ body: { now, advanceSeconds } }) {
     const ms = now ? now - clock.now() : advanceSeconds * 1000;
     if (ms < -LATENESS_MS) throw new Refusal('invalid_request', { detail: 'The clock only moves forward.' });
     await sharedClock.advance(Math.max(0, Math.round(ms)));
+    return {};
+  }
+
+  /** The clock moves when its transaction commits, so the due work must run outside the one that remembers a key. */
+  async function moveClock(call) {
+    await (call.idempotencyKey ? idempotency.once('devMoveClock', call, move) : move(call));
     await runDueWork();
     return { now: clock.now() };
   }
@@ -55,7 +62,7 @@ export const devFeature = (runDueWork) => (services) => {
       devMakeCaptain: async ({ body }) =>
         auth.signIn(await (body.status === 'under_review' ? makeApplicant : makeCaptain)(services, body)),
       devSignIn: async ({ body }) => auth.signIn(found(await captains.findByPhone(body.phone))),
-      devMoveClock: ({ body }) => moveClock(body),
+      devMoveClock: moveClock,
     },
   };
 };

@@ -40,3 +40,14 @@ test('a photo that the store will not delete keeps no other past its time', asyn
   await server.advance(91 * 86_400);
   assert.deepEqual(await server.db('photos').pluck('key'), [stuck]);
 });
+
+test('moving the clock with an Idempotency-Key does the due work before it answers, and moves it once', async () => {
+  const captain = await workingCaptain(server);
+  await captain.api.startBreak({ body: { minutes: 60 } });
+  const move = () => server.api.devMoveClock({ body: { advanceSeconds: 3600 }, idempotencyKey: 'one hour' });
+
+  const { now } = await move();
+  assert.equal((await captain.api.getMe()).availability, 'online');
+  await move();
+  assert.ok(server.now() - new Date(now) < 3600_000);
+});
