@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { apiClient } from '../../../test/support/apiClient.js';
+import { eventually } from '../../../test/support/eventually.js';
 import { startTestServer } from '../../../test/support/server.js';
 import { createLogger } from '../../adapters/logger.js';
 
@@ -124,4 +125,29 @@ test('signing out ends the tokens, goes offline and erases the position', async 
   await assert.rejects(captain.api.getMe(), { status: 401 });
   assert.equal((await server.services.captains.get(captain.id)).availability, 'offline');
   assert.equal(await server.services.presence.positions.latest(captain.id), undefined);
+});
+
+test('a late copy of an old refresh that crosses the next one signs nobody out', async () => {
+  const { db } = server;
+  const captain = await server.newCaptain();
+  const old = captain.tokens.refreshToken;
+  const successor = (await refresh(old)).refreshToken;
+  const blocked = (count) =>
+    eventually(async () => {
+      await db.raw('select pg_stat_clear_snapshot()');
+      const waiting = await db('pgStatActivity').whereRaw("datname = current_database() and wait_event_type = 'Lock'");
+      assert.equal(waiting.length, count);
+    });
+
+  // Both have read their token by the time that the session is let go.
+  const [next, late] = await db.transaction(async () => {
+    await db('sessions').where({ captainId: captain.id }).forUpdate();
+    const first = refresh(successor);
+    await blocked(1);
+    const second = refresh(old).catch((error) => error);
+    await blocked(2);
+    return [first, second];
+  });
+  assert.equal((await late).status, 401);
+  assert.ok((await refresh((await next).refreshToken)).accessToken);
 });

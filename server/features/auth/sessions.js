@@ -53,6 +53,8 @@ export function createSessions({ db, clock, bus, hub, secrets, settings, captain
       db.transaction(async () => {
         const token = await queries.findToken(fingerprint(refreshToken), clock.now());
         const session = live(token && (await queries.lock(token.sessionId)));
+        // A successor may have been used while this waited, and going on would delete the token that the phone now holds.
+        if (!(await queries.findToken(token.hash, clock.now()))) throw new Refusal('unauthorized');
         await queries.keepOnlyTokenAndSuccessors(token);
         return issueTokens(session, token.hash);
       }),
