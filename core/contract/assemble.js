@@ -12,7 +12,7 @@ function collect(features, part) {
  * - method, path, summary, and `status` where success is not 200
  * - auth: 'open', 'captain', 'platform', 'operator' or 'staff'; a staff route lists its `roles` beside admin
  * - params, query, body: schemas of the request; `bodyBytes` raises the size limit; `uploadBytes` takes a file
- * - ownIdempotency: the handler deals with a repeat itself, because it waits on an outside service
+ * - ownIdempotency: the handler deals with a repeat itself, because it is too slow to hold a connection for
  * - response: the schema of the reply, or `produces`: its media type
  */
 export function assemble(features) {

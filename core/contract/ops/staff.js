@@ -33,6 +33,7 @@ export const routes = {
     path: '/ops/sign-in',
     auth: 'open',
     summary: 'Sign in as staff',
+    ownIdempotency: true,
     body: z.object({ email, password: knownPassword }),
     response: SignIn,
   },

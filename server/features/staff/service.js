@@ -1,5 +1,6 @@
 import { HOUR } from '@sekka/core/rules/time.js';
 import { addMinutes } from 'date-fns/addMinutes';
+import { createTurns } from '../../kernel/inTurn.js';
 import { Refusal, found } from '../../kernel/refusal.js';
 import { hashPassword, passwordMatches } from './passwords.js';
 import { staffQueries } from './queries.js';
@@ -8,6 +9,7 @@ const SIGN_IN = { tries: 5, lockMinutes: 15, lifetimeMs: 12 * HOUR };
 
 export function createStaffService({ db, clock, events, hub, secrets }) {
   const queries = staffQueries(db);
+  const inTurn = createTurns();
 
   const get = async (id) => found(await queries.find({ id }));
   const tokenFor = ({ id, session }) => secrets.signToken({ kind: 'staff', id, session }, SIGN_IN.lifetimeMs);
@@ -55,7 +57,8 @@ export function createStaffService({ db, clock, events, hub, secrets }) {
     view: queries.names,
 
     async signIn({ email, password }) {
-      const member = await checkPassword(email, password, 'wrong_password');
+      // A try counts until it proves right, so right ones that were judged side by side would use up the limit.
+      const member = await inTurn(email, () => checkPassword(email, password, 'wrong_password'));
       await events.emit('staff.signed_in', member);
       return signInOf(member);
     },

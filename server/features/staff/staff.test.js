@@ -19,6 +19,16 @@ async function signIn({ email }, password = OLD) {
 const change = ({ id }, body, admin = server.ops) => admin.opsUpdateStaff({ params: { id }, body });
 const socketOf = async (staff) => openSocket(server.url, await staff.token());
 
+test('right passwords sent at once all sign in, and of wrong ones five are judged', async () => {
+  const { member } = await server.newStaff('support');
+  async function refusalsOf(password) {
+    const outcomes = await Promise.allSettled(Array.from({ length: 7 }, () => signIn(member, password)));
+    return outcomes.flatMap(({ reason }) => reason?.code ?? []).sort();
+  }
+  assert.deepEqual(await refusalsOf(OLD), []);
+  assert.deepEqual(await refusalsOf(NEW), [...Array(2).fill('too_many_sign_ins'), ...Array(5).fill('wrong_password')]);
+});
+
 test('a new colleague signs in with their address in any case, and no answer or row holds the password', async () => {
   const body = { email: ' Mona@Sekka.Test ', name: 'منى', role: 'finance', password: NEW };
   const mona = await server.ops.opsCreateStaff({ body });
