@@ -25,9 +25,9 @@ export function createDeadlines({ db, clock, events, settings, orders, wallet },
       }),
 
     /** A booking with a trip still open waits for that trip. */
-    settle: (now) =>
+    settle: (now, where = {}) =>
       db.transaction(async () => {
-        const ended = await withProgress(await queries.lockEnded(now, orders.openView(), BATCH), now);
+        const ended = await withProgress(await queries.lockEnded(now, orders.openView(), BATCH).where(where), now);
         const statements = ended
           .filter(({ hasOpenTrip }) => !hasOpenTrip)
           .map((booking) => ({ ...booking, status: booking.checkedInAt ? 'completed' : 'no_show' }));
@@ -39,10 +39,10 @@ export function createDeadlines({ db, clock, events, settings, orders, wallet },
       }),
   };
 
-  // The statement of a shift that waited for its last trip follows that trip at once.
+  // A shift that waited for its last trip is paid together with that trip.
   events.on('order.status_changed', async ({ order: { closedAt, shiftBookingId } }) => {
     const booking = closedAt && shiftBookingId && (await queries.find({ id: shiftBookingId }));
-    if (booking?.endsAt <= clock.now()) db.afterCommit(() => deadlines.settle(clock.now()));
+    if (booking?.endsAt <= clock.now()) await deadlines.settle(clock.now(), { id: booking.id });
   });
 
   return deadlines;

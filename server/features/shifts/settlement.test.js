@@ -46,8 +46,9 @@ test('a trip accepted before the start does not count, and one still open at the
   assert.equal((await read(captain, booking)).status, 'checked_in');
 
   assert.equal((await stepTo(captain, order, 'delivered')).shiftBookingId, booking.id);
-  await server.advance(0);
   assert.deepEqual(await shiftRows(captain), [['bonus', 10]]);
+  const pay = server.db('walletTransactions').where({ orderId: order.id }).orWhere({ bookingId: booking.id });
+  assert.equal((await pay.distinct(server.db.raw('xmin::text'))).length, 1, 'One transaction pays both');
 });
 
 test('a return is a trip; a cancellation at the store is earnings but no trip', async () => {
