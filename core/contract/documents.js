@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { DOCUMENT_KINDS } from '../rules/documents.js';
 import { Captain } from './captain.js';
-import { id, instant, pageOf } from './fields.js';
+import { id, instant, pageOf, pageQuery } from './fields.js';
 import { fileKey } from './media.js';
 
 export const documentKind = z.enum(DOCUMENT_KINDS);
@@ -23,6 +23,7 @@ export const routes = {
     path: '/documents',
     auth: 'captain',
     summary: "The documents that the captain's vehicle needs",
+    query: pageQuery,
     response: pageOf(Document),
   },
   putDocument: {

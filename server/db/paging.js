@@ -2,6 +2,8 @@ import { Refusal } from '../kernel/refusal.js';
 
 const isDataException = (error) => error.code?.startsWith('22');
 
+const writeCursor = (values) => Buffer.from(JSON.stringify(values)).toString('base64url');
+
 function readCursor(cursor, length) {
   try {
     const values = JSON.parse(Buffer.from(cursor, 'base64url'));
@@ -29,9 +31,17 @@ export async function page(query, { cursor, limit }, { by = ['seq'], direction =
       throw cursor && isDataException(error) ? new Refusal('invalid_cursor') : error;
     });
   const items = rows.slice(0, limit);
-  const lastKey = () => JSON.stringify(by.map((column) => items.at(-1)[column.split('.').at(-1)]));
+  const lastKey = () => by.map((column) => items.at(-1)[column.split('.').at(-1)]);
   return {
     items: present ? items.map((row) => present(row)) : items,
-    nextCursor: rows.length > limit ? Buffer.from(lastKey()).toString('base64url') : null,
+    nextCursor: rows.length > limit ? writeCursor(lastKey()) : null,
   };
+}
+
+/** The same for a short list that is already in memory, in which the field `by` is unique. */
+export function pageOfList(records, { cursor, limit }, by) {
+  const start = cursor ? records.findIndex((record) => writeCursor([record[by]]) === cursor) + 1 : 0;
+  if (cursor && !start) throw new Refusal('invalid_cursor');
+  const items = records.slice(start, start + limit);
+  return { items, nextCursor: start + limit < records.length ? writeCursor([items.at(-1)[by]]) : null };
 }

@@ -121,3 +121,13 @@ test('in whatever order the captain and staff act, nobody is approved without ev
   await fc.assert(holds, { seed: 3, numRuns: 8 });
   assert.ok(approvals > 0);
 });
+
+test('documents page like any other list', async () => {
+  const captain = await server.newCaptain();
+  const list = (query) => captain.api.listDocuments({ query });
+  const first = await list({ limit: 2 });
+  const second = await list({ limit: 2, cursor: first.nextCursor });
+  assert.deepEqual([...first.items, ...second.items], await documentsOf(captain));
+  assert.equal(second.nextCursor, null);
+  await assert.rejects(list({ cursor: 'nonsense' }), { status: 400, code: 'invalid_cursor' });
+});

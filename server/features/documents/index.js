@@ -1,3 +1,4 @@
+import { pageOfList } from '../../db/paging.js';
 import { createDocumentService } from './service.js';
 
 export function documents(services) {
@@ -5,7 +6,7 @@ export function documents(services) {
   return {
     service,
     routes: {
-      listDocuments: async ({ caller }) => ({ items: await service.asSeenBy(caller.id), nextCursor: null }),
+      listDocuments: async ({ caller, query }) => pageOfList(await service.asSeenBy(caller.id), query, 'kind'),
       putDocument: ({ caller, params, body }) => service.put(caller.id, params.kind, body.fileKey),
     },
   };
