@@ -10,7 +10,7 @@ const tooLarge = (bytes) =>
 const MULTIPART_OVERHEAD = 16 * 1024;
 
 function jsonReader(limit) {
-  const read = promisify(express.json({ limit, type: () => true }));
+  const read = promisify(express.json({ limit, strict: false, type: () => true }));
   return (request, response) =>
     read(request, response).catch((error) => {
       throw error.type === 'entity.too.large' ? tooLarge(limit) : new Refusal('malformed_json');

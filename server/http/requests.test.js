@@ -15,6 +15,15 @@ async function refusalOf(path, options) {
   return [response.status, error.code];
 }
 
+test('a blank query value and a body of null each mean none', async () => {
+  const { api, tokens } = await server.newCaptain();
+  assert.deepEqual((await api.listTransactions({ query: { type: '', limit: '', cursor: '' } })).items, []);
+
+  const post = (body) => ({ method: 'POST', body, headers: { authorization: `Bearer ${tokens.accessToken}` } });
+  assert.equal((await fetch(`${server.url}/notifications/read`, post('null'))).status, 200);
+  assert.deepEqual(await refusalOf('/notifications/read', post('7')), [400, 'invalid_request']);
+});
+
 test('a request that cannot be read gets a clear refusal, and the server stays up', async () => {
   const post = (body) => refusalOf('/auth/otp', { method: 'POST', body });
   assert.deepEqual(await post('{"phone":'), [400, 'malformed_json']);

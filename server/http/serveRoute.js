@@ -6,6 +6,9 @@ import { validate } from '../kernel/validate.js';
 import { languageOf } from './language.js';
 import { bodyReaderFor } from './readBody.js';
 
+/** `?type=` is how forms and many clients say that there is no filter. */
+const withoutBlanks = (query) => Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
 /** What a route with `produces` returns: `{ content, status?, headers?, filename? }`. */
 async function sendContent(response, type, { content, status = 200, headers = {}, filename }) {
   if (filename) response.attachment(filename);
@@ -46,7 +49,7 @@ export function serveRoute(name, route, handle, { access, db, events, idempotenc
       caller,
       language,
       params,
-      query: route.query && validate(route.query, request.query, language),
+      query: route.query && validate(route.query, withoutBlanks(request.query), language),
       body: route.body && validate(route.body, request.body ?? {}, language),
       file: request.file?.buffer,
       headers: request.headers,
