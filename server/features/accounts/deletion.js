@@ -3,12 +3,12 @@ import { Refusal } from '../../kernel/refusal.js';
 
 const NO_IDENTITY = { phone: null, name: null, statusReason: null, deletionRequestedAt: null };
 
-export function createDeletion({ clock, events, captains, alerts, wallet }, standing) {
+export function createDeletion({ clock, events, captains, alerts, wallet }) {
   const closeAlert = (captainId) => alerts.resolve(['deletion_request'], { captainId });
 
   return {
     request: (captainId) =>
-      standing.withAccount(captainId, async (captain) => {
+      captains.withAccount(captainId, async (captain) => {
         if (captain.deletionRequestedAt) return captain;
         const now = clock.now();
         await alerts.raise({ kind: 'deletion_request', key: `deletion:${captainId}:${now.getTime()}`, captainId });
@@ -16,14 +16,14 @@ export function createDeletion({ clock, events, captains, alerts, wallet }, stan
       }),
 
     withdraw: (captainId) =>
-      standing.withAccount(captainId, async () => {
+      captains.withAccount(captainId, async () => {
         await closeAlert(captainId);
         return captains.update(captainId, { deletionRequestedAt: null });
       }),
 
     /** The row stays, with no identity: its id is the pseudonym under which the ledger is kept. */
     complete: (captainId) =>
-      standing.withAccount(captainId, async (captain) => {
+      captains.withAccount(captainId, async (captain) => {
         if (!captain.deletionRequestedAt) throw new Refusal('deletion_not_requested');
         await events.emit('captain.erasing', { captain });
         // Read last, so that it counts anything that a listener has just settled.

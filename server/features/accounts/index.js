@@ -7,7 +7,7 @@ export function accounts(services) {
   const { documents, me } = services;
   const standing = createStanding(services);
   const applications = createApplications(services, standing);
-  const deletion = createDeletion(services, standing);
+  const deletion = createDeletion(services);
   const directory = createDirectory(services);
   const asFile = ({ id }) => directory.get(id);
   const withDocuments = async (captain) => ({ ...captain, documents: await documents.of(captain) });

@@ -4,15 +4,9 @@ import * as messages from './messages.js';
 
 /** What operations decides about a captain. */
 export function createStanding({ events, captains, documents, presence, notifications }) {
-  const withAccount = (captainId, work) =>
-    captains.withLock(captainId, (captain) => {
-      if (captain.erasedAt) throw new Refusal('captain_erased');
-      return work(captain);
-    });
-
   /** Runs `work` on the locked captain, if the status is still the one that staff were looking at. */
   const whileIn = (status, captainId, work) =>
-    withAccount(captainId, (captain) => {
+    captains.withAccount(captainId, (captain) => {
       if (captain.status !== status) throw new Refusal('captain_status_changed');
       return work(captain);
     });
@@ -32,7 +26,6 @@ export function createStanding({ events, captains, documents, presence, notifica
   }
 
   return {
-    withAccount,
     whileIn,
     change,
 
@@ -45,7 +38,7 @@ export function createStanding({ events, captains, documents, presence, notifica
       whileIn('suspended', captainId, (captain) => change(captain, { status: 'approved', text: messages.reinstated })),
 
     correct: (captainId, changes) =>
-      withAccount(captainId, async (before) => {
+      captains.withAccount(captainId, async (before) => {
         const captain = await captains.update(captainId, changes);
         if (captain.vehicleType === before.vehicleType || isApplying(captain)) return captain;
         if (captain.availability === 'on_delivery') throw new Refusal('captain_on_delivery');

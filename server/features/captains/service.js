@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { found } from '../../kernel/refusal.js';
+import { Refusal, found } from '../../kernel/refusal.js';
 import { captainQueries } from './queries.js';
 import { searchQuery, searchWords } from './search.js';
 
@@ -15,6 +15,8 @@ export function createCaptainService({ db, clock, bus }) {
   const announce = (id) => bus.publishSoon('captain.changed', id);
 
   const index = (captain) => queries.index(captain, searchWords(captain));
+
+  const withLock = (id, work) => db.transaction(async () => work(found(await queries.lock(id))));
 
   async function create(fields) {
     const now = clock.now();
@@ -42,7 +44,14 @@ export function createCaptainService({ db, clock, bus }) {
     matching: (typed) => queries.matching(searchQuery(typed)),
 
     /** Runs `work` in a transaction that holds the captain's row. Lock the captain before any record of theirs. */
-    withLock: (id, work) => db.transaction(async () => work(found(await queries.lock(id)))),
+    withLock,
+
+    /** The same for work that stores money or anything personal, neither of which a deleted account may gain. */
+    withAccount: (id, work) =>
+      withLock(id, (captain) => {
+        if (captain.erasedAt) throw new Refusal('captain_erased');
+        return work(captain);
+      }),
 
     async update(id, changes) {
       const captain = await queries.update(id, changes);

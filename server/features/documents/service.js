@@ -36,7 +36,7 @@ export function createDocumentService({ db, clock, events, captains, media }) {
     },
 
     put: (captainId, kind, fileKey) =>
-      captains.withLock(captainId, async (captain) => {
+      captains.withAccount(captainId, async (captain) => {
         const current = (await of(captain)).find((document) => document.kind === kind);
         if (!current) throw new Refusal('document_not_needed');
         if (current.fileKey === fileKey) {

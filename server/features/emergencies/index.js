@@ -7,7 +7,7 @@ export function emergencies({ captains, orders, support }) {
   }
 
   const raise = (captainId, { orderId, ...circumstances }) =>
-    captains.withLock(captainId, async (captain) => {
+    captains.withAccount(captainId, async (captain) => {
       const order = await orderOf(captainId, orderId);
       const ticket = { ...circumstances, category: 'emergency', orderId: order?.id, about: { order } };
       return support.openTicket(captain, ticket);

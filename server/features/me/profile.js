@@ -17,7 +17,7 @@ export function createProfile({ events, areas, captains }) {
 
   return {
     update: (captainId, changes) =>
-      captains.withLock(captainId, async (captain) => {
+      captains.withAccount(captainId, async (captain) => {
         const { vehicleType, areaId } = { ...captain, ...changes };
         if (vehicleType !== captain.vehicleType && !STILL_APPLYING.includes(captain.status)) {
           throw new Refusal('vehicle_locked');

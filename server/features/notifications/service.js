@@ -16,8 +16,9 @@ export function createNotificationService({ db, clock, events, hub, captains }) 
       const notices = [oneOrMany].flat();
       if (!notices.length) return;
       const ids = notices.map(({ captainId }) => captainId);
-      const readers = await captains.byIds(ids, ['language']);
-      for (const row of await queries.insert(notices, clock.now())) {
+      const readers = await captains.byIds(ids, ['language', 'erasedAt']);
+      const readable = notices.filter(({ captainId }) => !readers.get(captainId).erasedAt);
+      for (const row of await queries.insert(readable, clock.now())) {
         hub.toCaptain(row.captainId, 'notification', inLanguage(row, readers.get(row.captainId).language));
       }
     },

@@ -18,7 +18,8 @@ export function createCashDifferences({ db, clock, captains }, lifecycle) {
     /** `status` is 'released' or 'upheld'. */
     async decide(id, status) {
       const { captainId } = found(await queries.find(id));
-      return captains.withLock(captainId, async () => {
+      const holding = status === 'released' ? captains.withAccount : captains.withLock;
+      return holding(captainId, async () => {
         const before = await queries.find(id);
         if (before.status === status) return present(before);
         if (before.status === 'released') throw new Refusal('shortfall_released');

@@ -68,7 +68,7 @@ export function createInterventions({ db, clock, settings, captains, presence },
   }
 
   const settle = (id, { captainId, stage: status, cashEgp, reason }) =>
-    captains.withLock(captainId, async (captain) => {
+    captains.withAccount(captainId, async (captain) => {
       const order = await lifecycle.lock(id);
       const entries = await timeline.list({ orderId: id, captainId });
       const standing = standingOf(entries);

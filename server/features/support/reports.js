@@ -21,7 +21,7 @@ export function createReports({ events, captains, media, orders, wallet }, ticke
 
   return {
     create: (captainId, report) =>
-      captains.withLock(captainId, async (captain) => {
+      captains.withAccount(captainId, async (captain) => {
         const { transactionId, photoKey } = report;
         const transaction = transactionId ? await wallet.transactionOf(captainId, transactionId) : undefined;
         const orderId = report.orderId ?? transaction?.orderId;

@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import { Refusal } from '../../kernel/refusal.js';
 import { methodChanged } from './messages.js';
 import { presentMethod } from './present.js';
 import { methodQueries } from './queries.js';
@@ -13,8 +12,7 @@ export function createPayoutMethods({ db, captains, notifications, wallet }) {
     },
 
     set: (captainId, { kind, handle, iban, bankName }) =>
-      captains.withLock(captainId, async ({ erasedAt }) => {
-        if (erasedAt) throw new Refusal('unauthorized');
+      captains.withAccount(captainId, async () => {
         const method = { captainId, kind, account: handle ?? iban, bankName: bankName || null };
         if (!isDeepStrictEqual(method, await methods.find(captainId))) {
           await methods.save(method);
