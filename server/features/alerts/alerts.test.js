@@ -48,3 +48,11 @@ test('mail goes to the addresses in settings, with a link and nothing personal',
   });
   assert.doesNotMatch(JSON.stringify(mails), new RegExp(`Omar|${captain.phone.slice(3)}`));
 });
+
+test('a closed alert forgets where the captain was', async () => {
+  const { id: captainId } = await server.newCaptain();
+  await server.services.alerts.raise({ kind: 'order_silent', key: 'placed', captainId, lat: 30.05, lng: 31.34 });
+  const open = (await support.opsListAlerts()).items.find((alert) => alert.captainId === captainId);
+  const closed = await support.opsResolveAlert({ params: open });
+  assert.deepEqual([open.lat, closed.lat, closed.lng], [30.05, null, null]);
+});

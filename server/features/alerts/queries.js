@@ -1,5 +1,8 @@
 import { page } from '../../db/paging.js';
 
+// Where a captain was is kept only while someone has to act on it.
+const NO_POSITION = { lat: null, lng: null };
+
 export function alertQueries(db) {
   const open = (kinds) => db('alerts').whereNull('resolvedAt').whereIn('kind', kinds);
   return {
@@ -7,7 +10,10 @@ export function alertQueries(db) {
     find: (id, kinds) => db('alerts').where({ id }).whereIn('kind', kinds).first(),
     listOpen: (kinds, paging) => page(open(kinds), paging, { by: ['urgency', 'seq'], direction: 'asc' }),
     insert: async (alert) => (await db('alerts').insert(alert, '*').onConflict('key').ignore())[0],
-    resolve: (kinds, where, resolvedAt) => open(kinds).where(where).update({ resolvedAt }, '*'),
-    erasePositions: (captainId) => db('alerts').where({ captainId }).update({ lat: null, lng: null }),
+    resolve: (kinds, where, resolvedAt) =>
+      open(kinds)
+        .where(where)
+        .update({ ...NO_POSITION, resolvedAt }, '*'),
+    erasePositions: (captainId) => db('alerts').where({ captainId }).update(NO_POSITION),
   };
 }
