@@ -71,5 +71,6 @@ export const settings = {
     refreshTokenDays: { label: 'الخروج بعد عدم استخدام', hint: 'بعدها الكابتن بيحتاج كود جديد.' },
     trailDays: { label: 'مدة حفظ خط السير', hint: 'خط سير كل توصيلة.' },
     photoDays: { label: 'مدة حفظ صور التوصيل', hint: 'الأوراق بتفضل لحد ما الحساب يتمسح.' },
+    notificationDays: { label: 'مدة حفظ الإشعارات', hint: 'المشاوير وحركات المحفظة بتفضل على طول.' },
   },
 };

@@ -83,5 +83,6 @@ export const settings = {
     refreshTokenDays: { label: 'Sign out when unused for', hint: 'Then the captain needs a new code.' },
     trailDays: { label: 'Keep trails for', hint: 'The path of each delivery.' },
     photoDays: { label: 'Keep delivery photos for', hint: 'Documents stay until the account is deleted.' },
+    notificationDays: { label: 'Keep notifications for', hint: 'Trips and wallet rows always stay.' },
   },
 };

@@ -36,5 +36,6 @@ export const GROUPS = {
     refreshTokenDays: 'days',
     trailDays: 'days',
     photoDays: 'days',
+    notificationDays: 'days',
   },
 };

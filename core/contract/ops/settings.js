@@ -68,6 +68,7 @@ const SETTINGS = {
   refreshTokenDays: [count(1, 365), 60],
   trailDays: [count(1, 365), 30],
   photoDays: [count(1, 3650), 90],
+  notificationDays: [count(1, 3650), 180],
 
   alertEmails: [z.array(z.email()).max(20), []],
 };

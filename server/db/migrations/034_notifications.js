@@ -13,6 +13,7 @@ export const up = (knex) =>
     );
     create index on notifications (captain_id, seq);
     create index on notifications (captain_id) where not read;
+    create index on notifications (created_at);
   `);
 
 export const down = (knex) => knex.raw('drop table notifications');

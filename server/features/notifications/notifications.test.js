@@ -40,3 +40,14 @@ test('the inbox pages, catches up, counts as far as a badge shows, and is read o
   assert.deepEqual(await captain.api.readNotifications({ body }), { unreadCount: 99 });
   assert.deepEqual(await captain.api.readNotifications(), { unreadCount: 0 });
 });
+
+test('a notification is kept for 180 days', async () => {
+  const captain = await server.newCaptain();
+  const kept = async () => (await server.db('notifications').where({ captainId: captain.id })).length;
+  await send(captain, 2);
+  await server.advance(179 * 86_400);
+  await send(captain, 1);
+  assert.equal(await kept(), 3);
+  await server.advance(2 * 86_400);
+  assert.equal(await kept(), 1);
+});

@@ -1,4 +1,5 @@
 import { countForBadge, feedPage } from '../../db/feeds.js';
+import { deleteBefore } from '../../db/retention.js';
 
 export function notificationQueries(db) {
   const unread = (captainId) => db('notifications').where({ captainId }).whereRaw('not read');
@@ -20,6 +21,7 @@ export function notificationQueries(db) {
         .update({ read: true }),
 
     unreadCount: (captainId) => countForBadge(db, unread(captainId)),
+    deleteBefore: (time) => deleteBefore(db, 'notifications', 'createdAt', time),
     deleteAll: (captainId) => db('notifications').where({ captainId }).delete(),
   };
 }

@@ -1,8 +1,9 @@
+import { DAY } from '@sekka/core/rules/time.js';
 import { notificationQueries } from './queries.js';
 
 const inLanguage = (row, language) => ({ ...row, ...row.text[language] });
 
-export function createNotificationService({ db, clock, events, hub, captains }) {
+export function createNotificationService({ db, clock, events, hub, settings, captains }) {
   const queries = notificationQueries(db);
 
   events.on('captain.erasing', ({ captain }) => queries.deleteAll(captain.id));
@@ -22,6 +23,8 @@ export function createNotificationService({ db, clock, events, hub, captains }) 
         hub.toCaptain(row.captainId, 'notification', inLanguage(row, readers.get(row.captainId).language));
       }
     },
+
+    deleteOld: (now) => queries.deleteBefore(new Date(now - settings.current().notificationDays * DAY)),
 
     async inbox(captainId, paging) {
       const { language } = await captains.get(captainId);

@@ -1,3 +1,5 @@
+import { deleteBefore } from '../../db/retention.js';
+
 // About 10 m.
 const GPS_JITTER_DEGREES = 0.0001;
 
@@ -52,10 +54,7 @@ export const trailQueries = (db) => ({
     ),
   stop: (captainId) => db('positions').where({ captainId }).update({ orderId: null }).prepared(),
   erase: (captainId, orderIds) => db('trailPoints').where({ captainId }).whereIn('orderId', orderIds).delete(),
-  deleteBefore: (time, limit) =>
-    db('trailPoints')
-      .whereRaw('ctid = any(array(select ctid from trail_points where seen_at < ? limit ?))', [time, limit])
-      .delete(),
+  deleteBefore: (time) => deleteBefore(db, 'trailPoints', 'seenAt', time),
 });
 
 export const spanQueries = (db) => ({

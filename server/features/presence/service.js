@@ -5,7 +5,6 @@ import { setOfflineForSilence } from './messages.js';
 import { positionQueries, spanQueries, trailQueries } from './queries.js';
 
 const IDLE_BATCH = 200;
-const TRAIL_BATCH = 50_000;
 
 function checkMayWork({ status, trainingPassed }) {
   if (status === 'suspended') throw new Refusal('suspended');
@@ -70,7 +69,7 @@ export function createPresenceService({ db, clock, eachApart, events, settings, 
 
     trailOf: trail.of,
     eraseTrails: trail.erase,
-    deleteOldTrails: (now) => trail.deleteBefore(new Date(now - settings.current().trailDays * DAY), TRAIL_BATCH),
+    deleteOldTrails: (now) => trail.deleteBefore(new Date(now - settings.current().trailDays * DAY)),
 
     /** For each `{ captainId, from, to }`, the milliseconds not spent offline. `to` must not be in the future. */
     onlineMs: spans.onlineMs,
