@@ -43,3 +43,6 @@ export const searchKey = (text) =>
     .replace(/ة/g, 'ه')
     .replace(/ى/g, 'ي')
     .replace(/[\s-]+/g, ' ');
+
+/** The words of a text as search compares them: letters and digits only. */
+export const wordsOf = (text) => searchKey(text).match(/[\p{L}\p{N}]+/gu) ?? [];

@@ -1,6 +1,5 @@
-import { compact, searchKey } from '@sekka/core/rules/typing.js';
+import { compact, wordsOf } from '@sekka/core/rules/typing.js';
 
-const wordsOf = (text) => searchKey(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 const endingsOf = (digits) => Array.from(digits.slice(2), (_, start) => digits.slice(start));
 const startsWith = (word) => `'${word}':*`;
 

@@ -1,6 +1,5 @@
+import { isApplying } from '@sekka/core/rules/documents.js';
 import { Refusal } from '../../kernel/refusal.js';
-
-const STILL_APPLYING = ['pending_docs', 'rejected'];
 
 export function createProfile({ events, areas, captains }) {
   /** Listeners of `captain.area_changing` may refuse the move. */
@@ -19,7 +18,7 @@ export function createProfile({ events, areas, captains }) {
     update: (captainId, changes) =>
       captains.withAccount(captainId, async (captain) => {
         const { vehicleType, areaId } = { ...captain, ...changes };
-        if (vehicleType !== captain.vehicleType && !STILL_APPLYING.includes(captain.status)) {
+        if (vehicleType !== captain.vehicleType && !isApplying(captain)) {
           throw new Refusal('vehicle_locked');
         }
         const place = areaId && (await placeIn(captain, areaId, changes.governorateId));

@@ -1,7 +1,5 @@
 import { id as uuid } from '@sekka/core/contract/fields.js';
-import { parsePhone, searchKey, tidy } from '@sekka/core/rules/typing.js';
-
-const wordsOf = (text) => searchKey(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+import { parsePhone, tidy, wordsOf } from '@sekka/core/rules/typing.js';
 
 /** What an order is found by. */
 export const searchWordsOf = ({ externalId, storeName, customerPhone }) =>
