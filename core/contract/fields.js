@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../rules/limits.js';
 import { toEgp, toPiastres } from '../rules/money.js';
-import { parseMobile, parsePhone } from '../rules/typing.js';
+import { parseAnyPhone, parseMobile, parsePhone } from '../rules/typing.js';
 
 /** The fields that schemas are built from. An issue whose message is an error code is shown as that error's text. */
 
@@ -50,6 +50,7 @@ export const typed = (parse, errorCode) =>
 
 export const mobile = typed(parseMobile, 'invalid_phone');
 export const phone = typed(parsePhone, 'invalid_phone');
+export const anyPhone = typed(parseAnyPhone, 'invalid_phone');
 
 export const byId = z.object({ id });
 export const done = z.object({ ok: z.literal(true) }).default({ ok: true });

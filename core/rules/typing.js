@@ -31,6 +31,12 @@ export function parsePhone(text) {
   return parseMobile(text) ?? (/^(?:[2-9]\d{7,8}|1[35]\d{6,7})$/.test(national) ? `+20${national}` : null);
 }
 
+/** The same, or a number of another country with its + or 00, as a visitor has. */
+export function parseAnyPhone(text) {
+  const abroad = /^(?:\+|00)(?!20)([1-9]\d{7,14})$/.exec(compact(text));
+  return abroad ? `+${abroad[1]}` : parsePhone(text);
+}
+
 /** +201012345678 as people write it: 010 1234 5678. */
 export const formatMobile = (e164) => e164.replace(/^\+20(1\d)(\d{4})(\d{4})$/, '0$1 $2 $3');
 

@@ -1,6 +1,18 @@
 import * as z from 'zod';
 import { LIMITS } from '../../rules/limits.js';
-import { byId, egpInput, id, instant, latitude, longitude, note, optionalText, phone, text } from '../fields.js';
+import {
+  anyPhone,
+  byId,
+  egpInput,
+  id,
+  instant,
+  latitude,
+  longitude,
+  note,
+  optionalText,
+  phone,
+  text,
+} from '../fields.js';
 import { Order } from '../orders.js';
 
 /** Left out, null and blank all mean that there is none. */
@@ -8,7 +20,7 @@ const orNone = (field) =>
   z.preprocess((value) => (typeof value === 'string' && !value.trim() ? null : value), field.nullable()).default(null);
 
 export const NewOrder = z.object({
-  externalId: text(100),
+  externalId: z.preprocess((value) => (Number.isSafeInteger(value) ? String(value) : value), text(100)),
   storeName: text(200),
   storeAddress: orNone(optionalText(500)),
   storePhone: orNone(phone),
@@ -18,7 +30,7 @@ export const NewOrder = z.object({
   dropLng: longitude,
   dropAddress: text(500),
   dropNote: orNone(note),
-  customerPhone: phone,
+  customerPhone: anyPhone,
   distanceKm: z.number().min(0).max(2000),
   earningEgp: egpInput,
   cashToStoreEgp: egpInput,

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import {
   acceptedOrder,
+  cancelOrder,
   currentOffer,
   orderBody,
   postOrder,
@@ -16,6 +17,14 @@ after(server.stop);
 const read = (params) => server.platform.platformGetOrder({ params });
 const alertsOf = async ({ id }) =>
   (await server.ops.opsListAlerts()).items.filter(({ orderId }) => orderId === id).map(({ kind }) => kind);
+
+test("an order may have a whole number as its id, and a visitor's phone", async () => {
+  const order = await postOrder(server, { externalId: 70_001, customerPhone: '0044 7700 900123' });
+  assert.deepEqual([order.externalId, order.customerPhone], ['70001', '+447700900123']);
+  assert.equal((await postOrder(server, { externalId: '70001', customerPhone: '+447700900123' })).id, order.id);
+  await assert.rejects(postOrder(server, { customerPhone: '+20101234567' }), { code: 'invalid_phone' });
+  await cancelOrder(server, order);
+});
 
 test('one externalId gives one order, also when sent at once, and refuses another body', async () => {
   const body = orderBody();

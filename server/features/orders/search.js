@@ -1,5 +1,5 @@
 import { id as uuid } from '@sekka/core/contract/fields.js';
-import { parsePhone, tidy, wordsOf } from '@sekka/core/rules/typing.js';
+import { parseAnyPhone, tidy, wordsOf } from '@sekka/core/rules/typing.js';
 
 /** What an order is found by. */
 export const searchWordsOf = ({ externalId, storeName, customerPhone }) =>
@@ -10,6 +10,6 @@ export function searchFor(text) {
   if (!text) return {};
   if (uuid.safeParse(tidy(text)).success) return { id: tidy(text) };
   const beginnings = wordsOf(text).map((word) => `${word}:*`);
-  const alternatives = [beginnings.join(' & '), ...wordsOf(parsePhone(text) ?? '')];
+  const alternatives = [beginnings.join(' & '), ...wordsOf(parseAnyPhone(text) ?? '')];
   return { words: alternatives.join(' | ') };
 }
