@@ -11,6 +11,7 @@ function collect(features, part) {
  * Joins feature modules into one contract. A route has:
  * - method, path, summary, and `status` where success is not 200
  * - auth: 'open', 'captain', 'platform', 'operator' or 'staff'; a staff route lists its `roles` beside admin
+ * - unlimited: an open route that is not counted against its address
  * - params, query, body: schemas of the request; `bodyBytes` raises the size limit; `uploadBytes` takes a file
  * - ownIdempotency: the handler deals with a repeat itself, because it is too slow to hold a connection for
  * - response: the schema of the reply, or `produces`: its media type

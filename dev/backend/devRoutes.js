@@ -7,7 +7,14 @@ import { PLATFORM_KEY, STAFF_LOGIN, TEST_CAPTAINS } from './logins.js';
 import { makeApplicant } from './makeApplicant.js';
 import { makeCaptain } from './makeCaptain.js';
 
-const route = (method, path, shapes) => ({ method, path, auth: 'open', response: z.looseObject({}), ...shapes });
+const route = (method, path, shapes) => ({
+  method,
+  path,
+  auth: 'open',
+  unlimited: true,
+  response: z.looseObject({}),
+  ...shapes,
+});
 
 const CHOSEN_FIELDS = {
   name: true,

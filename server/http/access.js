@@ -24,7 +24,7 @@ export function createAccess(authenticate) {
 
   return {
     async forRoute(route, request) {
-      if (route.auth === 'open') return count('address', request.ip).then(() => null);
+      if (route.auth === 'open') return route.unlimited ? null : count('address', request.ip).then(() => null);
       const caller = await identify(route.auth, bearerOf(request));
       if (route.auth === 'staff' && !hasRole(caller, route.roles)) throw new Refusal('forbidden');
       return caller;

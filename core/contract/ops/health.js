@@ -1,7 +1,14 @@
 import { done } from '../fields.js';
 
 export const routes = {
-  getHealth: { method: 'get', path: '/healthz', auth: 'open', summary: 'The process is up', response: done },
+  getHealth: {
+    method: 'get',
+    path: '/healthz',
+    auth: 'open',
+    unlimited: true,
+    summary: 'The process is up',
+    response: done,
+  },
   getReadiness: {
     method: 'get',
     path: '/readyz',
