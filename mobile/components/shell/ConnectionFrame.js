@@ -1,19 +1,25 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  SafeAreaFrameContext,
+  SafeAreaInsetsContext,
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { makeStyles } from '../../context/ThemeContext.js';
 import { useHasNetwork } from '../../hooks/useAppData.js';
 import { Icon, Row, Text } from '../ui/index.js';
 import { StopSharingButton } from './StopSharingButton.js';
 
-/** Puts the no-network banner above every screen. While it shows, it takes the status bar's inset from them. */
+/** Puts the no-network banner above every screen. Their safe area's frame and insets are then those below it. */
 export function ConnectionFrame({ children }) {
   const { t } = useTranslation('shell');
   const styles = useStyles();
   const hasNetwork = useHasNetwork();
   const insets = useSafeAreaInsets();
   const insetsBelow = useMemo(() => (hasNetwork ? insets : { ...insets, top: 0 }), [hasNetwork, insets]);
+  const [frameBelow, setFrameBelow] = useState(useSafeAreaFrame());
   return (
     <View style={styles.fill}>
       {!hasNetwork && (
@@ -28,7 +34,11 @@ export function ConnectionFrame({ children }) {
         </View>
       )}
       <SafeAreaInsetsContext value={insetsBelow}>
-        <View style={styles.fill}>{children}</View>
+        <SafeAreaFrameContext value={frameBelow}>
+          <View style={styles.fill} onLayout={({ nativeEvent }) => setFrameBelow(nativeEvent.layout)}>
+            {children}
+          </View>
+        </SafeAreaFrameContext>
       </SafeAreaInsetsContext>
     </View>
   );

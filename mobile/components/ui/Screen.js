@@ -1,6 +1,5 @@
-import { useRef, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '../../context/ThemeContext.js';
 import { usePullToRefresh } from './usePullToRefresh.js';
 
@@ -24,9 +23,8 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const pull = usePullToRefresh(onRefresh);
-  const page = useRef(null);
   // The keyboard's place is told from the top of the window, and a banner may have pushed the page down from there.
-  const [pageTop, setPageTop] = useState(0);
+  const pageTop = useSafeAreaFrame().y;
 
   const gutters = { paddingHorizontal: form ? space.xxl : space.lg };
   const frame = {
@@ -36,11 +34,7 @@ export function Screen({
   };
 
   return (
-    <View
-      ref={page}
-      style={[styles.fill, frame]}
-      onLayout={() => page.current?.measureInWindow((x, y) => setPageTop(y))}
-    >
+    <View style={[styles.fill, frame]}>
       {header}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={pageTop} style={styles.fill}>
         {scroll ? (
