@@ -33,9 +33,10 @@ export function ThemeProvider({ scheme = 'system', children }) {
   const isRtl = isRtlLanguage(i18n.language);
   const theme = useMemo(() => createTheme(dark, isRtl), [dark, isRtl]);
 
+  // A browser reads `dir`. A phone reads the style, which holds even where the system's own flag failed to change.
   return (
     <ThemeContext value={theme}>
-      <View dir={theme.direction} style={{ flex: 1, backgroundColor: theme.colors.page }}>
+      <View dir={theme.direction} style={{ flex: 1, direction: theme.direction, backgroundColor: theme.colors.page }}>
         {children}
       </View>
     </ThemeContext>
