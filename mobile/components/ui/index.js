@@ -16,6 +16,7 @@ export { IconTile } from './IconTile.js';
 export { Column, Row } from './Layout.js';
 export { Mark } from './Mark.js';
 export { MenuCard, MenuRow, SwitchRow } from './Menu.js';
+export { ModalLayer } from './ModalLayer.js';
 export { Money } from './Money.js';
 export { PagedList } from './PagedList.js';
 export { Dot, Pill } from './Pill.js';

@@ -1,14 +1,12 @@
 import { storeOf } from '@sekka/core/rules/orderSteps.js';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ItemsCard } from '../../components/delivery/ItemsCard.js';
 import { OrderRoute } from '../../components/delivery/OrderRoute.js';
 import { TapGuard } from '../../components/delivery/TapGuard.js';
 import { OfferHeader } from '../../components/offer/OfferHeader.js';
-import { Banner, Button, Card, IconButton, Row, Screen, StatTile } from '../../components/ui/index.js';
+import { Banner, Button, Card, IconButton, ModalLayer, Row, Screen, StatTile } from '../../components/ui/index.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useKmTo } from '../../hooks/delivery/usePosition.js';
@@ -18,7 +16,7 @@ import { ignore } from '../../utils/ignore.js';
 /** Android's back button does nothing here, so that habit cannot throw an order away. */
 export function OfferScreen({ offer }) {
   const { t } = useTranslation('offer');
-  const { direction, size } = useTheme();
+  const { size } = useTheme();
   const { offers } = useServices();
   const { isAccepting, error } = useStore(offers.store);
   const isShort = useIsShortScreen();
@@ -45,29 +43,18 @@ export function OfferScreen({ offer }) {
   );
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={t('title')} onRequestClose={ignore}>
+    <ModalLayer label={t('title')} onDismiss={ignore}>
       <StatusBar style="light" />
-      <SafeAreaProvider>
-        <View dir={direction} style={styles.page}>
-          <Screen header={<OfferHeader offer={offer} />} footer={footer}>
-            <Card>
-              <OrderRoute order={order} kmToStore={kmToStore} />
-            </Card>
-            <Row gap="gap">
-              <StatTile
-                icon={!isShort && 'storefront'}
-                tone="warning"
-                label={t('payStore')}
-                egp={order.cashToStoreEgp}
-              />
-              <StatTile icon={!isShort && 'cash'} tone="success" label={t('collect')} egp={order.cashToCollectEgp} />
-            </Row>
-            <ItemsCard order={order} />
-          </Screen>
-        </View>
-      </SafeAreaProvider>
-    </Modal>
+      <Screen header={<OfferHeader offer={offer} />} footer={footer}>
+        <Card>
+          <OrderRoute order={order} kmToStore={kmToStore} />
+        </Card>
+        <Row gap="gap">
+          <StatTile icon={!isShort && 'storefront'} tone="warning" label={t('payStore')} egp={order.cashToStoreEgp} />
+          <StatTile icon={!isShort && 'cash'} tone="success" label={t('collect')} egp={order.cashToCollectEgp} />
+        </Row>
+        <ItemsCard order={order} />
+      </Screen>
+    </ModalLayer>
   );
 }
-
-const styles = StyleSheet.create({ page: { flex: 1 } });
