@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { makeStyles } from '../../context/ThemeContext.js';
-import { useIsOnScreen } from '../../hooks/useIsOnScreen.js';
 import { Icon, Touchable } from '../ui/index.js';
 import { EmergencySheet } from './EmergencySheet.js';
 
@@ -12,8 +11,6 @@ export function EmergencyButton({ orderId, style }) {
   const navigation = useNavigation();
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
-  // A sheet would stay above whichever screen a notification, or its own button, has opened.
-  if (!useIsOnScreen() && isOpen) setIsOpen(false);
 
   return (
     <>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext.js';
 import { useKeepProgress } from '../../hooks/training/useCourse.js';
+import { useOnLeave } from '../../hooks/useOnLeave.js';
 import { Card, EmptyState } from '../ui/index.js';
 
 const SAVE_EVERY_SECONDS = 5;
@@ -35,6 +36,7 @@ function Player({ lesson: { id, video, positionSeconds, watched }, onRetry }) {
     player.play();
   }, [player, positionSeconds, status]);
 
+  useOnLeave(() => player.pause());
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
     if (player.playing && currentTime >= 1) keep({ positionSeconds: Math.floor(currentTime), watched });
   });

@@ -4,6 +4,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MessageLayer } from '../../context/DialogContext.js';
 import { makeStyles, useTheme } from '../../context/ThemeContext.js';
+import { useOnLeave } from '../../hooks/useOnLeave.js';
 import { IconButton } from './IconButton.js';
 import { IconTile } from './IconTile.js';
 import { Column, Row } from './Layout.js';
@@ -18,6 +19,8 @@ export function Sheet({ visible = true, title, hint, icon, tone, footer, scroll 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const rise = useMotion('rise');
+  // It would otherwise stay above the screen that an accepted offer or a notification opens.
+  useOnLeave(() => visible && onClose());
   if (!visible) return null;
 
   return (

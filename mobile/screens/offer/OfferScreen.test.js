@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { lostReply, refusal } from '../../../test/doubles/memoryServer.js';
-import { anOffer, anOrder } from '../../../test/doubles/records.js';
+import { anOffer, anOrder, inSeconds } from '../../../test/doubles/records.js';
 import { happen, renderApp, tap, wait } from '../../../test/doubles/renderApp.js';
 
 async function offered(before) {
@@ -51,6 +51,20 @@ test('it covers an open modal, which is still there after a decline', async () =
   expect(answers()).toEqual(['declined']);
   expect(screen.queryByText('New order')).toBeNull();
   expect(screen.getByRole('button', { name: 'Not now' })).toBeOnTheScreen();
+});
+
+test('accepting it closes a sheet that was open under it', async () => {
+  await offered(async ({ server, services }) => {
+    server.on('getWallet', { balanceEgp: -50, nextPayoutAt: inSeconds(60), today: '2020-01-01', todayEarningsEgp: 0 });
+    await happen(() => services.queries.refresh(['getWallet']));
+    await tap('Wallet', 'tab');
+    await tap('How to settle');
+    expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
+  });
+  await wait(1000);
+  await tap('Accept order');
+  expect(screen.getByRole('button', { name: 'I’m at the store' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Close', { includeHiddenElements: true })).toBeNull();
 });
 
 test('off screen it is a notification on the offer channel, which goes when the offer is withdrawn', async () => {
