@@ -32,5 +32,5 @@ export const framesToApp = { offer: Offer, offer_expired: z.object({ id, missed:
 
 export const errors = {
   offer_expired: { status: 409, en: 'This offer is no longer available.', ar: 'الطلب ده مبقاش متاح.' },
-  offer_answered: { status: 409, en: 'You have already answered this offer.', ar: 'إنت رديت على الطلب ده قبل كده.' },
+  offer_answered: { status: 409, en: 'You have already answered this offer.', ar: 'انت رديت على الطلب ده قبل كده.' },
 };

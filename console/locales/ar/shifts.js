@@ -47,7 +47,7 @@ export const shifts = {
     checkedInAt: 'سجّل حضوره',
     attendancePct: 'نسبة الحضور',
     tripsCount: 'المشاوير',
-    earnedEgp: 'أرباح المشاوير',
+    earnedEgp: 'أجرة المشاوير',
     topUpEgp: 'التكملة',
     bonusEgp: 'البونص',
   },

@@ -3,7 +3,7 @@ export const settings = {
   language: { title: 'اللغة', hint: 'التطبيق هيفتح من جديد باللغة اللي تختارها. مفيش حاجة هتضيع.' },
   theme: { title: 'الشكل', system: 'زي الموبايل', light: 'فاتح', dark: 'غامق' },
   account: 'حسابك',
-  version: 'كابتن سِكّة، إصدار {{version}}',
+  version: 'كابتن سِكّة، نسخة {{version}}',
   signOut: {
     open: 'سجّل خروج',
     title: 'تسجّل خروج؟',

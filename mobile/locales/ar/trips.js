@@ -10,7 +10,7 @@ export const trips = {
     hours: 'ساعات الشغل',
     perHour: 'جنيه في الساعة',
   },
-  outcome: { active: 'شغّال', delivered: 'اتسلّم', returned: 'رجع', cancelled: 'اتلغى', released: 'اتنقل' },
+  outcome: { active: 'شغّال', delivered: 'اتسلّم', returned: 'رجع', cancelled: 'اتلغى', released: 'اتسحب' },
   note: {
     active: 'هتنزل في محفظتك أول ما الطلب يخلص.',
     returned: 'الطلب المرتجع بتاخد أجرته كاملة.',
@@ -22,7 +22,7 @@ export const trips = {
     earned: 'مكسبك',
     willEarn: 'هتكسب',
     wallet: 'في محفظتك',
-    walletTotal: 'فرق المحفظة',
+    walletTotal: 'حركة المحفظة',
     noRows: 'الطلب ده مغيّرش حاجة في محفظتك.',
     route: 'الطريق',
     timeline: 'خطوات المشوار',

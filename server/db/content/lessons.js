@@ -3,7 +3,7 @@ export const LESSONS = [
   {
     builtIn: 'offers',
     titleEn: 'Going online and taking an order',
-    titleAr: 'تفتح أونلاين وتقبل طلب',
+    titleAr: 'تبدأ الشغل وتقبل طلب',
     textEn: `Your location is shared only while you are online. It stops the moment you go offline.
 An offer shows what you keep, the cash to pay and collect, and what you will carry. You have 30 seconds to answer.
 Need a rest? Take a break of 15 to 60 minutes. End it early and the unused minutes come back.`,

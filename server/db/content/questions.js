@@ -15,7 +15,7 @@ export const QUESTIONS = [
     1,
     ['When does the app share your location?', 'التطبيق بيشارك موقعك إمتى؟'],
     ['All the time', 'طول الوقت'],
-    ['From going online until I go offline', 'من ما أفتح أونلاين لحد ما أقفل'],
+    ['From going online until I go offline', 'من ما أبدأ الشغل لحد ما أقفله'],
     ['Only when I reach the store or the customer', 'لما أوصل المحل أو العميل بس'],
   ),
   question(
@@ -56,7 +56,7 @@ export const QUESTIONS = [
   question(
     'delivery',
     0,
-    ['The signal drops in the middle of a delivery. What do you do?', 'الشبكة قطعت في نص التوصيلة. تعمل إيه؟'],
+    ['The signal drops in the middle of a delivery. What do you do?', 'الشبكة قطعت في نص المشوار. تعمل إيه؟'],
     ['Carry on: the app sends my steps later', 'أكمّل، والتطبيق هيبعت الخطوات بعدين'],
     ['Stop where I am until the signal returns', 'أقف مكاني لحد ما الشبكة ترجع'],
     ['Delete the app and install it again', 'أمسح التطبيق وأنزّله تاني'],

@@ -1,7 +1,7 @@
 export const approved = ({ trainingPassed }) => ({
   ar: {
     title: 'مبروك، طلبك اتقبل',
-    body: trainingPassed ? 'افتح أونلاين وقت ما تحب.' : 'خلّص التدريب القصير وابدأ أول طلب.',
+    body: trainingPassed ? 'ابدأ الشغل وقت ما تحب.' : 'خلّص التدريب القصير وابدأ أول طلب.',
   },
   en: {
     title: 'You are approved',
@@ -25,6 +25,6 @@ export const suspended = (reason) => ({
 });
 
 export const reinstated = {
-  ar: { title: 'حسابك رجع يشتغل', body: 'افتح أونلاين وقت ما تحب.' },
+  ar: { title: 'حسابك رجع يشتغل', body: 'ابدأ الشغل وقت ما تحب.' },
   en: { title: 'Your account is active again', body: 'Go online whenever you like.' },
 };

@@ -20,7 +20,7 @@ function closingBody(order, cash) {
     return {
       ar: sentences(
         `كسبت ${ar(kept)} من طلب ${storeName}.`,
-        held && `فرق الكاش ${ar(held)} محجوز لحد ما الدعم يراجعه.`,
+        held && `عجز الكاش ${ar(held)} محجوز لحد ما الدعم يراجعه.`,
       ),
       en: sentences(
         `You earned ${en(kept)} on the order from ${storeName}.`,
@@ -90,12 +90,12 @@ export function shortfallDecided(difference) {
   const held = shortfallOf(difference);
   if (status === 'released') {
     return {
-      ar: { title: 'فرق الكاش رجعلك', body: `رجّعنا ${ar(held)} لمحفظتك عن طلب ${storeName}.` },
+      ar: { title: 'عجز الكاش رجعلك', body: `رجّعنا ${ar(held)} لمحفظتك عن طلب ${storeName}.` },
       en: { title: 'Held cash released', body: `${en(held)} from the ${storeName} order is back in your wallet.` },
     };
   }
   return {
-    ar: { title: 'فرق الكاش لسه عليك', body: `فرق ${ar(held)} في طلب ${storeName} متفكّش. كلّم الدعم لو عندك اعتراض.` },
+    ar: { title: 'عجز الكاش لسه عليك', body: `عجز ${ar(held)} في طلب ${storeName} متفكّش. كلّم الدعم لو عندك اعتراض.` },
     en: {
       title: 'Held cash not released',
       body: `The ${en(held)} missing from the ${storeName} order stays due. Tell support if you disagree.`,

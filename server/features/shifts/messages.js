@@ -21,7 +21,7 @@ export const calledOff = (shift) => ({
 });
 
 const missed = {
-  ar: { title: 'الشيفت فاتك', body: 'مسجلتش حضورك، فمفيش حد أدنى ولا بونص عليه.' },
+  ar: { title: 'الشيفت فاتك', body: 'مسجّلتش حضورك، فمفيش حد أدنى ولا بونص عليه.' },
   en: { title: 'You missed your shift', body: 'You did not check in, so it pays no guarantee or bonus.' },
 };
 

@@ -9,7 +9,7 @@ export function methodChanged({ account }) {
   return {
     ar: {
       title: 'طريقة استلام فلوسك اتغيّرت',
-      body: `التحويلات الجاية هتروح على ${ar.ltr(masked)}. لو مش انت اللي غيّرتها، كلّم الدعم حالاً.`,
+      body: `التحويلات الجاية هتروح على ${ar.ltr(masked)}. لو مش انت اللي غيّرتها، كلّم الدعم حالًا.`,
     },
     en: {
       title: 'Your payout method has changed',
