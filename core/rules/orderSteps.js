@@ -51,7 +51,7 @@ export const waitEndsAt = ({ waitStartedAt }, { waitMinutes }) =>
 export const callsMissing = ({ callsCount }, { minCalls }) => Math.max(0, minCalls - callsCount);
 
 /** The error code of what keeps the captain from starting a return, or null. */
-export function returnBlocker(order, config, now) {
+function returnBlocker(order, config, now) {
   if (!canStep(order, 'returning')) return 'step_out_of_order';
   if (new Date(now) < waitEndsAt(order, config)) return 'wait_not_over';
   return callsMissing(order, config) ? 'calls_required' : null;

@@ -3,9 +3,6 @@ import { DAY, HOUR, MINUTE } from './time.js';
 /** Elapsed time with both ends included, so a clock change moves none of them. A blocker is an error code, or null. */
 export const SHIFT_WINDOWS = { bookDays: 7, cancelHours: 12, checkInMinutes: 15 };
 
-/** A booking that holds the captain's time and has yet to be settled. */
-export const LIVE_BOOKING_STATUSES = ['booked', 'checked_in'];
-
 const ms = (instant) => new Date(instant).getTime();
 
 export const lastBookableStart = (now) => new Date(ms(now) + SHIFT_WINDOWS.bookDays * DAY);

@@ -5,7 +5,7 @@ const INVISIBLE_MARKS = /[\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g
 const SEPARATORS = /[\s\-\u2010-\u2015\u2212\u0640()[\]]/g;
 
 /** Arabic-Indic and Persian digits become 0-9; both blocks start on a multiple of 16. */
-export const latinDigits = (text) => text.replace(EASTERN_DIGITS, (digit) => digit.charCodeAt(0) % 16);
+const latinDigits = (text) => text.replace(EASTERN_DIGITS, (digit) => digit.charCodeAt(0) % 16);
 
 /** Latin digits, no invisible direction marks, no space around. */
 export const tidy = (text) => latinDigits(text).replace(INVISIBLE_MARKS, '').trim();

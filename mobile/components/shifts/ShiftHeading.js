@@ -1,6 +1,6 @@
 import { MINUTE } from '@sekka/core/rules/time.js';
 import { useFormat } from '../../context/FormatContext.js';
-import { useServerTime } from '../../hooks/useCountdown.js';
+import { useToday } from '../../hooks/useToday.js';
 import { CardHeading } from '../ui/index.js';
 
 function lookAt(hour) {
@@ -11,7 +11,7 @@ function lookAt(hour) {
 /** A shift's hours over its day and length. */
 export function ShiftHeading({ shift: { start, end }, trailing }) {
   const format = useFormat();
-  const today = useServerTime(format.calendar.dateOf);
+  const today = useToday();
   const length = format.duration((Date.parse(end) - Date.parse(start)) / MINUTE);
   return (
     <CardHeading

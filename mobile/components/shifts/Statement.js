@@ -1,4 +1,4 @@
-import { toEgp, toPiastres } from '@sekka/core/rules/money.js';
+import { sumEgp } from '@sekka/core/rules/money.js';
 import { meetsAttendance } from '@sekka/core/rules/shifts.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
@@ -6,7 +6,7 @@ import { Inset, TotalRow, ValueRow } from '../ui/index.js';
 
 export function ShiftTotal({ booking: { topUpEgp, bonusEgp } }) {
   const { t } = useTranslation('shifts');
-  return <TotalRow signed label={t('statement.total')} egp={toEgp(toPiastres(topUpEgp) + toPiastres(bonusEgp))} />;
+  return <TotalRow signed label={t('statement.total')} egp={sumEgp([topUpEgp, bonusEgp])} />;
 }
 
 function topUpCause({ shift, attendancePct, earnedEgp }) {

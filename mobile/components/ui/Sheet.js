@@ -12,8 +12,8 @@ import { Overlay } from './Overlay.js';
 import { Hint, Text } from './Text.js';
 import { useMotion } from './useMotion.js';
 
-/** Its content scrolls between the title and the pinned `footer`. With `scroll={false}` it holds a list of its own. */
-export function Sheet({ visible = true, title, hint, icon, tone, footer, scroll = true, onClose, children }) {
+/** Its content scrolls between the title and the pinned `footer`. */
+export function Sheet({ visible = true, title, hint, icon, tone, footer, onClose, children }) {
   const { t } = useTranslation();
   const { size, space } = useTheme();
   const styles = useStyles();
@@ -25,7 +25,7 @@ export function Sheet({ visible = true, title, hint, icon, tone, footer, scroll 
 
   return (
     <Overlay label={title} onDismiss={onClose} style={[styles.foot, { paddingTop: Math.max(insets.top, size.target) }]}>
-      <Animated.View style={[styles.sheet, !scroll && styles.tall, { paddingBottom: insets.bottom + space.lg }, rise]}>
+      <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }, rise]}>
         <View style={styles.grabber} />
         <Row style={styles.heading}>
           {icon && <IconTile icon={icon} tone={tone} />}
@@ -37,13 +37,9 @@ export function Sheet({ visible = true, title, hint, icon, tone, footer, scroll 
           </Column>
           <IconButton icon="close" label={t('close')} onPress={onClose} style={styles.close} />
         </Row>
-        {scroll ? (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.tall}>{children}</View>
-        )}
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
       <MessageLayer />
@@ -59,7 +55,6 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
   },
-  tall: { flex: 1 },
   grabber: {
     alignSelf: 'center',
     width: 48,

@@ -3,14 +3,14 @@ import { SHIFT_WINDOWS } from '@sekka/core/rules/shifts.js';
 import { shiftDate } from '@sekka/core/rules/time.js';
 import { useEffect, useState } from 'react';
 import { useFormat } from '../../context/FormatContext.js';
-import { useServerTime } from '../useCountdown.js';
 import { usePagedQuery } from '../usePagedQuery.js';
+import { useToday } from '../useToday.js';
 import { useLiveBookings } from './useBookings.js';
 
 /** An area's coming shifts by Cairo date, each with the captain's booking if there is one, and the chosen day. */
 export function useShiftCalendar(areaId) {
   const { calendar } = useFormat();
-  const today = useServerTime(calendar.dateOf);
+  const today = useToday();
   const [chosen, choose] = useState(null);
   const bookings = useLiveBookings();
   // The server knows the area; it is named here to give each area its own place in the cache.
