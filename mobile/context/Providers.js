@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import { ErrorBoundary } from '../components/shell/ErrorBoundary.js';
 import { SystemBars } from '../components/shell/SystemBars.js';
 import { useAppFonts } from '../hooks/useAppFonts.js';
+import { useForgetPictures } from '../hooks/useForgetPictures.js';
 import { DialogProvider } from './DialogContext.js';
 import { FormatProvider } from './FormatContext.js';
 import { ServicesContext } from './ServicesContext.js';
@@ -22,6 +23,7 @@ export function Providers({ services, children }) {
   const offsets = useStore(services.config.store, ({ config }) => config?.cairoOffsets);
   const calendar = useMemo(() => offsets && calendarFromOffsets(offsets), [offsets]);
   const isReady = hasFonts && hasStarted;
+  useForgetPictures(services.session);
 
   useEffect(() => {
     if (isReady) hideNativeSplash();

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../context/DialogContext.js';
 import { useServices } from '../../context/ServicesContext.js';
@@ -17,9 +16,6 @@ export function useSignOut() {
 
   return async () => {
     const question = { title: t('signOut.title'), text: consequence(), confirmLabel: t('signOut.confirm') };
-    if (!(await dialog.confirm({ tone: 'danger', icon: 'log-out', ...question }))) return;
-    session.signOut();
-    // It holds the pictures of the captain's documents.
-    await Image.clearDiskCache();
+    if (await dialog.confirm({ tone: 'danger', icon: 'log-out', ...question })) session.signOut();
   };
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { inSeconds } from '../../../test/doubles/records.js';
 import { happen, renderApp, tap } from '../../../test/doubles/renderApp.js';
 
@@ -25,6 +26,14 @@ test('signing out warns of what has not been sent', async () => {
   expect(screen.getByText(/1 step or message has not reached us/)).toBeOnTheScreen();
   await tap('Yes, sign out');
   expect(await screen.findByLabelText('Mobile number')).toBeOnTheScreen();
+});
+
+test('the pictures of documents go when a sign-in ends away from Settings', async () => {
+  const clear = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  const { services } = await renderApp();
+  expect(clear).not.toHaveBeenCalled();
+  await happen(services.session.signOut);
+  expect(clear).toHaveBeenCalledTimes(1);
 });
 
 test('a deletion is asked for after a question, and can be withdrawn', async () => {
