@@ -1,4 +1,5 @@
 import { expect, test } from '../browser/fixtures.js';
+import { expectStripFromTheRight } from '../browser/strips.js';
 import { publishShift } from '../support/shifts.js';
 
 const CHANGES = [
@@ -23,13 +24,7 @@ for (const { startAt, start, hours } of CHANGES) {
 test('in Arabic the days start at the right, and the last one can be reached', async ({ server, open }) => {
   const app = await open({ as: await server.newCaptain(), language: 'ar', size: 'small' });
   await app.tab('shell:tabs.Shifts').click();
-  const days = app.page.getByRole('radio');
-  await expect(days.first()).toBeInViewport({ ratio: 1 });
-  expect((await days.first().boundingBox()).x).toBeGreaterThan(200);
-  await expect(days.last()).not.toBeInViewport();
-  await days.first().hover();
-  await app.page.mouse.wheel(-1000, 0);
-  await expect(days.last()).toBeInViewport({ ratio: 1 });
+  await expectStripFromTheRight(app);
 });
 
 test.describe(() => {

@@ -1,5 +1,6 @@
 import { errorMessage } from '@sekka/core/contract/app.js';
 import { expect, test } from '../browser/fixtures.js';
+import { expectStripFromTheRight } from '../browser/strips.js';
 import { openWallet } from '../browser/wallet.js';
 import { IBAN, captainWith, deposit, recordResult } from '../support/money.js';
 import { deliveredOrder, workingCaptain } from '../support/orders.js';
@@ -77,6 +78,10 @@ test('a captain adds a bank, asks for a transfer, sees it fail and come back, an
   await clock.set('2027-03-07T04:00:00Z');
   await expect(app.rows('weekly')).toContainText(money(-500));
   expect(await app.page.evaluate(() => JSON.stringify(localStorage))).not.toContain(IBAN);
+});
+
+test('in Arabic the filters start at the right, and the last one can be reached', async ({ server, open }) => {
+  await expectStripFromTheRight(await openWallet(open, await server.newCaptain(), { language: 'ar', size: 'small' }));
 });
 
 test('a wallet row can be questioned, which opens a ticket about it', async ({ server, open }) => {
