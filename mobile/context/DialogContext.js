@@ -31,7 +31,7 @@ function Messages({ layer }) {
   );
 }
 
-/** Goes inside a modal, which would cover a toast drawn by the root and, on iOS, keep the root's dialog from opening. */
+/** Goes inside a modal, which would cover a toast drawn by the root. */
 export function MessageLayer() {
   const layer = useId();
   const { addLayer } = useContext(MessagesContext);

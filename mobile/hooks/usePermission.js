@@ -1,4 +1,4 @@
 import { useServices } from '../context/ServicesContext.js';
 
-/** `const granted = await ask('camera')`. Ask from a screen: iOS cannot show the explanation over an open sheet. */
+/** `const granted = await ask('camera')`. */
 export const usePermission = () => useServices().permissions.ask;
