@@ -1,12 +1,11 @@
 import { SECOND } from '@sekka/core/rules/time.js';
-import { impactAsync, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormat } from '../../context/FormatContext.js';
 import { makeStyles, useTheme } from '../../context/ThemeContext.js';
 import { useCountdown } from '../../hooks/useCountdown.js';
-import { ignore } from '../../utils/ignore.js';
+import { haptics } from '../../utils/haptics.js';
 import { CountdownRing } from '../delivery/CountdownRing.js';
 import { Column, Dot, Money, Row, Text } from '../ui/index.js';
 
@@ -17,9 +16,9 @@ function OfferCountdown({ offer: { sentAt, expiresAt } }) {
   const total = Math.round((Date.parse(expiresAt) - Date.parse(sentAt)) / SECOND);
   const seconds = Math.min(total, useCountdown(expiresAt));
 
-  useEffect(() => void notificationAsync(NotificationFeedbackType.Warning).catch(ignore), []);
+  useEffect(() => haptics.warning(), []);
   useEffect(() => {
-    if (seconds <= LAST_SECONDS) impactAsync().catch(ignore);
+    if (seconds <= LAST_SECONDS) haptics.tick();
   }, [seconds]);
 
   return (

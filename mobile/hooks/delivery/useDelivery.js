@@ -1,7 +1,6 @@
-import { notificationAsync } from 'expo-haptics';
 import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext.js';
-import { ignore } from '../../utils/ignore.js';
+import { haptics } from '../../utils/haptics.js';
 import { useSave } from '../outbox/useSave.js';
 
 /** `{ order, phase, entries, ticked, offlineAfterOrder }`; services/delivery/index.js describes them. */
@@ -13,7 +12,7 @@ export function useTakeStep() {
   const save = useSave();
   return async (step) => {
     const isSaved = await save(delivery.takeStep(step));
-    if (isSaved) notificationAsync().catch(ignore);
+    if (isSaved) haptics.success();
     return isSaved;
   };
 }

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { outcomeOf } from '../../components/delivery/outcome.js';
 import { useDialog } from '../../context/DialogContext.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { ignore } from '../../utils/ignore.js';
+import { haptics } from '../../utils/haptics.js';
 
 /** Opens an order as it becomes the captain's, and tells of a cancellation on whatever screen is in front. */
 export function useDeliveryNews() {
@@ -22,7 +21,7 @@ export function useDeliveryNews() {
   });
 
   const onCancelled = useEffectEvent((order) => {
-    notificationAsync(NotificationFeedbackType.Error).catch(ignore);
+    haptics.error();
     if (order.status === 'returning') {
       const text = t('cancelledEnRoute', { amount: money(order.netEarningEgp) });
       dialog.alert({ tone: 'warning', icon: 'arrow-undo', title: t('outcome.cancelled'), text });

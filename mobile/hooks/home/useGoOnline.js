@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../context/DialogContext.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { ignore } from '../../utils/ignore.js';
+import { haptics } from '../../utils/haptics.js';
 
 /** Going online: the location permission, the phone's own switch for it, notifications, and last the server's yes. */
 export function useGoOnline() {
@@ -25,7 +24,7 @@ export function useGoOnline() {
     // Asked before the first offer can come, so that it never covers one.
     await permissions.offer('notifications');
     await availability.goOnline();
-    notificationAsync(NotificationFeedbackType.Success).catch(ignore);
+    haptics.success();
   }
 
   return useMutation({

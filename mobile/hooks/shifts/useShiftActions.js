@@ -1,10 +1,9 @@
 import { cancelBlocker, cancelDeadline } from '@sekka/core/rules/shifts.js';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { useDialog, useToast } from '../../context/DialogContext.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { ignore } from '../../utils/ignore.js';
+import { haptics } from '../../utils/haptics.js';
 import { useApiMutation } from '../useApiMutation.js';
 
 /** Sends one change. Success is a toast, and a refusal a dialog with the server's reason. */
@@ -15,7 +14,7 @@ function useShiftChange(routeName, words) {
   return useApiMutation(routeName, {
     refreshes: ['listShifts', 'listBookings', 'getBooking'],
     onSuccess() {
-      notificationAsync(NotificationFeedbackType.Success).catch(ignore);
+      haptics.success();
       toast(t(`${words}.done`), { tone: 'success' });
     },
     onError(error) {

@@ -1,5 +1,5 @@
 import { egpInput, note } from '@sekka/core/contract/fields.js';
-import { inPiastres, parseAmount, toEgp, toPiastres } from '@sekka/core/rules/money.js';
+import { inPiastres, parseAmount, sumEgp, sumOf, toEgp, toPiastres } from '@sekka/core/rules/money.js';
 import { closingRows } from '@sekka/core/rules/orderMoney.js';
 import { cashDiffers, expectedCashEgp } from '@sekka/core/rules/orderSteps.js';
 import * as z from 'zod';
@@ -11,7 +11,7 @@ export const likelyPayments = (dueEgp) =>
   [...new Set(BANKNOTES.map((banknote) => Math.ceil(dueEgp / banknote) * banknote))].filter((egp) => egp > dueEgp);
 
 /** Negative when the customer has handed over too little. */
-export const changeDue = (dueEgp, handedEgp) => toEgp(toPiastres(handedEgp) - toPiastres(dueEgp));
+export const changeDue = (dueEgp, handedEgp) => sumEgp([handedEgp, -dueEgp]);
 
 /** Pounds as the captain typed them. */
 export const typedEgp = z
@@ -39,6 +39,6 @@ export function moneyOf(order) {
   return {
     keptEgp,
     rows: rows.map(({ reason, amountPiastres }) => ({ reason, egp: toEgp(amountPiastres) })),
-    totalEgp: toEgp(rows.reduce((sum, row) => sum + row.amountPiastres, 0)),
+    totalEgp: toEgp(sumOf(rows, 'amountPiastres')),
   };
 }
