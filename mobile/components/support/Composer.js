@@ -1,11 +1,9 @@
-import { directionOf } from '@sekka/core/format/direction.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, TextInput } from 'react-native';
+import { Platform } from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext.js';
 import { useComposer } from '../../hooks/support/useComposer.js';
-import { FieldError, IconButton, Row } from '../ui/index.js';
-import { MAX_TEXT_SCALE } from '../ui/Text.js';
+import { FieldError, IconButton, Input, Row } from '../ui/index.js';
 
 /** A phone's field grows with its text by itself. A browser's has to be told its height. */
 function useGrowing(text) {
@@ -20,7 +18,7 @@ function useGrowing(text) {
 
 export function Composer() {
   const { t } = useTranslation('support');
-  const { colors, dark, direction, font, isRtl } = useTheme();
+  const { font } = useTheme();
   const styles = useStyles();
   const { text, error, canSend, type, send } = useComposer();
   const { height, ...growing } = useGrowing(text);
@@ -28,19 +26,14 @@ export function Composer() {
     <>
       <FieldError>{error}</FieldError>
       <Row gap="sm" align="flex-end" style={styles.bar}>
-        <TextInput
+        <Input
           multiline
           aria-label={t('chat.field')}
           aria-invalid={Boolean(error)}
           placeholder={t('chat.field')}
-          placeholderTextColor={colors.quiet}
-          cursorColor={colors.accentIcon}
-          dir={directionOf(text, direction)}
-          keyboardAppearance={dark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           value={text}
           onChangeText={type}
-          style={[styles.input, font('body', text), { height, textAlign: isRtl ? 'right' : 'left' }]}
+          style={[styles.input, font('body', text), { height }]}
           {...growing}
         />
         <IconButton icon="send" variant="accent" size={52} label={t('send')} disabled={!canSend} onPress={send} />
@@ -61,7 +54,6 @@ const useStyles = makeStyles(({ colors, space }) => ({
     borderRadius: 26,
     boxShadow: `inset 0 0 0 1px ${colors.outline}`,
     backgroundColor: colors.inset,
-    color: colors.text,
     outlineColor: colors.accentIcon,
   },
 }));

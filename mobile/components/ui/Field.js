@@ -1,10 +1,10 @@
-import { directionOf } from '@sekka/core/format/direction.js';
 import { useId, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext.js';
 import { Icon } from './Icon.js';
+import { Input } from './Input.js';
 import { Column, Row } from './Layout.js';
-import { MAX_TEXT_SCALE, Text } from './Text.js';
+import { Text } from './Text.js';
 
 export function FieldError({ children, ...props }) {
   const styles = useStyles();
@@ -34,7 +34,7 @@ export function Field({
   onBlur,
   ...input
 }) {
-  const { colors, dark, direction, font, isRtl } = useTheme();
+  const { font, isRtl } = useTheme();
   const styles = useStyles();
   const noteId = useId();
   const [focused, setFocused] = useState(false);
@@ -56,22 +56,14 @@ export function Field({
             {prefix}
           </Text>
         )}
-        <TextInput
+        <Input
+          ltr={ltr}
           aria-label={label}
           aria-invalid={Boolean(error)}
           aria-describedby={error || hint ? noteId : undefined}
-          dir={ltr ? 'ltr' : directionOf(input.value ?? '', direction)}
-          keyboardAppearance={dark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          placeholderTextColor={colors.quiet}
-          cursorColor={colors.accentIcon}
           onFocus={trackFocus(true, onFocus)}
           onBlur={trackFocus(false, onBlur)}
-          style={[
-            styles.input,
-            { fontFamily, fontSize, textAlign: isRtl && !ltr ? 'right' : 'left' },
-            input.multiline && [styles.multiline, { lineHeight }],
-          ]}
+          style={[styles.input, { fontFamily, fontSize }, input.multiline && [styles.multiline, { lineHeight }]]}
           {...input}
         />
         {trailing}
@@ -105,7 +97,6 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     minWidth: 0,
     minHeight: size.field - 2,
     padding: 0,
-    color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

@@ -13,6 +13,7 @@ export { Header } from './Header.js';
 export { Icon } from './Icon.js';
 export { IconButton } from './IconButton.js';
 export { IconTile } from './IconTile.js';
+export { Input } from './Input.js';
 export { Column, Row } from './Layout.js';
 export { Mark } from './Mark.js';
 export { MenuCard, MenuRow, SwitchRow } from './Menu.js';

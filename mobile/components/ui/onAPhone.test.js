@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native'
 import { happen, renderApp, tap } from '../../../test/doubles/renderApp.js';
 import { useDialog } from '../../context/DialogContext.js';
 import { ConnectionFrame } from '../shell/ConnectionFrame.js';
-import { Button, Money, Screen, Sheet } from './index.js';
+import { Button, Field, Money, Screen, Sheet } from './index.js';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -18,6 +18,12 @@ test('Arabic is laid out from the right although isRTL stays false', async () =>
   const { services } = await renderApp({ ui: <Screen /> });
   await happen(() => services.preferences.choose({ language: 'ar' }));
   expect(screen.UNSAFE_getByProps({ dir: 'rtl' }).props.style.direction).toBe('rtl');
+});
+
+test('a phone number is typed from left to right in Arabic', async () => {
+  const { services } = await renderApp({ ui: <Field ltr label="Phone" value="010 1234 5678" /> });
+  await happen(() => services.preferences.choose({ language: 'ar' }));
+  expect(screen.getByLabelText('Phone')).toHaveStyle({ textAlign: 'left', writingDirection: 'ltr' });
 });
 
 test('a page that the banner has pushed down still clears the keyboard', async () => {
