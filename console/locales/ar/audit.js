@@ -61,7 +61,7 @@ export const audit = {
     opsSuspendCaptain: 'وقّف كابتن',
     opsReinstateCaptain: 'رجّع كابتن للشغل',
     opsEraseCaptain: 'مسح حساب كابتن',
-    opsRecordDeposit: 'سجّل إيداع',
+    opsRecordDeposit: 'سجّل توريد',
     opsRecordPartner: 'سجّل شريك',
     opsCreateOrder: 'عمل طلب',
     opsCancelOrder: 'لغى طلب',

@@ -44,6 +44,6 @@ export const errors = {
   receipt_used: {
     status: 409,
     en: 'A deposit with that receipt number is already recorded.',
-    ar: 'فيه إيداع متسجّل قبل كده بنفس رقم الإيصال.',
+    ar: 'فيه توريد متسجّل قبل كده بنفس رقم الإيصال.',
   },
 };
