@@ -41,7 +41,7 @@ export function createSecrets({ secret, clock }) {
       try {
         const checks = { algorithms: ['HS256'], audience: kind, currentDate: clock.now() };
         const { payload } = await jwtVerify(token, await tokenKey, checks);
-        return { kind, id: payload.sub, session: payload.sid };
+        return { kind, id: payload.sub, session: payload.sid, expiresAtMs: payload.exp * 1000 };
       } catch (error) {
         throw new Refusal(error instanceof errors.JWTExpired ? 'token_expired' : 'unauthorized');
       }

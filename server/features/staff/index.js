@@ -15,6 +15,9 @@ export function staff(services) {
       opsUpdateStaff: ({ params, body }) => service.update(params.id, body),
       opsResetPassword: ({ params, body }) => service.setPassword(params.id, body.password),
     },
-    due: [{ name: 'forget-staff-tries', cron: '15 * * * *', run: service.forgetOldTries }],
+    due: [
+      { name: 'forget-staff-tries', cron: '15 * * * *', run: service.forgetOldTries },
+      { name: 'close-expired-staff-sockets', everySeconds: 30, run: service.closeExpiredSockets },
+    ],
   };
 }

@@ -2,6 +2,7 @@ import { HOUR } from '@sekka/core/rules/time.js';
 import { addMinutes } from 'date-fns/addMinutes';
 import { createTurns } from '../../kernel/inTurn.js';
 import { Refusal, found } from '../../kernel/refusal.js';
+import { endSignIn } from '../../realtime/hub.js';
 import { hashPassword, passwordMatches } from './passwords.js';
 import { staffQueries } from './queries.js';
 
@@ -87,6 +88,12 @@ export function createStaffService({ db, clock, events, hub, secrets }) {
         if (!member.active || member.role !== before.role) hub.signOut({ kind: 'staff', id });
         return member;
       }),
+
+    /** Staff have no refresh token, so a sign-in ends with its token, on an open socket too. */
+    closeExpiredSockets(now) {
+      const expired = hub.local.allSockets('staff').filter(({ caller }) => caller.expiresAtMs <= now);
+      for (const socket of expired) endSignIn(socket, 'token_expired');
+    },
 
     async authenticate(token) {
       const caller = await secrets.readToken(token, 'staff');

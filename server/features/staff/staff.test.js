@@ -108,3 +108,9 @@ test('the last admin cannot be lost, even when two step down at the same moment'
   const outcomes = await Promise.allSettled(admins.map((admin) => change(admin.member, { role: 'support' }, admin)));
   assert.deepEqual(outcomes.map(({ reason }) => reason?.code).sort(), ['last_admin', undefined]);
 });
+
+test('an open socket ends with its 12-hour token', async () => {
+  const socket = await socketOf(await server.newStaff('support'));
+  await server.advance(12 * 3600);
+  assert.deepEqual(await socket.closed, { code: SOCKET_SIGNED_OUT, reason: 'token_expired' });
+});
