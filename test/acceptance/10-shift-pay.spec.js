@@ -19,8 +19,9 @@ test('10. a guarantee of 300, two trips at 80 and a bonus of 10 pay 140 and 20',
   await later.tab('shell:tabs.Wallet').click();
 
   await clock.advance(4 * 3600);
-  await expect(later.page.getByRole('button', { name: later.t('wallet:type.guaranteed_min') })).toContainText('+140');
-  await expect(later.page.getByRole('button', { name: later.t('wallet:type.bonus') })).toContainText('+20');
+  const row = (type) => later.page.getByRole('button', { name: later.t(`wallet:rows.${type}.title`) });
+  await expect(row('guaranteed_min')).toContainText('+140');
+  await expect(row('bonus')).toContainText('+20');
   expect((await ledgerOf(server, captain)).slice(-2)).toEqual([
     ['guaranteed_min', 140],
     ['bonus', 20],
