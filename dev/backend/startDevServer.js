@@ -8,7 +8,7 @@ import { DEV_SECRET } from './logins.js';
 import { createDatabaseIfMissing, devDatabaseUrl } from './postgres.js';
 import { seedBasics } from './seeds/basics.js';
 import * as sampleSeeds from './seeds/registry.js';
-import { sharedClock } from './sharedClock.js';
+import { sharedClockFrom } from './sharedClock.js';
 import { createMovableClock } from './standIns/clock.js';
 import { createRecorder } from './standIns/recorder.js';
 
@@ -37,12 +37,16 @@ export async function startDevServer({
     db,
     logger,
     options,
-    clock: createMovableClock(startAt),
+    clock: createMovableClock(),
     sms: createRecorder(),
     mail: createRecorder(),
     media: createDiskStore(FILES),
     ...adapters,
-    extension: { routes: devRoutes, features: { sharedClock, dev: devFeature(() => server.runDueWork()) }, middleware },
+    extension: {
+      routes: devRoutes,
+      features: { sharedClock: sharedClockFrom(startAt), dev: devFeature(() => server.runDueWork()) },
+      middleware,
+    },
   });
 
   async function seed() {

@@ -26,18 +26,21 @@ export function square({ lat, lng }, half) {
   return { type: 'Polygon', coordinates: [[[-1, -1], [1, -1], [1, 1], [-1, 1], [-1, -1]].map(corner)] };
 }
 
+// So that no test meets midnight or a Sunday payout because of when it is run.
+const MONDAY_MORNING = '2027-03-01T08:00:00Z';
+
 let areasMade = 0;
 
 /**
  * The real server, through the dev entry, on a throwaway database with the basic seed. Give `databaseUrl` to start a
- * second server beside the first, which keeps the job of dropping the database. Give `startAt` to a test that names
- * dates, so that it passes in any year.
+ * second server beside the first, which keeps the job of dropping the database. Its clock starts at `startAt`.
  */
 export async function startTestServer({ databaseUrl: sharedUrl, adapters, ...options } = {}) {
   const databaseUrl = sharedUrl ?? throwawayDatabaseUrl();
   const running = await startDevServer({
     databaseUrl,
     samples: false,
+    startAt: MONDAY_MORNING,
     poolSize: 6,
     logger: createLogger('error'),
     adapters: { media: createDiskStore(filesOf(databaseUrl)), ...adapters },

@@ -1,11 +1,10 @@
-/** A clock that can be moved forward, and runs on from there. */
-export function createMovableClock(startAt) {
-  const startOffsetMs = startAt ? new Date(startAt) - Date.now() : 0;
-  let aheadMs = 0;
+/** A clock that is set once, can then be moved forward, and runs on from there. */
+export function createMovableClock() {
+  let aheadMs = null;
   return {
-    now: () => new Date(Date.now() + startOffsetMs + aheadMs),
+    now: () => new Date(Date.now() + (aheadMs ?? 0)),
     runAhead(ms) {
-      aheadMs = Math.max(aheadMs, ms);
+      aheadMs = Math.max(aheadMs ?? ms, ms);
     },
   };
 }
