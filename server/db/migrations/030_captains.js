@@ -35,12 +35,15 @@ export const up = (knex) =>
     create index on captains (submitted_at, seq) where status = 'under_review';
     create index on captains (seq) where deletion_requested_at is not null;
 
+    create function beginnings_of(words text[]) returns tsvector language sql immutable as $$
+      select array_to_tsvector(array(select left(word, generate_series(1, length(word))) from unnest(words) word))
+    $$;
+
     create table captain_search (
-      captain_id uuid primary key references captains,
-      seq bigint not null unique,
+      seq bigint primary key references captains (seq),
       words tsvector not null
     );
     create index on captain_search using gin (words) with (fastupdate = off);
   `);
 
-export const down = (knex) => knex.raw('drop table captain_search, captains');
+export const down = (knex) => knex.raw('drop table captain_search, captains; drop function beginnings_of');

@@ -5,7 +5,6 @@ export const up = (knex) =>
       seq bigint generated always as identity unique,
       external_id text not null unique,
       request_hash text not null,
-      search_words text[] not null,
       area_id uuid not null references areas,
 
       store_name text not null,
@@ -68,7 +67,12 @@ export const up = (knex) =>
     create index on orders (area_id, seq);
     create index on orders (outcome, seq) where outcome is not null;
     create index on orders (shift_booking_id) where shift_booking_id is not null;
-    create index on orders using gin (array_to_tsvector(search_words));
+
+    create table order_search (
+      seq bigint primary key references orders (seq),
+      words tsvector not null
+    );
+    create index on order_search using gin (words) with (fastupdate = off);
 
     create table order_events (
       id bigint generated always as identity primary key,
@@ -109,4 +113,4 @@ export const up = (knex) =>
     alter table alerts add foreign key (order_id) references orders;
   `);
 
-export const down = (knex) => knex.raw('drop table cash_differences, order_events, orders cascade');
+export const down = (knex) => knex.raw('drop table order_search, cash_differences, order_events, orders cascade');

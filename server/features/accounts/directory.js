@@ -4,16 +4,17 @@ import { found } from '../../kernel/refusal.js';
 
 /** Captains as staff look them up, each with a balance. */
 export function createDirectory({ db, captains, wallet }) {
-  function files(source = captains.view()) {
+  function files() {
     const balance = wallet.view().whereRaw('captain_id = captain.id').select('balancePiastres');
-    return db(source.as('captain')).select('*', db.raw('coalesce(?, 0) as balance_piastres', [balance]));
+    return db(captains.view().as('captain')).select('*', db.raw('coalesce(?, 0) as balance_piastres', [balance]));
   }
 
   return {
     get: async (id) => inEgp(found(await files().where({ id }).first())),
 
-    list({ search, status, areaId, deletionRequested, ...paging }) {
-      const query = files(search ? captains.matching(search) : undefined).whereNull('erasedAt');
+    async list({ search, status, areaId, deletionRequested, ...paging }) {
+      const query = files().whereNull('erasedAt');
+      if (search) query.where(await captains.matching('captain.seq', search));
       if (status) query.where({ status });
       if (areaId) query.where({ areaId });
       if (deletionRequested) query.whereNotNull('deletionRequestedAt');

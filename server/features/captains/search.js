@@ -1,13 +1,7 @@
 import { compact, wordsOf } from '@sekka/core/rules/typing.js';
 
 const endingsOf = (digits) => Array.from(digits.slice(2), (_, start) => digits.slice(start));
-const startsWith = (word) => `'${word}':*`;
-
-/** The short openings add no match. They show the planner how many numbers start alike, so it need not read them all. */
-function phoneWords(phone) {
-  const openings = [1, 2, 3].map((start) => phone.slice(start, 6));
-  return [phone.slice(1), ...endingsOf(phone.slice(2)), ...openings];
-}
+const phoneWords = (phone) => [phone.slice(1), ...endingsOf(phone.slice(2))];
 
 /**
  * What a captain is found by, each matched from its start: the words of the name, each two of them joined (people write
@@ -22,10 +16,8 @@ export function searchWords({ name, phone }) {
 /** A tsquery over `searchWords`. It holds only letters and digits of what was typed. */
 export function searchQuery(typed) {
   const digits = /^(?:\+|00)?(\d+)$/.exec(compact(typed).replaceAll('.', ''))?.[1];
-  if (digits) return startsWith(digits.replace(/^200(?=1\d{3})/, '20'));
+  if (digits) return digits.replace(/^200(?=1\d{3})/, '20');
   const words = wordsOf(typed);
-  const spellings = words.map((word, at) =>
-    [word, ...(at > 0 ? [words[at - 1] + word] : [])].map(startsWith).join(' | '),
-  );
+  const spellings = words.map((word, at) => [word, ...(at > 0 ? [words[at - 1] + word] : [])].join(' | '));
   return spellings.map((either) => `(${either})`).join(' & ');
 }

@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { wordSearch } from '../../db/wordSearch.js';
 import { Refusal, found } from '../../kernel/refusal.js';
 import { captainQueries } from './queries.js';
 import { searchQuery, searchWords } from './search.js';
@@ -10,11 +11,12 @@ const newInviteCode = () =>
 
 export function createCaptainService({ db, clock, bus }) {
   const queries = captainQueries(db);
+  const search = wordSearch(db, 'captainSearch');
 
   /** Has the captain's phone sent a fresh `status` frame after the commit. */
   const announce = (id) => bus.publishSoon('captain.changed', id);
 
-  const index = (captain) => queries.index(captain, searchWords(captain));
+  const index = (captain) => search.index(captain, searchWords(captain));
 
   const withLock = (id, work) => db.transaction(async () => work(found(await queries.lock(id))));
 
@@ -40,8 +42,8 @@ export function createCaptainService({ db, clock, bus }) {
     /** A subquery for another feature to join. */
     view: queries.all,
 
-    /** A subquery of the captains that a typed name or phone finds. */
-    matching: (typed) => queries.matching(searchQuery(typed)),
+    /** A condition on a captain's `seq` that holds for those whom a typed name or phone finds. */
+    matching: (seqColumn, typed) => search.condition(seqColumn, searchQuery(typed)),
 
     /** Runs `work` in a transaction that holds the captain's row. Lock the captain before any record of theirs. */
     withLock,

@@ -21,7 +21,6 @@ export function createIntake({ db, clock, settings, areas }, lifecycle) {
       ...inPiastres(body),
       requestHash,
       items: JSON.stringify(body.items),
-      searchWords: searchWordsOf(body),
       areaId: await areas.locate(storeOf(body)),
       commissionPct: settings.current().commissionPct,
       status: 'offered',
@@ -30,7 +29,9 @@ export function createIntake({ db, clock, settings, areas }, lifecycle) {
     };
     return db.transaction(async () => {
       const order = await queries.insert(row);
-      if (order) await lifecycle.publish(order, null, { actor });
+      if (!order) return null;
+      await queries.index(order, searchWordsOf(order));
+      await lifecycle.publish(order, null, { actor });
       return order;
     });
   }

@@ -9,7 +9,6 @@ export const searchWordsOf = ({ externalId, storeName, customerPhone }) =>
 export function searchFor(text) {
   if (!text) return {};
   if (uuid.safeParse(tidy(text)).success) return { id: tidy(text) };
-  const beginnings = wordsOf(text).map((word) => `${word}:*`);
-  const alternatives = [beginnings.join(' & '), ...wordsOf(parseAnyPhone(text) ?? '')];
+  const alternatives = [wordsOf(text).join(' & '), ...wordsOf(parseAnyPhone(text) ?? '')];
   return { words: alternatives.join(' | ') };
 }

@@ -1,9 +1,12 @@
 import { page } from '../../db/paging.js';
 
+const NO_TOTALS = { captainsCount: 0, partnersCount: 0, earnedPiastres: 0 };
+
 export function referralQueries(db) {
   const involving = (id) => db('referrals').whereRaw('(inviter_id = ? or invitee_id = ?)', [id, id]);
   return {
     find: (where) => db('referrals').where(where).first(),
+    pendingFor: (inviteeId) => db('referrals').where({ inviteeId, status: 'pending' }).first().prepared(),
     list: (inviterId, paging, present) => page(db('referrals').where({ inviterId }), paging, { present }),
 
     /** Gives nothing where that phone has been invited before. */
@@ -12,14 +15,7 @@ export function referralQueries(db) {
     markRewarded: async (id) =>
       (await db('referrals').where({ id, status: 'pending' }).update({ status: 'rewarded' }, '*'))[0],
 
-    totals: (inviterId) =>
-      db('referrals')
-        .where({ inviterId })
-        .first(
-          db.raw(`count(*) filter (where invitee_type = 'captain') as captains_count,
-            count(*) filter (where invitee_type = 'partner') as partners_count,
-            coalesce(sum(reward_piastres) filter (where status = 'rewarded'), 0) as earned_piastres`),
-        ),
+    totals: async (inviterId) => (await db('referralTotals').where({ inviterId }).first()) ?? NO_TOTALS,
 
     /** An unpaid invite goes whole. A paid one keeps the hash of its phone. */
     async erase(captainId) {

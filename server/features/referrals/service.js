@@ -46,7 +46,7 @@ export function createReferralService({ db, clock, events, secrets, settings, ca
 
   events.on('order.status_changed', async ({ order }) => {
     if (order.status !== 'delivered') return;
-    const referral = await queries.find({ inviteeId: order.captainId, status: 'pending' });
+    const referral = await queries.pendingFor(order.captainId);
     if (referral) await captains.withLock(referral.inviterId, () => reward(referral));
   });
 
