@@ -15,18 +15,20 @@ const isRefusal = ({ status }) => status < 500 && ![408, 429].includes(status);
 
 /**
  * The phones of `seedFleet`'s members, spread over the servers at `urls`. Each keeps a socket open, accepts every offer
- * and delivers it with `photo`, taking `stepMs` over each step. Like the app, it repeats a write under one
- * Idempotency-Key until it is answered, and catches up after a reconnection. A failure sends it to the next server.
+ * and delivers it with `photo`, waiting `stepMs`, or for `pause(order)`, before each step. Like the app, it repeats a
+ * write under one Idempotency-Key until it is answered, and catches up after a reconnection. A failure sends it to the
+ * next server.
  *
  * `events` tells of each 'offer' `(offer, phone)`, each 'acknowledged' acceptance or step `(order, phone)`, each
  * write that was 'refused' or 'retried' `(error, phone)`, and each 'position' `(phone)`.
  */
-export async function createFleet({ urls, members, photo, stepMs = 0 }) {
+export async function createFleet({ urls, members, photo, stepMs = 0, pause = () => sleep(stepMs) }) {
   const events = new EventEmitter();
   const phones = (await signIn(members)).map((member, server) => ({ ...member, server, socket: null, offerId: null }));
   const trips = new Set();
   const urlOf = (phone) => urls[phone.server % urls.length];
   let isClosed = false;
+  let positionTurn = 0;
 
   async function write(phone, path, content) {
     const request = { ...content, token: phone.token, idempotencyKey: randomUUID() };
@@ -45,7 +47,7 @@ export async function createFleet({ urls, members, photo, stepMs = 0 }) {
     let { order } = await write(phone, `/offers/${offer.id}/response`, { body: { response: 'accepted' } });
     events.emit('acknowledged', order, phone);
     while (isActive(order)) {
-      await sleep(stepMs);
+      await pause(order);
       const [status] = nextSteps(order);
       const upload = needsPhoto(status) && (await write(phone, '/media', { file: photo }));
       order = await write(phone, `/orders/${order.id}/steps`, { body: { status, ...upload } });
@@ -92,8 +94,8 @@ export async function createFleet({ urls, members, photo, stepMs = 0 }) {
     });
   }
 
-  function sendPosition(turn) {
-    const phone = phones[turn % phones.length];
+  function sendPosition() {
+    const phone = phones[positionTurn++ % phones.length];
     if (phone.socket.readyState !== WebSocket.OPEN) return;
     phone.socket.send(JSON.stringify({ type: 'location', data: nextPosition(phone) }));
     events.emit('position', phone);
