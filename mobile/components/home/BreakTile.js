@@ -5,11 +5,12 @@ import { StatTile, Text } from '../ui/index.js';
 /** Set like the money beside it: a large figure and a quiet unit. */
 export function BreakTile({ captain }) {
   const { t } = useTranslation('home');
+  const count = breakMinutesLeft(captain);
   const value = (
     <Text variant="headline">
-      {breakMinutesLeft(captain)}
+      {count}
       <Text dir={undefined} variant="label" color="quiet">
-        {` ${t('break.unit')}`}
+        {` ${t('break.unit', { count })}`}
       </Text>
     </Text>
   );
