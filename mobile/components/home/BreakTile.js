@@ -1,16 +1,18 @@
 import { breakMinutesLeft } from '@sekka/core/rules/breaks.js';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../context/FormatContext.js';
 import { StatTile, Text } from '../ui/index.js';
 
 /** Set like the money beside it: a large figure and a quiet unit. */
 export function BreakTile({ captain }) {
   const { t } = useTranslation('home');
-  const count = breakMinutesLeft(captain);
+  // Arabic says one and two minutes in a word, which then stands as the figure.
+  const [figure, unit = ''] = useFormat().minutes(breakMinutesLeft(captain)).split(/\s/);
   const value = (
     <Text variant="headline">
-      {count}
+      {figure}
       <Text dir={undefined} variant="label" color="quiet">
-        {` ${t('break.unit', { count })}`}
+        {` ${unit}`}
       </Text>
     </Text>
   );

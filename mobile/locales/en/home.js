@@ -28,8 +28,6 @@ export const home = {
     open: 'Break',
     title: 'Take a break',
     tile: 'Break left today',
-    unit_one: 'min',
-    unit_other: 'min',
     left_one: '1 minute left today',
     left_other: '{{count}} minutes left today',
     length: 'Length of the break',
