@@ -8,6 +8,8 @@ export function createPreferenceSync({ api, live, preferences, realtime }) {
   let sending = Promise.resolve();
 
   async function sendIfChanged() {
+    // A sign-in can outlive the saved captain: the keychain survives a reinstall.
+    if (!live.store.getState().captain) await live.refresh();
     const { captain } = live.store.getState();
     if (!captain) return;
     if (!preferences.hasChosen('theme') && captain.theme !== 'system')

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { createMemoryServer } from '../../../test/doubles/memoryServer.js';
 import { inSeconds } from '../../../test/doubles/records.js';
-import { happen, renderApp, tap } from '../../../test/doubles/renderApp.js';
+import { happen, renderApp, tap, wait } from '../../../test/doubles/renderApp.js';
 
 async function openSettings() {
   const app = await renderApp({ captain: { status: 'under_review' } });
@@ -16,6 +17,15 @@ test('the theme and the language hold at once and reach the account', async () =
   expect(screen.getByRole('radio', { name: 'غامق' })).toBeChecked();
   expect(phone.isRtl).toBe(true);
   expect(server.state.captain).toMatchObject({ language: 'ar', theme: 'dark' });
+});
+
+test("the account takes the phone's language when only the sign-in was saved", async () => {
+  const server = createMemoryServer({ captain: { language: 'ar' } });
+  const slowly = () => new Promise((resolve) => setTimeout(resolve, 500));
+  server.on('getState', () => slowly().then(() => ({ ...server.state, at: new Date() })));
+  await renderApp({ server });
+  await wait(2000);
+  expect(server.state.captain.language).toBe('en');
 });
 
 test('signing out warns of what has not been sent', async () => {
