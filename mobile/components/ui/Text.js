@@ -1,4 +1,4 @@
-import { directionOf, isolate } from '@sekka/core/format/direction.js';
+import { directionOf, hasArabic, isolate } from '@sekka/core/format/direction.js';
 import { Children } from 'react';
 import { Text as NativeText, Platform } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
@@ -8,6 +8,9 @@ export const MAX_TEXT_SCALE = 1.5;
 // A phone swaps left and right in a mirrored layout, and knows no start or end. A browser is the other way round.
 const SIDES = Platform.select({ web: {}, default: { start: 'left', end: 'right' } });
 
+/** The dots of a final yeh hang below the line, where they would be cut off. This gives them room and moves nothing. */
+const overhang = ({ fontSize }) => ({ paddingVertical: fontSize / 4, marginVertical: -fontSize / 4 });
+
 /** `variant` is a step of the type scale and `color` a colour's name. `ltr` is for phones, codes and IBANs. */
 export function Text({ variant = 'body', color = 'text', align = 'start', ltr, tabular, style, children, ...props }) {
   const theme = useTheme();
@@ -15,12 +18,14 @@ export function Text({ variant = 'body', color = 'text', align = 'start', ltr, t
     .filter((child) => typeof child !== 'object')
     .join('');
   const writingDirection = directionOf(words, theme.direction);
+  const font = theme.font(variant, words);
   return (
     <NativeText
       dir={theme.direction}
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={[
-        theme.font(variant, words),
+        font,
+        hasArabic(words) && overhang(font),
         { color: theme.colors[color], textAlign: SIDES[align] ?? align, writingDirection },
         tabular && { fontVariant: ['tabular-nums'] },
         style,

@@ -44,6 +44,9 @@ const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
     paddingVertical: space.sm,
     paddingHorizontal: space.sm,
     borderRadius: radius.card,
+    // Its own colour is also that of the dark cards that it drops over.
+    borderWidth: 2,
+    borderColor: colors.page,
     backgroundColor: colors.second,
     boxShadow: shadow.card,
   },
