@@ -32,6 +32,10 @@ export const attendanceOf = (shift, presentMs) =>
 
 export const meetsAttendance = (shift, attendancePct) => attendancePct >= (shift.minAttendancePct ?? 0);
 
+/** Whether a captain who has not checked in by `now` can still attend enough of the shift for its guarantee. */
+export const guaranteeInReach = (shift, now) =>
+  meetsAttendance(shift, attendanceOf(shift, Math.max(0, ms(shift.end) - ms(now))));
+
 /** What a shift adds to the trips' own pay. The guarantee looks at earnings before commission. */
 export const shiftPay = (shift, { earnedPiastres, tripsCount, attendancePct }) => ({
   topUpPiastres: meetsAttendance(shift, attendancePct) ? Math.max(0, shift.guaranteedMinPiastres - earnedPiastres) : 0,

@@ -1,6 +1,6 @@
 import { expect, test } from '../browser/fixtures.js';
 import { expectStripFromTheRight } from '../browser/strips.js';
-import { publishShift } from '../support/shifts.js';
+import { bookedShift, publishShift } from '../support/shifts.js';
 
 const CHANGES = [
   { startAt: '2027-04-29T10:00:00Z', start: '2027-04-29T20:00:00Z', hours: /10:00\sPM – 3:00\sAM/i },
@@ -20,6 +20,33 @@ for (const { startAt, start, hours } of CHANGES) {
     });
   });
 }
+
+test('a latecomer is told before booking that the guarantee is gone, and checks in from offline', async ({
+  server,
+  open,
+}) => {
+  await publishShift(server, { inHours: 0, minAttendancePct: 80 });
+  await server.advance(3600);
+  const app = await open({ as: await server.newCaptain() });
+  await app.tab('shell:tabs.Shifts').click();
+  await app.button('shifts:book.action').click();
+  await expect(app.text('shifts:book.bonusOnly')).toBeVisible();
+  await app.button('shifts:book.yes').click();
+  await app.button('shifts:checkIn.fromOffline').click();
+  await expect(app.text('shifts:progress.lost')).toBeVisible();
+});
+
+test('a shift that paid nothing can be questioned', async ({ server, open, clock }) => {
+  const captain = await server.newCaptain({ language: 'en' });
+  await bookedShift(server, captain, { inHours: 0 });
+  const app = await open({ as: captain, language: 'en' });
+  await app.button('shifts:details').click();
+  await clock.advance(4 * 3600);
+  await app.page.getByText('Question this').click();
+  await expect(app.field('support:question.note')).toHaveValue(/^About my shift of /);
+  await app.button('support:report.send').click();
+  await expect(app.text('support:ticket.open')).toBeVisible();
+});
 
 test('in Arabic the days start at the right, and the last one can be reached', async ({ server, open }) => {
   const app = await open({ as: await server.newCaptain(), language: 'ar', size: 'small' });

@@ -21,14 +21,20 @@ export function GuaranteeProgress({ booking }) {
     <Column gap="sm">
       <Row wrap gap="xs" align="baseline" justify="space-between">
         <Money variant="headline" egp={earnedEgp} />
-        <Hint>{t('progress.of', { amount: format.money(shift.guaranteedMinEgp) })}</Hint>
+        <Hint>
+          {t(standing === 'lost' ? 'statement.earned' : 'progress.of', {
+            amount: format.money(shift.guaranteedMinEgp),
+          })}
+        </Hint>
       </Row>
-      <ProgressBar
-        height={10}
-        label={t('progress.label')}
-        value={earnedEgp / shift.guaranteedMinEgp}
-        color={standing === 'passed' ? 'success' : 'accent'}
-      />
+      {standing !== 'lost' && (
+        <ProgressBar
+          height={10}
+          label={t('progress.label')}
+          value={earnedEgp / shift.guaranteedMinEgp}
+          color={standing === 'passed' ? 'success' : 'accent'}
+        />
+      )}
       <Text variant="small">
         {t(`progress.${standing}`, { amount: format.money(topUpEgp), time: format.time(shift.start) })}
       </Text>

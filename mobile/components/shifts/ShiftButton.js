@@ -1,6 +1,7 @@
 import { checkInBlocker, spotsLeft } from '@sekka/core/rules/shifts.js';
 import { useTranslation } from 'react-i18next';
 import { useShiftActions } from '../../hooks/shifts/useShiftActions.js';
+import { useAvailability } from '../../hooks/useAppData.js';
 import { useServerTime } from '../../hooks/useCountdown.js';
 import { Button } from '../ui/index.js';
 
@@ -8,10 +9,11 @@ import { Button } from '../ui/index.js';
 export function ShiftButton({ shift, booking, checkInOnly, ...look }) {
   const { t } = useTranslation('shifts');
   const actions = useShiftActions(shift, booking);
+  const checkInLabel = t(useAvailability() === 'offline' ? 'checkIn.fromOffline' : 'checkIn.action');
   const mayCheckIn = useServerTime((now) => !checkInBlocker(shift, now));
 
   if (!booking) return spotsLeft(shift) > 0 && <Button label={t('book.action')} {...look} {...actions.book} />;
   if (booking.status !== 'booked') return null;
-  if (mayCheckIn) return <Button icon="location" label={t('checkIn.action')} {...look} {...actions.checkIn} />;
+  if (mayCheckIn) return <Button icon="location" label={checkInLabel} {...look} {...actions.checkIn} />;
   return !checkInOnly && <Button variant="soft" label={t('cancelling.action')} {...look} {...actions.cancel} />;
 }

@@ -1,16 +1,21 @@
+import { guaranteeInReach } from '@sekka/core/rules/shifts.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
+import { useServerTime } from '../../hooks/useCountdown.js';
 import { Column, Hint, Icon, Money, Row, Text } from '../ui/index.js';
+
+const STRUCK_OUT = { color: 'quiet', style: { textDecorationLine: 'line-through' } };
 
 /** What a shift promises, and on what condition. */
 export function ShiftPay({ shift }) {
   const { t } = useTranslation('shifts');
   const format = useFormat();
+  const inReach = useServerTime((now) => guaranteeInReach(shift, now));
   return (
     <>
       <Row align="flex-start">
         <Column grow gap="xxs">
-          <Money variant="headline" egp={shift.guaranteedMinEgp} />
+          <Money variant="headline" egp={shift.guaranteedMinEgp} {...(!inReach && STRUCK_OUT)} />
           <Hint>{t('guarantee')}</Hint>
         </Column>
         <Column grow gap="xxs">
@@ -22,7 +27,9 @@ export function ShiftPay({ shift }) {
         <Row gap="sm">
           <Icon name="timer" size={18} color="warning" />
           <Column grow>
-            <Text variant="small">{t('needsAttendance', { percent: format.percent(shift.minAttendancePct) })}</Text>
+            <Text variant="small">
+              {t(inReach ? 'needsAttendance' : 'outOfReach', { percent: format.percent(shift.minAttendancePct) })}
+            </Text>
           </Column>
         </Row>
       )}

@@ -1,17 +1,31 @@
-import { cancelBlocker, cancelDeadline } from '@sekka/core/rules/shifts.js';
+import { cancelBlocker, cancelDeadline, guaranteeInReach, hasStarted } from '@sekka/core/rules/shifts.js';
+import { SECOND } from '@sekka/core/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { useDialog, useToast } from '../../context/DialogContext.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { haptics } from '../../utils/haptics.js';
+import { useGoOnline } from '../home/useGoOnline.js';
 import { useApiMutation } from '../useApiMutation.js';
 
+/** The first fix after going online takes some seconds to reach the server. */
+const UNTIL_LOCATED = {
+  retry: (failures, { code }) => code === 'check_in_needs_position' && failures < 10,
+  retryDelay: 1.5 * SECOND,
+};
+
+function whyFinal(shift, now) {
+  if (!guaranteeInReach(shift, now)) return 'bonusOnly';
+  return hasStarted(shift, now) ? 'started' : 'text';
+}
+
 /** Sends one change. Success is a toast, and a refusal a dialog with the server's reason. */
-function useShiftChange(routeName, words) {
+function useShiftChange(routeName, words, options) {
   const { t } = useTranslation('shifts');
   const dialog = useDialog();
   const toast = useToast();
   return useApiMutation(routeName, {
+    ...options,
     refreshes: ['listShifts', 'listBookings', 'getBooking'],
     onSuccess() {
       haptics.success();
@@ -27,26 +41,29 @@ function useShiftChange(routeName, words) {
 /** Booking, cancelling and checking in, each as a button's `{ busy, onPress }`. */
 export function useShiftActions(shift, booking) {
   const { t } = useTranslation('shifts');
-  const { clock } = useServices();
+  const { availability, clock } = useServices();
   const dialog = useDialog();
   const format = useFormat();
   const book = useShiftChange('bookShift', 'book');
   const cancel = useShiftChange('cancelBooking', 'cancelling');
-  const checkIn = useShiftChange('checkIn', 'checkIn');
+  const checkIn = useShiftChange('checkIn', 'checkIn', UNTIL_LOCATED);
+  const goOnline = useGoOnline();
   const request = { params: { id: booking?.id } };
+  const isOffline = () => availability.store.getState().availability === 'offline';
   const isFinal = () => Boolean(cancelBlocker(shift, clock.now()));
 
-  const ask = (words, tone) =>
+  const ask = (words, tone, text = 'text') =>
     dialog.confirm({
       tone,
       title: t(`${words}.question`),
-      text: t(`${words}.text`),
+      text: t(`${words}.${text}`),
       confirmLabel: t(`${words}.yes`),
       cancelLabel: t(`${words}.no`),
     });
 
   async function onBook() {
-    if (!isFinal() || (await ask('book', 'warning'))) book.mutate({ body: { shiftId: shift.id } });
+    const isWanted = !isFinal() || (await ask('book', 'warning', whyFinal(shift, clock.now())));
+    if (isWanted) book.mutate({ body: { shiftId: shift.id } });
   }
 
   async function onCancel() {
@@ -56,9 +73,14 @@ export function useShiftActions(shift, booking) {
     } else if (await ask('cancelling', 'danger')) cancel.mutate(request);
   }
 
+  function onCheckIn() {
+    if (!isOffline()) return checkIn.mutate(request);
+    goOnline.mutate(undefined, { onSuccess: () => !isOffline() && checkIn.mutate(request) });
+  }
+
   return {
     book: { busy: book.isPending, onPress: onBook },
     cancel: { busy: cancel.isPending, onPress: onCancel },
-    checkIn: { busy: checkIn.isPending, onPress: () => checkIn.mutate(request) },
+    checkIn: { busy: goOnline.isPending || checkIn.isPending, onPress: onCheckIn },
   };
 }

@@ -23,17 +23,15 @@ function useAbout({ orderId, transactionId }) {
   return Ticket.shape.about.parse({ order: active ?? past.data, transaction });
 }
 
-/** The form of a report. Each `subject`, `{ question, orderId, transactionId }`, keeps a draft and a photo of its own. */
+/** The form of a report. Each `subject`, `{ question, orderId, transactionId, note }`, keeps its own draft and photo. */
 export function useReport(subject, onSaved) {
-  const { question, orderId, transactionId } = subject;
+  const { question, orderId, transactionId, note = '' } = subject;
   const { drafts, tickets } = useServices();
   const name = [question ? 'question' : 'report', orderId, transactionId].join(':');
   const photo = usePhoto(name);
   const about = useAbout(subject);
   const save = useSave();
-  const [initialValues] = useState(
-    () => drafts.get(name)?.values ?? { category: question ? 'question' : '', note: '' },
-  );
+  const [initialValues] = useState(() => drafts.get(name)?.values ?? { category: question ? 'question' : '', note });
 
   async function onSubmit(values) {
     const report = ReportInput.parse({ ...values, orderId, transactionId });

@@ -9,6 +9,8 @@ export const shifts = {
   guarantee: 'Guaranteed minimum',
   bonus: 'Bonus per trip',
   needsAttendance: 'The guarantee needs you online for {{percent}} of the shift.',
+  outOfReach:
+    'The guarantee needs {{percent}} of the shift, and less than that is left. The bonus and priority still apply.',
   full: 'Full',
   spots_one: '1 spot left',
   spots_other: '{{count}} spots left',
@@ -27,6 +29,9 @@ export const shifts = {
     action: 'Book',
     question: 'This booking is final',
     text: 'The shift starts in less than 12 hours, so you will not be able to cancel it.',
+    started: 'The shift has already started, so you will not be able to cancel it.',
+    bonusOnly:
+      'Too little of the shift is left for its guarantee: you get the bonus and priority only. You will not be able to cancel it.',
     yes: 'Book it',
     no: 'Not now',
     done: 'Shift booked',
@@ -42,7 +47,12 @@ export const shifts = {
     refused: 'This shift cannot be cancelled',
     tooLate: 'Cancelling closes 12 hours before a shift starts ({{time}}).',
   },
-  checkIn: { action: 'Check in', done: 'Checked in. You now get orders first.', refused: 'You are not checked in yet' },
+  checkIn: {
+    action: 'Check in',
+    fromOffline: 'Go online and check in',
+    done: 'Checked in. You now get orders first.',
+    refused: 'You are not checked in yet',
+  },
   progress: {
     label: 'Earnings toward the guarantee',
     of: 'of {{amount}} guaranteed',
@@ -54,6 +64,7 @@ export const shifts = {
     bonus: '{{trips}} · {{amount}} bonus so far',
   },
   statement: {
+    about: 'About my shift of {{start}}: ',
     title: 'Shift statement',
     earned: 'Trip earnings',
     earnedHint: 'Before commission, paid with each trip',
