@@ -6,7 +6,7 @@ export function createNotifier({ adapters: { appState, push }, i18n }) {
   /** `tapped` waits here for the screens, which a tap that started the app is ahead of. */
   const store = createStore(() => ({ tapped: null }));
   const shown = new Set();
-  let topicOnScreen = null;
+  const topicsOnScreen = new Set();
   let stopListening = ignore;
 
   const nameChannels = () =>
@@ -28,15 +28,15 @@ export function createNotifier({ adapters: { appState, push }, i18n }) {
 
     /** Takes `{ id, title, body, link }`. It replaces an earlier one of the same id. */
     show(message) {
-      if (appState.isActive() && message.link.to === topicOnScreen) return;
+      if (appState.isActive() && topicsOnScreen.has(message.link.to)) return;
       shown.add(message.id);
       push.show(message).catch(ignore);
     },
 
     /** The captain is looking at this topic, so it needs no notifications. Gives the function that ends that. */
     mute(topic) {
-      topicOnScreen = topic;
-      return () => void (topicOnScreen = null);
+      topicsOnScreen.add(topic);
+      return () => void topicsOnScreen.delete(topic);
     },
 
     start() {

@@ -71,20 +71,17 @@ export function ConfirmSheet({ order, status, photoUri, visible, onRetake, onCon
             selectTextOnFocus
             name="cashEgp"
             label={t(`confirm.${status}.amount`)}
+            hint={
+              differs &&
+              t(cashEgp < expectedEgp ? 'confirm.shortHint' : 'confirm.overHint', {
+                amount: format.money(Math.abs(expectedEgp - cashEgp)),
+              })
+            }
             prefix={format.currency}
             inputMode="decimal"
           />
         )}
-        {differs && (
-          <FormField
-            name="note"
-            label={t('confirm.why')}
-            hint={t(cashEgp < expectedEgp ? 'confirm.shortHint' : 'confirm.overHint', {
-              amount: format.money(Math.abs(expectedEgp - cashEgp)),
-            })}
-            maxLength={LIMITS.noteLength}
-          />
-        )}
+        {differs && <FormField name="note" label={t('confirm.why')} maxLength={LIMITS.noteLength} />}
       </Sheet>
     </FormikProvider>
   );

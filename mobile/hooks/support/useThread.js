@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useFormat } from '../../context/FormatContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { CHAT } from '../../services/chat.js';
+import { useMutedTopic } from '../inbox/useMutedTopic.js';
 import { useHasNetwork } from '../useAppData.js';
 import { useFrame } from '../useFrame.js';
 import { useIsOnScreen } from '../useIsOnScreen.js';
@@ -12,11 +13,11 @@ import { threadRows } from './threadRows.js';
 
 /** While the chat is what the captain sees, its messages count as read and raise no notification. */
 function useAttendance(newestUnreadSeq) {
-  const { adapters, chat, lifecycle, notifier } = useServices();
+  const { adapters, chat, lifecycle } = useServices();
   const isOnScreen = useIsOnScreen();
   const hasNetwork = useHasNetwork();
 
-  useEffect(() => (isOnScreen ? notifier.mute(CHAT) : undefined), [isOnScreen, notifier]);
+  useMutedTopic(CHAT);
 
   useEffect(() => {
     if (!isOnScreen || !hasNetwork || !newestUnreadSeq) return;

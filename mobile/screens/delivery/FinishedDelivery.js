@@ -20,6 +20,7 @@ import {
   TextLink,
   useMotion,
 } from '../../components/ui/index.js';
+import { useMutedTopic } from '../../hooks/inbox/useMutedTopic.js';
 import { moneyOf } from '../../services/delivery/cash.js';
 
 /** How the order ended and what it paid. Money is called paid only once the server has posted it. */
@@ -30,6 +31,8 @@ export function FinishedDelivery({ order, phase, entries, offlineAfterOrder, onL
   const keptEgp = phase === 'ending' ? 0 : moneyOf(order).keptEgp;
   const isPosted = phase === 'closed';
   const mayHavePaid = order.status === 'cancelled' && keptEgp > 0 && order.cashToStoreEgp > 0 && !order.underReview;
+  // The next offer may come at once, and a notification would cover its pay and its countdown.
+  useMutedTopic('trip');
 
   const footer = (
     <TapGuard>

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { lostReply, refusal } from '../../../test/doubles/memoryServer.js';
 import { happen, tap, type, wait } from '../../../test/doubles/renderApp.js';
 import { renderDelivery, tapInTurn } from '../../../test/doubles/renderDelivery.js';
+import { aNotification } from '../../../test/doubles/supportRecords.js';
 
 const stepsOn = (server) => server.callsTo('takeStep').map(({ body }) => body);
 const sees = (text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
@@ -27,6 +28,7 @@ test('another amount, in Arabic digits, needs a note, and its shortfall is shown
   await type('Cash you collected', '٢٣٠٫٥ ج');
   await tapInTurn('Confirm delivery');
   sees(/Add a note that says why/);
+  sees(/The missing 19.50\sEGP is held/);
   expect(stepsOn(server)).toEqual([]);
 
   await type('Why is it different?', 'No change');
@@ -35,6 +37,19 @@ test('another amount, in Arabic digits, needs a note, and its shortfall is shown
   sees('−19.50 EGP');
   sees('−14 EGP');
   expect(phone.files.size).toBe(0);
+});
+
+test('the screen of a finished order is not repeated by a notification', async () => {
+  const { server, phone } = await renderDelivery({ status: 'at_customer' });
+  const notify = () =>
+    happen(() => server.socket.push('notification', aNotification({ link: { to: 'trip', id: server.order.id } })));
+  await tapInTurn('Take drop-off photo', 'Confirm delivery');
+  await notify();
+  expect(phone.notifications.size).toBe(0);
+
+  await tapInTurn('Done');
+  await notify();
+  expect(phone.notifications.size).toBe(1);
 });
 
 test('an upload that is cut resumes five minutes later, with no retake and the time of the tap', async () => {
