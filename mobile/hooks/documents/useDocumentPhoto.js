@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { notifyManager, useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext.js';
@@ -23,6 +23,8 @@ export function useDocumentPhoto(kind) {
     const withSaved = (list) => ({ ...list, items: list.items.map((item) => (item.kind === kind ? saved : item)) });
     await queries.client.cancelQueries({ queryKey: ['listDocuments'] });
     queries.client.setQueriesData({ queryKey: ['listDocuments'] }, withSaved);
+    // The screen hears of the new file a moment later. Until then it would fall back to the old one, which is gone.
+    await new Promise(notifyManager.schedule);
     await photo.discard();
   }
 
