@@ -121,7 +121,7 @@ export const errors = {
   payout_method_required: {
     status: 409,
     en: 'Add a payout method first, so that we know where to send the money.',
-    ar: 'ضيف طريقة استلام الأول، عشان نعرف نبعت الفلوس فين.',
+    ar: 'ضيف طريقة قبض الأول، عشان نعرف نبعت الفلوس فين.',
   },
   balance_below_fee: {
     status: 409,

@@ -30,7 +30,11 @@ export function TransferFacts({ transfer, today, onFix }) {
       {settledAt ? (
         <ValueRow label={t(`settled.${status}`)} value={format.dateTime(settledAt, today)} />
       ) : (
-        <ValueRow label={t('expected')} value={format.day(transfer.arrivesOn, today)} />
+        <ValueRow
+          label={t('expected')}
+          hint={transfer.arrivesOn < today && t('overdue')}
+          value={format.day(transfer.arrivesOn, today)}
+        />
       )}
       {Boolean(reference) && <ValueRow ltr label={t('reference')} value={reference} />}
       {feeEgp > 0 && <ValueRow label={t('fromWallet')} egp={sumEgp([transfer.amountEgp, feeEgp])} />}

@@ -18,9 +18,9 @@ export function BalanceCard({ wallet, destination, today, onTransfer, onMethod }
         </Text>
         <Money variant="display" color="onHero" egp={Math.abs(wallet.balanceEgp)} />
         <Row gap="sm">
-          <Icon name="calendar-outline" size={16} color="onHeroQuiet" />
+          <Icon name={owes ? 'swap-vertical' : 'calendar-outline'} size={16} color="onHeroQuiet" />
           <Text variant="small" color="onHeroQuiet" style={styles.words}>
-            {t(owes ? 'payoutDay' : 'nextPayout', { day: format.day(wallet.nextPayoutAt, today) })}
+            {t(owes ? 'netted' : 'nextPayout', { day: format.day(wallet.nextPayoutAt, today) })}
           </Text>
         </Row>
       </Column>

@@ -22,7 +22,7 @@ export const delivery = {
     toCustomer: 'للعميل',
     atCustomer: 'وصلت',
     delivered: 'التسليم',
-    backToStore: 'راجع',
+    backToStore: 'الرجوع',
     returned: 'المرتجع',
     current: 'دلوقتي',
     ahead: 'لسه',

@@ -1,11 +1,12 @@
 export const transfers = {
   title: 'التحويلات',
   subtitle: 'من محفظتك لحسابك',
-  empty: { title: 'لسه مفيش تحويلات', text: 'طول ما عندك طريقة استلام، رصيدك بيتحوّل ببلاش كل يوم حد.' },
+  empty: { title: 'لسه مفيش تحويلات', text: 'طول ما عندك طريقة قبض، رصيدك بيتحوّل ببلاش كل يوم حد.' },
   kind: { weekly: 'أسبوعي', next_day: 'تاني يوم' },
   status: { requested: 'اتطلب', processing: 'بيتحوّل', paid: 'اتدفع', failed: 'موصلش' },
   settled: { paid: 'وقت الدفع', failed: 'وقت الرجوع' },
   expected: 'ميعاد الوصول',
+  overdue: 'اتأخّر. لو موصلش هيرجع كله لمحفظتك.',
   reference: 'رقم المرجع',
   fromWallet: 'من محفظتك',
   fee: 'الرسوم',
@@ -18,7 +19,7 @@ export const transfers = {
     text: 'المبلغ كله رجع لمحفظتك.',
     withFee: 'المبلغ والرسوم رجعوا لمحفظتك.',
     reason: 'السبب: {{failureReason}}',
-    fix: 'راجع طريقة الاستلام',
+    fix: 'راجع طريقة القبض',
   },
   nextDay: {
     request: 'اطلب تحويل تاني يوم',
@@ -27,7 +28,7 @@ export const transfers = {
     arrives: 'يوصل بكرة',
     freeOne: 'التحويل المجاني الجاي',
     confirm: 'حوّل {{amount}}',
-    addMethod: 'ضيف طريقة استلام',
+    addMethod: 'ضيف طريقة قبض',
     done: 'طلب التحويل اتسجّل',
     wait: {
       title: 'استنى ووفّر {{fee}}',
@@ -36,13 +37,13 @@ export const transfers = {
     },
   },
   method: {
-    title: 'طريقة الاستلام',
+    title: 'طريقة القبض',
     subtitle: 'نبعت لك فلوسك فين',
     current: 'فلوسك دلوقتي بتروح على',
     pendingStays: 'التغيير مش هيأثّر على تحويل طلع خلاص.',
     bankName: 'اسم البنك (اختياري)',
     check: 'اتأكد إن ده بتاعك:\n{{account}}',
-    saved: 'طريقة الاستلام اتحفظت',
+    saved: 'طريقة القبض اتحفظت',
     instapay: { name: 'إنستاباي', field: 'عنوان إنستاباي أو رقم الموبايل', hint: 'انسخه من تطبيق إنستاباي.' },
     mobile_wallet: {
       name: 'محفظة موبايل',

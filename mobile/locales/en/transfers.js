@@ -6,6 +6,7 @@ export const transfers = {
   status: { requested: 'Requested', processing: 'Being paid', paid: 'Paid', failed: 'Failed' },
   settled: { paid: 'Paid on', failed: 'Returned on' },
   expected: 'Expected',
+  overdue: 'It is late. If it fails, it all returns to your wallet.',
   reference: 'Reference',
   fromWallet: 'From your wallet',
   fee: 'Fee',

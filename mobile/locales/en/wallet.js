@@ -4,7 +4,7 @@ export const wallet = {
   balance: 'Balance',
   youOwe: 'You owe',
   nextPayout: 'Next free payout: {{day}}',
-  payoutDay: 'Payout day: {{day}}',
+  netted: 'It comes off your next earnings',
   addMethod: 'Add one to get paid',
   todayEarnings: 'Today’s earnings',
   trips: 'Trips',
@@ -29,7 +29,7 @@ export const wallet = {
     owing: 'You are holding cash from orders',
     near: 'You are near the cash limit',
     reached: 'You have reached the cash limit',
-    room: 'You owe {{owed}}. After {{room}} more, orders that leave cash with you stop.',
+    room: 'You kept {{owed}} more in cash than we owe you. Cash orders stop if that grows by {{room}}.',
     noRoom: 'You owe {{owed}}. Until you settle some of it, you get no order that leaves cash with you.',
   },
   settle: {

@@ -1,6 +1,6 @@
 export const approved = ({ trainingPassed }) => ({
   ar: {
-    title: 'مبروك، طلبك اتقبل',
+    title: 'مبروك، أوراقك اتقبلت',
     body: trainingPassed ? 'ابدأ الشغل وقت ما تحب.' : 'خلّص التدريب القصير وابدأ أول طلب.',
   },
   en: {
@@ -10,7 +10,7 @@ export const approved = ({ trainingPassed }) => ({
 });
 
 export const rejected = {
-  ar: { title: 'طلبك محتاج تعديل', body: 'افتح أوراقك تعرف المطلوب، وابعته تاني.' },
+  ar: { title: 'أوراقك محتاجة تعديل', body: 'افتحها تعرف المطلوب، وابعتها تاني.' },
   en: { title: 'Your application needs a change', body: 'Open your documents to see what to fix, then send it again.' },
 };
 

@@ -46,7 +46,7 @@ export function closingNotice(order, cash) {
 export const takeBack = ({ storeName, cancelledAt }) => ({
   ar: {
     title: cancelledAt ? 'الطلب اتلغى، رجّعه للمحل' : 'رجّع الطلب للمحل',
-    body: `رجّع الطلب لـ ${storeName} وهتاخد أجرتك كاملة.`,
+    body: `رجّع طلب ${storeName} وهتاخد أجرتك كاملة.`,
   },
   en: {
     title: cancelledAt ? 'Order cancelled: take it back' : 'Take the order back',

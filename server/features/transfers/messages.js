@@ -8,7 +8,7 @@ export function methodChanged({ account }) {
   const masked = maskAccount(account);
   return {
     ar: {
-      title: 'طريقة استلام فلوسك اتغيّرت',
+      title: 'طريقة القبض اتغيّرت',
       body: `التحويلات الجاية هتروح على ${ar.ltr(masked)}. لو مش انت اللي غيّرتها، كلّم الدعم حالًا.`,
     },
     en: {
@@ -30,7 +30,7 @@ const TEXTS = {
   failed: ({ withFee, masked }) => ({
     ar: {
       title: 'التحويل موصلش',
-      body: `معرفناش نحوّل على ${ar.ltr(masked)}، ورجّعنا ${ar.money(withFee)} لمحفظتك. راجع طريقة الاستلام.`,
+      body: `معرفناش نحوّل على ${ar.ltr(masked)}، ورجّعنا ${ar.money(withFee)} لمحفظتك. راجع طريقة القبض.`,
     },
     en: {
       title: 'Your transfer did not go through',
