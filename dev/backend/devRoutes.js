@@ -25,6 +25,8 @@ const CHOSEN_FIELDS = {
   theme: true,
 };
 
+const ClockMove = z.object({ keepPositions: z.boolean().optional() });
+
 export const devRoutes = {
   devLogins: route('get', '/dev/logins'),
   devSms: route('get', '/dev/sms'),
@@ -36,7 +38,10 @@ export const devRoutes = {
   devSignIn: route('post', '/dev/sign-in', { body: z.object({ phone: mobile }), response: SignedIn }),
   devMoveClock: route('post', '/dev/clock', {
     ownIdempotency: true,
-    body: z.union([z.object({ now: instantInput }), z.object({ advanceSeconds: z.number().min(0).max(1e9) })]),
+    body: z.union([
+      ClockMove.extend({ now: instantInput }),
+      ClockMove.extend({ advanceSeconds: z.number().min(0).max(1e9) }),
+    ]),
     response: z.object({ now: instant }),
   }),
 };
@@ -45,7 +50,7 @@ export const devRoutes = {
 const LATENESS_MS = 5000;
 
 export const devFeature = (runDueWork) => (services) => {
-  const { clock, sms, mail, auth, captains, idempotency, sharedClock } = services;
+  const { clock, sms, mail, auth, captains, idempotency, presence, sharedClock } = services;
 
   async function move({ body: { now, advanceSeconds } }) {
     const ms = now ? now - clock.now() : advanceSeconds * 1000;
@@ -54,9 +59,17 @@ export const devFeature = (runDueWork) => (services) => {
     return {};
   }
 
+  /** As if every phone had gone on sending its position, so that the jump sets nobody offline. */
+  async function repeatPositions() {
+    const { positions } = presence;
+    for (const last of await positions.view().whereNotNull('lat')) positions.record(last.captainId, last);
+    await positions.flush();
+  }
+
   /** The clock moves when its transaction commits, so the due work must run outside the one that remembers a key. */
   async function moveClock(call) {
     await (call.idempotencyKey ? idempotency.once('devMoveClock', call, move) : move(call));
+    if (call.body.keepPositions) await repeatPositions();
     await runDueWork();
     return { now: clock.now() };
   }

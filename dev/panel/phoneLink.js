@@ -1,6 +1,6 @@
 import { clear as clearFiles } from 'idb-keyval';
 import { create } from 'zustand';
-import { NEW_PHONE } from '../preview/phoneState.js';
+import { NEW_PHONE, PHONE_KEY } from '../preview/phoneState.js';
 
 /** A copy of the state of the simulated phone, which lives in the frame. */
 export const usePhone = create(() => NEW_PHONE);
@@ -30,6 +30,9 @@ export async function reinstallApp() {
     Object.assign(frame, { src: 'about:blank' }).addEventListener('load', resolve, { once: true }),
   );
   localStorage.clear();
+  // The language is the phone's, not the app's.
+  const { deviceLanguage } = usePhone.getState();
+  localStorage.setItem(PHONE_KEY, JSON.stringify({ state: { deviceLanguage } }));
   await clearFiles();
   frame.src = src;
 }

@@ -24,8 +24,8 @@ export function orderFeed({ server: { services }, platform, isOn }) {
 
     wait.until = Date.now() + PAUSE_MS;
     if (wait.orderId) await withdrawIfUntaken(wait.orderId);
-    const prepaid = Boolean(wait.orderId) && Math.random() < 0.25;
-    const body = sampleOrder({ area: await areas.getWithShape(captain.areaId), position: { lat, lng }, prepaid });
+    const payment = wait.orderId && Math.random() < 0.25 ? 'prepaid' : 'cash';
+    const body = sampleOrder({ area: await areas.getWithShape(captain.areaId), position: { lat, lng }, payment });
     wait.orderId = (await platform.platformCreateOrder({ body })).id;
   }
 

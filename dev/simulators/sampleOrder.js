@@ -3,7 +3,7 @@ import { DOOR_NOTES, STORES, STREETS, STREETS_ANYWHERE } from './catalogue.js';
 import { isInside, middleOf, moved } from './geometry.js';
 
 const ROAD_OVER_STRAIGHT_LINE = 1.3;
-const SERVICE_FEE_EGP = 10;
+const DELIVERY_FEE_EGP = 15;
 
 const between = (min, max) => min + Math.random() * (max - min);
 const wholeBetween = (min, max) => Math.floor(between(min, max + 1));
@@ -18,9 +18,10 @@ function near(point, minKm, maxKm) {
 
 /**
  * A body for POST /platform/orders that a bicycle could carry, from a store near `position`, or near the middle of the
- * area if that is outside it. A prepaid order moves no cash.
+ * area if that is outside it. By `payment`, the captain pays the store and collects (cash), moves no cash (prepaid), or
+ * only collects, and so ends up owing (collect).
  */
-export function sampleOrder({ area, position, prepaid = false }) {
+export function sampleOrder({ area, position, payment = 'cash' }) {
   const middle = middleOf(area.polygon);
   const sites = [near(position ?? middle, 0.4, 1.1), near(middle, 0.4, 1.1), middle];
   const store = sites.find((site) => isInside(site, area.polygon));
@@ -50,8 +51,8 @@ export function sampleOrder({ area, position, prepaid = false }) {
     customerPhone: madeUpMobile(),
     distanceKm,
     earningEgp,
-    cashToStoreEgp: prepaid ? 0 : total('egp'),
-    cashToCollectEgp: prepaid ? 0 : total('egp') + earningEgp + SERVICE_FEE_EGP,
+    cashToStoreEgp: payment === 'cash' ? total('egp') : 0,
+    cashToCollectEgp: payment === 'prepaid' ? 0 : total('egp') + DELIVERY_FEE_EGP,
     items: basket.map(({ name, qty }) => ({ name, qty })),
     weightKg: rounded(total('kg'), 1),
   };

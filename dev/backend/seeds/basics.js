@@ -7,7 +7,7 @@ export async function seedBasics(services) {
   const { areas, platformKeys, settings, staff } = services;
   if (await staff.findByEmail(STAFF_LOGIN.email)) return;
 
-  await staff.create({ ...STAFF_LOGIN, name: 'Dev Admin', role: 'admin' });
+  await staff.create({ ...STAFF_LOGIN, name: 'منى عادل', role: 'admin' });
   await platformKeys.create('Dev platform', PLATFORM_KEY);
   await settings.update({ commissionPct: 10 });
   const created = [];

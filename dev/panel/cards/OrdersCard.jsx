@@ -11,8 +11,8 @@ export function OrdersCard() {
   const area = useAreaOf(captain);
   const switches = useServer('/dev/simulators') ?? {};
 
-  async function send(prepaid) {
-    const { externalId } = await callAsPlatform('post', '/platform/orders', sampleOrder({ area, position, prepaid }));
+  async function send(payment) {
+    const { externalId } = await callAsPlatform('post', '/platform/orders', sampleOrder({ area, position, payment }));
     return captain.availability === 'online'
       ? `Sent ${externalId}.`
       : `${externalId} waits until you are online and free.`;
@@ -25,17 +25,20 @@ export function OrdersCard() {
 
   return (
     <Card icon={IoBagHandle} title="Orders" aside={order && inWords(order.status)}>
-      <Action look="main" disabled={!area} run={() => send(false)}>
+      <Action look="main" disabled={!area} run={() => send('cash')}>
         Send me an order
       </Action>
       <div className="chips">
-        <Action disabled={!area} run={() => send(true)}>
+        <Action disabled={!area} run={() => send('prepaid')}>
           Send a prepaid one
         </Action>
-        <Action disabled={!order} run={cancel}>
-          Cancel my order
+        <Action disabled={!area} run={() => send('collect')}>
+          Send a collect-only one
         </Action>
       </div>
+      <Action disabled={!order} run={cancel}>
+        Cancel my order
+      </Action>
       {Object.entries(switches).map(([name, on]) => (
         <Switch
           key={name}

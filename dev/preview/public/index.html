@@ -12,11 +12,28 @@
         height: 100%;
       }
       body {
+        margin: 0;
         overflow: hidden;
       }
       #root {
         display: flex;
         flex: 1;
+      }
+      /* Stands for the splash screen, while the bundle loads. */
+      #root:empty::after {
+        content: 'Sekka Captain…';
+        flex: 1;
+        align-content: center;
+        text-align: center;
+        background: #fa6205;
+        color: #1c1c1e;
+        font:
+          800 24px system-ui,
+          sans-serif;
+      }
+      /* A browser cuts a field's text to its line, and with it the dots under Arabic letters. */
+      input {
+        line-height: 2 !important;
       }
       * {
         scrollbar-width: none;

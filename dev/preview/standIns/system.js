@@ -4,8 +4,8 @@ import { phone } from '../phone.js';
 import { showBanner } from './banners.js';
 
 /** Where a phone would switch to another app, this says so and keeps a note of it. */
-function handOver(list, title, body) {
-  phone.record(list, body);
+function handOver(list, title, entry, body = entry) {
+  phone.record(list, entry);
   showBanner({ id: 'another-app', title, body });
 }
 
@@ -66,7 +66,7 @@ export const keepAwake = {
 export const links = {
   async open(url) {
     if (phone.get().linksFail) throw new Error(`No app can open ${url}`);
-    handOver('opened', 'A phone would open', url);
+    handOver('opened', 'A phone would open', url, decodeURIComponent(url));
   },
 };
 
