@@ -33,9 +33,11 @@ export function createDueWork(pieces, { clock, db, jobs, logger }) {
 
   return {
     async start() {
+      // One schedule for them all, because pg-boss holds up the process while it checks each.
+      const housekeeping = pieces.filter(({ everySeconds }) => !everySeconds);
+      await jobs.schedule('housekeeping', '*/10 * * * *', () => Promise.all(housekeeping.map(tick)));
       for (const piece of pieces) {
-        if (piece.cron) await jobs.schedule(piece.name, piece.cron, () => tick(piece));
-        else repeat(piece);
+        if (piece.everySeconds) repeat(piece);
         tick(piece);
       }
     },

@@ -4,7 +4,8 @@
  * - service: what other features may call
  * - routes, frames: a handler for each of its names in the contract
  * - authenticate: `{ [kind]: async (token) => caller }`
- * - due: `[{ name, everySeconds | cron, run(now) }]`; `run` gives how many things it did
+ * - due: `[{ name, everySeconds, run(now) }]`; `run` gives how many things it did. Without `everySeconds` it is
+ *   housekeeping, which one of the processes runs every ten minutes
  * - queues: `{ [name]: async (data) => {} }`, retried until they succeed
  * - start, stop
  *

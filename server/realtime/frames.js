@@ -8,7 +8,7 @@ const POLICY_VIOLATION = 1008;
 
 function readFrame(bytes) {
   try {
-    const frame = JSON.parse(bytes);
+    const frame = JSON.parse(bytes.toString());
     if (typeof frame.type === 'string' && frame.type in framesToServer) return frame;
   } catch {
     // Refused below, like a frame of an unknown type.

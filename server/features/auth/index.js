@@ -41,7 +41,6 @@ export function auth(services) {
     due: [
       {
         name: 'forget-sign-ins',
-        cron: '20 * * * *',
         run: async (now) => (await codes.forgetOld(now)) + (await sessions.forgetEnded(now)),
       },
     ],

@@ -1,7 +1,7 @@
 export const breakQueries = (db) => ({
   onDate: (captainId, cairoDate) => db('breaks').where({ captainId, cairoDate }).prepared(),
   running: (captainId) => db('breaks').where({ captainId, endedAt: null }).first(),
-  runOut: (now, limit) => db('breaks').where({ endedAt: null }).where('endsAt', '<=', now).limit(limit),
+  runOut: (now, limit) => db('breaks').where({ endedAt: null }).where('endsAt', '<=', now).limit(limit).prepared(),
   insert: async (row) => (await db('breaks').insert(row, '*'))[0],
 
   async end(captainId, now) {

@@ -4,6 +4,6 @@ export function demand(services) {
   const service = createDemandService(services);
   return {
     routes: { getDemand: service.ofAreas, getAreaDemand: ({ params }) => service.ofArea(params.id) },
-    due: [{ name: 'count-orders', cron: '5 * * * *', run: service.count }],
+    due: [{ name: 'count-orders', run: service.count }],
   };
 }

@@ -31,7 +31,7 @@ export function matchQueries({ db, captains, orders, presence, wallet }) {
 
   return {
     searchingCount: async () => (await db(orders.searchingView().as('searching')).count().first()).count,
-    areasWaiting: (since) => unoffered(since).groupBy('areaId').pluck('area_id'),
+    areasWaiting: async (since) => (await unoffered(since).distinct('areaId').prepared()).map(({ areaId }) => areaId),
 
     waitingOrders: ({ areaId, since, missedSince }) =>
       unoffered(since)

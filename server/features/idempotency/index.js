@@ -29,6 +29,6 @@ export function idempotency({ db, clock, secrets }) {
 
   return {
     service: { once },
-    due: [{ name: 'forget-answers', cron: '10 * * * *', run: (now) => queries.deleteBefore(new Date(now - KEPT_MS)) }],
+    due: [{ name: 'forget-answers', run: (now) => queries.deleteBefore(new Date(now - KEPT_MS)) }],
   };
 }

@@ -9,6 +9,6 @@ export function media(services) {
       getPhoto: ({ caller, params }) => service.readOwn(caller.id, params.fileKey),
       opsGetPhoto: ({ caller, params }) => service.readAsStaff(caller.id, params.fileKey),
     },
-    due: [{ name: 'delete-old-photos', cron: '*/10 * * * *', run: service.deleteExpired }],
+    due: [{ name: 'delete-old-photos', run: service.deleteExpired }],
   };
 }

@@ -8,6 +8,6 @@ export function notifications(services) {
       listNotifications: ({ caller, query }) => service.inbox(caller.id, query),
       readNotifications: ({ caller, body }) => service.markRead(caller.id, body.ids),
     },
-    due: [{ name: 'delete-old-notifications', cron: '30 1 * * *', run: service.deleteOld }],
+    due: [{ name: 'delete-old-notifications', run: service.deleteOld }],
   };
 }

@@ -11,7 +11,7 @@ export function presence(services) {
       // A position must count for dispatch and check-in within a second.
       { name: 'save-positions', everySeconds: 0.8, run: () => positions.flush() },
       { name: 'set-idle-offline', everySeconds: 15, run: service.setIdleOffline },
-      { name: 'delete-old-trails', cron: '*/10 * * * *', run: service.deleteOldTrails },
+      { name: 'delete-old-trails', run: service.deleteOldTrails },
     ],
   };
 }

@@ -3,6 +3,9 @@ import { deleteBefore } from '../../db/retention.js';
 // About 10 m.
 const GPS_JITTER_DEGREES = 0.0001;
 
+// Ids and numbers need no quoting, which the driver would do for each of them.
+const arrayOf = (values) => `{${values}}`;
+
 export const positionQueries = (db) => ({
   all: () => db('positions'),
   find: (captainId) => db('positions').where({ captainId }).whereNotNull('lat').first().prepared(),
@@ -13,25 +16,27 @@ export const positionQueries = (db) => ({
   /**
    * An offline captain has no row, and a position from before going online is older than the row: both are dropped.
    * A captain on a delivery who has moved adds to its trail. Gives the areas in which a captain with no order was seen
-   * for the first time in `maxAgeSeconds`.
+   * for the first time in `maxAgeSeconds`. The subqueries hide the batch's size from the planner, which would
+   * otherwise read every captain's row for each batch.
    */
   async save({ ids, lats, lngs, times }, maxAgeSeconds) {
-    const { rows } = await db.driverQuery(
+    const rows = await db.prepared(
       `with saved as (
          update positions was set lat = sent.lat, lng = sent.lng, seen_at = to_timestamp(sent.ms / 1000),
-           resumed = order_id is null and (was.lat is null or seen_at <= to_timestamp(sent.ms / 1000 - $5)),
+           resumed = order_id is null and (was.lat is null or seen_at <= to_timestamp(sent.ms / 1000 - ?)),
            moved = order_id is not null
-             and (was.lat is null or abs(was.lat - sent.lat) + abs(was.lng - sent.lng) > $6)
-         from unnest($1::uuid[], $2::float8[], $3::float8[], $4::float8[]) sent (id, lat, lng, ms)
+             and (was.lat is null or abs(was.lat - sent.lat) + abs(was.lng - sent.lng) > ?)
+         from unnest((select ?::uuid[]), (select ?::float8[]), (select ?::float8[]), (select ?::float8[]))
+           sent (id, lat, lng, ms)
          where captain_id = sent.id and seen_at <= to_timestamp(sent.ms / 1000)
          returning was.*
        ), trailed as (
          insert into trail_points select order_id, captain_id, lat, lng, seen_at from saved where moved
        )
        select distinct area_id from saved where resumed`,
-      [ids, lats, lngs, times, maxAgeSeconds, GPS_JITTER_DEGREES],
+      [maxAgeSeconds, GPS_JITTER_DEGREES, ...[ids, lats, lngs, times].map(arrayOf)],
     );
-    return rows.map((row) => row.area_id);
+    return rows.map((row) => row.areaId);
   },
 
   idle: (captains, cutoff, limit) =>

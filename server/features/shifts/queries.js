@@ -49,7 +49,7 @@ export function bookingQueries(db) {
     anyCheckedIn: (captainId) => checkedIn(captainId).first('id'),
     /** Held until the commit, so that settlement cannot miss a trip accepted in the shift's last moment. */
     holdCheckedInAt: (captainId, at) =>
-      checkedIn(captainId).where('startsAt', '<=', at).where('endsAt', '>', at).forShare().first('id'),
+      checkedIn(captainId).where('startsAt', '<=', at).where('endsAt', '>', at).forShare().first('id').prepared(),
 
     ofCaptain: (captainId, { live: isLive, ...paging }) =>
       page(db('shiftBookings').where({ captainId, ...(isLive !== undefined && { live: isLive }) }), paging, {

@@ -16,7 +16,7 @@ export function staff(services) {
       opsResetPassword: ({ params, body }) => service.setPassword(params.id, body.password),
     },
     due: [
-      { name: 'forget-staff-tries', cron: '15 * * * *', run: service.forgetOldTries },
+      { name: 'forget-staff-tries', run: service.forgetOldTries },
       { name: 'close-expired-staff-sockets', everySeconds: 30, run: service.closeExpiredSockets },
     ],
   };
