@@ -35,6 +35,9 @@
       input {
         line-height: 2 !important;
       }
+      input::placeholder {
+        overflow: visible;
+      }
       * {
         scrollbar-width: none;
       }
