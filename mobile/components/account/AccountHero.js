@@ -19,7 +19,7 @@ export function AccountHero({ onOpenSettings }) {
         <Text role="heading" variant="title" color="onHero">
           {t('shell:tabs.Account')}
         </Text>
-        <IconButton icon="settings-outline" label={t('settings:title')} onPress={onOpenSettings} />
+        <IconButton variant="quiet" icon="settings-outline" label={t('settings:title')} onPress={onOpenSettings} />
       </Row>
     </View>
   );

@@ -65,7 +65,7 @@ export function DocumentTile({ document, editable }) {
         <Pill label={t(`state.${state}`)} {...PILLS[state]} />
       </Touchable>
       {Boolean(problem) && (
-        <Text role="alert" variant="small" color="danger">
+        <Text role="alert" variant="small" color={photo.error?.retryable ? 'warning' : 'danger'}>
           {problem}
         </Text>
       )}

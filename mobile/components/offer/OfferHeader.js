@@ -30,7 +30,7 @@ function OfferCountdown({ offer: { sentAt, expiresAt } }) {
   );
 }
 
-/** What the captain keeps, beside the time left to take it. The focus starts here. */
+/** What the captain keeps, beside the time left to take it. */
 export function OfferHeader({ offer }) {
   const { t } = useTranslation('offer');
   const { money } = useFormat();
@@ -40,7 +40,7 @@ export function OfferHeader({ offer }) {
   const { earningEgp, commissionEgp, netEarningEgp } = offer.order;
 
   return (
-    <Column tabIndex={-1} gap="xs" style={[styles.header, { paddingTop: top + space.xl }]}>
+    <Column gap="xs" style={[styles.header, { paddingTop: top + space.xl }]}>
       <Row>
         <Column grow gap="xxs">
           <Row gap="sm">
@@ -71,8 +71,6 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,
     backgroundColor: colors.hero,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   earning: { fontSize: 44, lineHeight: 56 },
 }));

@@ -15,5 +15,5 @@ export function ShiftButton({ shift, booking, checkInOnly, ...look }) {
   if (!booking) return spotsLeft(shift) > 0 && <Button label={t('book.action')} {...look} {...actions.book} />;
   if (booking.status !== 'booked') return null;
   if (mayCheckIn) return <Button icon="location" label={checkInLabel} {...look} {...actions.checkIn} />;
-  return !checkInOnly && <Button variant="soft" label={t('cancelling.action')} {...look} {...actions.cancel} />;
+  return !checkInOnly && <Button variant="quiet" label={t('cancelling.action')} {...look} {...actions.cancel} />;
 }

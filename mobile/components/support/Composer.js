@@ -22,6 +22,7 @@ export function Composer() {
   const styles = useStyles();
   const { text, error, canSend, type, send } = useComposer();
   const { height, ...growing } = useGrowing(text);
+  const [focused, setFocused] = useState(false);
   return (
     <>
       <FieldError>{error}</FieldError>
@@ -33,7 +34,9 @@ export function Composer() {
           placeholder={t('chat.field')}
           value={text}
           onChangeText={type}
-          style={[styles.input, font('body', text), { height }]}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={[styles.input, focused && styles.focused, font('body', text), { height }]}
           {...growing}
         />
         <IconButton icon="send" variant="accent" size={52} label={t('send')} disabled={!canSend} onPress={send} />
@@ -54,6 +57,6 @@ const useStyles = makeStyles(({ colors, space }) => ({
     borderRadius: 26,
     boxShadow: `inset 0 0 0 1px ${colors.outline}`,
     backgroundColor: colors.inset,
-    outlineColor: colors.accentIcon,
   },
+  focused: { boxShadow: `inset 0 0 0 2px ${colors.accentIcon}` },
 }));

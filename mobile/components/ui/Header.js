@@ -13,7 +13,7 @@ export function Header({ title, subtitle, onBack, trailing, children }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { paddingTop: top + space.md }]}>
+    <View style={[styles.header, Boolean(title) && styles.ruled, { paddingTop: top + space.md }]}>
       <Row style={styles.bar}>
         {onBack && <IconButton icon="arrow-back" label={t('back')} onPress={() => onBack()} />}
         <View style={styles.titles}>
@@ -33,6 +33,7 @@ export function Header({ title, subtitle, onBack, trailing, children }) {
 
 const useStyles = makeStyles(({ colors, size, space }) => ({
   header: { gap: space.md, paddingHorizontal: space.xl, paddingBottom: space.md, backgroundColor: colors.card },
+  ruled: { borderBottomWidth: 1, borderBottomColor: colors.track },
   bar: { minHeight: size.target },
   titles: { flex: 1 },
 }));

@@ -10,12 +10,19 @@ export function IconButton({ icon, label, variant = 'soft', size = 48, count, di
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const { fill, ink } = buttonColors(variant, disabled);
+  // The usual grey of a disabled button is stronger than a soft one, which therefore fades instead.
+  const fades = disabled && variant === 'soft';
+  const { fill, ink } = buttonColors(variant, disabled && !fades);
   return (
     <Touchable
       aria-label={count ? t('labelWithCount', { label, number: count }) : label}
       disabled={disabled}
-      style={[styles.button, { width: size, height: size, backgroundColor: colors[fill] }, style]}
+      style={[
+        styles.button,
+        { width: size, height: size, backgroundColor: colors[fill] },
+        fades && styles.faded,
+        style,
+      ]}
       {...props}
     >
       <Icon name={icon} size={Math.round(size * 0.46)} color={ink} />
@@ -26,5 +33,6 @@ export function IconButton({ icon, label, variant = 'soft', size = 48, count, di
 
 const useStyles = makeStyles(({ radius }) => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  faded: { opacity: 0.35 },
   badge: { position: 'absolute', top: -3, end: -3 },
 }));

@@ -16,7 +16,7 @@ export function ModalLayer({ label, transparent, onDismiss, children }) {
   const { direction } = useTheme();
   const content = (
     <SafeAreaProvider>
-      <View dir={direction} style={styles.fill} onAccessibilityEscape={onDismiss}>
+      <View dir={direction} tabIndex={-1} style={styles.focusStart} onAccessibilityEscape={onDismiss}>
         {children}
       </View>
     </SafeAreaProvider>
@@ -48,4 +48,8 @@ function OverWindow({ children }) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // A browser moves the focus into a modal as it opens, and would outline whatever came first in it.
+  focusStart: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+});

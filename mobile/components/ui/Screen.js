@@ -56,8 +56,14 @@ export function Screen({
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = makeStyles(({ colors, space }) => ({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: space.gap, paddingTop: space.lg, paddingBottom: space.xxl },
-  footer: { gap: space.sm, paddingTop: space.md, paddingBottom: space.lg },
+  footer: {
+    gap: space.sm,
+    paddingTop: space.md,
+    paddingBottom: space.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.track,
+  },
 }));

@@ -12,12 +12,14 @@ export function StatTile({ icon, tone = 'accent', label, egp, value, hint, flat,
   const { colors } = useTheme();
   const styles = useStyles();
   const tint = flat && [styles.flat, { backgroundColor: colors[tones[tone].wash] }];
-  const figure = isValidElement(value) ? value : <Text variant="heading">{value}</Text>;
+  const figure = isValidElement(value) ? value : <Text variant="headline">{value}</Text>;
   return (
     <Card style={[styles.tile, tint, style]} {...props}>
       {icon && <IconTile icon={icon} tone={tone} size={36} style={flat && styles.iconOnTint} />}
       <Column gap="xxs">
-        {egp === undefined ? figure : <Money egp={egp} variant={figureVariant(egp)} />}
+        <Column justify="center" style={styles.figure}>
+          {egp === undefined ? figure : <Money egp={egp} variant={figureVariant(egp)} />}
+        </Column>
         <Text variant="small" color="quiet">
           {label}
         </Text>
@@ -34,8 +36,10 @@ function figureVariant(egp) {
   return length > 4 ? 'heading' : 'headline';
 }
 
-const useStyles = makeStyles(({ colors, radius, space }) => ({
+const useStyles = makeStyles(({ colors, font, radius, space }) => ({
   tile: { flex: 1, alignSelf: 'stretch', gap: space.sm },
+  // A long figure is set smaller, and its label stays level with the next tile's.
+  figure: { minHeight: font('headline').lineHeight },
   flat: { padding: space.md, borderRadius: radius.button, borderWidth: 0, boxShadow: 'none' },
   iconOnTint: { backgroundColor: colors.card },
 }));

@@ -19,7 +19,7 @@ export const home = {
     looking: { title: 'Looking for orders', text: 'We ring as soon as one is near.' },
     uploading: { title: 'Sending your last delivery', text: 'New orders come once it is confirmed.' },
     connecting: { title: 'Connecting', text: 'Orders will reach you again in a moment.' },
-    noNetwork: { title: 'Orders cannot reach you', text: 'They will again as soon as your signal is back.' },
+    noNetwork: { title: 'Orders cannot reach you', text: 'They start again when your signal is back.' },
     noPosition: { title: 'We cannot see where you are', text: 'Orders need your location.' },
   },
   training: { title: 'Finish your training', text: 'Short videos, then a quick quiz.' },

@@ -5,7 +5,7 @@ export const shifts = {
   details: 'Shift details',
   next: 'Your next shift',
   current: 'Your shift',
-  invite: { title: 'Book a shift', text: 'A guaranteed minimum and priority' },
+  invite: { title: 'Book a shift', text: 'Guaranteed pay and priority' },
   guarantee: 'Guaranteed minimum',
   bonus: 'Bonus per trip',
   needsAttendance: 'The guarantee needs you online for {{percent}} of the shift.',

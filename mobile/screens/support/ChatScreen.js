@@ -26,7 +26,7 @@ export function ChatScreen({ navigation }) {
   );
 
   return (
-    <Screen form scroll={false} header={header} footer={<Composer />} contentStyle={styles.page}>
+    <Screen form scroll={false} header={header} footer={<Composer />}>
       {rows.length > 0 ? (
         <Thread query={query} rows={rows} isAgentTyping={isAgentTyping} />
       ) : (
@@ -40,7 +40,6 @@ export function ChatScreen({ navigation }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, space }) => ({
-  page: { borderTopWidth: 1, borderColor: colors.track },
+const useStyles = makeStyles(({ space }) => ({
   state: { flexGrow: 1, padding: space.lg },
 }));
