@@ -12,9 +12,11 @@ function Waiting({ list: [route, query, refreshOn] }) {
   const { data } = useApiQuery(route, { query: { ...query, limit: MOST_COUNTED } }, { refreshOn });
   if (!data?.items.length) return null;
   return (
-    <Badge ms="auto" px={7} dir="ltr">
-      {data.items.length}
-      {data.nextCursor && '+'}
+    <Badge ms="auto" px={7} className={classes.waiting}>
+      <bdi dir="ltr">
+        {data.items.length}
+        {data.nextCursor && '+'}
+      </bdi>
     </Badge>
   );
 }

@@ -59,6 +59,11 @@
     color: var(--on-accent);
     font-weight: 800;
   }
+
+  &[aria-current] .waiting {
+    background: var(--on-accent);
+    color: var(--on-hero);
+  }
 }
 
 .account {

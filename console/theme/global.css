@@ -41,6 +41,11 @@ body {
   --input-bd: var(--outline);
 }
 
+/* In red, an example such as 14:30 reads as the value that was refused. */
+:root .mantine-Input-wrapper[data-error] {
+  --input-placeholder-color: var(--quiet);
+}
+
 :is(.mantine-Checkbox-input, .mantine-Radio-radio):not(:checked) {
   border-color: var(--outline);
 }
@@ -68,6 +73,16 @@ body {
   font-size: var(--mantine-h2-font-size);
   font-weight: 800;
   line-height: 1.4;
+}
+
+.mantine-Notification-root {
+  background: var(--second);
+
+  & :is(.mantine-Notification-description, .mantine-Notification-closeButton) {
+    background: none;
+    color: var(--on-second);
+    font-weight: 700;
+  }
 }
 
 .mantine-datatable {

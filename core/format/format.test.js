@@ -37,6 +37,11 @@ test('signs, percentages and phone numbers keep their order inside Arabic', () =
   reads(en.phone('+201012345678'), '010 1234 5678');
 });
 
+test('a landline is shown as it is dialled, and a number abroad keeps its country', () => {
+  reads(en.phone('+20222601234'), '0222601234');
+  reads(en.phone('+966501234567'), '+966501234567');
+});
+
 test('text in one script reads its own way on a page of the other', () => {
   assert.equal(directionOf('12 شارع مصدق', 'ltr'), 'rtl');
   assert.equal(directionOf('Ring twice!', 'rtl'), 'ltr');

@@ -33,6 +33,6 @@ export function numberFormats(language) {
     percent: (value) => ltr(`${upToTwo.format(value)}%`),
     km: (value) => withUnit(upToOne.format(value), km),
     kg: (value) => withUnit(upToTwo.format(value), kg),
-    phone: (e164) => ltr(formatMobile(e164).replace(/ /g, '\u00a0')),
+    phone: (e164) => ltr(formatMobile(e164).replace(/^\+20/, '0').replace(/ /g, '\u00a0')),
   };
 }
