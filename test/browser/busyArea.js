@@ -1,7 +1,7 @@
 import { HOME_POSITION } from '../../dev/backend/seeds/areas.js';
 import { acceptedOrder, postOrder, stepTo } from '../support/orders.js';
 
-const near = (north, east) => ({ lat: HOME_POSITION.lat + north / 1000, lng: HOME_POSITION.lng + east / 1000 });
+export const near = (north, east) => ({ lat: HOME_POSITION.lat + north / 1000, lng: HOME_POSITION.lng + east / 1000 });
 
 /** The home area in the middle of a day: an order on the road, one that nobody can carry, and one that closed short. */
 export async function busyArea(server) {

@@ -31,6 +31,7 @@ walk((language) => {
     await app.button('home:break.end').click();
     await app.button('home:break.open').click();
     await expect(app.text('home:break.tooLong')).toBeVisible();
+    await expect(app.page.getByRole('alert')).toHaveCount(0);
     await shot('break-sheet');
   });
 

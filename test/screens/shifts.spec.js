@@ -49,7 +49,12 @@ walk(() => {
     await app.button('shifts:book.yes').click();
     await app.button('shifts:details').click();
     await expect(app.text('shifts:note.booked')).toBeVisible();
+    await expect(app.text('shifts:book.done')).toBeHidden();
     await shot('booked');
+    await app.button('back').click();
+    await app.tab('shifts:view.mine').click();
+    await expect(app.button('shifts:cancelling.action')).toBeVisible();
+    await shot('my-bookings');
   });
 
   test('working a shift', async ({ server, open, clock, shot }) => {
