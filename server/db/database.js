@@ -15,6 +15,8 @@ createKnex.QueryBuilder.extend('prepared', function prepared() {
 
 const DEADLOCK = '40P01';
 const MOST_TRIES = 3;
+// A new connection must prepare its statements again, and an offer would wait for that.
+const KEEP_IDLE_MS = 600_000;
 
 export const isUniqueViolation = (error) => error.code === '23505';
 
@@ -33,7 +35,7 @@ export function openDatabase({ url, poolSize = 10, logger }) {
   const knex = createKnex({
     client: 'pg',
     connection: { ...connection },
-    pool: { min: 0, max: poolSize },
+    pool: { min: 0, max: poolSize, idleTimeoutMillis: KEEP_IDLE_MS },
     acquireConnectionTimeout: 20_000,
     compileSqlOnError: false,
     migrations: { directory: fileURLToPath(new URL('migrations', import.meta.url)) },
