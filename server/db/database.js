@@ -110,6 +110,9 @@ export function openDatabase({ url, poolSize = 10, logger }) {
       while (running.size) await Promise.all(running);
     },
 
+    /** How many queries and transactions are waiting for a connection. */
+    queueLength: () => knex.client.pool.numPendingAcquires(),
+
     /** A query in the driver's own form, with $1 bindings and untouched column names. */
     driverQuery: (...query) => driverQuery(current().client, ...query),
 

@@ -7,7 +7,9 @@ import { coalesce } from '../../kernel/coalesce.js';
 import { matchQueries } from './queries.js';
 
 const SHORTLIST = 5;
-const MOST_ROUNDS = 3;
+const MOST_LOST_ROUNDS = 3;
+const OFFERS_A_ROUND = 25;
+const MOST_QUEUED_QUERIES = 100;
 
 /** Decides who is offered what. It keeps nothing between runs, so any process may run it, or die, at any time. */
 export function createDispatcher(services, send) {
@@ -50,14 +52,21 @@ export function createDispatcher(services, send) {
     return matches.filter(({ order }) => !offered.has(order.id));
   }
 
+  /**
+   * A process that is behind makes no offers until it has caught up. Their answers would wait in its queue until they
+   * had expired, and each expiry would bring another offer.
+   */
+  const mayOffer = () => !settings.current().maintenance && db.queueLength() <= MOST_QUEUED_QUERIES;
+
   const serve = coalesce(async (areaId) => {
     const lost = [];
-    for (let round = 0; round < MOST_ROUNDS && !settings.current().maintenance; round++) {
+    for (let lostRounds = 0; lostRounds < MOST_LOST_ROUNDS && mayOffer();) {
       const now = clock.now();
       const orders = await waitingIn(areaId, now, lost);
       const matches = orders.length ? await match(areaId, orders, now) : [];
-      const lostNow = matches.length ? await offer(areaId, matches) : [];
-      if (!lostNow.length) return;
+      const lostNow = matches.length ? await offer(areaId, matches.slice(0, OFFERS_A_ROUND)) : [];
+      if (lostNow.length) lostRounds++;
+      else if (matches.length <= OFFERS_A_ROUND) return;
       lost.push(...lostNow);
     }
   });

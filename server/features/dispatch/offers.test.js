@@ -117,3 +117,12 @@ test('a pending offer is sent again when frames may have been lost', async () =>
   server.services.bus.publish(RESYNC);
   assert.deepEqual(await captain.socket.next('offer'), offer);
 });
+
+test('a process that is behind makes no offers until it has caught up', async (t) => {
+  const captain = await workingCaptain(server);
+  const queue = t.mock.method(server.db, 'queueLength', () => 500);
+  const order = await postOrder(server, { at: captain.area.centre });
+  assert.equal(await currentOffer(server, captain), null);
+  queue.mock.restore();
+  await offerOf(captain, order);
+});
