@@ -14,6 +14,8 @@ export async function startTraffic({ areas, members, servers }, ordersPerSecond)
   const fleet = await createFleet({ urls, members, photo: await samplePhoto(), stepMs: 200 });
   const record = { posts: [], steps: [], refusals: [], retries: [] };
   fleet.events.on('acknowledged', ({ id, status }, phone) => record.steps.push({ id, status, captainId: phone.id }));
+  const delivered = new Set();
+  fleet.events.on('acknowledged', ({ id, status }) => status === 'delivered' && delivered.add(id));
   fleet.events.on('refused', ({ code }) => record.refusals.push(code));
   fleet.events.on('retried', ({ code }) => record.retries.push(code));
   await fleet.connect();
@@ -25,13 +27,12 @@ export async function startTraffic({ areas, members, servers }, ordersPerSecond)
   }
   const stopPositions = fleet.sharePositions(3000);
   const stopOrders = atRate(ordersPerSecond, postOrder);
-  const isDelivered = (id) => record.steps.findLast((step) => step.id === id)?.status === 'delivered';
   const untilDelivered = async (posts) => {
     const ids = await Promise.all(posts);
     await eventually(
       () =>
         assert.deepEqual(
-          ids.filter((id) => !isDelivered(id)),
+          ids.filter((id) => !delivered.has(id)),
           [],
           'Stuck orders',
         ),
