@@ -11,6 +11,12 @@ export function createMediaService({ db, clock, eachApart, events, fileStore, se
   const usualEnd = () => new Date(clock.now().getTime() + settings.current().photoDays * DAY);
   const contentOf = async ({ key }) => ({ content: await fileStore.read(key).catch(storeFailed) });
 
+  /** A photo is gone from the moment it is due, whenever the sweep gets to its file. */
+  async function findKept(where) {
+    const photo = found(await queries.find(where));
+    return found((!photo.deleteAfter || photo.deleteAfter > clock.now()) && photo);
+  }
+
   async function deleteExpired(now) {
     const keys = await queries.expiredKeys(now, DELETE_BATCH);
     return queries.delete(await eachApart(keys, (key) => fileStore.remove(key)));
@@ -45,10 +51,10 @@ export function createMediaService({ db, clock, eachApart, events, fileStore, se
       throw new Refusal((await queries.find({ key, captainId })) ? 'photo_already_used' : 'unknown_photo');
     },
 
-    readOwn: async (captainId, key) => contentOf(found(await queries.find({ key, captainId }))),
+    readOwn: async (captainId, key) => contentOf(await findKept({ key, captainId })),
 
     async readAsStaff(staffId, key) {
-      const photo = found(await queries.find({ key }));
+      const photo = await findKept({ key });
       if (!photo.deleteAfter) {
         const details = { document: photo.usedFor };
         await audit.record({
