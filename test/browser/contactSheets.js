@@ -6,9 +6,9 @@ import { ROOT } from '../../dev/tools.js';
 
 export const PICTURES = path.join(ROOT, 'screenshots');
 
-const ORDER = ['ar-light', 'ar-dark', 'en-light', 'en-dark', 'ar-small', 'en-small'];
+const ORDER = ['ar-light', 'ar-dark', 'en-light', 'en-dark', 'ar-compact', 'en-compact', 'ar-small', 'en-small'];
 const GAP = 12;
-const SHEET_WIDTH = 2700;
+const SHEET_WIDTH = 3060;
 
 const changedAt = (file) => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
 

@@ -2,7 +2,27 @@ import { createI18n } from '@sekka/mobile/locales/i18n.js';
 import { NEW_PHONE, patched, PHONE_KEY, signedInAs } from '../../dev/preview/phoneState.js';
 import { wordsOf } from './words.js';
 
-export const SIZES = { regular: { width: 390, height: 844 }, small: { width: 320, height: 568 } };
+export const SIZES = {
+  regular: { width: 390, height: 844 },
+  compact: { width: 360, height: 640 },
+  small: { width: 320, height: 568 },
+};
+
+/** A status bar and a gesture bar. A regular phone has a notch as well. */
+const SAFE_AREAS = {
+  regular: { top: 47, bottom: 34 },
+  compact: { top: 24, bottom: 24 },
+  small: { top: 20, bottom: 0 },
+};
+
+const sessions = new WeakMap();
+
+/** Gives a page the size and the safe areas of one of the `SIZES`. */
+export async function becomePhone(page, size) {
+  if (!sessions.has(page)) sessions.set(page, await page.context().newCDPSession(page));
+  await sessions.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREAS[size] });
+  await page.setViewportSize(SIZES[size]);
+}
 
 const ALL_GRANTED = { camera: 'granted', location: 'granted', notifications: 'granted' };
 
@@ -63,6 +83,7 @@ export async function openApp(browser, url, options) {
     ...contextOptions,
   });
   const page = await context.newPage();
+  if (!contextOptions.viewport) await becomePhone(page, size);
   await page.goto(url);
   return driverOf(page, language);
 }

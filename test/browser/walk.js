@@ -1,22 +1,25 @@
 import path from 'node:path';
 import { PICTURES } from './contactSheets.js';
 import { expect, inBothLanguages, test as journey } from './fixtures.js';
-import { SIZES } from './openApp.js';
+import { becomePhone, SIZES } from './openApp.js';
 import { findOverflow, findScreenFaults, settle } from './screenChecks.js';
 
-async function onSmallPhone(page, look) {
-  const size = page.viewportSize();
-  if (size.width > SIZES.regular.width) return;
-  await page.setViewportSize(SIZES.small);
-  await settle(page);
-  await look();
-  await page.setViewportSize(size);
+/** Calls `look(size)` at each smaller size. The console's pages are left as they are. */
+async function onSmallerPhones(page, sizes, look) {
+  const own = Object.keys(SIZES).find((size) => SIZES[size].width === page.viewportSize().width);
+  if (!own) return;
+  for (const size of sizes) {
+    await becomePhone(page, size);
+    await settle(page);
+    await look(size);
+  }
+  await becomePhone(page, own);
 }
 
 async function check(page, name) {
   await settle(page);
   const faults = await findScreenFaults(page);
-  await onSmallPhone(page, async () => faults.push(...(await findOverflow(page))));
+  await onSmallerPhones(page, ['small'], async () => faults.push(...(await findOverflow(page))));
   // Soft, so that one walk reports the faults of all its screens.
   expect.soft(faults, `The screen "${name}"`).toEqual([]);
 }
@@ -27,7 +30,7 @@ async function photograph(page, pathOf) {
     await settle(page);
     await page.screenshot({ path: pathOf(colorScheme) });
   }
-  await onSmallPhone(page, () => page.screenshot({ path: pathOf('small') }));
+  await onSmallerPhones(page, ['compact', 'small'], (size) => page.screenshot({ path: pathOf(size) }));
 }
 
 export const test = journey.extend({
