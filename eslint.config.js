@@ -11,7 +11,8 @@ const folders = (names, message) => ({ regex: `^(@sekka/|(\\.\\./)+)(${names.joi
 const DEV_OR_TEST = folders(['dev', 'preview', 'test', 'bench'], 'Production code imports nothing of dev/ or test/.');
 const otherSides = (...names) => folders(names, 'The app, the server and the console share only core/.');
 const ADAPTERS = { regex: '(^|/)adapters/', message: 'Only an entry imports adapters; the rest is handed them.' };
-const layersAbove = (...names) => folders(names, 'Imports run navigation > screens > hooks > stores and services.');
+const layersAbove = (...names) =>
+  folders(names, 'Imports run navigation > screens > components and hooks > context > services.');
 
 const MOBILE = [otherSides('server', 'console')];
 const SERVER = [otherSides('mobile', 'console')];
@@ -59,13 +60,14 @@ export default defineConfig([
   forbid(['mobile/**/*.js'], [...MOBILE, ADAPTERS], ['mobile/index.js', 'mobile/adapters/**']),
   forbid(['mobile/screens/**/*.js'], [...MOBILE, ADAPTERS, layersAbove('navigation')]),
   forbid(['mobile/{hooks,components}/**/*.js'], [...MOBILE, ADAPTERS, layersAbove('navigation', 'screens')]),
+  forbid(['mobile/context/*.js'], [...MOBILE, ADAPTERS, layersAbove('navigation', 'screens', 'hooks', 'components')]),
   forbid(
-    ['mobile/{services,stores}/**/*.js'],
+    ['mobile/services/**/*.js'],
     [
       ...MOBILE,
       ADAPTERS,
       layersAbove('navigation', 'screens', 'hooks', 'components', 'context'),
-      { regex: '^(react|react-native|expo.*)$', message: 'Services and stores are plain JavaScript.' },
+      { regex: '^(react|react-native|expo.*)$', message: 'Services are plain JavaScript.' },
     ],
   ),
 

@@ -1,6 +1,6 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { Providers } from './context/Providers.js';
+import { Providers } from './components/shell/Providers.js';
 import { Gate } from './navigation/Gate.js';
 import { createServices } from './services/createServices.js';
 

@@ -7,7 +7,7 @@ import { AppRegistry, I18nManager } from 'react-native';
 import { createMemoryServer } from '../test/doubles/memoryServer.js';
 import '../test/doubles/nativeSide.js';
 import { connectGlobalsTo, keepOnlyIntlOfHermes } from '../test/doubles/phoneGlobals.js';
-import { packSession } from './services/savedSession.js';
+import { packSession } from './services/account/savedSession.js';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0', extra: { apiUrl: 'https://api.sekka.test' } } }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'ar' }] }));
@@ -27,7 +27,7 @@ I18nManager.isRTL = true;
 // Loaded only now, so that the app and its libraries start among the globals that a phone has.
 const registered = jest.spyOn(AppRegistry, 'registerComponent');
 jest.requireActual('./index.js');
-const { Providers } = jest.requireActual('./context/Providers.js');
+const { Providers } = jest.requireActual('./components/shell/Providers.js');
 const { happen, tap } = jest.requireActual('../test/doubles/renderApp.js');
 
 async function launch() {

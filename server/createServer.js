@@ -8,7 +8,6 @@ import { createDueWork } from './jobs/dueWork.js';
 import { createJobQueue } from './jobs/queue.js';
 import { composeFeatures } from './kernel/compose.js';
 import { createEachApart } from './kernel/eachApart.js';
-import { createEvents } from './kernel/events.js';
 import { createMetrics } from './kernel/metrics.js';
 import { createSecrets } from './kernel/secrets.js';
 import { createBus } from './realtime/bus.js';
@@ -38,11 +37,10 @@ export function createServer({ db, clock, sms, mail, media, logger, options, ext
   const hub = createHub({ bus });
   const jobs = createJobQueue({ db, logger, metrics });
   const secrets = createSecrets({ secret: options.secret, clock });
-  const events = createEvents();
   const eachApart = createEachApart(logger);
-  const { services, parts, merged } = composeFeatures(
+  const { services, parts, merged, due } = composeFeatures(
     { ...features, ...extension.features },
-    { db, clock, sms, mail, fileStore: media, logger, options, bus, hub, jobs, metrics, secrets, events, eachApart },
+    { db, clock, sms, mail, fileStore: media, logger, options, bus, hub, jobs, metrics, secrets, eachApart },
   );
 
   const access = createAccess(merged('authenticate'));
@@ -56,8 +54,7 @@ export function createServer({ db, clock, sms, mail, media, logger, options, ext
   });
   const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
   const sockets = serveSockets(httpServer, { access, hub, handlers: merged('frames'), clock, logger });
-  const duePieces = parts.flatMap((part) => part.due ?? []);
-  const dueWork = createDueWork(duePieces, { clock, db, jobs, logger });
+  const dueWork = createDueWork(due, { clock, db, jobs, logger });
 
   return {
     services,

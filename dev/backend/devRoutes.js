@@ -49,7 +49,25 @@ export const devRoutes = {
 // A time that was "now" when the caller read it is a little behind by the time it arrives.
 const LATENESS_MS = 5000;
 
-export const devFeature = (runDueWork) => (services) => {
+const needs = [
+  'clock',
+  'sms',
+  'mail',
+  'accounts',
+  'areas',
+  'auth',
+  'captains',
+  'documents',
+  'idempotency',
+  'media',
+  'presence',
+  'sharedClock',
+  'terms',
+];
+
+export const devFeature = (runDueWork) => ({ needs, create: (services) => createDevFeature(services, runDueWork) });
+
+function createDevFeature(services, runDueWork) {
   const { clock, sms, mail, auth, captains, idempotency, presence, sharedClock } = services;
 
   async function move({ body: { now, advanceSeconds } }) {
@@ -85,4 +103,4 @@ export const devFeature = (runDueWork) => (services) => {
       devMoveClock: moveClock,
     },
   };
-};
+}

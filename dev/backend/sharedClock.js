@@ -2,9 +2,9 @@
  * Keeps how far the clock was moved in the database, so that a restart and a second process agree on the time. A new
  * database's clock starts at `startAt`, or at the real time.
  */
-export const sharedClockFrom =
-  (startAt) =>
-  ({ db, bus, clock }) => {
+export const sharedClockFrom = (startAt) => ({
+  needs: ['db', 'bus', 'clock'],
+  create({ db, bus, clock }) {
     bus.subscribe('dev.clock', clock.runAhead);
 
     async function advance(ms) {
@@ -22,4 +22,5 @@ export const sharedClockFrom =
       });
 
     return { service: { advance }, start };
-  };
+  },
+});

@@ -1,4 +1,4 @@
-import { packSession, SESSION_KEY } from '@sekka/mobile/services/savedSession.js';
+import { packSession, SESSION_KEY } from '@sekka/mobile/services/account/savedSession.js';
 
 /** Where the simulated phone keeps its state in localStorage. */
 export const PHONE_KEY = 'simulated-phone';

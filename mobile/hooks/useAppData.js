@@ -5,7 +5,7 @@ import { useServices } from '../context/ServicesContext.js';
 
 export const useSession = (select) => useStore(useServices().session.store, select);
 
-/** `useLive((live) => live.order)`; stores/liveStore.js has the parts. */
+/** `useLive((live) => live.order)`; services/work/live.js has the parts. */
 export const useLive = (select) => useStore(useServices().live.store, select);
 
 /** Never null on a signed-in screen. */

@@ -1,4 +1,5 @@
 import { createEmitter } from '@sekka/core/client/emitter.js';
+import pLimit from 'p-limit';
 
 /**
  * Calls the hooks that a service may have, in this order:
@@ -13,7 +14,7 @@ export function createLifecycle(services) {
   const resumed = createEmitter();
   const hidden = createEmitter();
   let stopListening = null;
-  let turn = Promise.resolve();
+  const inTurn = pLimit(1);
 
   // One service that fails must not keep a captain out of the app, or the GPS running.
   const callAll = (hook, value) =>
@@ -26,8 +27,6 @@ export function createLifecycle(services) {
         }
       }),
     );
-
-  const inTurn = (work) => (turn = turn.then(work));
 
   return {
     onResume: resumed.on,

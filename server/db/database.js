@@ -18,8 +18,6 @@ const MOST_TRIES = 3;
 // A new connection must prepare its statements again, and an offer would wait for that.
 const KEEP_IDLE_MS = 600_000;
 
-export const isUniqueViolation = (error) => error.code === '23505';
-
 /**
  * `db('table')` is a Knex query. Inside `db.transaction(work)` every query, in any service, joins that transaction,
  * and so does a nested `db.transaction`. Names are camelCase, except in Knex's `pluck`, which needs the column's own.

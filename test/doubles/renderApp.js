@@ -1,4 +1,4 @@
-import { Providers } from '@sekka/mobile/context/Providers.js';
+import { Providers } from '@sekka/mobile/components/shell/Providers.js';
 import { Gate } from '@sekka/mobile/navigation/Gate.js';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { buildServices, elapse } from './startServices.js';

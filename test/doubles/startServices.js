@@ -1,5 +1,5 @@
 import { createServices } from '@sekka/mobile/services/createServices.js';
-import { packSession, SESSION_KEY } from '@sekka/mobile/services/savedSession.js';
+import { packSession, SESSION_KEY } from '@sekka/mobile/services/account/savedSession.js';
 import { createFakePhone } from './fakePhone.js';
 import { createMemoryServer } from './memoryServer.js';
 

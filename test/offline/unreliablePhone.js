@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SERVER_TIME_HEADER } from '@sekka/core/contract/general.js';
-import { packSession, SESSION_KEY } from '@sekka/mobile/services/savedSession.js';
+import { packSession, SESSION_KEY } from '@sekka/mobile/services/account/savedSession.js';
 import axios from 'axios';
 import { WebSocket } from 'ws';
 import { createFakePhone } from '../doubles/fakePhone.js';

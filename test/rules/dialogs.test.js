@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createMessages } from '../../mobile/context/messages.js';
+import { createMessages } from '../../mobile/components/ui/messages.js';
 
 test('dialogs wait their turn, and each caller gets its own answer', async () => {
   const { dialog, store } = createMessages();

@@ -1,5 +1,5 @@
 import mobilePackage from '@sekka/mobile/package.json';
-import { SESSION_KEY } from '@sekka/mobile/services/savedSession.js';
+import { SESSION_KEY } from '@sekka/mobile/services/account/savedSession.js';
 import { phone } from '../phone.js';
 import { showBanner } from './banners.js';
 

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useOpenLink } from '../../context/LinkContext.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { CHAT } from '../../services/chat.js';
-import { INBOX_LINK } from '../../services/inbox.js';
+import { CHAT } from '../../services/messages/chat.js';
+import { INBOX_LINK } from '../../services/messages/inbox.js';
 
 /** Takes the captain to what a tapped notification is about. It draws nothing. */
 export function NotificationOpener() {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MessageLayer } from '../../context/DialogContext.js';
+import { MessageLayer } from './DialogProvider.js';
 import { makeStyles, useTheme } from '../../context/ThemeContext.js';
 import { useOnLeave } from '../../hooks/useOnLeave.js';
 import { IconButton } from './IconButton.js';

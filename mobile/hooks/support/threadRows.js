@@ -1,4 +1,4 @@
-import { CHAT } from '../../services/chat.js';
+import { CHAT } from '../../services/messages/chat.js';
 
 /** What still waits in the outbox, in the shape that it will have in the thread. */
 function queuedRow(entry) {

@@ -1,7 +1,7 @@
 import { ChatInput } from '@sekka/core/contract/support.js';
 import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext.js';
-import { CHAT } from '../../services/chat.js';
+import { CHAT } from '../../services/messages/chat.js';
 import { useSave } from '../outbox/useSave.js';
 import { useValidate } from '../useValidate.js';
 

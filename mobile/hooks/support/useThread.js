@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useFormat } from '../../context/FormatContext.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { CHAT } from '../../services/chat.js';
+import { CHAT } from '../../services/messages/chat.js';
 import { useMutedTopic } from '../inbox/useMutedTopic.js';
 import { useHasNetwork } from '../useAppData.js';
 import { useFrame } from '../useFrame.js';

@@ -1,4 +1,4 @@
-import { MONEY_ROUTES } from '../../services/wallet.js';
+import { MONEY_ROUTES } from '../../services/work/wallet.js';
 import { useApiMutation } from '../useApiMutation.js';
 import { useApiQuery } from '../useApiQuery.js';
 import { usePagedQuery } from '../usePagedQuery.js';

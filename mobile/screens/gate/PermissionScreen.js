@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Banner, Button, EmptyState, ModalLayer, Screen, TextLink } from '../../components/ui/index.js';
-import { MessageLayer } from '../../context/DialogContext.js';
+import { MessageLayer } from '../../components/ui/DialogProvider.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 

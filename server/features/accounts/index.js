@@ -3,7 +3,22 @@ import { createDeletion } from './deletion.js';
 import { createDirectory } from './directory.js';
 import { createStanding } from './standing.js';
 
-export function accounts(services) {
+export const needs = [
+  'db',
+  'clock',
+  'events',
+  'hub',
+  'alerts',
+  'captains',
+  'documents',
+  'me',
+  'notifications',
+  'presence',
+  'wallet',
+];
+export const emits = ['captain.erasing', 'captain.status_changed'];
+
+export function create(services) {
   const { documents, me } = services;
   const standing = createStanding(services);
   const applications = createApplications(services, standing);

@@ -1,6 +1,8 @@
 import { createAlertService } from './service.js';
 
-export function alerts(services) {
+export const needs = ['db', 'clock', 'events', 'hub', 'jobs', 'options', 'mail', 'captains', 'settings', 'staff'];
+
+export function create(services) {
   const service = createAlertService(services);
   return {
     service,

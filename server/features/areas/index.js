@@ -1,6 +1,8 @@
 import { createAreaService } from './service.js';
 
-export function areas(services) {
+export const needs = ['db', 'bus', 'settings'];
+
+export function create(services) {
   const service = createAreaService(services);
   return {
     service,

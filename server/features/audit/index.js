@@ -16,7 +16,9 @@ function subjectOf({ route, params, body, result }) {
   };
 }
 
-export function audit({ db, clock, events, captains, staff }) {
+export const needs = ['db', 'clock', 'events', 'captains', 'staff'];
+
+export function create({ db, clock, events, captains, staff }) {
   const queries = auditQueries({ db, captains, staff });
 
   const record = ({ details = {}, ...entry }) =>

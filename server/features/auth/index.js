@@ -1,7 +1,22 @@
 import { createCodes } from './codes.js';
 import { createSessions } from './sessions.js';
 
-export function auth(services) {
+export const needs = [
+  'db',
+  'clock',
+  'events',
+  'bus',
+  'hub',
+  'secrets',
+  'sms',
+  'captains',
+  'me',
+  'presence',
+  'settings',
+];
+export const emits = ['captain.registered'];
+
+export function create(services) {
   const { db, events, captains, presence, me } = services;
   const codes = createCodes(services);
   const sessions = createSessions(services);

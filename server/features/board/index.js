@@ -1,7 +1,9 @@
 import { createLiveBoard } from './live.js';
 import { createRecords } from './records.js';
 
-export function board(services) {
+export const needs = ['db', 'clock', 'alerts', 'areas', 'captains', 'dispatch', 'orders', 'presence', 'settings'];
+
+export function create(services) {
   const { orders } = services;
   const live = createLiveBoard(services);
   const { detail, ...records } = createRecords(services);

@@ -1,6 +1,8 @@
 import { createBreakService } from './service.js';
 
-export function breaks(services) {
+export const needs = ['db', 'clock', 'events', 'eachApart', 'captains', 'notifications', 'presence', 'settings'];
+
+export function create(services) {
   const service = createBreakService(services);
   return {
     service,

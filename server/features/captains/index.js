@@ -1,3 +1,5 @@
 import { createCaptainService } from './service.js';
 
-export const captains = (services) => ({ service: createCaptainService(services) });
+export const needs = ['db', 'clock', 'bus'];
+
+export const create = (services) => ({ service: createCaptainService(services) });

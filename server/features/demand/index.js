@@ -1,6 +1,8 @@
 import { createDemandService } from './service.js';
 
-export function demand(services) {
+export const needs = ['db', 'clock', 'orders'];
+
+export function create(services) {
   const service = createDemandService(services);
   return {
     routes: { getDemand: service.ofAreas, getAreaDemand: ({ params }) => service.ofArea(params.id) },

@@ -1,6 +1,22 @@
 import { createDispatchService } from './service.js';
 
-export function dispatch(services) {
+export const needs = [
+  'db',
+  'clock',
+  'events',
+  'bus',
+  'hub',
+  'eachApart',
+  'metrics',
+  'captains',
+  'notifications',
+  'orders',
+  'presence',
+  'settings',
+  'wallet',
+];
+
+export function create(services) {
   const service = createDispatchService(services);
   return {
     service,

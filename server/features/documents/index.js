@@ -1,7 +1,9 @@
 import { pageOfList } from '../../db/paging.js';
 import { createDocumentService } from './service.js';
 
-export function documents(services) {
+export const needs = ['db', 'clock', 'events', 'captains', 'media'];
+
+export function create(services) {
   const service = createDocumentService(services);
   return {
     service,

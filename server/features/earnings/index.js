@@ -1,6 +1,8 @@
 import { createEarningsService } from './service.js';
 
-export function earnings(services) {
+export const needs = ['clock', 'captains', 'orders', 'presence', 'wallet'];
+
+export function create(services) {
   const service = createEarningsService(services);
   return {
     routes: {

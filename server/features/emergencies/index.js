@@ -1,4 +1,6 @@
-export function emergencies({ captains, orders, support }) {
+export const needs = ['captains', 'orders', 'support'];
+
+export function create({ captains, orders, support }) {
   /** A call for help is never refused over the order that it names. */
   async function orderOf(captainId, orderId) {
     const unlessUnknown = (error) => (error.code === 'not_found' ? null : Promise.reject(error));

@@ -1,8 +1,10 @@
 import { Refusal } from '../../kernel/refusal.js';
 import { openApiDocument } from './openApi.js';
 
+export const needs = ['db', 'bus', 'hub', 'secrets', 'options', 'metrics', 'staff'];
+
 /** What the server says of itself. */
-export function health({ db, bus, hub, metrics, options, secrets, staff }) {
+export function create({ db, bus, hub, metrics, options, secrets, staff }) {
   let openApi;
   metrics.gauge('sockets', 'Open sockets of captains', () => hub.local.allSockets('captain').length);
 

@@ -5,7 +5,9 @@ import { idempotencyQueries } from './queries.js';
 
 const KEPT_MS = 7 * DAY;
 
-export function idempotency({ db, clock, secrets }) {
+export const needs = ['db', 'clock', 'secrets'];
+
+export function create({ db, clock, secrets }) {
   const queries = idempotencyQueries(db);
 
   /**

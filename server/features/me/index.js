@@ -1,7 +1,10 @@
 import { createProfile } from './profile.js';
 import { createState } from './state.js';
 
-export function me(services) {
+export const needs = ['clock', 'events', 'bus', 'hub', 'areas', 'breaks', 'captains', 'dispatch', 'orders', 'presence'];
+export const emits = ['captain.area_changing'];
+
+export function create(services) {
   const { captains, presence } = services;
   const { present, read } = createState(services);
   const profile = createProfile(services);

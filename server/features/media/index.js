@@ -1,6 +1,8 @@
 import { createMediaService } from './service.js';
 
-export function media(services) {
+export const needs = ['db', 'clock', 'events', 'eachApart', 'secrets', 'fileStore', 'audit', 'settings'];
+
+export function create(services) {
   const service = createMediaService(services);
   return {
     service,

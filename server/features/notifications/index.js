@@ -1,6 +1,8 @@
 import { createNotificationService } from './service.js';
 
-export function notifications(services) {
+export const needs = ['db', 'clock', 'events', 'hub', 'captains', 'settings'];
+
+export function create(services) {
   const service = createNotificationService(services);
   return {
     service,

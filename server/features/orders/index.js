@@ -1,7 +1,24 @@
 import { inFull } from './present.js';
 import { createOrderService } from './service.js';
 
-export function orders(services) {
+export const needs = [
+  'db',
+  'clock',
+  'events',
+  'hub',
+  'eachApart',
+  'alerts',
+  'areas',
+  'captains',
+  'media',
+  'notifications',
+  'presence',
+  'settings',
+  'wallet',
+];
+export const emits = ['order.needs_review', 'order.status_changed'];
+
+export function create(services) {
   const service = createOrderService(services);
   const withPosition = async (order) => ({ ...inFull(order), captainPosition: await service.captainPosition(order) });
   return {

@@ -2,7 +2,9 @@ import { Refusal, found } from '../../kernel/refusal.js';
 import { fingerprint, randomToken } from '../../kernel/secrets.js';
 import { platformKeyQueries } from './queries.js';
 
-export function platformKeys({ db, clock }) {
+export const needs = ['db', 'clock'];
+
+export function create({ db, clock }) {
   const queries = platformKeyQueries(db);
 
   /** The key is in this answer alone; only its hash is stored. */

@@ -1,7 +1,10 @@
 import { createPositions } from './positions.js';
 import { createPresenceService } from './service.js';
 
-export function presence(services) {
+export const needs = ['db', 'clock', 'events', 'eachApart', 'areas', 'captains', 'notifications', 'settings'];
+export const emits = ['availability.changed', 'positions.resumed'];
+
+export function create(services) {
   const service = createPresenceService(services);
   const positions = createPositions(services);
   return {

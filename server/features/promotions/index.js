@@ -1,6 +1,8 @@
 import { createPromotionService } from './service.js';
 
-export function promotions(services) {
+export const needs = ['db', 'clock', 'hub', 'areas', 'captains'];
+
+export function create(services) {
   const service = createPromotionService(services);
   return {
     service,

@@ -1,6 +1,8 @@
 import { createReferralService } from './service.js';
 
-export function referrals(services) {
+export const needs = ['db', 'clock', 'events', 'secrets', 'captains', 'notifications', 'settings', 'wallet'];
+
+export function create(services) {
   const service = createReferralService(services);
   const recordPartner = ({ body }) => service.recordPartner(body);
   return {

@@ -1,6 +1,8 @@
 import { createSettingsService } from './service.js';
 
-export function settings(services) {
+export const needs = ['db', 'clock', 'bus', 'hub'];
+
+export function create(services) {
   const service = createSettingsService(services);
   return {
     service,

@@ -4,7 +4,21 @@ import { createProgress } from './progress.js';
 import { createSchedule } from './schedule.js';
 import { createTell } from './tell.js';
 
-export function shifts(services) {
+export const needs = [
+  'db',
+  'clock',
+  'events',
+  'hub',
+  'areas',
+  'captains',
+  'notifications',
+  'orders',
+  'presence',
+  'settings',
+  'wallet',
+];
+
+export function create(services) {
   const shared = { withProgress: createProgress(services), tell: createTell(services) };
   const bookings = createBookings(services, shared);
   const schedule = createSchedule(services, bookings);

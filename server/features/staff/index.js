@@ -1,6 +1,9 @@
 import { createStaffService } from './service.js';
 
-export function staff(services) {
+export const needs = ['db', 'clock', 'events', 'hub', 'secrets'];
+export const emits = ['staff.signed_in'];
+
+export function create(services) {
   const service = createStaffService(services);
   return {
     service,

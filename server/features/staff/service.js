@@ -1,6 +1,6 @@
 import { HOUR } from '@sekka/core/rules/time.js';
 import { addMinutes } from 'date-fns/addMinutes';
-import { createTurns } from '../../kernel/inTurn.js';
+import { createTurns } from '../../../core/runtime/turns.js';
 import { Refusal, found } from '../../kernel/refusal.js';
 import { endSignIn } from '../../realtime/hub.js';
 import { hashPassword, passwordMatches } from './passwords.js';

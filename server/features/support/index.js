@@ -3,7 +3,9 @@ import { createReports } from './reports.js';
 import { createThread } from './thread.js';
 import { createTickets } from './tickets.js';
 
-export function support(services) {
+export const needs = ['db', 'clock', 'events', 'hub', 'alerts', 'captains', 'media', 'orders', 'presence', 'wallet'];
+
+export function create(services) {
   const thread = createThread(services);
   const tickets = createTickets(services, thread);
   const reports = createReports(services, tickets);

@@ -1,6 +1,8 @@
 import { createTermsService } from './service.js';
 
-export function terms(services) {
+export const needs = ['db', 'clock', 'hub', 'captains', 'me'];
+
+export function create(services) {
   const { me } = services;
   const service = createTermsService(services);
   return {

@@ -2,7 +2,9 @@ import { createLessons } from './lessons.js';
 import { createQuiz } from './quiz.js';
 import { createVideos } from './videos.js';
 
-export function training(services) {
+export const needs = ['db', 'events', 'fileStore', 'captains'];
+
+export function create(services) {
   const videos = createVideos(services);
   const lessons = createLessons(services, videos);
   const quiz = createQuiz(services, lessons);

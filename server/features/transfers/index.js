@@ -4,7 +4,20 @@ import { createResults } from './results.js';
 import { createTransferService } from './service.js';
 import { createWeeklyRun } from './weeklyRun.js';
 
-export function transfers(services) {
+export const needs = [
+  'db',
+  'clock',
+  'events',
+  'hub',
+  'alerts',
+  'audit',
+  'captains',
+  'notifications',
+  'settings',
+  'wallet',
+];
+
+export function create(services) {
   const service = createTransferService(services);
   const methods = createPayoutMethods(services);
   const batches = createBatches(services, service);

@@ -1,7 +1,9 @@
 import { createLedger } from './ledger.js';
 import { createWalletService } from './service.js';
 
-export function wallet(services) {
+export const needs = ['db', 'clock', 'bus', 'hub', 'captains', 'settings'];
+
+export function create(services) {
   const { captains } = services;
   const ledger = createLedger(services);
   const service = createWalletService(services, ledger);

@@ -13,8 +13,10 @@ const Told = PlatformOrder.pick({
   cancelReason: true,
 });
 
+export const needs = ['events', 'jobs', 'options', 'orders'];
+
 /** Tells the delivery platform of each order status, as a Standard Webhooks call. */
-export function webhooks({ events, jobs, options: { webhook }, orders }) {
+export function create({ events, jobs, options: { webhook }, orders }) {
   if (!webhook) return {};
   const signer = new Webhook(webhook.secret);
 

@@ -6,14 +6,14 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { ErrorBoundary } from '../components/shell/ErrorBoundary.js';
-import { SystemBars } from '../components/shell/SystemBars.js';
-import { useAppFonts } from '../hooks/useAppFonts.js';
-import { useForgetPictures } from '../hooks/useForgetPictures.js';
-import { DialogProvider } from './DialogContext.js';
-import { FormatProvider } from './FormatContext.js';
-import { ServicesContext } from './ServicesContext.js';
-import { ThemeProvider } from './ThemeContext.js';
+import { ErrorBoundary } from './ErrorBoundary.js';
+import { SystemBars } from './SystemBars.js';
+import { useAppFonts } from '../../hooks/useAppFonts.js';
+import { useForgetPictures } from '../../hooks/useForgetPictures.js';
+import { DialogProvider } from '../ui/DialogProvider.js';
+import { FormatProvider } from '../../context/FormatContext.js';
+import { ServicesContext } from '../../context/ServicesContext.js';
+import { ThemeProvider } from '../../context/ThemeContext.js';
 
 /** The system's splash stays until the fonts and what is saved are read, so the first frame has the right language. */
 export function Providers({ services, children }) {

@@ -1,6 +1,6 @@
 import { isOlder } from '@sekka/core/rules/gate.js';
 import { createStore } from 'zustand/vanilla';
-import { backoffMs, createAlarm } from '../utils/retry.js';
+import { backoffMs, createAlarm } from '../../utils/retry.js';
 
 function availabilityOf({ captain, order, break: currentBreak }, { isLeaving, finishedOrder }) {
   if (order && order.id !== finishedOrder?.id) return 'on_delivery';

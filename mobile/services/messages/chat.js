@@ -1,5 +1,5 @@
 import { TYPING } from '@sekka/core/rules/chat.js';
-import { ignore } from '../utils/ignore.js';
+import { ignore } from '../../utils/ignore.js';
 import { createFeed } from './feed.js';
 
 /** The chat's lane in the outbox, its topic in a link, and the id of its one notification. */

@@ -1,8 +1,8 @@
 import { REPLAYED_HEADER } from '@sekka/core/contract/general.js';
 import fc from 'fast-check';
-import { createMemoryServer } from '../../test/doubles/memoryServer.js';
-import { anOffer, anOrder, inSeconds } from '../../test/doubles/records.js';
-import { elapse, startServices } from '../../test/doubles/startServices.js';
+import { createMemoryServer } from '../../../test/doubles/memoryServer.js';
+import { anOffer, anOrder, inSeconds } from '../../../test/doubles/records.js';
+import { elapse, startServices } from '../../../test/doubles/startServices.js';
 
 const ONLINE = { captain: { availability: 'online' } };
 const heldBy = ({ live }) => live.store.getState();

@@ -1,6 +1,6 @@
-import { lostReply, refusal } from '../../test/doubles/memoryServer.js';
-import { aBreak, anOrder } from '../../test/doubles/records.js';
-import { elapse, startServices } from '../../test/doubles/startServices.js';
+import { lostReply, refusal } from '../../../test/doubles/memoryServer.js';
+import { aBreak, anOrder } from '../../../test/doubles/records.js';
+import { elapse, startServices } from '../../../test/doubles/startServices.js';
 
 const ONLINE = { captain: { availability: 'online' } };
 const isSharing = (phone) => phone.gps !== null;

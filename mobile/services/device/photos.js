@@ -1,6 +1,6 @@
 import { PHOTO_TARGET_BYTES } from '@sekka/core/rules/limits.js';
 import { createStore } from 'zustand/vanilla';
-import { ignore } from '../utils/ignore.js';
+import { ignore } from '../../utils/ignore.js';
 
 const targetFor = (purpose) => PHOTO_TARGET_BYTES[purpose.startsWith('document:') ? 'document' : 'other'];
 

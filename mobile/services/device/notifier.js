@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { ignore } from '../utils/ignore.js';
+import { ignore } from '../../utils/ignore.js';
 
 /** The phone's own notifications: their channels, showing one, and the tap on one. */
 export function createNotifier({ adapters: { appState, push }, i18n }) {

@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from '@sekka/core/rules/time.js';
-import { buildServices, elapse, startServices } from '../../test/doubles/startServices.js';
+import { buildServices, elapse, startServices } from '../../../test/doubles/startServices.js';
 
 async function withPhoneThreeHoursFast() {
   const app = buildServices({ signedIn: false });

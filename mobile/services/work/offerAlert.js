@@ -1,5 +1,5 @@
 import { numberFormats } from '@sekka/core/format/numbers.js';
-import { ignore } from '../utils/ignore.js';
+import { ignore } from '../../utils/ignore.js';
 
 /** Makes an offer heard: by the app's own sound on screen, and by a notification on the offer channel off it. */
 export function createOfferAlert({ adapters: { appState, offerSound, push }, clock, i18n, lifecycle, live }) {

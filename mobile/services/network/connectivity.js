@@ -1,7 +1,7 @@
 import { createEmitter } from '@sekka/core/client/emitter.js';
 import { createStore } from 'zustand/vanilla';
-import { ignore } from '../utils/ignore.js';
-import { backoffMs, createAlarm } from '../utils/retry.js';
+import { ignore } from '../../utils/ignore.js';
+import { backoffMs, createAlarm } from '../../utils/retry.js';
 
 /** Whether the server can be reached. The system's word is only a hint: the server's answer, or its silence, decides. */
 export function createConnectivity({ adapters, api, http }) {

@@ -1,4 +1,4 @@
-import { ignore } from '../utils/ignore.js';
+import { ignore } from '../../utils/ignore.js';
 import { createFeed } from './feed.js';
 
 export const INBOX_LINK = { to: 'inbox' };

@@ -1,6 +1,6 @@
 import { routes } from '@sekka/core/contract/app.js';
 import { createStore } from 'zustand/vanilla';
-import { ignore } from '../utils/ignore.js';
+import { ignore } from '../../utils/ignore.js';
 
 /** The most that a reconnect announces. Where more were missed, the list is read again. */
 const CATCH_UP_ROWS = 5;

@@ -1,5 +1,5 @@
-import { anOrder } from '../../test/doubles/records.js';
-import { elapse, startServices } from '../../test/doubles/startServices.js';
+import { anOrder } from '../../../test/doubles/records.js';
+import { elapse, startServices } from '../../../test/doubles/startServices.js';
 
 const hasNetwork = ({ connectivity }) => connectivity.store.getState().online;
 

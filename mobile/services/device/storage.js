@@ -1,12 +1,9 @@
+import { createTurns } from '@sekka/core/runtime/turns.js';
+
 /** JSON values on the phone's storage, each saved with the version of its format. */
 export function createStorage({ adapters: { storage } }) {
-  const turns = new Map();
-
-  function inTurn(key, work) {
-    const turn = (turns.get(key) ?? Promise.resolve()).then(work).catch(() => null);
-    turns.set(key, turn);
-    return turn;
-  }
+  const turns = createTurns();
+  const inTurn = (key, work) => turns(key, work).catch(() => null);
 
   /** What the app can carry on without: another format, or a failure, reads as null, and nothing rejects. */
   const cache = (key, version) => ({

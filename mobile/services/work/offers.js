@@ -1,7 +1,7 @@
 import { createEmitter } from '@sekka/core/client/emitter.js';
 import { createStore } from 'zustand/vanilla';
-import { ignore } from '../utils/ignore.js';
-import { createAlarm } from '../utils/retry.js';
+import { ignore } from '../../utils/ignore.js';
+import { createAlarm } from '../../utils/retry.js';
 
 /** Answers the offer in `live`, or ends it when its time is up. An answer is never queued: a late one is worth nothing. */
 export function createOffers({ api, clock, lifecycle, live, realtime }) {

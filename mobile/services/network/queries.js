@@ -1,7 +1,7 @@
 import { MINUTE } from '@sekka/core/rules/time.js';
 import { QueryClient } from '@tanstack/query-core';
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/query-persist-client-core';
-import { ignore } from '../utils/ignore.js';
+import { ignore } from '../../utils/ignore.js';
 import { firstPage, persistenceFor } from './queryPersistence.js';
 
 /** The cache of server data, kept per captain. A query's key starts with the name of its route. */

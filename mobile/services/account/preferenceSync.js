@@ -1,4 +1,4 @@
-import { ignore } from '../utils/ignore.js';
+import { ignore } from '../../utils/ignore.js';
 
 /**
  * Keeps the account's language and theme the same as this phone's, since the server writes notifications in that

@@ -1,6 +1,6 @@
 import { SECOND } from '@sekka/core/rules/time.js';
 import { createStore } from 'zustand/vanilla';
-import { ignore } from '../utils/ignore.js';
+import { ignore } from '../../utils/ignore.js';
 
 /** A fix this recent is still where the captain is, so a socket that has just opened is told it. Older ones are lost. */
 const FRESH_MS = 10 * SECOND;

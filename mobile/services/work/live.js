@@ -2,8 +2,8 @@ import { SignedIn } from '@sekka/core/contract/auth.js';
 import { State } from '@sekka/core/contract/me.js';
 import { Offer } from '@sekka/core/contract/offers.js';
 import { replaceEqualDeep } from '@tanstack/query-core';
-import { createLiveStore } from '../stores/liveStore.js';
-import { backoffMs, createAlarm } from '../utils/retry.js';
+import { createStore } from 'zustand/vanilla';
+import { backoffMs, createAlarm } from '../../utils/retry.js';
 import { isNewer, newsIn, offerAfter } from './liveMerge.js';
 
 /**
@@ -11,7 +11,17 @@ import { isNewer, newsIn, offerAfter } from './liveMerge.js';
  * of these records, whoever asked for it. All but the offer are saved, for a cold start with no signal.
  */
 export function createLive({ api, clock, connectivity, realtime, storage }) {
-  const store = createLiveStore();
+  const store = createStore(() => ({
+    captain: null,
+    offer: null,
+    /** The active order, without the steps that still wait on this phone. */
+    order: null,
+    break: null,
+    /** Server time of the last whole state, in milliseconds. */
+    updatedAt: null,
+    /** Why the state could not be read, until it is. */
+    error: null,
+  }));
   const endedOffers = new Set();
   const retry = createAlarm();
   let failures = 0;

@@ -1,5 +1,5 @@
-import { lostReply, refusal } from '../../test/doubles/memoryServer.js';
-import { elapse, startServices } from '../../test/doubles/startServices.js';
+import { lostReply, refusal } from '../../../test/doubles/memoryServer.js';
+import { elapse, startServices } from '../../../test/doubles/startServices.js';
 import { SESSION_KEY, unpackSession } from './savedSession.js';
 
 const statusOf = ({ session }) => session.store.getState().status;

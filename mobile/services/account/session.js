@@ -1,12 +1,18 @@
 import { ApiError } from '@sekka/core/client/ApiError.js';
 import { errorMessage, routes } from '@sekka/core/contract/app.js';
-import { createSessionStore } from '../stores/sessionStore.js';
-import { ignore } from '../utils/ignore.js';
+import { createStore } from 'zustand/vanilla';
+import { ignore } from '../../utils/ignore.js';
 import { packSession, SESSION_KEY, unpackSession } from './savedSession.js';
 
 /** Who is signed in, and their tokens. Only the captain or the server's own rejection ends a sign-in. */
 export function createSession({ adapters: { secureStore }, http, i18n, lifecycle }) {
-  const store = createSessionStore();
+  const store = createStore(() => ({
+    /** 'starting', 'signedOut' or 'signedIn'. It turns to 'signedIn' once every service has loaded the captain's data. */
+    status: 'starting',
+    captainId: null,
+    /** Why the server ended the last sign-in: 'signed_in_elsewhere' or 'token_expired'. */
+    endedBecause: null,
+  }));
   let current = null;
 
   const post = (route, request) => http.send({ ...request, route, url: route.path });

@@ -4,8 +4,8 @@ import { framesToApp } from '@sekka/core/contract/app.js';
 import { SOCKET_SIGNED_OUT } from '@sekka/core/contract/general.js';
 import { SECOND } from '@sekka/core/rules/time.js';
 import { createStore } from 'zustand/vanilla';
-import { ignore } from '../utils/ignore.js';
-import { backoffMs, createAlarm } from '../utils/retry.js';
+import { ignore } from '../../utils/ignore.js';
+import { backoffMs, createAlarm } from '../../utils/retry.js';
 
 const HANDSHAKE_MS = 15 * SECOND;
 const QUIET_MS = 25 * SECOND;
