@@ -25,6 +25,7 @@ export function createDeletion({ clock, events, captains, alerts, wallet }) {
     complete: (captainId) =>
       captains.withAccount(captainId, async (captain) => {
         if (!captain.deletionRequestedAt) throw new Refusal('deletion_not_requested');
+        await events.emit('captain.erasure_checking', { captain });
         await events.emit('captain.erasing', { captain });
         // Read last, so that it counts anything that a listener has just settled.
         const balance = await wallet.balanceOf(captainId);

@@ -169,10 +169,10 @@ test('extra cash is owed in full, and a short refund from the store is held', as
 
 test('erasing a captain waits for the order in hand, then leaves no note, photo or trail', async () => {
   const { captain, order } = await tripAt('at_customer');
-  const erase = () => server.db.transaction(() => server.services.events.emit('captain.erasing', { captain }));
-  await assert.rejects(erase(), { code: 'captain_on_delivery' });
+  const emit = (event) => server.db.transaction(() => server.services.events.emit(event, { captain }));
+  await assert.rejects(emit('captain.erasure_checking'), { code: 'captain_on_delivery' });
   await takeStep(captain, order, 'delivered', { cashEgp: 240, note: 'My own words' });
-  await erase();
+  await emit('captain.erasing');
   const detail = await ops.opsGetOrder({ params: order });
   assert.doesNotMatch(JSON.stringify(detail), /My own words|\.jpg/);
   assert.deepEqual([detail.trail, detail.cashDifference.shortfallEgp], [[], 10]);

@@ -20,8 +20,10 @@ export function createOrderService(services) {
   const cashDifferences = createCashDifferences(services, lifecycle);
   const steps = createSteps(services, lifecycle, cashDifferences);
 
+  events.on('captain.erasure_checking', async ({ captain }) => {
+    if (await queries.activeOf(captain.id)) throw new Refusal('captain_on_delivery');
+  });
   events.on('captain.erasing', async ({ captain: { id: captainId } }) => {
-    if (await queries.activeOf(captainId)) throw new Refusal('captain_on_delivery');
     await queries.erasePhotos(captainId);
     await timeline.erase(captainId);
     await cashQueries(db).update({ captainId }, { note: null });

@@ -72,7 +72,7 @@ export function createBookings({ db, clock, events, areas, captains, orders, pre
     refuseIf((await queries.anyCheckedIn(captain.id)) && 'shift_in_progress');
 
   events.on('captain.area_changing', checkNotOnShift);
-  events.on('captain.erasing', checkNotOnShift);
+  events.on('captain.erasure_checking', checkNotOnShift);
   events.on('captain.erasing', ({ captain }) => release({ captainId: captain.id }));
   events.on('captain.status_changed', async ({ captain }) => {
     if (captain.status !== 'approved') await release({ captainId: captain.id }, calledOff);

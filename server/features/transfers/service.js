@@ -43,10 +43,12 @@ export function createTransferService({ db, clock, events, hub, settings, captai
     return { ...terms, refusal: refusalOf(terms) };
   }
 
-  events.on('captain.erasing', async ({ captain }) => {
+  events.on('captain.erasure_checking', async ({ captain }) => {
     // Held to the end of the erasure, so that no transfer opens or fails beside it.
     await wallet.lockBalance(captain.id);
     if ((await queries.pendingOf(captain.id)).length) throw new Refusal('transfer_pending');
+  });
+  events.on('captain.erasing', async ({ captain }) => {
     await methods.delete(captain.id);
     await queries.erasePersonal(captain.id);
   });
