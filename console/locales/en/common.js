@@ -36,7 +36,7 @@ export const common = {
   map: { zoomIn: 'Zoom in', zoomOut: 'Zoom out' },
   anyStatus: 'Any status',
   anyArea: 'All areas',
-  units: { km: 'km', kg: 'kg', meters: 'm', seconds: 'sec', minutes: 'min', days: 'days', percent: '%' },
+  units: { km: 'km', kmh: 'km/h', kg: 'kg', meters: 'm', seconds: 'sec', minutes: 'min', days: 'days', percent: '%' },
   unnamed: 'No name',
   noMatch: { title: 'Nothing matches', text: 'Change the search or the filters.' },
   failed: 'That did not load',

@@ -13,6 +13,7 @@ const address = z
   .nullable();
 const count = (min, max) => z.int().min(min).max(max);
 const percent = z.number().min(0).max(100).multipleOf(0.01);
+const speed = z.number().min(1).max(120);
 const measure = z.number().positive().max(1000);
 
 /** Each setting's schema and default. */
@@ -45,6 +46,12 @@ const SETTINGS = {
   bicycleMaxKm: [measure, 5],
   motorbikeMaxKg: [measure, 20],
   carMaxKg: [measure, 100],
+  bicycleKmh: [speed, 12],
+  motorbikeKmh: [speed, 20],
+  carKmh: [speed, 18],
+  bicycleReachKm: [measure, 5],
+  motorReachKm: [measure, 15],
+  shiftMinFrontEgp: [egpInput, 500],
   kmPerMinuteWaited: [z.number().min(0).max(10), 0.1],
   reofferMinutes: [count(0, 60), 2],
   searchAlertMinutes: [count(1, 240), 5],
