@@ -16,6 +16,7 @@ export * as idempotency from './idempotency/index.js';
 export * as me from './me/index.js';
 export * as media from './media/index.js';
 export * as notifications from './notifications/index.js';
+export * as orderDesk from './orders/desk/index.js';
 export * as orders from './orders/index.js';
 export * as platformKeys from './platformKeys/index.js';
 export * as presence from './presence/index.js';

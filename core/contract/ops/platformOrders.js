@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { parseDeliveryCode } from '../../rules/deliveryCode.js';
 import { LIMITS } from '../../rules/limits.js';
 import {
   anyPhone,
@@ -6,12 +7,14 @@ import {
   egpInput,
   id,
   instant,
+  instantInput,
   latitude,
   longitude,
   note,
   optionalText,
   phone,
   text,
+  typed,
 } from '../fields.js';
 import { Order } from '../orders.js';
 
@@ -19,8 +22,10 @@ import { Order } from '../orders.js';
 const orNone = (field) =>
   z.preprocess((value) => (typeof value === 'string' && !value.trim() ? null : value), field.nullable()).default(null);
 
+const orWholeNumber = (field) => z.preprocess((value) => (Number.isSafeInteger(value) ? String(value) : value), field);
+
 export const NewOrder = z.object({
-  externalId: z.preprocess((value) => (Number.isSafeInteger(value) ? String(value) : value), text(100)),
+  externalId: orWholeNumber(text(100)),
   storeName: text(200),
   storeAddress: orNone(optionalText(500)),
   storePhone: orNone(phone),
@@ -37,6 +42,13 @@ export const NewOrder = z.object({
   cashToCollectEgp: egpInput,
   items: z.array(z.object({ name: text(200), qty: z.number().positive().max(100_000) })).max(LIMITS.orderItems),
   weightKg: z.number().min(0).max(1000),
+  customerName: orNone(optionalText(100)),
+  /** When the store will have the order ready. */
+  readyAt: orNone(instantInput),
+  /** When the customer was promised it. */
+  deliverBy: orNone(instantInput),
+  /** What the customer tells the captain at the door. No reply holds it. */
+  deliveryCode: orNone(orWholeNumber(typed(parseDeliveryCode, 'invalid_delivery_code'))),
 });
 
 export const Position = z.object({ lat: z.number(), lng: z.number(), seenAt: instant });
@@ -45,6 +57,12 @@ export const PlatformOrder = Order.omit({ released: true }).extend({
   areaId: id,
   /** 1 when the order is created, and one more with each status. */
   sequence: z.int(),
+  /** 1 when the order is created, and one more with each change to its details. */
+  revision: z.int(),
+  customerName: z.string().nullable(),
+  readyAt: instant.nullable(),
+  deliverBy: instant.nullable(),
+  codeResult: z.enum(['matched', 'wrong', 'skipped']).nullable(),
 });
 
 export const withReason = z.object({ reason: orNone(note) });
@@ -79,6 +97,21 @@ export const routes = {
 };
 
 export const errors = {
+  invalid_delivery_code: {
+    status: 400,
+    en: 'A delivery code is 2 to 12 digits or Latin letters.',
+    ar: 'كود التسليم من 2 لـ 12 رقم أو حرف إنجليزي.',
+  },
+  ready_too_far_ahead: {
+    status: 400,
+    en: 'An order can be ready at most 7 days from now.',
+    ar: 'ميعاد تجهيز الطلب لازم يكون خلال 7 أيام.',
+  },
+  promised_before_ready: {
+    status: 400,
+    en: 'The order is promised to the customer before the store has it ready.',
+    ar: 'ميعاد التسليم للعميل قبل ميعاد تجهيز الطلب.',
+  },
   external_id_taken: {
     status: 409,
     en: 'An order with that number already exists, with other details.',

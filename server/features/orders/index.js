@@ -1,4 +1,3 @@
-import { inFull } from './present.js';
 import { createOrderService } from './service.js';
 
 export const needs = [
@@ -16,11 +15,10 @@ export const needs = [
   'settings',
   'wallet',
 ];
-export const emits = ['order.needs_review', 'order.status_changed'];
+export const emits = ['order.needs_review', 'order.revised', 'order.status_changed'];
 
 export function create(services) {
   const service = createOrderService(services);
-  const withPosition = async (order) => ({ ...inFull(order), captainPosition: await service.captainPosition(order) });
   return {
     service,
     routes: {
@@ -28,9 +26,6 @@ export function create(services) {
       getOrder: ({ caller, params }) => service.getOwn(caller.id, params.id),
       takeStep: ({ caller, params, body }) => service.takeStep(caller.id, params.id, body),
       recordCall: ({ caller, params, body }) => service.recordCall(caller.id, params.id, body),
-      platformCreateOrder: ({ body }) => service.create(body, 'platform').then(inFull),
-      platformGetOrder: ({ params }) => service.get(params.id).then(withPosition),
-      platformCancelOrder: ({ params, body }) => service.cancel(params.id, 'platform', body.reason).then(inFull),
     },
     due: [
       { name: 'watch-searches', everySeconds: 5, run: service.deadlines.watchSearches },

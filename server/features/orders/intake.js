@@ -3,8 +3,15 @@ import { inPiastres } from '@sekka/core/rules/money.js';
 import { storeOf } from '@sekka/core/rules/orderSteps.js';
 import { Refusal } from '../../kernel/refusal.js';
 import { fingerprint } from '../../kernel/secrets.js';
+import { checkPlausible } from './plausibility.js';
 import { orderQueries } from './queries.js';
 import { searchWordsOf } from './search.js';
+
+/** Orders from before these four fields existed were hashed without them, so they count only where they are set. */
+function hashOf({ customerName, readyAt, deliverBy, deliveryCode, ...fields }) {
+  const extras = Object.entries({ customerName, readyAt, deliverBy, deliveryCode }).filter(([, value]) => value);
+  return fingerprint(JSON.stringify({ ...fields, ...Object.fromEntries(extras) }));
+}
 
 export function createIntake({ db, clock, settings, areas }, lifecycle) {
   const queries = orderQueries(db);
@@ -17,6 +24,7 @@ export function createIntake({ db, clock, settings, areas }, lifecycle) {
   /** Gives nothing if a simultaneous request got there first. */
   async function insert(body, requestHash, actor) {
     const now = clock.now();
+    checkPlausible(body, now);
     const row = {
       ...inPiastres(body),
       requestHash,
@@ -40,7 +48,7 @@ export function createIntake({ db, clock, settings, areas }, lifecycle) {
   return async function create(fields, actor) {
     const externalId = fields.externalId || (await unusedNumber());
     const body = { ...fields, externalId };
-    const requestHash = fingerprint(JSON.stringify(body));
+    const requestHash = hashOf(body);
     const existing = () => queries.find({ externalId });
     const order = (await existing()) ?? (await insert(body, requestHash, actor)) ?? (await existing());
     if (order.requestHash !== requestHash) throw new Refusal('external_id_taken');
