@@ -31,7 +31,6 @@ const i18n = createI18n('en');
 const SILENT = {
   connectivity: { onOnline: ignore },
   realtime: { onCatchUp: ignore },
-  location: { store: { subscribe: ignore } },
 };
 
 /** The queue, the API client and the session alone, which is several times cheaper. Orders are handed over directly. */

@@ -11,16 +11,16 @@ export function createApi({ http, session }) {
   const replied = createEmitter();
 
   const methodFor =
-    (route) =>
+    (name, route) =>
     async ({ params, ...request } = {}) => {
       const send = (token) => http.send({ ...request, route, url: pathOf(route, params), token });
       const reply = await (route.auth === 'open' ? send() : session.withToken(send));
-      replied.emit({ route, ...reply });
+      replied.emit({ name, route, ...reply });
       return reply.data;
     };
 
   return {
-    ...Object.fromEntries(Object.entries(routes).map(([name, route]) => [name, methodFor(route)])),
+    ...Object.fromEntries(Object.entries(routes).map(([name, route]) => [name, methodFor(name, route)])),
     onReply: replied.on,
   };
 }

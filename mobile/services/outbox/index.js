@@ -6,7 +6,7 @@ import { changing, createQueue, without } from './queue.js';
 import { createSender } from './sender.js';
 
 /** Requests that must reach the server once, in order, whatever the signal does. docs/offline.md is its manual. */
-export function createOutbox({ adapters, api, clock, connectivity, i18n, lifecycle, location, realtime }) {
+export function createOutbox({ adapters, api, clock, connectivity, i18n, lifecycle, realtime }) {
   const { files, network, newId, storage } = adapters;
   const store = createStore(() => ({
     /** Oldest first, each with its `state`: 'waiting', 'sending' or 'refused'. A confirmed entry leaves. */
@@ -58,12 +58,12 @@ export function createOutbox({ adapters, api, clock, connectivity, i18n, lifecyc
   connectivity.onOnline(hurry);
   realtime.onCatchUp(hurry);
   lifecycle.onResume(sendNow);
-  // While the captain navigates in another app our timers are paused, but positions still arrive.
-  location.store.subscribe(() => sender?.sendIfDue());
 
   return {
     store,
     sendNow,
+    /** Sends what has fallen due, for a caller that still runs while the app's timers are paused. */
+    sendIfDue: () => sender?.sendIfDue(),
     /** `({ entry, reply })`, just before the entry leaves. A repeat may get the reply that its first try did. */
     onConfirmed: confirmed.on,
 
