@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import createKnex from 'knex';
 import pg from 'pg';
 import { postProcessResponse, wrapIdentifier } from './naming.js';
+import { TIMEOUTS_MS, withoutTimeouts } from './outages.js';
 import { STALE_STATEMENT, driverQuery, runPrepared } from './prepared.js';
 
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -14,6 +15,7 @@ createKnex.QueryBuilder.extend('prepared', function prepared() {
 });
 
 const DEADLOCK = '40P01';
+const LOCK = 'select pg_advisory_xact_lock(hashtextextended(?, 0))';
 const MOST_TRIES = 3;
 // A new connection must prepare its statements again, and an offer would wait for that.
 const KEEP_IDLE_MS = 600_000;
@@ -28,19 +30,21 @@ export function openDatabase({ url, poolSize = 10, logger }) {
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
+    ...TIMEOUTS_MS,
   };
   const warn = (message) => logger.warn(String(message));
-  const knex = createKnex({
+  const config = {
     client: 'pg',
     connection: { ...connection },
     pool: { min: 0, max: poolSize, idleTimeoutMillis: KEEP_IDLE_MS },
-    acquireConnectionTimeout: 20_000,
+    acquireConnectionTimeout: 15_000,
     compileSqlOnError: false,
     migrations: { directory: fileURLToPath(new URL('migrations', import.meta.url)) },
     log: { warn, error: warn, deprecate: warn },
     wrapIdentifier,
     postProcessResponse,
-  });
+  };
+  const knex = createKnex(config);
   const scope = new AsyncLocalStorage();
   const running = new Set();
   const current = () => scope.getStore()?.trx ?? knex;
@@ -83,7 +87,18 @@ export function openDatabase({ url, poolSize = 10, logger }) {
   }
 
   const raw = (...sqlAndBindings) => current().raw(...sqlAndBindings);
-  const lock = (name) => raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [name]);
+  const lock = (name) => raw(LOCK, [name]);
+
+  async function migrate() {
+    const migrator = createKnex({
+      ...config,
+      connection: { connectionString: withoutTimeouts(url) },
+      pool: { min: 0 },
+    });
+    const inTurn = (trx) => trx.raw(LOCK, ['migrate']).then(() => migrator.migrate.latest());
+    const [, ran] = await migrator.transaction(inTurn).finally(() => migrator.destroy());
+    return ran;
+  }
 
   return Object.assign((table) => current()(table), {
     connection,
@@ -115,7 +130,7 @@ export function openDatabase({ url, poolSize = 10, logger }) {
     driverQuery: (...query) => driverQuery(current().client, ...query),
 
     /** Knex fails a second migrator; the lock makes it wait instead. Gives the names of the migrations it ran. */
-    migrate: () => transaction(() => lock('migrate').then(async () => (await knex.migrate.latest())[1])),
+    migrate,
 
     async checkMigrated() {
       const [, pending] = await knex.migrate.list();

@@ -1,4 +1,5 @@
 import { errorMessage, errors } from '@sekka/core/contract/index.js';
+import { isOutage } from '../db/outages.js';
 
 /** A request that we turn down. `code` is an error of the contract; `details` fill its message and go out beside it. */
 export class Refusal extends Error {
@@ -28,7 +29,8 @@ export function storeFailed(cause) {
 
 /** What the caller is told of any error. Faults of ours are logged here, and only here. */
 export function refusalFor(error, logger) {
-  const refusal = error instanceof Refusal ? error : new Refusal('internal', {}, { cause: error });
+  const fault = () => new Refusal(isOutage(error) ? 'unavailable' : 'internal', {}, { cause: error });
+  const refusal = error instanceof Refusal ? error : fault();
   if (refusal.status >= 500) logger.error({ err: refusal.cause ?? refusal }, refusal.code);
   return refusal;
 }
