@@ -22,6 +22,9 @@ export const WalletTxn = z.object({
   transferId: id.nullable(),
   referralId: id.nullable(),
   receipt: z.string().nullable(),
+  /** What finance wrote for the captain. */
+  note: z.string().nullable(),
+  storeName: z.string().nullable(),
   createdAt: instant,
 });
 
@@ -44,7 +47,7 @@ export const routes = {
     auth: 'captain',
     summary: 'The ledger, newest first',
     query: transactionsQuery,
-    response: pageOf(WalletTxn.extend({ storeName: z.string().nullable() })),
+    response: pageOf(WalletTxn),
   },
 };
 

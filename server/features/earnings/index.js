@@ -7,7 +7,6 @@ export function create(services) {
   return {
     routes: {
       getEarnings: ({ caller, query }) => service.week(caller.id, query.weeksAgo),
-      listTransactions: ({ caller, query }) => service.statement(caller.id, query),
     },
   };
 }

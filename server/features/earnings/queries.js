@@ -4,8 +4,6 @@ import { DAY } from '@sekka/core/rules/time.js';
 const LONGEST_TRIP_MS = 7 * DAY;
 
 export const tripQueries = (orders) => ({
-  stores: (ids) => orders.view().whereRaw('id = any(?)', [ids]).select('id', 'storeName'),
-
   finishedBetween: (captainId, [from, to]) =>
     orders
       .view()

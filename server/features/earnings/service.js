@@ -39,13 +39,5 @@ export function createEarningsService({ clock, captains, orders, presence, walle
       const hasEarlier = (await captains.get(captainId)).createdAt < range[0];
       return { ...figuresOf(rows, trips, sumOf(days, 'onlineMinutes')), days, hasEarlier };
     },
-
-    /** A page of the ledger, each row with the name of its order's store. */
-    async statement(captainId, query) {
-      const { items, nextCursor } = await wallet.list(captainId, query);
-      const stores = await queries.stores(items.flatMap(({ orderId }) => orderId ?? []));
-      const names = new Map(stores.map(({ id, storeName }) => [id, storeName]));
-      return { nextCursor, items: items.map((row) => ({ ...row, storeName: names.get(row.orderId) ?? null })) };
-    },
   };
 }

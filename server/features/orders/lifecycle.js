@@ -71,12 +71,13 @@ export function createLifecycle(services) {
   }
 
   /** The rows of one `occasion` are posted once. */
-  const pay = (captainId, { id: orderId }, rows, occasion) =>
+  const pay = (captainId, { id: orderId, storeName }, rows, occasion) =>
     wallet.post(
       rows.map((row) => ({
         ...row,
         captainId,
         orderId,
+        storeName,
         sourceKey: `order:${orderId}:${occasion}:${row.type}:${row.reason}`,
       })),
     );

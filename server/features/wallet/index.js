@@ -11,6 +11,7 @@ export function create(services) {
     service: { ...ledger, ...service },
     routes: {
       getWallet: ({ caller }) => service.summary(caller.id),
+      listTransactions: ({ caller, query }) => ledger.list(caller.id, query),
       opsGetWallet: async ({ params }) => service.summary((await captains.get(params.id)).id),
       opsListTransactions: async ({ params, query }) => ledger.list((await captains.get(params.id)).id, query),
       opsRecordDeposit: ({ params, body }) => service.recordDeposit(params.id, body),

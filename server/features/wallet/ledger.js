@@ -33,8 +33,8 @@ export function createLedger({ db, clock, bus, hub }) {
 
     /**
      * Appends `{ captainId, type, amountPiastres, sourceKey }` rows, leaving out zero amounts and source keys that were
-     * posted before. A row may have a `reason`, a `receipt`, and an `orderId`, `bookingId`, `transferId` or
-     * `referralId`. Gives the rows that it wrote.
+     * posted before. A row may have a `reason`, a `receipt`, a `note` for the captain, an `orderId` with its
+     * `storeName`, and a `bookingId`, `transferId` or `referralId`. Gives the rows that it wrote.
      */
     async post(rows) {
       const moving = rows.filter(({ amountPiastres }) => amountPiastres !== 0);

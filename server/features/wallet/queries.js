@@ -6,12 +6,12 @@ const balanceIn = async (query) => (await query.first())?.balancePiastres ?? 0;
 export const ledgerQueries = (db) => ({
   insert: (rows, now) =>
     db.prepared(
-      `insert into wallet_transactions (captain_id, type, amount_piastres, source_key, reason, receipt,
-         order_id, booking_id, transfer_id, referral_id, created_at)
+      `insert into wallet_transactions (captain_id, type, amount_piastres, source_key, reason, receipt, note,
+         store_name, order_id, booking_id, transfer_id, referral_id, created_at)
        select posted.*, ?
        from jsonb_to_recordset(?::jsonb) as posted
          ("captainId" uuid, type text, "amountPiastres" bigint, "sourceKey" text, reason text, receipt text,
-          "orderId" uuid, "bookingId" uuid, "transferId" uuid, "referralId" uuid)
+          note text, "storeName" text, "orderId" uuid, "bookingId" uuid, "transferId" uuid, "referralId" uuid)
        on conflict (source_key) do nothing
        returning *`,
       [now, JSON.stringify(rows)],
