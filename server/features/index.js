@@ -29,5 +29,6 @@ export * as support from './support/index.js';
 export * as terms from './terms/index.js';
 export * as training from './training/index.js';
 export * as transfers from './transfers/index.js';
+export * as uptime from './uptime/index.js';
 export * as wallet from './wallet/index.js';
 export * as webhooks from './webhooks/index.js';

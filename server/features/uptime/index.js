@@ -1,0 +1,8 @@
+import { BEAT_SECONDS, createUptimeService } from './service.js';
+
+export const needs = ['db', 'clock'];
+
+export function create(services) {
+  const { beat, ...service } = createUptimeService(services);
+  return { service, due: [{ name: 'heartbeat', everySeconds: BEAT_SECONDS, run: beat }] };
+}
