@@ -10,13 +10,16 @@ export const devDatabaseUrl = () =>
 
 export const withDatabaseName = (url, name) => Object.assign(new URL(url), { pathname: `/${name}` }).href;
 
-async function run(url, sql) {
+/** Runs `work` on a connection of its own. */
+export async function connected(url, work) {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
   await client.connect();
-  await client.query(sql).finally(() => client.end());
+  return work(client).finally(() => client.end());
 }
 
-const quotedName = (url) => pg.escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
+export const quotedName = (url) => pg.escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
+
+const run = (url, sql) => connected(url, (client) => client.query(sql));
 const runOnServer = (url, sql) => run(withDatabaseName(url, 'postgres'), sql);
 
 /** Its message is one line that says what to set. */

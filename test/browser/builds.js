@@ -1,26 +1,15 @@
-import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { glob } from 'tinyglobby';
 import { EXPO, ROOT, runTool, VITE } from '../../dev/tools.js';
+import { fingerprintOf } from '../support/fingerprint.js';
 
 export const PREVIEW_BUILD = path.join(ROOT, 'dev/preview/dist');
-
-const NOT_SOURCES = ['**/{node_modules,dist,android,ios}/**', '**/*.test.js'];
-
-async function fingerprintOf(sources) {
-  const files = await glob([...sources, 'core/**', 'package-lock.json'], { cwd: ROOT, ignore: NOT_SOURCES });
-  const hash = createHash('sha1');
-  for (const file of files.sort()) hash.update(file).update(readFileSync(path.join(ROOT, file)));
-  return hash.digest('hex');
-}
 
 /** Builds a workspace into its dist folder, unless that already holds a build of the same sources. */
 async function buildIfChanged({ workspace, sources, command }) {
   const folder = path.join(ROOT, workspace, 'dist');
   const stamp = path.join(folder, '.sources');
-  const fingerprint = await fingerprintOf([`${workspace}/**`, ...sources]);
+  const fingerprint = await fingerprintOf([`${workspace}/**`, 'core/**', ...sources]);
   if ((await readFile(stamp, 'utf8').catch(() => null)) !== fingerprint) {
     await runTool(command, { cwd: workspace, env: { NODE_ENV: 'production' } });
     await writeFile(stamp, fingerprint);

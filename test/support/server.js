@@ -9,6 +9,7 @@ import { devDatabaseUrl, dropDatabase, withDatabaseName } from '../../dev/backen
 import { startDevServer } from '../../dev/backend/startDevServer.js';
 import { apiClient } from './apiClient.js';
 import { captainClient } from './captainClient.js';
+import { copyTemplate } from './templateDatabase.js';
 
 /** The address of a database that does not exist yet, on the server that DATABASE_URL names. */
 export const throwawayDatabaseUrl = () =>
@@ -29,6 +30,19 @@ export function square({ lat, lng }, half) {
 // So that no test meets midnight or a Sunday payout because of when it is run.
 const MONDAY_MORNING = '2027-03-01T08:00:00Z';
 
+const QUIET = { samples: false, poolSize: 6, logger: createLogger('error') };
+
+/** Seeds a database a few seconds before Monday morning, and lets the next server on it set the clock afresh. */
+async function seedTemplate(databaseUrl) {
+  const { services, stop } = await startDevServer({
+    ...QUIET,
+    databaseUrl,
+    startAt: Date.parse(MONDAY_MORNING) - 5000,
+  });
+  await services.db('devClock').delete();
+  await stop();
+}
+
 let areasMade = 0;
 
 /**
@@ -37,12 +51,11 @@ let areasMade = 0;
  */
 export async function startTestServer({ databaseUrl: sharedUrl, adapters, ...options } = {}) {
   const databaseUrl = sharedUrl ?? throwawayDatabaseUrl();
+  if (!sharedUrl && !('startAt' in options)) await copyTemplate(databaseUrl, seedTemplate);
   const running = await startDevServer({
+    ...QUIET,
     databaseUrl,
-    samples: false,
     startAt: MONDAY_MORNING,
-    poolSize: 6,
-    logger: createLogger('error'),
     adapters: { media: createDiskStore(filesOf(databaseUrl)), ...adapters },
     ...options,
   });
