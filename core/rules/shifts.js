@@ -26,6 +26,10 @@ export function checkInBlocker(shift, now) {
   return hasEnded(shift, now) ? 'shift_over' : null;
 }
 
+/** The booking that a trip accepted at this time belongs to. `checkedInTo` is a column of the captain's row. */
+export const bookingIdAt = ({ checkedInTo }, at) =>
+  checkedInTo.find((booking) => hasStarted(booking, at) && !hasEnded(booking, at))?.id ?? null;
+
 /** Rounded down, so that the figure shown reaches a minimum only when the time does. */
 export const attendanceOf = (shift, presentMs) =>
   Math.min(100, Math.floor((100 * presentMs) / (ms(shift.end) - ms(shift.start))));

@@ -20,14 +20,17 @@ export function captainClient(server, { captain: record, ...tokens }) {
       return captain.socket;
     },
 
-    /** Resolves once the position counts. */
-    async moveTo(position) {
+    /** Resolves once the server has judged and stored the fixes. */
+    async sendFixes(...fixes) {
       const socket = captain.socket ?? (await captain.connect());
-      socket.send('location', position);
+      for (const fix of fixes) socket.send('location', fix);
       socket.send('ping', {});
       await socket.next('pong');
       await server.services.presence.positions.flush();
     },
+
+    /** The second fix confirms the first, so the move is believed however far it is. */
+    moveTo: (position) => captain.sendFixes(position, position),
 
     async goOnline(position = HOME_POSITION) {
       await api.setAvailability({ body: { availability: 'online' } });

@@ -1,4 +1,5 @@
 import { isApplying } from '@sekka/core/rules/documents.js';
+import { inPiastres } from '@sekka/core/rules/money.js';
 import { Refusal } from '../../kernel/refusal.js';
 
 export function createProfile({ events, areas, captains }) {
@@ -22,7 +23,7 @@ export function createProfile({ events, areas, captains }) {
           throw new Refusal('vehicle_locked');
         }
         const place = areaId && (await placeIn(captain, areaId, changes.governorateId));
-        return captains.update(captainId, { ...changes, ...place });
+        return captains.update(captainId, { ...inPiastres(changes), ...place });
       }),
   };
 }

@@ -1,6 +1,8 @@
+import { inEgp } from '@sekka/core/rules/money.js';
+
 /** What the phone needs to know of its captain right now, over REST and as the `status` frame. */
 export function createState({ clock, bus, hub, captains, breaks, orders, dispatch }) {
-  const present = async (captain) => ({ ...captain, ...(await breaks.allowance(captain.id)) });
+  const present = async (captain) => ({ ...inEgp(captain), ...(await breaks.allowance(captain.id)) });
 
   async function read(captainId) {
     const at = clock.now();

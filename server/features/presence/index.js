@@ -1,8 +1,8 @@
 import { createPositions } from './positions.js';
 import { createPresenceService } from './service.js';
 
-export const needs = ['db', 'clock', 'events', 'eachApart', 'areas', 'captains', 'notifications', 'settings'];
-export const emits = ['availability.changed', 'positions.resumed'];
+export const needs = ['db', 'clock', 'events', 'eachApart', 'areas', 'captains', 'notifications', 'settings', 'uptime'];
+export const emits = ['availability.changed', 'positions.resumed', 'positions.mocked'];
 
 export function create(services) {
   const service = createPresenceService(services);
@@ -13,6 +13,7 @@ export function create(services) {
     due: [
       // A position must count for dispatch and check-in within a second.
       { name: 'save-positions', everySeconds: 0.8, run: () => positions.flush() },
+      { name: 'forget-silent-fixes', everySeconds: 60, run: positions.forgetSilent },
       { name: 'set-idle-offline', everySeconds: 15, run: service.setIdleOffline },
       { name: 'delete-old-trails', run: service.deleteOldTrails },
     ],

@@ -1,34 +1,81 @@
+import { judgeFix } from '@sekka/core/rules/positions.js';
+import { MINUTE } from '@sekka/core/rules/time.js';
 import { coalesce } from '../../kernel/coalesce.js';
 import { positionQueries } from './queries.js';
 
-/** Keeps each captain's newest position in memory, and writes them all in one statement. */
+const REMEMBER_MS = 2 * MINUTE;
+
+/**
+ * Decides in memory which fixes to believe, and writes each captain's newest in one statement. A fix is checked against
+ * the stored position only when memory cannot vouch for it: it is the first that this process hears, or looks like a
+ * jump. The captain may have been on another process meanwhile, or offline.
+ */
 export function createPositions({ db, clock, events, settings }) {
   const queries = positionQueries(db);
+  const believed = new Map();
+  const doubted = new Map();
+  let unchecked = [];
   let unsaved = new Map();
 
+  function believe(fix) {
+    believed.set(fix.captainId, fix);
+    unsaved.set(fix.captainId, fix);
+    doubted.delete(fix.captainId);
+  }
+
+  async function checkAgainstStored() {
+    const fixes = unchecked;
+    unchecked = [];
+    const rows = await queries.many(fixes.map(({ captainId }) => captainId));
+    const stored = new Map(rows.map((row) => [row.captainId, { ...row, takenAt: row.seenAt.getTime() }]));
+    for (const fix of fixes) {
+      const { captainId } = fix;
+      const verdict = judgeFix(fix, unsaved.get(captainId) ?? stored.get(captainId), doubted.get(captainId));
+      if (verdict === 'believed') believe(fix);
+      if (verdict === 'jump') doubted.set(captainId, fix);
+    }
+  }
+
   async function save() {
+    if (unchecked.length) await checkAgainstStored();
     if (!unsaved.size) return;
     const batch = unsaved;
     unsaved = new Map();
-    const columns = { ids: [...batch.keys()].sort(), lats: [], lngs: [], times: [] };
-    for (const id of columns.ids) {
-      const { lat, lng, time } = batch.get(id);
-      columns.lats.push(lat);
-      columns.lngs.push(lng);
-      columns.times.push(time);
-    }
-    const areaIds = await queries.save(columns, settings.current().positionMaxAgeSeconds);
-    await events.emit('positions.resumed', { areaIds });
+    // Two processes then lock the rows in the same order.
+    const fixes = [...batch.keys()].sort().map((captainId) => batch.get(captainId));
+    const { areaIds, orderIds } = await queries.save(fixes, settings.current().positionMaxAgeSeconds);
+    if (areaIds) await events.emit('positions.resumed', { areaIds });
+    if (orderIds) await events.emit('positions.mocked', { orderIds });
   }
 
   events.on('captain.area_changing', ({ captain, areaId }) => queries.setArea(captain.id, areaId));
 
   return {
-    record(captainId, { lat, lng }) {
-      unsaved.set(captainId, { lat, lng, time: clock.now().getTime() });
+    record(captainId, { lat, lng, accuracy, mocked, ageMs }) {
+      const heardAt = clock.now().getTime();
+      const fix = {
+        captainId,
+        lat,
+        lng,
+        accuracy,
+        mocked,
+        heardAt,
+        takenAt: heardAt - Math.round(Math.max(0, ageMs ?? 0)),
+      };
+      const last = believed.get(captainId);
+      const verdict = judgeFix(fix, last);
+      if (last && verdict === 'believed') believe(fix);
+      else if (verdict !== 'vague') unchecked.push(fix);
     },
     flush: coalesce(save),
-    /** `{ lat, lng, seenAt }`, or nothing while offline or before the first position. */
+
+    forgetSilent(now) {
+      for (const fixes of [believed, doubted]) {
+        for (const fix of fixes.values()) if (now - fix.heardAt > REMEMBER_MS) fixes.delete(fix.captainId);
+      }
+    },
+
+    /** `{ lat, lng, seenAt, mocked }`, or nothing while offline or before the first position. */
     latest: queries.find,
     /** A subquery for another feature to join. */
     view: queries.all,

@@ -7,36 +7,49 @@ const GPS_JITTER_DEGREES = 0.0001;
 const arrayOf = (values) => `{${values}}`;
 
 export const positionQueries = (db) => ({
-  all: () => db('positions'),
+  all: () => db('positions').select('captainId', 'areaId', 'orderId', 'lat', 'lng', 'seenAt', 'mocked'),
+  many: (ids) => db('positions').whereRaw('captain_id = any(?)', [ids]).whereNotNull('lat'),
   find: (captainId) => db('positions').where({ captainId }).whereNotNull('lat').first().prepared(),
   insert: (row) => db('positions').insert(row),
   setArea: (captainId, areaId) => db('positions').where({ captainId }).update({ areaId }),
   delete: (captainId) => db('positions').where({ captainId }).delete(),
 
   /**
-   * An offline captain has no row, and a position from before going online is older than the row: both are dropped.
-   * A captain on a delivery who has moved adds to its trail. Gives the areas in which a captain with no order was seen
-   * for the first time in `maxAgeSeconds`. The subqueries hide the batch's size from the planner, which would
-   * otherwise read every captain's row for each batch.
+   * An offline captain has no row, and a fix heard before going online is older than the row, so both are dropped.
+   * A captain on a delivery who has moved adds to its trail. Gives `areaIds`, where a free captain has a usable position
+   * again, and `orderIds`, whose captain sent a mocked one; each is null when there are none. The subqueries hide the
+   * batch's size from the planner, which would otherwise read every captain's row for each batch.
    */
-  async save({ ids, lats, lngs, times }, maxAgeSeconds) {
-    const rows = await db.prepared(
+  async save(fixes, maxAgeSeconds) {
+    const column = (field) => arrayOf(fixes.map((fix) => fix[field]));
+    const [changes] = await db.prepared(
       `with saved as (
-         update positions was set lat = sent.lat, lng = sent.lng, seen_at = to_timestamp(sent.ms / 1000),
-           resumed = order_id is null and (was.lat is null or seen_at <= to_timestamp(sent.ms / 1000 - ?)),
+         update positions was
+         set lat = sent.lat, lng = sent.lng, seen_at = to_timestamp(taken / 1000), mocked = sent.mocked,
+           resumed = order_id is null and not sent.mocked
+             and (was.lat is null or was.mocked or seen_at <= to_timestamp(heard / 1000 - ?)),
            moved = order_id is not null
-             and (was.lat is null or abs(was.lat - sent.lat) + abs(was.lng - sent.lng) > ?)
-         from unnest((select ?::uuid[]), (select ?::float8[]), (select ?::float8[]), (select ?::float8[]))
-           sent (id, lat, lng, ms)
-         where captain_id = sent.id and seen_at <= to_timestamp(sent.ms / 1000)
+             and (was.lat is null or was.mocked <> sent.mocked or abs(was.lat - sent.lat) + abs(was.lng - sent.lng) > ?)
+         from unnest(
+           (select ?::uuid[]), (select ?::float8[]), (select ?::float8[]), (select ?::float8[]), (select ?::float8[]),
+           (select ?::boolean[])
+         ) sent (id, lat, lng, taken, heard, mocked)
+         where captain_id = sent.id and seen_at <= to_timestamp((case when was.lat is null then heard else taken end) / 1000)
          returning was.*
        ), trailed as (
-         insert into trail_points select order_id, captain_id, lat, lng, seen_at from saved where moved
+         insert into trail_points select order_id, captain_id, lat, lng, seen_at, mocked from saved where moved
        )
-       select distinct area_id from saved where resumed`,
-      [maxAgeSeconds, GPS_JITTER_DEGREES, ...[ids, lats, lngs, times].map(arrayOf)],
+       select array_agg(distinct area_id) filter (where resumed) as area_ids,
+         array_agg(order_id) filter (where order_id is not null) as order_ids
+       from saved where resumed or mocked`,
+      [
+        maxAgeSeconds,
+        GPS_JITTER_DEGREES,
+        ...['captainId', 'lat', 'lng', 'takenAt', 'heardAt'].map(column),
+        arrayOf(fixes.map(({ mocked }) => (mocked ? 't' : 'f'))),
+      ],
     );
-    return rows.map((row) => row.areaId);
+    return changes;
   },
 
   idle: (captains, cutoff, limit) =>
@@ -54,7 +67,7 @@ export const trailQueries = (db) => ({
   start: (captainId, orderId) =>
     db.prepared(
       `with tracked as (update positions set order_id = ? where captain_id = ? returning *)
-       insert into trail_points select order_id, captain_id, lat, lng, seen_at from tracked where lat is not null`,
+       insert into trail_points select order_id, captain_id, lat, lng, seen_at, mocked from tracked where lat is not null`,
       [orderId, captainId],
     ),
   stop: (captainId) => db('positions').where({ captainId }).update({ orderId: null }).prepared(),

@@ -13,7 +13,17 @@ function checkMayWork({ status, trainingPassed }) {
 }
 
 /** Availability. A function that takes a `captain` expects the row that `captains.withLock` gave. */
-export function createPresenceService({ db, clock, eachApart, events, settings, areas, captains, notifications }) {
+export function createPresenceService({
+  db,
+  clock,
+  eachApart,
+  events,
+  settings,
+  areas,
+  captains,
+  notifications,
+  uptime,
+}) {
   const positions = positionQueries(db);
   const spans = spanQueries(db);
   const trail = trailQueries(db);
@@ -76,12 +86,12 @@ export function createPresenceService({ db, clock, eachApart, events, settings, 
 
     async setIdleOffline(now) {
       const { idleMinutes } = settings.current();
-      const cutoff = addMinutes(now, -idleMinutes);
+      const cutoff = uptime.cutoff(now, idleMinutes);
       const idle = await positions.idle(captains.view(), cutoff, IDLE_BATCH);
       const done = await eachApart(idle, ({ captainId, idleSince }) =>
         captains.withLock(captainId, async (captain) => {
           if (captain.availability !== 'online' || captain.availabilitySince > cutoff) return;
-          await move(captain, 'offline', addMinutes(idleSince, idleMinutes));
+          await move(captain, 'offline', uptime.wasDown(idleSince, now) ? now : addMinutes(idleSince, idleMinutes));
           await notifications.send({ captainId, kind: 'system', text: setOfflineForSilence, link: { to: 'home' } });
         }),
       );

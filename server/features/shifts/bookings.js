@@ -1,4 +1,4 @@
-import { bookingBlocker, cancelBlocker, checkInBlocker } from '@sekka/core/rules/shifts.js';
+import { bookingBlocker, cancelBlocker, checkInBlocker, hasEnded } from '@sekka/core/rules/shifts.js';
 import { max } from 'date-fns/max';
 import { Refusal, found } from '../../kernel/refusal.js';
 import { calledOff } from './messages.js';
@@ -63,7 +63,13 @@ export function createBookings({ db, clock, events, areas, captains, orders, pre
     refuseIf(!position && 'check_in_needs_position');
     if (!(await areas.holds(areaId, position))) await refuseNamingArea('check_in_outside_area', areaId);
 
-    await captains.update(captain.id, { priorityUntil: max([booking.endsAt, captain.priorityUntil ?? 0]) });
+    await captains.update(captain.id, {
+      priorityUntil: max([booking.endsAt, captain.priorityUntil ?? 0]),
+      checkedInTo: JSON.stringify([
+        ...captain.checkedInTo.filter((other) => !hasEnded(other, clock.now())),
+        { id, start: booking.startsAt, end: booking.endsAt },
+      ]),
+    });
     await tell([booking]);
     return queries.update(id, { status: 'checked_in', checkedInAt: clock.now() });
   }

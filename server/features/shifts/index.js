@@ -31,7 +31,7 @@ export function create(services) {
   };
 
   return {
-    service: { publish: schedule.publish },
+    service: { publish: schedule.publish, bookingOf: bookings.get },
     routes: {
       listShifts: ({ caller, query }) => schedule.openTo(caller.id, query),
       listBookings: ({ caller, query }) => bookings.ofCaptain(caller.id, query),

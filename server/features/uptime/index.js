@@ -4,5 +4,5 @@ export const needs = ['db', 'clock'];
 
 export function create(services) {
   const { beat, ...service } = createUptimeService(services);
-  return { service, due: [{ name: 'heartbeat', everySeconds: BEAT_SECONDS, run: beat }] };
+  return { service, start: beat, due: [{ name: 'heartbeat', everySeconds: BEAT_SECONDS, run: beat }] };
 }

@@ -1,12 +1,16 @@
 export const uptimeQueries = (db) => ({
   beat: (now) => db.prepared('update heartbeat set beat_at = greatest(beat_at, ?)', [now]),
 
-  /** Records an outage up to `now` if no server has beaten since `silentSince`. */
-  recordOutage: (silentSince, now) =>
-    db.raw('insert into outages select beat_at, ? from heartbeat where beat_at < ? on conflict do nothing', [
-      now,
-      silentSince,
-    ]),
+  /** Beats, and records an outage if no process has beaten since `silentSince`. It began no earlier than `awaySince`. */
+  beatAfterAbsence: (times) =>
+    db.raw(
+      `with beaten as (
+         update heartbeat set beat_at = greatest(last.beat_at, :now)
+         from (select beat_at from heartbeat for update) last returning last.beat_at
+       )
+       insert into outages select greatest(beat_at, :awaySince), :now from beaten where beat_at < :silentSince`,
+      times,
+    ),
 
   outagesSince: (time) => db('outages').where('endedAt', '>', time).orderBy('startedAt', 'desc'),
 });

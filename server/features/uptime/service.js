@@ -1,5 +1,4 @@
 import { DAY, MINUTE, SECOND } from '@sekka/core/rules/time.js';
-import { coalesce } from '../../kernel/coalesce.js';
 import { uptimeQueries } from './queries.js';
 
 export const BEAT_SECONDS = 3;
@@ -7,40 +6,52 @@ const SHORTEST_OUTAGE_MS = 10 * SECOND;
 // This is longer than any wait that the settings allow.
 const REMEMBERED_MS = 7 * DAY;
 
-/** Knows when no server was listening, so that such time counts against no captain and no order. */
+/**
+ * Knows when no server was listening, so that such time counts against no captain and no order. A process measures its
+ * own absence on the steady clock, so setting the time of day is never taken for an outage.
+ */
 export function createUptimeService({ db, clock }) {
   const queries = uptimeQueries(db);
-  let outages = [];
-  let ownLastBeat = -Infinity;
+  let recorded = [];
+  let ownLastBeat = null;
 
-  // A process measures its own absence on the steady clock, so setting the time of day is never taken for an outage.
-  const wasAway = () => performance.now() - ownLastBeat > SHORTEST_OUTAGE_MS;
-
-  /** No outage can begin while this process is beating, so it reads them only when it has been away itself. */
-  const beat = coalesce(async () => {
-    const [now, startedAt] = [clock.now(), performance.now()];
-    if (wasAway()) {
-      await queries.recordOutage(new Date(now - SHORTEST_OUTAGE_MS), now);
-      outages = await queries.outagesSince(new Date(now - REMEMBERED_MS));
-    }
-    await queries.beat(now);
-    ownLastBeat = startedAt;
-  });
-
-  /** The last week's `{ startedAt, endedAt }`, newest first. Call it outside a transaction, because it may write. */
-  async function recentOutages() {
-    if (wasAway()) await beat();
-    return outages;
+  /** Since when this process has failed to beat, or null while it is beating. */
+  function awaySince(now) {
+    const gapMs = ownLastBeat === null ? 0 : performance.now() - ownLastBeat;
+    return gapMs > SHORTEST_OUTAGE_MS ? new Date(now - gapMs) : null;
   }
 
-  return {
-    beat: () => beat(),
-    recentOutages,
+  /** Newest first. Until its next beat, a process that was away assumes that the others were too. */
+  function outages() {
+    const now = clock.now();
+    const startedAt = awaySince(now);
+    return startedAt ? [{ startedAt, endedAt: now }, ...recorded] : recorded;
+  }
 
-    /** The time since which servers have listened for this many minutes. Call it outside a transaction too. */
-    async minutesBefore(now, minutes) {
+  const downMs = (from, to) =>
+    outages().reduce((ms, down) => ms + Math.max(0, Math.min(to, down.endedAt) - Math.max(from, down.startedAt)), 0);
+
+  return {
+    async beat() {
+      const [now, began] = [clock.now(), performance.now()];
+      // No outage can begin while this process is beating, so it reads them only when it has been away itself.
+      if (ownLastBeat === null || awaySince(now)) {
+        const silentSince = new Date(now - SHORTEST_OUTAGE_MS);
+        await queries.beatAfterAbsence({ now, awaySince: awaySince(now), silentSince });
+        recorded = await queries.outagesSince(new Date(now - REMEMBERED_MS));
+      } else await queries.beat(now);
+      ownLastBeat = began;
+    },
+
+    wasDown: (from, to) => downMs(from, to) > 0,
+    listenedMs: (from, to) => Math.max(0, to - from - downMs(from, to)),
+
+    /** The time since which servers have listened for this many minutes. */
+    cutoff(now, minutes) {
       let time = now - minutes * MINUTE;
-      for (const { startedAt, endedAt } of await recentOutages()) if (endedAt > time) time -= endedAt - startedAt;
+      for (const { startedAt, endedAt } of outages()) {
+        if (endedAt > time) time -= Math.max(0, Math.min(now, endedAt) - startedAt);
+      }
       return new Date(time);
     },
   };
