@@ -12,6 +12,8 @@ export const State = z.object({
   offer: Offer.nullable(),
   order: Order.nullable(),
   break: Break.nullable(),
+  /** The orders, other than `order`, with news that the captain has not acknowledged. Oldest first. */
+  news: z.array(Order).default([]),
   /** When this was read. Of two states that cross on the network, the later one holds. */
   at: instant,
 });

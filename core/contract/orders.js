@@ -3,10 +3,28 @@ import { ORDER_STATUSES } from './enums.js';
 import { byId, egp, egpInput, id, instant, instantInput, note, pageOf, pageQuery } from './fields.js';
 import { fileKey } from './media.js';
 
-export const Order = z.object({
-  id,
-  /** The platform's own number, which the store knows the order by. */
-  externalId: z.string(),
+export const HAND_BACK_REASONS = [
+  'not_ready',
+  'store_closed',
+  'too_big',
+  'not_enough_cash',
+  'vehicle_issue',
+  'order_changed',
+  'other',
+];
+
+/** What has happened to an order without its captain's doing. `instructionOf` says what they should do about it. */
+export const ORDER_NEWS = ['cancelled', 'released', 'sent_back', 'yours_again', 'other_captain', 'settled'];
+
+/** How far a captain really got with an order: no pay, the store's share, or all of it. */
+export const SETTLEMENT_STAGES = ['accepted', 'at_store', 'delivered', 'returned'];
+
+const status = z.enum(ORDER_STATUSES);
+const orNull = (field) => field.nullable().default(null);
+const orFalse = z.boolean().default(false);
+
+/** What the platform says of an order. */
+const OrderDetails = z.object({
   storeName: z.string(),
   storeAddress: z.string().nullable(),
   storePhone: z.string().nullable(),
@@ -16,40 +34,94 @@ export const Order = z.object({
   dropLng: z.number(),
   dropAddress: z.string(),
   dropNote: z.string().nullable(),
+  customerName: z.string().nullable(),
   customerPhone: z.string().nullable(),
   distanceKm: z.number(),
   earningEgp: egp,
+  cashToStoreEgp: egp,
+  cashToCollectEgp: egp,
+  items: z.array(z.object({ name: z.string(), qty: z.number() })),
+  weightKg: z.number(),
+  readyAt: instant.nullable(),
+  deliverBy: instant.nullable(),
+});
+
+/** The fields that the captain, the platform and staff all get. */
+export const SharedOrder = OrderDetails.extend({
+  id,
+  /** The platform's own number, which the store knows the order by. */
+  externalId: z.string(),
+  customerName: orNull(z.string()),
+  readyAt: orNull(instant),
+  deliverBy: orNull(instant),
+  /** 1 when the order is created, and one more with each change to its details. */
+  revision: z.int().default(1),
   commissionEgp: egp,
   /** What the captain keeps: the earning less the commission. */
   netEarningEgp: egp,
   /** What the captain was paid once the order closed, after commission. A cancellation pays a share or nothing. */
-  paidEgp: egp.nullable().default(null),
-  cashToStoreEgp: egp,
-  cashToCollectEgp: egp,
+  paidEgp: orNull(egp),
+  /** The pay for waiting at the store. It is fixed at pickup, and reaches the wallet beside `paidEgp`. */
+  waitPayEgp: egp.default(0),
   /** What the captain collected on delivery, or was refunded on return. */
   cashConfirmedEgp: egp.nullable(),
-  items: z.array(z.object({ name: z.string(), qty: z.number() })),
-  weightKg: z.number(),
-  status: z.enum(ORDER_STATUSES),
+  status,
   captainId: id.nullable(),
   shiftBookingId: id.nullable(),
   pickupPhotoKey: z.string().nullable(),
   dropPhotoKey: z.string().nullable(),
   returnPhotoKey: z.string().nullable(),
+  /** When the captain reached the store. */
+  arrivedAt: orNull(instant),
+  /** When the captain said that the store did not have the order ready. */
+  notReadyAt: orNull(instant),
+  pickedUpAt: orNull(instant),
+  /** When the wait for a customer who does not answer began. */
   waitStartedAt: instant.nullable(),
   /** Calls made since arriving at the customer. */
   callsCount: z.int(),
-  /** Also set on an order that is being returned because it was cancelled after pickup. */
+  codeResult: orNull(z.enum(['matched', 'wrong', 'skipped'])),
+  /** Also set on an order that was cancelled after pickup, and then returned or delivered. */
   cancelledAt: instant.nullable(),
   cancelReason: z.string().nullable(),
-  /** Operations took the order from this captain, to whom it now reads as cancelled. */
-  released: z.boolean().default(false),
-  /** Steps came after a cancellation or a release. They are kept, and support settles what they are worth. */
-  underReview: z.boolean().default(false),
+  /** The order reads as cancelled, but the captain had picked it up and still has to take it back. */
+  returnDue: orFalse,
+  /** Steps came after a cancellation or a release, and what they are worth is not yet settled. */
+  underReview: orFalse,
   createdAt: instant,
   acceptedAt: instant.nullable(),
   closedAt: instant.nullable(),
 });
+
+/** An order as one captain sees it. It shows nothing of what another captain did with it. */
+export const Order = SharedOrder.extend({
+  commissionPct: z.number().default(0),
+  /** The steps that this captain has sent, oldest first, late ones included. */
+  steps: z.array(status).default([]),
+  /** The order was taken from this captain or handed back, and now reads as cancelled to them. */
+  released: orFalse,
+  handBackReason: orNull(z.enum(HAND_BACK_REASONS)),
+  /** The return was ordered by the platform or by operations. */
+  sentBack: orFalse,
+  /** An earlier captain turns out to have picked the order up. */
+  goodsElsewhere: orFalse,
+  /** The stage that operations settled this captain's pay at. */
+  settledAs: orNull(z.enum(SETTLEMENT_STAGES)),
+  /** Stays until the captain acknowledges it. */
+  news: orNull(z.enum(ORDER_NEWS)),
+  acceptedRevision: z.int().default(1),
+  /** The old values of the details that have changed since the captain last acknowledged a revision. */
+  changedFrom: orNull(OrderDetails.extend({ netEarningEgp: egp }).partial()),
+  /** No position showed the captain at the store, so `waitPayEgp` is paid only if support agrees. */
+  waitUnconfirmed: orFalse,
+  /** An earlier captain was paid for handing this order back after a long wait. That is paid once for an order. */
+  longWaitPaid: orFalse,
+  /** The customer has a delivery code. The code itself never reaches the phone. */
+  needsCode: orFalse,
+  codeTriesLeft: z.int().default(0),
+});
+
+const typedCode = z.union([z.string().max(50), z.int().transform(String)]);
 
 export const routes = {
   listOrders: {
@@ -66,7 +138,7 @@ export const routes = {
     auth: 'captain',
     summary: "One of the captain's orders, with the time of each status",
     params: byId,
-    response: Order.extend({ timeline: z.array(z.object({ status: Order.shape.status, at: instant })).default([]) }),
+    response: Order.extend({ timeline: z.array(z.object({ status, at: instant })).default([]) }),
   },
   takeStep: {
     method: 'post',
@@ -76,11 +148,15 @@ export const routes = {
       'Move an order to its next status. A repeat changes nothing; a step after a cancellation is kept for review',
     params: byId,
     body: z.object({
-      status: z.enum(ORDER_STATUSES).exclude(['offered', 'accepted', 'cancelled']),
+      status: status.exclude(['offered', 'accepted', 'cancelled']),
       fileKey: fileKey.nullish(),
       cashEgp: egpInput.nullish(),
       note: note.nullish(),
       occurredAt: instantInput.nullish(),
+      /** The revision of the order that the captain saw. */
+      revision: z.int().min(1).nullish(),
+      /** The customer's delivery code, with `delivered`. A wrong one never refuses the step. */
+      code: typedCode.nullish(),
     }),
     response: Order,
   },

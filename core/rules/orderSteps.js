@@ -22,7 +22,12 @@ export const PHOTO_FIELDS = { picked_up: 'pickupPhotoKey', delivered: 'dropPhoto
 const CASH_FIELDS = { delivered: 'cashToCollectEgp', returned: 'cashToStoreEgp' };
 const AT_THE_DOOR = ['at_customer', 'no_answer_wait'];
 
-export const nextSteps = (order) => NEXT_STEPS[order.status] ?? [];
+const TIME_FIELDS = { at_store: 'arrivedAt', picked_up: 'pickedUpAt', no_answer_wait: 'waitStartedAt' };
+
+/** Where the captain is in the delivery. This is the status, except on a cancelled order that has to be taken back. */
+export const stageOf = (order) => (order.returnDue ? 'returning' : order.status);
+
+export const nextSteps = (order) => NEXT_STEPS[stageOf(order)] ?? [];
 export const canStep = (order, status) => nextSteps(order).includes(status);
 export const needsPhoto = (status) => status in PHOTO_FIELDS;
 
@@ -30,7 +35,7 @@ export const needsPhoto = (status) => status in PHOTO_FIELDS;
 export const isCompletion = (status) => status in CASH_FIELDS;
 
 /** A captain has the order and has not finished it. */
-export const isActive = (order) => order.status in NEXT_STEPS;
+export const isActive = (order) => stageOf(order) in NEXT_STEPS;
 export const isBeforePickup = (order) => order.status === 'accepted' || order.status === 'at_store';
 export const isBoundForCustomer = (order) => order.status === 'picked_up' || AT_THE_DOOR.includes(order.status);
 
@@ -65,21 +70,57 @@ export function stepBlocker(order, step, config, now) {
   return step.status === 'returning' ? returnBlocker(order, config, now) : null;
 }
 
-/** The fields of the order that a step changes. */
-export function stepChanges(order, step) {
+/** The one thing that the captain should do about an order. */
+export function instructionOf(order) {
+  if (stageOf(order) === 'returning') return 'take_back';
+  // Another captain has the goods: pay the store nothing, and collect nothing.
+  if (isActive(order) && order.goodsElsewhere) return 'hold';
+  if (isActive(order)) return isBeforePickup(order) ? 'pick_up' : 'deliver';
+  if (order.underReview && order.pickedUpAt) return 'await_review';
+  // Do not pick it up, and get back any money that was paid for it.
+  if (order.status === 'cancelled' && !order.pickedUpAt && !order.settledAs && !order.handBackReason) return 'leave';
+  return 'none';
+}
+
+/** What a step records, whether it came on time or late. */
+export function stepRecord(order, step) {
   const { status, fileKey = null, occurredAt } = step;
   return {
-    status,
+    steps: [...(order.steps ?? []), status],
     ...(needsPhoto(status) && { [PHOTO_FIELDS[status]]: fileKey }),
-    ...(status === 'no_answer_wait' && { waitStartedAt: occurredAt }),
-    ...(isCompletion(status) && { cashConfirmedEgp: confirmedCashEgp(order, step), closedAt: occurredAt }),
+    ...(status in TIME_FIELDS && { [TIME_FIELDS[status]]: occurredAt }),
+    ...(isCompletion(status) && { cashConfirmedEgp: confirmedCashEgp(order, step) }),
   };
 }
 
-/** A step that does not follow changes nothing, so a queue can be replayed over any newer copy of the order. */
+/** The fields of the order that a step changes. */
+export function stepChanges(order, step) {
+  const { steps: _steps, arrivedAt: _arrived, pickedUpAt: _picked, ...record } = stepRecord(order, step);
+  return { ...record, ...onTime(step) };
+}
+
+const onTime = ({ status, occurredAt }) => ({ status, ...(isCompletion(status) && { closedAt: occurredAt }) });
+
+/** What a step does to the order besides being recorded, or null if it does nothing. */
+function effectOf(order, step) {
+  const { status } = step;
+  if (order.steps?.includes(status)) return null;
+  if (order.status !== 'cancelled') {
+    const handedOverFirst = order.sentBack && order.status === 'returning' && status === 'delivered';
+    return canStep(order, status) || handedOverFirst ? onTime(step) : null;
+  }
+  if (order.released && status === 'picked_up') return { status, released: false, cancelledAt: null, closedAt: null };
+  return { underReview: status !== 'returned', returnDue: status !== 'at_store' && !isCompletion(status) };
+}
+
+/**
+ * The order as the server will give it once it has the step, unless another captain has acted meanwhile. A step that
+ * the order already has changes nothing, so a queue can be replayed over any newer copy of the order.
+ */
 export function applyStep(order, step) {
-  if (!canStep(order, step.status)) return order;
-  const stepped = { ...order, ...stepChanges(order, step) };
+  const effect = effectOf(order, step);
+  if (!effect) return order;
+  const stepped = { ...order, ...stepRecord(order, step), ...effect };
   return isActive(stepped) ? stepped : { ...stepped, customerPhone: null };
 }
 

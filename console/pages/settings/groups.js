@@ -30,6 +30,12 @@ export const GROUPS = {
     bicycleReachKm: 'km',
     motorReachKm: 'km',
   },
+  store: {
+    waitPayEgpPerMinute: 'egp',
+    storeWaitFreeMinutes: 'minutes',
+    storeWaitPaidMinutes: 'minutes',
+    longWaitMinutes: 'minutes',
+  },
   delivery: { waitMinutes: 'minutes', minCalls: 'count', farArrivalMeters: 'meters' },
   day: {
     breakAllowanceMin: 'minutes',

@@ -16,7 +16,7 @@ import {
   text,
   typed,
 } from '../fields.js';
-import { Order } from '../orders.js';
+import { SharedOrder } from '../orders.js';
 
 /** Left out, null and blank all mean that there is none. */
 const orNone = (field) =>
@@ -53,16 +53,10 @@ export const NewOrder = z.object({
 
 export const Position = z.object({ lat: z.number(), lng: z.number(), seenAt: instant });
 
-export const PlatformOrder = Order.omit({ released: true }).extend({
+export const PlatformOrder = SharedOrder.extend({
   areaId: id,
   /** 1 when the order is created, and one more with each status. */
   sequence: z.int(),
-  /** 1 when the order is created, and one more with each change to its details. */
-  revision: z.int(),
-  customerName: z.string().nullable(),
-  readyAt: instant.nullable(),
-  deliverBy: instant.nullable(),
-  codeResult: z.enum(['matched', 'wrong', 'skipped']).nullable(),
 });
 
 export const withReason = z.object({ reason: orNone(note) });

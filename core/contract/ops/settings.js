@@ -59,6 +59,11 @@ const SETTINGS = {
   missedOffersLimit: [count(1, 100), 3],
   idleMinutes: [count(1, 1440), 10],
 
+  waitPayEgpPerMinute: [egpInput.max(100), 0],
+  storeWaitFreeMinutes: [count(0, 120), 10],
+  storeWaitPaidMinutes: [count(0, 240), 30],
+  longWaitMinutes: [count(1, 120), 15],
+
   waitMinutes: [count(1, 60), 10],
   minCalls: [count(0, 10), 2],
   silentAlertMinutes: [count(1, 240), 10],

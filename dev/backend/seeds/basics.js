@@ -9,7 +9,7 @@ export async function seedBasics(services) {
 
   await staff.create({ ...STAFF_LOGIN, name: 'منى عادل', role: 'admin' });
   await platformKeys.create('Dev platform', PLATFORM_KEY);
-  await settings.update({ commissionPct: 10 });
+  await settings.update({ commissionPct: 10, waitPayEgpPerMinute: 0.5 });
   const created = [];
   for (const area of SEED_AREAS) created.push(await areas.create(area));
   for (const { label: _label, ...captain } of TEST_CAPTAINS) {
