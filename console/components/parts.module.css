@@ -39,6 +39,15 @@
   overflow-wrap: anywhere;
 }
 
+/* A narrow table scrolls sideways, and splits only a word that is too long for any column. */
+td .userText {
+  display: inline-block;
+  max-width: 44ch;
+  overflow-wrap: break-word;
+  vertical-align: top;
+  text-decoration: inherit;
+}
+
 .dot {
   width: 7px;
   height: 7px;

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { id, instant, pageOf, pageQuery } from './fields.js';
 
 export const PROMOTION_ARTS = ['coins', 'gift', 'clock', 'helmet', 'fuel'];
-/** The topics of the app that an offer's button may open. */
+/** The topics of the app that a promotion's button may open. */
 export const PROMOTION_LINKS = ['shifts', 'wallet', 'invite'];
 
 export const Promotion = z.object({
@@ -22,7 +22,7 @@ export const routes = {
     method: 'get',
     path: '/promotions',
     auth: 'captain',
-    summary: "The platform's offers that are running in the captain's area, ending soonest first",
+    summary: "The platform's promotions that are running in the captain's area, ending soonest first",
     query: pageQuery,
     response: pageOf(Promotion),
   },

@@ -14,7 +14,7 @@ const picture = (ground, subject) => ({
 
 const coin = (x, y) => `<rect x="${x}" y="${y}" width="44" height="13" rx="6" fill="${white}"/>`;
 
-/** The pictures of the offers. Each `ground` is the same in both themes, and light enough for near-black words. */
+/** The pictures of the promotions. Each `ground` is the same in both themes, and light enough for near-black words. */
 export const promotionArt = {
   clock: picture(
     orange,

@@ -30,10 +30,12 @@ export function serveRoute(name, route, handle, { access, db, events, idempotenc
     return route.response ? route.response.parse(result) : result;
   }
 
+  /** The handler may `note({ subjectName?, captainId?, was?, ...details })` what its request and reply do not show. */
   const auditedReply = (call) =>
     db.transaction(async () => {
-      const result = await reply(call);
-      await events.emit('staff.acted', { ...call, action: name, route, result });
+      const noted = {};
+      const result = await reply({ ...call, note: (facts) => Object.assign(noted, facts) });
+      await events.emit('staff.acted', { ...call, action: name, route, result, noted });
       return result;
     });
 

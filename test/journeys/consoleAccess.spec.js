@@ -60,7 +60,17 @@ test('each role is offered its own pages, and a new role or a deactivation holds
   const mona = await openConsole({ path: 'settings' });
   await signIn(mona, { email: 'mona@sekka.test', password: NEW_PASSWORD });
   await expect(mona.text('shell:notAllowed.title')).toBeVisible();
-  const forSupport = ['board', 'alerts', 'support', 'orders', 'applications', 'captains', 'shifts', 'cash', 'offers'];
+  const forSupport = [
+    'board',
+    'alerts',
+    'support',
+    'orders',
+    'applications',
+    'captains',
+    'shifts',
+    'cash',
+    'promotions',
+  ];
   expect(await pagesOffered(mona)).toEqual(forSupport);
 
   await admin.menuItem('staff:change.title').click();

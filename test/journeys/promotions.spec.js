@@ -2,7 +2,7 @@ import { SAMPLE_PROMOTIONS, seedPromotions } from '../../dev/backend/seeds/promo
 import { expect, inBothLanguages, test } from '../browser/fixtures.js';
 
 inBothLanguages((language) => {
-  test('the carousel starts at the start of the line, swipes the way it is read, and reaches every offer', async ({
+  test('the carousel starts at the start of the line, swipes the way it is read, and reaches every promotion', async ({
     server,
     open,
   }) => {
@@ -12,13 +12,13 @@ inBothLanguages((language) => {
     const isArabic = language === 'ar';
     const cards = SAMPLE_PROMOTIONS.map(({ titleAr, titleEn }) => app.page.getByText(isArabic ? titleAr : titleEn));
 
-    async function expectOffer(number) {
+    async function expectPromotion(number) {
       await expect(app.page.getByLabel(app.t('promotions:position', { number, total: 3 }))).toBeVisible();
       await expect(cards[number - 1]).toBeInViewport({ ratio: 0.99 });
     }
 
     await app.button('promotions:next').scrollIntoViewIfNeeded();
-    await expectOffer(1);
+    await expectPromotion(1);
     const [first, second] = [await cards[0].boundingBox(), await cards[1].boundingBox()];
     expect(second.x < first.x).toBe(isArabic);
 
@@ -27,37 +27,37 @@ inBothLanguages((language) => {
       await mouse.down();
       await mouse.move(isArabic ? 330 : 60, first.y + 10, { steps: 30 });
       await mouse.up();
-      await expectOffer(number);
+      await expectPromotion(number);
     }
     await expect(app.page.getByRole('dialog')).toHaveCount(0);
     await cards[2].click();
     await app.button('ok').click();
     await app.button('promotions:previous').click();
-    await expectOffer(2);
+    await expectPromotion(2);
   });
 });
 
-test('an offer that is published in the console, and then removed, reaches Home with no reload', async ({
+test('a promotion that is published in the console, and then removed, reaches Home with no reload', async ({
   server,
   open,
   openConsole,
 }) => {
   const app = await open({ as: await server.newCaptain() });
-  const desk = await openConsole({ as: 'support', path: 'offers' });
-  await desk.button('offers:create').click();
+  const desk = await openConsole({ as: 'support', path: 'promotions' });
+  await desk.button('promotions:create').click();
   const form = desk.dialog();
   for (const [name, arabic, english] of [
     ['title', 'بنزين ببلاش', 'Free fuel'],
     ['text', 'يوم الجمعة بس', 'On Friday'],
   ]) {
-    const label = desk.t(`offers:fields.${name}`);
+    const label = desk.t(`promotions:fields.${name}`);
     await form.field('form.inArabic', { label }).fill(arabic);
     await form.field('form.inEnglish', { label }).fill(english);
   }
-  await form.field('offers:fields.areas').fill(server.homeArea.nameAr);
+  await form.field('promotions:fields.areas').fill(server.homeArea.nameAr);
   await desk.page.getByRole('option').click();
-  await form.field('offers:fields.areas').blur();
-  await form.button('offers:publish').click();
+  await form.field('promotions:fields.areas').blur();
+  await form.button('promotions:publish').click();
   await expect(desk.row('بنزين ببلاش').shown(server.homeArea.nameAr)).toBeVisible();
 
   await app.shown('بنزين ببلاش').click();

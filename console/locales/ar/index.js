@@ -1,5 +1,5 @@
 export { common } from './common.js';
-export { offers } from './offers.js';
+export { promotions } from './promotions.js';
 export { payouts } from './payouts.js';
 export { shell } from './shell.js';
 export { shifts } from './shifts.js';

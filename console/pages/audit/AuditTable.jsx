@@ -37,12 +37,18 @@ export function AuditTable({ query }) {
         {t([`did.${action}`, 'other'])}
       </Text>
       <Group gap="0 14px" fz="xs" maw={460}>
-        {detailsInWords(details, { t, format, areaName }).map(({ name, label, value }) => (
+        {detailsInWords(details, { t, format, areaName }).map(({ name, label, value, before }) => (
           <span key={name}>
             <Text span inherit c="dimmed">
               {label}:
             </Text>{' '}
             <UserText>{value}</UserText>
+            {before && (
+              <Text span inherit c="dimmed">
+                {' '}
+                ({t('was')} <UserText>{before}</UserText>)
+              </Text>
+            )}
           </span>
         ))}
       </Group>

@@ -10,25 +10,31 @@ const ENUMS = {
   status: 'audit:statuses',
 };
 
-function valueInWords(name, value, { t, format, areaName }) {
+function valueInWords(name, value, tools) {
+  const { t, format, areaName } = tools;
   if (value === null || value.length === 0) return t('audit:nothing');
+  if (Array.isArray(value)) return value.map((each) => valueInWords(name, each, tools)).join(', ');
+  if (name === 'alert') return t(`alerts:kinds.${value}.title`);
   if (name in ENUMS) return t(`${ENUMS[name]}.${value}`);
   if (name === 'areaId') return areaName(value);
   if (name.endsWith('Egp')) return format.money(value);
   if (name.endsWith('Pct')) return format.percent(value);
   if (typeof value === 'boolean') return t(value ? 'yes' : 'no');
   if (INSTANT.test(value) && Date.parse(value)) return format.dateTime(value);
-  return [value].flat().join(', ');
+  return String(value);
 }
 
 /** The fields of an entry that have a label. A setting that was emptied is a change; an empty reason is not. */
-export function detailsInWords(details, tools) {
+export function detailsInWords({ was = {}, ...details }, tools) {
   const labelIn = (key) => tools.t(key, { defaultValue: '' });
   return Object.entries(details).flatMap(([name, value]) => {
     const isGiven = (value ?? '') !== '';
     const label =
       labelIn(`settings:fields.${name}.label`) ||
       (isGiven && labelIn([`audit:fields.${name}`, `orders:fields.${name}`]));
-    return label ? [{ name, label, value: valueInWords(name, value, tools) }] : [];
+    if (!label) return [];
+    const inWords = (each) => valueInWords(name, each, tools);
+    const hasChanged = name in was && inWords(was[name]) !== inWords(value);
+    return [{ name, label, value: inWords(value), before: hasChanged && inWords(was[name]) }];
   });
 }

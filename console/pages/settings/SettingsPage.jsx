@@ -1,4 +1,5 @@
 import { Button, Grid, Group, SimpleGrid, Text, Title } from '@mantine/core';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Form, LeaveGuard, PageHeader, Panel, QueryView } from '../../components/index.js';
 import { useApiForm, useApiQuery } from '../../hooks/index.js';
@@ -49,6 +50,14 @@ function SettingsForm({ settings }) {
     const before = form.getInitialValues();
     return Object.fromEntries(Object.entries(values).filter(([name, value]) => String(value) !== String(before[name])));
   }
+
+  // A colleague's change shows in every field that is not being edited here.
+  const follow = useEffectEvent((saved) => {
+    const edits = changesIn(form.getValues());
+    form.setInitialValues(saved);
+    form.setValues({ ...saved, ...edits });
+  });
+  useEffect(() => follow(settings), [settings]);
 
   const changed = Object.keys(changesIn(form.values)).map((name) => t(`fields.${name}.label`));
   const saveBar = (

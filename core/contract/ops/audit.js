@@ -30,3 +30,6 @@ export const routes = {
     response: pageOf(AuditEntry),
   },
 };
+
+/** To staff: something that the console shows has changed. After a staff write, `topic` is the path's part after /ops. */
+export const framesToApp = { changed: z.object({ topic: z.string().optional() }) };

@@ -30,14 +30,14 @@ export const routes = {
   opsListPromotions: {
     ...all,
     method: 'get',
-    summary: 'Every offer of the carousel, the last to end first',
+    summary: 'Every promotion of the carousel, the last to end first',
     query: pageQuery,
     response: pageOf(OpsPromotion),
   },
   opsCreatePromotion: {
     ...all,
     method: 'post',
-    summary: 'Publish an offer between two times',
+    summary: 'Publish a promotion between two times',
     status: 201,
     body: PromotionInput,
     response: OpsPromotion,
@@ -45,13 +45,18 @@ export const routes = {
   opsUpdatePromotion: {
     ...one,
     method: 'put',
-    summary: 'Change an offer',
+    summary: 'Change a promotion',
     body: PromotionInput,
     response: OpsPromotion,
   },
-  opsDeletePromotion: { ...one, method: 'delete', summary: 'Take an offer down', response: done },
+  opsDeletePromotion: { ...one, method: 'delete', summary: 'Take a promotion down', response: done },
 };
 
 export const errors = {
+  promotion_already_ended: {
+    status: 400,
+    en: 'That end has already passed, so no captain would see this promotion.',
+    ar: 'ميعاد النهاية ده فات، فمفيش كابتن هيشوف العرض.',
+  },
   promotion_ends_first: { status: 400, en: 'The end must come after the start.', ar: 'النهاية لازم تبقى بعد البداية.' },
 };

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext.js';
 import { IconButton, Row } from '../ui/index.js';
 
-/** Dots, between arrows that reach every offer without a swipe. */
+/** Dots, between arrows that reach every promotion without a swipe. */
 export function Pager({ count, current, onChoose }) {
   const { t } = useTranslation('promotions');
   const styles = useStyles();

@@ -69,7 +69,7 @@ function Slides({ promotions, isReversed, onOpen }) {
   );
 }
 
-/** The platform's offers, for a page with the usual gutters. With none it takes no room. */
+/** The platform's promotions, for a page with the usual gutters. With none it takes no room. */
 export function PromotionsCarousel() {
   const { isRtl } = useTheme();
   const promotions = usePromotions();

@@ -6,7 +6,7 @@ import { happen, renderApp, wait } from '../../../test/doubles/renderApp.js';
 
 const [sample] = SAMPLE_PROMOTIONS;
 
-test('an offer appears when it is published, and leaves when it ends even with no signal', async () => {
+test('a promotion appears when it is published, and leaves when it ends even with no signal', async () => {
   const { server, setSignal } = await renderApp();
   expect(screen.queryByText('See details')).toBeNull();
 
@@ -20,7 +20,7 @@ test('an offer appears when it is published, and leaves when it ends even with n
   expect(screen.queryByText(sample.titleEn)).toBeNull();
 });
 
-test('a change of area reads the offers again', async () => {
+test('a change of area reads the promotions again', async () => {
   const { server } = await renderApp();
   await happen(() => server.change({ captain: { areaId: randomUUID() } }));
   expect(server.callsTo('listPromotions')).toHaveLength(2);

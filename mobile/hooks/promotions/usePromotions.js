@@ -6,7 +6,7 @@ import { useLive } from '../useAppData.js';
 import { useServerTime } from '../useCountdown.js';
 import { useFrame } from '../useFrame.js';
 
-/** The offers that are running in the captain's area. One that ends leaves by itself, with or without a signal. */
+/** The promotions that are running in the captain's area. One that ends leaves by itself, with or without a signal. */
 export function usePromotions() {
   const { queries } = useServices();
   const areaId = useLive(({ captain }) => captain?.areaId);

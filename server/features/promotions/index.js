@@ -11,7 +11,10 @@ export function create(services) {
       opsListPromotions: ({ query }) => service.list(query),
       opsCreatePromotion: ({ body }) => service.create(body),
       opsUpdatePromotion: ({ params, body }) => service.update(params.id, body),
-      opsDeletePromotion: ({ params }) => service.remove(params.id),
+      async opsDeletePromotion({ params, note }) {
+        const { titleAr, startsAt, endsAt } = await service.remove(params.id);
+        note({ subjectName: titleAr, startsAt, endsAt });
+      },
     },
   };
 }

@@ -13,5 +13,5 @@ export const promotionQueries = (db) => ({
 
   insert: async (promotion) => (await db('promotions').insert(promotion, '*'))[0],
   update: async (id, promotion) => (await db('promotions').where({ id }).update(promotion, '*'))[0],
-  delete: (id) => db('promotions').where({ id }).delete(),
+  delete: async (id) => (await db('promotions').where({ id }).delete('*'))[0],
 });

@@ -1,7 +1,7 @@
-import { found } from '../../kernel/refusal.js';
+import { Refusal, found } from '../../kernel/refusal.js';
 import { promotionQueries } from './queries.js';
 
-/** The platform's own offers, which Home shows in its carousel. */
+/** The platform's own promotions, which Home shows in its carousel. */
 export function createPromotionService({ db, clock, hub, areas, captains }) {
   const queries = promotionQueries(db);
 
@@ -16,8 +16,11 @@ export function createPromotionService({ db, clock, hub, areas, captains }) {
     list: queries.list,
     listFor: async (captainId, paging) =>
       queries.listRunning((await captains.get(captainId)).areaId, clock.now(), paging),
-    create: (promotion) => changing(() => queries.insert(promotion), promotion.areaIds),
+    async create(promotion) {
+      if (promotion.endsAt <= clock.now()) throw new Refusal('promotion_already_ended');
+      return changing(() => queries.insert(promotion), promotion.areaIds);
+    },
     update: (id, promotion) => changing(() => queries.update(id, promotion), promotion.areaIds),
-    remove: async (id) => void (await changing(() => queries.delete(id))),
+    remove: (id) => changing(() => queries.delete(id)),
   };
 }

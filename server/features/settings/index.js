@@ -10,7 +10,10 @@ export function create(services) {
     routes: {
       getConfig: () => service.appConfig(),
       opsGetSettings: service.current,
-      opsUpdateSettings: ({ body }) => service.update(body),
+      opsUpdateSettings({ body, note }) {
+        note({ was: Object.fromEntries(Object.keys(body).map((name) => [name, service.current()[name]])) });
+        return service.update(body);
+      },
     },
   };
 }

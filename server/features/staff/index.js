@@ -15,7 +15,11 @@ export function create(services) {
       opsChangePassword: ({ caller, body }) => service.changePassword(caller.id, body),
       opsListStaff: ({ query }) => service.list(query),
       opsCreateStaff: ({ body }) => service.add(body),
-      opsUpdateStaff: ({ params, body }) => service.update(params.id, body),
+      async opsUpdateStaff({ params, body, note }) {
+        const { name, role } = await service.get(params.id);
+        note({ was: { name, role } });
+        return service.update(params.id, body);
+      },
       opsResetPassword: ({ params, body }) => service.setPassword(params.id, body.password),
     },
     due: [

@@ -24,7 +24,9 @@ export function create(services) {
       opsGetTraining: async () => ({ lessons: await lessons.all(), questions: (await quiz.current()).questions }),
       opsCreateLesson: ({ body }) => lessons.create(body),
       opsUpdateLesson: ({ params, body }) => lessons.update(params.id, body),
-      opsDeleteLesson: ({ params }) => lessons.delete(params.id),
+      async opsDeleteLesson({ params, note }) {
+        note({ subjectName: (await lessons.delete(params.id)).titleAr });
+      },
       opsUploadLessonVideo: ({ params, file }) => lessons.setVideo(params.id, params.language, file),
       opsUpdateQuestion: ({ params, body }) => quiz.updateQuestion(params.id, body),
     },

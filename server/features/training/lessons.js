@@ -34,10 +34,11 @@ export function createLessons({ db, events }, videos) {
       }),
 
     delete: (id) =>
-      withLock(id, async ({ uploads }) => {
+      withLock(id, async ({ uploads, titleAr }) => {
         if (await questions.anyOn(id)) throw new Refusal('lesson_has_questions');
         await lessons.delete(id);
         Object.values(uploads).forEach(videos.discard);
+        return { titleAr };
       }),
   };
 }

@@ -46,7 +46,12 @@ export function createBatches({ db, clock, audit, captains, wallet }, transfers)
       if (!pending.length) throw new Refusal('batch_settled');
       const captainIds = pending.map(({ captainId }) => captainId);
       const payees = await captains.byIds(captainIds, ['name', 'phone']);
-      await audit.record({ staffId: member.id, action: 'opsGetPayoutFile', subjectId: id });
+      const details = inEgp({
+        number: batch.seq,
+        transfersCount: pending.length,
+        totalPiastres: sumOf(pending, 'amountPiastres'),
+      });
+      await audit.record({ staffId: member.id, action: 'opsGetPayoutFile', subjectId: id, details });
       return {
         filename: `sekka-payouts-${batch.seq}.csv`,
         headers: { 'cache-control': 'no-store' },

@@ -10,6 +10,10 @@ import { transferQueries } from './queries.js';
 import { readResultsFile } from './resultsFile.js';
 import { reviewResults } from './reviewResults.js';
 
+// Each failed transfer raises an alert that names its captain. When a bank turns a whole batch down, one more alert
+// stands for all that come after these.
+const MOST_NAMED = 20;
+
 const resultsOf = (rows) => rows.flatMap(({ result }) => result ?? []);
 
 function reportOn(reviewed, language) {
@@ -42,10 +46,13 @@ export function createResults({ db, clock, alerts, notifications, wallet }, tran
     await wallet.post(failed.flatMap(reversalsOf));
     wallet.announce(settled.filter(({ status }) => status === 'paid'));
     transfers.tellFinance();
-    if (!failed.length) return;
-    // One alert for a whole file: a bank that turns a batch down must not bury the others.
-    const captainId = failed.length === 1 ? failed[0].captainId : null;
-    await alerts.raise({ kind: 'payout_failed', key: `payout_failed:${failed[0].id}`, captainId });
+    for (const [index, { id, captainId }] of failed.slice(0, MOST_NAMED + 1).entries()) {
+      await alerts.raise({
+        kind: 'payout_failed',
+        key: `payout_failed:${id}`,
+        captainId: index < MOST_NAMED ? captainId : null,
+      });
+    }
   }
 
   async function review(file) {

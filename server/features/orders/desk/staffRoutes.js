@@ -37,7 +37,10 @@ export function staffRoutes({ captains, dispatch, orders, presence }) {
     opsGetOrder: ({ params }) => orders.get(params.id).then(detail),
     opsCreateOrder: ({ body }) => orders.create(body, 'staff').then(detail),
     opsCancelOrder: ({ params, body }) => orders.cancel(params.id, 'staff', body.reason).then(detail),
-    opsReleaseOrder: ({ params, body }) => orders.release(params.id, 'staff', body.reason).then(detail),
+    async opsReleaseOrder({ params, body, note }) {
+      note({ captainId: (await orders.get(params.id)).captainId });
+      return orders.release(params.id, 'staff', body.reason).then(detail);
+    },
     opsReturnOrder: ({ params, body }) => orders.sendBack(params.id, 'staff', body.reason).then(detail),
     opsSettleOrder: ({ params, body }) => orders.settle(params.id, body).then(detail),
 

@@ -4,9 +4,9 @@ import { DAY, MINUTE } from '@sekka/core/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { BilingualFields, DateTimeField, FormDialog } from '../../components/index.js';
 import { useAreas, useFormat } from '../../hooks/index.js';
-import { OfferPreview } from './OfferArt.jsx';
+import { PromotionPreview } from './PromotionArt.jsx';
 
-export function newOffer(now) {
+export function newPromotion(now) {
   const start = now - (now % MINUTE);
   const [startsAt, endsAt] = [start, start + 7 * DAY].map((time) => new Date(time).toISOString());
   return {
@@ -22,8 +22,8 @@ export function newOffer(now) {
   };
 }
 
-export function OfferDialog({ offer: { id, ...initialValues }, onClose }) {
-  const { t } = useTranslation('offers');
+export function PromotionDialog({ promotion: { id, ...initialValues }, onClose }) {
+  const { t } = useTranslation('promotions');
   const { areas } = useAreas();
   const { localized } = useFormat();
   const choices = (values, words) => values.map((value) => ({ value, label: t(`${words}.${value}`) }));
@@ -36,8 +36,8 @@ export function OfferDialog({ offer: { id, ...initialValues }, onClose }) {
       {(form) => (
         <>
           <SimpleGrid cols={{ base: 1, xs: 2 }}>
-            <OfferPreview dir="rtl" art={form.values.art} title={form.values.titleAr} />
-            <OfferPreview dir="ltr" art={form.values.art} title={form.values.titleEn} />
+            <PromotionPreview dir="rtl" art={form.values.art} title={form.values.titleAr} />
+            <PromotionPreview dir="ltr" art={form.values.art} title={form.values.titleEn} />
           </SimpleGrid>
           <BilingualFields form={form} name="title" label={t('fields.title')} />
           <BilingualFields form={form} name="text" label={t('fields.text')} rows={3} />

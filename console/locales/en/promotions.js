@@ -1,10 +1,10 @@
-export const offers = {
-  title: 'Offers',
+export const promotions = {
+  title: 'Promotions',
   subtitle: "The cards of the carousel on the captain's Home.",
-  create: 'New offer',
-  change: 'Change the offer',
+  create: 'New promotion',
+  change: 'Change the promotion',
   publish: 'Publish',
-  published: 'Offer published',
+  published: 'Promotion published',
   fields: {
     title: 'Title',
     text: 'Details',
@@ -21,9 +21,9 @@ export const offers = {
   areasHint: 'Leave it empty for every area.',
   stage: { scheduled: 'Scheduled', running: 'Running', ended: 'Ended' },
   takeDown: {
-    title: 'Remove this offer?',
+    title: 'Remove this promotion?',
     text: '“{{title}}” leaves the app, and cannot be brought back.',
-    done: 'Offer removed',
+    done: 'Promotion removed',
   },
-  empty: { title: 'No offers yet', text: 'Home shows no carousel until one is running.' },
+  empty: { title: 'No promotions yet', text: 'Home shows no carousel until one is running.' },
 };

@@ -1,4 +1,4 @@
-export const offers = {
+export const promotions = {
   title: 'العروض',
   subtitle: 'الكروت اللي بتظهر للكابتن في الصفحة الرئيسية.',
   create: 'عرض جديد',
