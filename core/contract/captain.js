@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { AVAILABILITIES, CAPTAIN_STATUSES, LANGUAGES, THEMES, VEHICLE_TYPES } from './enums.js';
-import { id, instant } from './fields.js';
+import { egp, id, instant } from './fields.js';
 
 export const Captain = z.object({
   id,
@@ -21,6 +21,8 @@ export const Captain = z.object({
   breakUsedTodayMin: z.int(),
   availability: z.enum(AVAILABILITIES),
   offlineAfterOrder: z.boolean(),
+  /** The most that the captain will pay a store from their own pocket. Null sets no limit. */
+  maxFrontEgp: egp.nullable(),
   termsVersion: z.int().nullable(),
   deletionRequestedAt: instant.nullable(),
   createdAt: instant,

@@ -3,7 +3,7 @@ import { tidy } from '../rules/typing.js';
 import { Break } from './breaks.js';
 import { Captain } from './captain.js';
 import { LANGUAGES, THEMES, VEHICLE_TYPES } from './enums.js';
-import { id, instant, latitude, longitude, optionalText } from './fields.js';
+import { egpInput, id, instant, latitude, longitude, optionalText } from './fields.js';
 import { Offer } from './offers.js';
 import { Order } from './orders.js';
 
@@ -38,6 +38,7 @@ export const routes = {
         language: z.enum(LANGUAGES),
         theme: z.enum(THEMES),
         offlineAfterOrder: z.boolean(),
+        maxFrontEgp: egpInput.nullable(),
       })
       .partial(),
     response: Captain,
@@ -53,7 +54,17 @@ export const routes = {
   },
 };
 
-export const framesToServer = { location: z.object({ lat: latitude, lng: longitude }) };
+export const framesToServer = {
+  location: z.object({
+    lat: latitude,
+    lng: longitude,
+    /** In metres. */
+    accuracy: z.number().nullish(),
+    mocked: z.boolean().nullish(),
+    /** How long ago the fix was taken. The limit is about 30 years, which keeps the time storable. */
+    ageMs: z.number().max(1e12).nullish(),
+  }),
+};
 export const framesToApp = { status: State };
 
 export const errors = {

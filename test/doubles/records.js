@@ -34,6 +34,7 @@ export const aCaptain = (fields) => ({
   breakUsedTodayMin: 0,
   availability: 'offline',
   offlineAfterOrder: false,
+  maxFrontEgp: null,
   termsVersion: 1,
   deletionRequestedAt: null,
   createdAt: '2026-12-01T09:00:00.000Z',

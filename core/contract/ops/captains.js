@@ -6,7 +6,12 @@ import { byId, egp, id, instant, optionalText, pageOf, pageQuery, text } from '.
 import { fullName } from '../me.js';
 
 /** A captain as staff see one. An erased captain has no name and no phone. */
-export const CaptainFile = Captain.omit({ breakAllowanceMin: true, breakUsedTodayMin: true, theme: true }).extend({
+export const CaptainFile = Captain.omit({
+  breakAllowanceMin: true,
+  breakUsedTodayMin: true,
+  theme: true,
+  maxFrontEgp: true,
+}).extend({
   phone: z.string().nullable(),
   balanceEgp: egp,
   submittedAt: instant.nullable(),
