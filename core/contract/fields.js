@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../rules/limits.js';
 import { toEgp, toPiastres } from '../rules/money.js';
-import { parseAnyPhone, parseMobile, parsePhone } from '../rules/typing.js';
+import { parseMobile } from '../rules/typing.js';
 
 /** The fields that schemas are built from. An issue whose message is an error code is shown as that error's text. */
 
@@ -12,8 +12,19 @@ export const longitude = z.number().min(-180).max(180);
 /** A time in a reply: ISO 8601 in UTC. Handlers may give a Date. */
 export const instant = z.preprocess((value) => (value instanceof Date ? value.toISOString() : value), z.iso.datetime());
 
-/** A time in a request. Handlers get a Date. */
-export const instantInput = z.iso.datetime({ offset: true }).transform((value) => new Date(value));
+/** A time in a request, rewritten in UTC. An offset can carry a time out of the years that can be stored and sent. */
+export const instantText = z.iso
+  .datetime({ offset: true, abort: true, error: 'invalid_time' })
+  .overwrite((value) => new Date(value).toISOString())
+  .refine((utc) => /^(?!0000)\d{4}-/.test(utc), 'invalid_time');
+
+/** The same, for a handler that wants a Date. */
+export const instantInput = instantText.transform((value) => new Date(value));
+
+/** A calendar date in a request. */
+export const dateInput = z.iso
+  .date({ abort: true, error: 'invalid_date' })
+  .refine((date) => date >= '1900' && date < '3000', 'invalid_date');
 
 /** Pounds in a reply, signed. */
 export const egp = z.number();
@@ -49,8 +60,9 @@ export const typed = (parse, errorCode) =>
     });
 
 export const mobile = typed(parseMobile, 'invalid_phone');
-export const phone = typed(parsePhone, 'invalid_phone');
-export const anyPhone = typed(parseAnyPhone, 'invalid_phone');
+
+/** A mobile, a landline, a hotline or a foreign number. The server reads it, with a library that phones do not carry. */
+export const phoneText = text(200);
 
 export const byId = z.object({ id });
 export const done = z.object({ ok: z.literal(true) }).default({ ok: true });

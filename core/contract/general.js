@@ -20,6 +20,7 @@ export const framesToApp = {
   error: z.object({ code: z.string(), message: z.string(), frame: z.string().optional(), ref: z.string().optional() }),
 };
 
+/** An error with `sentAs` is a more exact message for that other error, and goes out under its code. */
 export const errors = {
   invalid_request: { status: 400, en: 'Check what was sent. {{detail}}', ar: 'راجع البيانات. {{detail}}' },
   malformed_json: { status: 400, en: 'The request is not valid JSON.', ar: 'الطلب مش مكتوب بصيغة JSON سليمة.' },
@@ -30,7 +31,30 @@ export const errors = {
     en: 'A frame is JSON with a known type and its data.',
     ar: 'الرسالة لازم تكون JSON فيها نوع معروف وبياناته.',
   },
-  required: { status: 400, en: 'This cannot be left empty.', ar: 'مينفعش تسيب الخانة دي فاضية.' },
+  required: {
+    status: 400,
+    sentAs: 'invalid_request',
+    en: 'This cannot be left empty.',
+    ar: 'مينفعش تسيب الخانة دي فاضية.',
+  },
+  unstorable_text: {
+    status: 400,
+    sentAs: 'invalid_request',
+    en: 'This text holds a NUL or a broken character. Type it again.',
+    ar: 'الكلام ده فيه حرف بايظ. اكتبه تاني.',
+  },
+  invalid_time: {
+    status: 400,
+    sentAs: 'invalid_request',
+    en: 'Write a time with its zone, such as 2027-03-01T14:30:00+02:00, in a year from 1 to 9999.',
+    ar: 'اكتب الوقت ومعاه فرق التوقيت، زي \u20662027-03-01T14:30:00+02:00\u2069، في سنة من 1 لـ 9999.',
+  },
+  invalid_date: {
+    status: 400,
+    sentAs: 'invalid_request',
+    en: 'Write a date such as 2027-03-01, in a year from 1900 to 2999.',
+    ar: 'اكتب التاريخ زي \u20662027-03-01\u2069، في سنة من 1900 لـ 2999.',
+  },
   invalid_phone: {
     status: 400,
     en: 'Enter an Egyptian mobile number: 11 digits starting 010, 011, 012 or 015.',

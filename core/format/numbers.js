@@ -7,6 +7,8 @@ const decimals = (minimumFractionDigits, maximumFractionDigits) =>
   new Intl.NumberFormat('en-US', { minimumFractionDigits, maximumFractionDigits });
 const upToOne = decimals(0, 1);
 const upToTwo = decimals(0, 2);
+const upToThree = decimals(0, 3);
+const asSent = new Intl.NumberFormat('en-US', { maximumSignificantDigits: 12 });
 const exactlyTwo = decimals(2, 2);
 
 /** A line never breaks between a figure and its unit. */
@@ -30,9 +32,10 @@ export function numberFormats(language) {
     ltr,
     money: (egp, options) => withUnit(amount(egp, options), currency),
     number: (value) => (value < 0 ? ltr(`−${upToTwo.format(-value)}`) : upToTwo.format(value)),
+    quantity: (value) => asSent.format(value),
     percent: (value) => ltr(`${upToTwo.format(value)}%`),
     km: (value) => withUnit(upToOne.format(value), km),
-    kg: (value) => withUnit(upToTwo.format(value), kg),
+    kg: (value) => withUnit(upToThree.format(value), kg),
     phone: (e164) => ltr(formatMobile(e164).replace(/^\+20/, '0').replace(/ /g, '\u00a0')),
   };
 }

@@ -24,30 +24,21 @@ export function parseMobile(text) {
   return /^1[0125]\d{8}$/.test(national) ? `+20${national}` : null;
 }
 
-/** Any Egyptian number that can be dialled: a mobile or a landline in E.164, or a five-digit hotline. Else null. */
-export function parsePhone(text) {
-  if (/^1[5-9]\d{3}$/.test(compact(text))) return compact(text);
-  const national = nationalNumber(text);
-  return parseMobile(text) ?? (/^(?:[2-9]\d{7,8}|1[35]\d{6,7})$/.test(national) ? `+20${national}` : null);
-}
-
-/** The same, or a number of another country with its + or 00, as a visitor has. */
-export function parseAnyPhone(text) {
-  const abroad = /^(?:\+|00)(?!20)([1-9]\d{7,14})$/.exec(compact(text));
-  return abroad ? `+${abroad[1]}` : parsePhone(text);
-}
-
 /** +201012345678 as people write it: 010 1234 5678. */
 export const formatMobile = (e164) => e164.replace(/^\+20(1\d)(\d{4})(\d{4})$/, '0$1 $2 $3');
 
-/** The form in which two spellings of one name compare equal: case, vowel marks, hamza and final letters aside. */
+/**
+ * The form in which two spellings of one name compare equal. It ignores case, vowel marks, hamza, final letters, the
+ * letters of a Persian keyboard, and the ligatures and joined forms that text copied from a PDF has.
+ */
 export const searchKey = (text) =>
-  tidy(text)
+  tidy(text.normalize('NFKC'))
     .toLowerCase()
     .replace(/[\u064b-\u0652\u0640]/g, '')
-    .replace(/[أإآ]/g, 'ا')
-    .replace(/ة/g, 'ه')
-    .replace(/ى/g, 'ي')
+    .replace(/[أإآٱ]/g, 'ا')
+    .replace(/[ةہھ]/g, 'ه')
+    .replace(/[ىی]/g, 'ي')
+    .replace(/ک/g, 'ك')
     .replace(/[\s-]+/g, ' ');
 
 /** The words of a text as search compares them: letters and digits only. */

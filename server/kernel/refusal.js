@@ -6,14 +6,19 @@ export class Refusal extends Error {
   constructor(code, details = {}, options = {}) {
     super(code, options);
     this.status = errors[code].status;
-    this.code = code;
+    this.code = errors[code].sentAs ?? code;
+    this.wording = code;
     this.details = details;
+    /** The fields of the request that are at fault. A form shows the message beside them. */
+    this.fields = options.fields;
     /** A refusal rolls its transaction back unless this is set: a wrong code must still count as a try. */
     this.keepsWrites = options.keepsWrites ?? false;
   }
 
   describe(language) {
-    return { ...this.details, code: this.code, message: errorMessage(this.code, language, this.details) };
+    const message = errorMessage(this.wording, language, this.details);
+    const blamed = this.fields && { fields: Object.fromEntries(this.fields.map((field) => [field, message])) };
+    return { ...this.details, ...blamed, code: this.code, message };
   }
 }
 

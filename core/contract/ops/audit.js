@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id, instant, pageOf, pageQuery, text } from '../fields.js';
+import { dateInput, id, instant, pageOf, pageQuery, text } from '../fields.js';
 
 const AuditEntry = z.object({
   id,
@@ -17,7 +17,7 @@ const AuditEntry = z.object({
   createdAt: instant,
 });
 
-const filters = z.object({ staffId: id, captainId: id, action: text(80), date: z.iso.date() }).partial();
+const filters = z.object({ staffId: id, captainId: id, action: text(80), date: dateInput }).partial();
 
 export const routes = {
   opsListAudit: {

@@ -1,13 +1,13 @@
 import * as z from 'zod';
 import { inviteCode } from '../auth.js';
 import { STAFF_ROLES } from '../enums.js';
-import { phone } from '../fields.js';
+import { phoneText } from '../fields.js';
 import { Referral } from '../referrals.js';
 
 const recordPartner = {
   method: 'post',
   summary: 'Report a partner store as onboarded, which rewards its inviter once',
-  body: z.object({ phone, inviteCode }),
+  body: z.object({ phone: phoneText, inviteCode }),
   response: Referral,
 };
 

@@ -2,7 +2,6 @@ import * as z from 'zod';
 import { parseDeliveryCode } from '../../rules/deliveryCode.js';
 import { LIMITS } from '../../rules/limits.js';
 import {
-  anyPhone,
   byId,
   egpInput,
   id,
@@ -12,7 +11,7 @@ import {
   longitude,
   note,
   optionalText,
-  phone,
+  phoneText,
   text,
   typed,
 } from '../fields.js';
@@ -24,18 +23,21 @@ const orNone = (field) =>
 
 const orWholeNumber = (field) => z.preprocess((value) => (Number.isSafeInteger(value) ? String(value) : value), field);
 
+const asShortText = (value) => (typeof value === 'string' ? value : JSON.stringify(value ?? null)).slice(0, 200);
+
 export const NewOrder = z.object({
   externalId: orWholeNumber(text(100)),
   storeName: text(200),
   storeAddress: orNone(optionalText(500)),
-  storePhone: orNone(phone),
+  /** Its first number that can be dialled is kept. Whatever it holds, the order is taken. */
+  storePhone: z.preprocess(asShortText, orNone(phoneText)),
   storeLat: latitude,
   storeLng: longitude,
   dropLat: latitude,
   dropLng: longitude,
   dropAddress: text(500),
   dropNote: orNone(note),
-  customerPhone: anyPhone,
+  customerPhone: orWholeNumber(phoneText),
   distanceKm: z.number().min(0).max(2000),
   earningEgp: egpInput,
   cashToStoreEgp: egpInput,
@@ -91,6 +93,57 @@ export const routes = {
 };
 
 export const errors = {
+  phone_without_area_code: {
+    status: 400,
+    sentAs: 'invalid_phone',
+    en: 'A landline needs its area code, such as 02 for Cairo and Giza.',
+    ar: 'الرقم الأرضي محتاج كود المحافظة، زي 02 للقاهرة والجيزة.',
+  },
+  invalid_foreign_phone: {
+    status: 400,
+    sentAs: 'invalid_phone',
+    en: 'No country has that code with a number of that length.',
+    ar: 'كود الدولة غلط، أو عدد الأرقام مش مظبوط للدولة دي.',
+  },
+  unreadable_phone: {
+    status: 400,
+    sentAs: 'invalid_phone',
+    en: 'That cannot be dialled. Give a mobile, a landline with its area code, or a foreign number that starts with +.',
+    ar: 'الرقم ده مينفعش نتصل بيه. اكتب موبايل، أو أرضي بكود المحافظة، أو رقم دولي بيبدأ بـ +.',
+  },
+  store_swapped: {
+    status: 422,
+    sentAs: 'outside_service_area',
+    en: 'The store is outside every open area. Its latitude and longitude look swapped.',
+    ar: 'المحل برّه كل المناطق المفتوحة. شكل خط العرض وخط الطول معكوسين.',
+  },
+  drop_at_zero: {
+    status: 400,
+    en: 'The drop-off is at 0,0, far from the store. That usually means that its position was never set.',
+    ar: 'مكان التسليم 0,0 وده بعيد عن المحل. غالباً المكان متحدّدش.',
+  },
+  drop_swapped: {
+    status: 400,
+    en: 'The drop-off is {{straightKm}} km from the store. Its latitude and longitude look swapped.',
+    ar: 'مكان التسليم على بعد {{straightKm}} كم من المحل. شكل خط العرض وخط الطول معكوسين.',
+  },
+  drop_too_far: {
+    status: 400,
+    en: 'The drop-off is {{straightKm}} km from the store in a straight line, too far for a distance of {{distanceKm}} km. Correct one of the two.',
+    ar: 'مكان التسليم على بعد {{straightKm}} كم من المحل في خط مستقيم، والمسافة المكتوبة {{distanceKm}} كم. صحّح المكان أو المسافة.',
+  },
+  order_exists: {
+    status: 409,
+    sentAs: 'external_id_taken',
+    en: 'An order with this number already exists, so no new one was created.',
+    ar: 'فيه طلب بالرقم ده بالفعل، فمعملناش طلب جديد.',
+  },
+  order_was_cancelled: {
+    status: 409,
+    sentAs: 'external_id_taken',
+    en: 'The order with this number was cancelled. To send it again, give it another number or leave this empty.',
+    ar: 'الطلب اللي بالرقم ده اتلغى. عشان تبعته تاني، اكتب رقم جديد أو سيب الخانة فاضية.',
+  },
   invalid_delivery_code: {
     status: 400,
     en: 'A delivery code is 2 to 12 digits or Latin letters.',

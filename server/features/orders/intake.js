@@ -1,9 +1,10 @@
 import { randomInt } from 'node:crypto';
 import { inPiastres } from '@sekka/core/rules/money.js';
 import { storeOf } from '@sekka/core/rules/orderSteps.js';
+import { dialable, firstPhoneIn } from '../../kernel/phoneNumbers.js';
 import { Refusal } from '../../kernel/refusal.js';
 import { fingerprint } from '../../kernel/secrets.js';
-import { checkPlausible } from './plausibility.js';
+import { checkDrop, checkTimes, swapped } from './plausibility.js';
 import { orderQueries } from './queries.js';
 import { searchWordsOf } from './search.js';
 
@@ -21,15 +22,30 @@ export function createIntake({ db, clock, settings, areas }, lifecycle) {
     return (await queries.find({ externalId })) ? unusedNumber() : externalId;
   }
 
+  async function areaOf(store) {
+    const areaAt = (point) =>
+      areas.locate(point).catch((error) => (error.code === 'outside_service_area' ? null : Promise.reject(error)));
+    const areaId = await areaAt(store);
+    if (areaId) return areaId;
+    const looksSwapped = Math.abs(store.lng) <= 90 && (await areaAt(swapped(store)));
+    throw new Refusal(
+      looksSwapped ? 'store_swapped' : 'outside_service_area',
+      {},
+      { fields: ['storeLat', 'storeLng'] },
+    );
+  }
+
   /** Gives nothing if a simultaneous request got there first. */
   async function insert(body, requestHash, actor) {
     const now = clock.now();
-    checkPlausible(body, now);
+    const areaId = await areaOf(storeOf(body));
+    checkDrop(body);
+    checkTimes(body, now);
     const row = {
       ...inPiastres(body),
       requestHash,
       items: JSON.stringify(body.items),
-      areaId: await areas.locate(storeOf(body)),
+      areaId,
       commissionPct: settings.current().commissionPct,
       status: 'offered',
       statusAt: now,
@@ -44,14 +60,27 @@ export function createIntake({ db, clock, settings, areas }, lifecycle) {
     });
   }
 
-  /** A repeat gives the first order, even if its area has closed since. */
+  /**
+   * A platform that repeats itself gets the first order, even if its area has closed since. Staff are refused instead,
+   * because someone who types an order again expects a new one.
+   */
   return async function create(fields, actor) {
     const externalId = fields.externalId || (await unusedNumber());
-    const body = { ...fields, externalId };
+    const body = {
+      ...fields,
+      externalId,
+      storePhone: fields.storePhone && firstPhoneIn(fields.storePhone),
+      customerPhone: dialable(fields.customerPhone, 'customerPhone'),
+    };
     const requestHash = hashOf(body);
-    const existing = () => queries.find({ externalId });
-    const order = (await existing()) ?? (await insert(body, requestHash, actor)) ?? (await existing());
-    if (order.requestHash !== requestHash) throw new Refusal('external_id_taken');
-    return order;
+    const earlier = await queries.find({ externalId });
+    const created = !earlier && (await insert(body, requestHash, actor));
+    if (created) return created;
+
+    const first = earlier ?? (await queries.find({ externalId }));
+    const blame = { fields: ['externalId'] };
+    if (actor === 'staff') throw new Refusal(first.cancelledAt ? 'order_was_cancelled' : 'order_exists', {}, blame);
+    if (first.requestHash !== requestHash) throw new Refusal('external_id_taken', {}, blame);
+    return first;
   };
 }

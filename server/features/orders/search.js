@@ -1,5 +1,6 @@
 import { id as uuid } from '@sekka/core/contract/fields.js';
-import { parseAnyPhone, tidy, wordsOf } from '@sekka/core/rules/typing.js';
+import { tidy, wordsOf } from '@sekka/core/rules/typing.js';
+import { parsePhone } from '../../kernel/phoneNumbers.js';
 
 /** What an order is found by. */
 export const searchWordsOf = ({ externalId, storeName, customerPhone }) =>
@@ -9,6 +10,6 @@ export const searchWordsOf = ({ externalId, storeName, customerPhone }) =>
 export function searchFor(text) {
   if (!text) return {};
   if (uuid.safeParse(tidy(text)).success) return { id: tidy(text) };
-  const alternatives = [wordsOf(text).join(' & '), ...wordsOf(parseAnyPhone(text) ?? '')];
+  const alternatives = [wordsOf(text).join(' & '), ...wordsOf(parsePhone(text) ?? '')];
   return { words: alternatives.join(' | ') };
 }
