@@ -5,6 +5,9 @@ import { done, instant, mobile, typed } from './fields.js';
 
 export const CODE = { length: 6, tries: 5, resendSeconds: 60 };
 
+/** Why the server may end a sign-in. Each is an error whose message the captain should read. */
+export const SIGN_OUT_REASONS = ['signed_in_elsewhere', 'account_deleted', 'account_moved'];
+
 const matching = (pattern) => (value) => pattern.exec(compact(value).toUpperCase())?.[0] ?? null;
 export const inviteCode = typed(matching(/^[A-Z0-9]*$/), 'invalid_invite_code');
 export const code = typed(matching(/^\d{6}$/), 'malformed_code');
@@ -26,8 +29,9 @@ export const routes = {
     method: 'post',
     path: '/auth/verify',
     auth: 'open',
-    summary: 'Sign in with the code, creating the account the first time',
-    body: z.object({ phone: mobile, code }),
+    summary:
+      'Sign in with the code, creating the account the first time. An `inviteCode`, even an empty one, replaces the one that the code was asked for with',
+    body: z.object({ phone: mobile, code, inviteCode: inviteCode.nullish() }),
     response: SignedIn,
   },
   refreshTokens: {
@@ -61,8 +65,8 @@ export const errors = {
   },
   resend_too_soon: {
     status: 429,
-    en: 'We have just sent a code. You can ask for another after a minute.',
-    ar: 'لسه باعتين لك كود. تقدر تطلب غيره بعد دقيقة.',
+    en: 'This number got a code less than a minute ago, so we sent no new one. Try again in a minute.',
+    ar: 'الرقم ده راح له كود من أقل من دقيقة، فمبعتناش غيره. جرّب تاني بعد دقيقة.',
   },
   too_many_codes: {
     status: 429,
@@ -70,6 +74,21 @@ export const errors = {
     ar: 'طلبت أكواد كتير. جرّب تاني بعدين.',
   },
   sms_failed: { status: 503, en: 'We could not send the SMS. Try again.', ar: 'معرفناش نبعت الرسالة. جرّب تاني.' },
+  sms_budget_spent: {
+    status: 429,
+    en: 'We cannot send codes just now, and our team has been told. Try again later.',
+    ar: 'مش قادرين نبعت أكواد دلوقتي، وبلّغنا فريقنا. جرّب تاني بعدين.',
+  },
+  account_deleted: {
+    status: 401,
+    en: 'Your account has been deleted, as you asked. Thank you for riding with us.',
+    ar: 'مسحنا حسابك زي ما طلبت. شكرًا على شغلك معانا.',
+  },
+  account_moved: {
+    status: 401,
+    en: 'Support has moved your account to your new number. Sign in with that one.',
+    ar: 'الدعم نقل حسابك لرقمك الجديد. ادخل بيه.',
+  },
   signed_in_elsewhere: {
     status: 401,
     en: 'You were signed out because your account was opened on another phone.',

@@ -33,6 +33,7 @@ export const Ticket = z.object({
   note: z.string(),
   orderId: id.nullable(),
   transactionId: id.nullable(),
+  bookingId: id.nullable().default(null),
   photoKey: z.string().nullable(),
   ticketStatus: z.enum(['open', 'resolved']),
   /** Its subject, as it was when the ticket was opened. */
@@ -40,6 +41,7 @@ export const Ticket = z.object({
     .object({
       order: z.object({ externalId: z.string(), storeName: z.string() }),
       transaction: z.object({ type: z.enum(TRANSACTION_TYPES), amountEgp: egp, createdAt: instant }),
+      shift: z.object({ start: instant, end: instant }),
       cash: z.object({ expectedEgp: egp, confirmedEgp: egp }),
     })
     .partial(),
@@ -68,7 +70,14 @@ const clientId = text(100);
 
 /** A request may wait on the phone for a signal, so it says when and where it was made. Its card bears `clientId`. */
 export const Circumstances = z
-  .object({ clientId, orderId: id, occurredAt: instantInput, position: z.object({ lat: latitude, lng: longitude }) })
+  .object({
+    clientId,
+    orderId: id,
+    occurredAt: instantInput,
+    position: z.object({ lat: latitude, lng: longitude }),
+    /** When the phone was last known to be at `position`. With the GPS off that may be long ago. */
+    positionAt: instantInput,
+  })
   .partial();
 
 export const ReportInput = Circumstances.extend({
@@ -76,20 +85,27 @@ export const ReportInput = Circumstances.extend({
   note: note.default(''),
   orderId: id.nullish(),
   transactionId: id.nullish(),
+  bookingId: id.nullish(),
   photoKey: fileKey.nullish(),
 }).refine((report) => report.note || !needsNote(report.category), { message: 'required', path: ['note'] });
 
 /** These say nothing by themselves. */
 export const needsNote = (category) => ['other', 'question'].includes(category);
 
-export const ChatInput = z.object({ clientId, body: text(LIMITS.noteLength), ticketId: id.nullish() });
+export const ChatInput = z.object({
+  clientId,
+  body: text(LIMITS.noteLength),
+  ticketId: id.nullish(),
+  /** Names a ticket by the `clientId` of its report, for a message written before the report had a ticket. */
+  ticketClientId: clientId.optional(),
+});
 
 export const routes = {
   createReport: {
     method: 'post',
     path: '/reports',
     auth: 'captain',
-    summary: 'Report a problem, or question a trip or a wallet row. It opens a ticket',
+    summary: 'Report a problem, or question a trip, a shift or a wallet row. It opens a ticket',
     status: 201,
     body: ReportInput,
     response: Ticket,

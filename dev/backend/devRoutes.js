@@ -51,6 +51,7 @@ const LATENESS_MS = 5000;
 
 const needs = [
   'clock',
+  'events',
   'sms',
   'mail',
   'accounts',
@@ -68,7 +69,18 @@ const needs = [
 export const devFeature = (runDueWork) => ({ needs, create: (services) => createDevFeature(services, runDueWork) });
 
 function createDevFeature(services, runDueWork) {
-  const { clock, sms, mail, auth, captains, idempotency, presence, sharedClock } = services;
+  const { clock, events, sms, mail, auth, captains, idempotency, presence, sharedClock } = services;
+
+  // A real account gets its language from the phone that registers it. A test login gets it at its first sign-in.
+  const unusedLogins = new Set(TEST_CAPTAINS.map(({ phone }) => phone));
+  events.on('captain.signed_in', async ({ captain, language }) => {
+    if (unusedLogins.delete(captain.phone)) await captains.update(captain.id, { language });
+  });
+
+  function sentSms() {
+    const messages = sms.sent.map((sent) => ({ ...sent, code: /\d{6}/.exec(sent.text)?.[0] }));
+    return { messages, items: messages.filter(({ code }) => code) };
+  }
 
   async function move({ body: { now, advanceSeconds } }) {
     const ms = now ? now - clock.now() : advanceSeconds * 1000;
@@ -95,11 +107,11 @@ function createDevFeature(services, runDueWork) {
   return {
     routes: {
       devLogins: () => ({ platformKey: PLATFORM_KEY, staff: STAFF_LOGIN, captains: TEST_CAPTAINS }),
-      devSms: () => ({ items: sms.sent.map((sent) => ({ ...sent, code: /\d{6}/.exec(sent.text)[0] })) }),
+      devSms: sentSms,
       devMail: () => ({ items: mail.sent }),
       devMakeCaptain: async ({ body }) =>
         auth.signIn(await (body.status === 'under_review' ? makeApplicant : makeCaptain)(services, body)),
-      devSignIn: async ({ body }) => auth.signIn(found(await captains.findByPhone(body.phone))),
+      devSignIn: async ({ body, language }) => auth.signIn(found(await captains.findByPhone(body.phone)), language),
       devMoveClock: moveClock,
     },
   };

@@ -27,6 +27,7 @@ export * as shifts from './shifts/index.js';
 export * as staff from './staff/index.js';
 export * as support from './support/index.js';
 export * as terms from './terms/index.js';
+export * as textMessages from './textMessages/index.js';
 export * as training from './training/index.js';
 export * as transfers from './transfers/index.js';
 export * as uptime from './uptime/index.js';

@@ -34,6 +34,7 @@ export const settings = {
     minVersion: { label: 'أقدم إصدار مسموح', hint: 'الإصدارات الأقدم بتتقفل لحد التحديث.' },
     androidStoreUrl: { label: 'لينك Google Play', hint: 'زرار التحديث بيفتحه على أندرويد.' },
     iosStoreUrl: { label: 'لينك App Store', hint: 'زرار التحديث بيفتحه على آيفون.' },
+    privacyEmail: { label: 'بريد طلبات الخصوصية ومسح الحساب', hint: 'بيظهر في الصفحات العامة، و Google Play بيطلبه.' },
     commissionPct: { label: 'العمولة', hint: 'من كل مشوار، وبتثبت وقت عرض الطلب.' },
     nextDayFeeEgp: { label: 'رسوم تحويل تاني يوم', hint: 'تحويل يوم الحد دايماً ببلاش.' },
     cashLimitEgp: { label: 'حد الكاش', hint: 'الكابتن اللي عليه المبلغ ده مش بياخد طلب يزوّده.' },
@@ -77,6 +78,10 @@ export const settings = {
     codesPerAddressHour: {
       label: 'الأكواد في الساعة من عنوان شبكة واحد',
       hint: 'خلّيه عالي: موبايلات كتير بتطلع من نفس العنوان.',
+    },
+    smsPerDay: {
+      label: 'عدد الرسايل في اليوم لكل الناس',
+      hint: 'بننبّه المديرين لما يفضل الخُمس. لو خلصت، مفيش أكواد لحد نص الليل.',
     },
     accessTokenMinutes: { label: 'تجديد الدخول كل', hint: 'التطبيق بيجدّده لوحده.' },
     refreshTokenDays: { label: 'الخروج بعد عدم استخدام', hint: 'بعدها الكابتن بيحتاج كود جديد.' },

@@ -6,6 +6,7 @@ export const alerts = {
   silence: 'Silence',
   andOthers: '(and {{number}} more)',
   place: 'Open the position: {{place}}',
+  oldPlace: 'The position is from {{time}} ago. They may have moved.',
   resolve: 'Mark as handled',
   handled: 'Handled {{time}}',
   safe: { title: 'Is the captain safe?', text: 'This ends the alarm for all your colleagues.' },
@@ -25,6 +26,14 @@ export const alerts = {
     order_unassigned: {
       title: 'Nobody has taken an order',
       advice: 'See who is free in the area. If nobody accepts, it is cancelled by itself.',
+    },
+    sms_budget_spent: {
+      title: "Today's SMS budget is spent",
+      advice: 'Nobody can get a sign-in code until midnight. If the demand is real, raise the budget in Settings.',
+    },
+    sms_budget_low: {
+      title: "Today's SMS budget is nearly spent",
+      advice: 'Four fifths are gone. Check with the gateway where they went, and raise the budget if they were needed.',
     },
     payout_failed: {
       title: 'A payout has failed',

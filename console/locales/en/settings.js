@@ -34,6 +34,10 @@ export const settings = {
     minVersion: { label: 'Oldest allowed version', hint: 'Older apps are blocked until updated.' },
     androidStoreUrl: { label: 'Google Play address', hint: 'Where Update leads on Android.' },
     iosStoreUrl: { label: 'App Store address', hint: 'Where Update leads on an iPhone.' },
+    privacyEmail: {
+      label: 'E-mail for privacy and deletion requests',
+      hint: 'Shown on the public pages. Google Play asks for one.',
+    },
     commissionPct: { label: 'Commission', hint: 'Of each trip, fixed when it is offered.' },
     nextDayFeeEgp: { label: 'Next-day transfer fee', hint: "Sunday's transfer is always free." },
     cashLimitEgp: { label: 'Cash limit', hint: 'A captain who owes this gets no order that adds to it.' },
@@ -92,6 +96,10 @@ export const settings = {
     codesPerAddressHour: {
       label: 'Codes an hour from one network address',
       hint: 'Keep it high: carriers put many phones behind one.',
+    },
+    smsPerDay: {
+      label: 'SMS a day, to everyone together',
+      hint: 'Admins are alerted at four fifths. Past it, no code is sent until midnight.',
     },
     accessTokenMinutes: { label: 'Renew a sign-in every', hint: 'The app does this unnoticed.' },
     refreshTokenDays: { label: 'Sign out when unused for', hint: 'Then the captain needs a new code.' },

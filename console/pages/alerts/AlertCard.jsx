@@ -1,23 +1,25 @@
-import { Anchor, Button, Group, Stack, Text, ThemeIcon, Title } from '@mantine/core';
+import { Button, Group, Stack, Text, ThemeIcon, Title } from '@mantine/core';
 import { EMERGENCY_KINDS } from '@sekka/core/contract/ops/alerts.js';
 import { useTranslation } from 'react-i18next';
-import { IoCard, IoCloudOffline, IoHourglass, IoMedkit, IoPersonRemove, IoWarning } from 'react-icons/io5';
+import { IoCard, IoChatbox, IoCloudOffline, IoHourglass, IoMedkit, IoPersonRemove, IoWarning } from 'react-icons/io5';
 import { Ago, CaptainLink, confirm, Panel, Phone, StatusBadge } from '../../components/index.js';
 import { useApiMutation, useAreas, useFormat, useOpen } from '../../hooks/index.js';
-import { mapLink, writePlace } from '../../utils/places.js';
+import { LastPosition } from './LastPosition.jsx';
 
 const ICONS = {
   emergency: IoWarning,
   accident: IoMedkit,
   order_silent: IoCloudOffline,
   order_unassigned: IoHourglass,
+  sms_budget_spent: IoChatbox,
+  sms_budget_low: IoChatbox,
   payout_failed: IoCard,
   deletion_request: IoPersonRemove,
 };
 
 export function AlertCard({ alert, ...props }) {
   const { t } = useTranslation('alerts');
-  const { dateTime, ltr } = useFormat();
+  const { dateTime } = useFormat();
   const { areaName } = useAreas();
   const open = useOpen();
   const resolve = useApiMutation('opsResolveAlert');
@@ -46,11 +48,7 @@ export function AlertCard({ alert, ...props }) {
             {areaId && <span>{areaName(areaId)}</span>}
             <Ago at={createdAt} />
           </Group>
-          {lat !== null && (
-            <Anchor href={mapLink(alert)} target="_blank" rel="noreferrer" size="sm">
-              {t('place', { place: ltr(writePlace(alert)) })}
-            </Anchor>
-          )}
+          {lat !== null && <LastPosition position={alert} at={alert.positionAt} />}
           <Text size="sm" c="dimmed">
             {t(`kinds.${kind}.advice`)}
           </Text>

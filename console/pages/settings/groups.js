@@ -1,6 +1,12 @@
 /** Each setting but the maintenance window, by group, with its unit or its kind of field. */
 export const GROUPS = {
-  app: { latestVersion: 'text', minVersion: 'text', androidStoreUrl: 'text', iosStoreUrl: 'text' },
+  app: {
+    latestVersion: 'text',
+    minVersion: 'text',
+    androidStoreUrl: 'text',
+    iosStoreUrl: 'text',
+    privacyEmail: 'text',
+  },
   money: {
     commissionPct: 'percent',
     nextDayFeeEgp: 'egp',
@@ -49,6 +55,7 @@ export const GROUPS = {
     codesPerHour: 'count',
     codesPerDay: 'count',
     codesPerAddressHour: 'count',
+    smsPerDay: 'count',
     accessTokenMinutes: 'minutes',
     refreshTokenDays: 'days',
     trailDays: 'days',

@@ -8,6 +8,8 @@ export const ALERT_ROLES = {
   accident: 'support',
   order_silent: 'support',
   order_unassigned: 'support',
+  sms_budget_spent: 'admin',
+  sms_budget_low: 'admin',
   payout_failed: 'finance',
   deletion_request: 'support',
 };
@@ -23,6 +25,9 @@ export const Alert = z.object({
   areaId: id.nullable(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
+  /** When the captain was at that position, which may be long before the alert. */
+  positionAt: instant.nullable(),
+  /** When it was raised, or last raised again. */
   createdAt: instant,
   resolvedAt: instant.nullable(),
 });

@@ -22,6 +22,7 @@ const SETTINGS = {
   latestVersion: [version, '1.0.0'],
   androidStoreUrl: [address, null],
   iosStoreUrl: [address, null],
+  privacyEmail: [z.email().max(200).nullable(), null],
   maintenance: [z.boolean(), false],
   maintenanceUntil: [
     z.iso
@@ -76,6 +77,7 @@ const SETTINGS = {
   codesPerHour: [count(1, 100), 5],
   codesPerDay: [count(1, 200), 10],
   codesPerAddressHour: [count(10, 100000), 1000],
+  smsPerDay: [count(1, 10_000_000), 10_000],
   accessTokenMinutes: [count(1, 1440), 15],
   refreshTokenDays: [count(1, 365), 60],
   trailDays: [count(1, 365), 30],

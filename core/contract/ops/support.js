@@ -11,6 +11,7 @@ export const OpsTicket = Ticket.extend({
   captainStatus: z.enum(CAPTAIN_STATUSES),
   /** Where an emergency or an accident was, until the ticket is resolved. */
   position: z.object({ lat: z.number(), lng: z.number() }).nullable(),
+  positionAt: instant.nullable(),
   /** The start of the last thing that was written. */
   preview: z.string(),
   /** Earlier than `createdAt` where the phone had no signal. */
@@ -60,7 +61,7 @@ export const routes = {
     method: 'post',
     summary: 'Write to a captain. Writing on a resolved ticket opens it again',
     status: 201,
-    body: ChatInput.omit({ clientId: true }),
+    body: ChatInput.omit({ clientId: true, ticketClientId: true }),
     response: ChatMessage,
   },
 };

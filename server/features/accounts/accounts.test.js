@@ -89,7 +89,7 @@ test('a deletion waits for a zero balance, then erases the identity and keeps th
   await pay(captain, -1250);
   const erased = await ops.opsEraseCaptain({ params });
   assert.deepEqual([erased.name, erased.phone, Boolean(erased.erasedAt)], [null, null, true]);
-  await assert.rejects(captain.api.getMe(), { status: 401 });
+  await assert.rejects(captain.api.getMe(), { status: 401, code: 'account_deleted' });
   await eventually(() => assert.rejects(ops.opsGetPhoto({ params: front }), { status: 404 }));
   assert.ok((await ops.opsGetApplication({ params })).documents.every(({ status }) => status === 'missing'));
   assert.ok((await ops.opsListApplications()).items.every(({ id }) => id !== captain.id));

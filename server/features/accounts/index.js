@@ -16,7 +16,7 @@ export const needs = [
   'presence',
   'wallet',
 ];
-export const emits = ['captain.erasure_checking', 'captain.erasing', 'captain.status_changed'];
+export const emits = ['captain.erasure_checking', 'captain.erasing', 'captain.phone_changed', 'captain.status_changed'];
 
 export function create(services) {
   const { documents, me } = services;

@@ -1,7 +1,7 @@
 import { page } from '../../db/paging.js';
 
 // Where a captain was is kept only while someone has to act on it.
-const NO_POSITION = { lat: null, lng: null };
+const NO_POSITION = { lat: null, lng: null, positionAt: null };
 
 export function alertQueries(db) {
   const open = (kinds) => db('alerts').whereNull('resolvedAt').whereIn('kind', kinds);
@@ -10,6 +10,7 @@ export function alertQueries(db) {
     find: (id, kinds) => db('alerts').where({ id }).whereIn('kind', kinds).first(),
     listOpen: (kinds, paging) => page(open(kinds), paging, { by: ['urgency', 'seq'], direction: 'asc' }),
     insert: async (alert) => (await db('alerts').insert(alert, '*').onConflict('key').ignore())[0],
+    updateOpen: async (id, changes) => (await db('alerts').where({ id, resolvedAt: null }).update(changes, '*'))[0],
     resolve: (kinds, where, resolvedAt) =>
       open(kinds)
         .where(where)

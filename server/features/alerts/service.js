@@ -37,7 +37,7 @@ export function createAlertService({ db, clock, events, hub, jobs, options, sett
   return {
     resolve,
 
-    /** Takes `{ kind, key, captainId?, orderId?, areaId?, lat?, lng? }`. One `key` raises one alert, ever. */
+    /** Takes `{ kind, key, captainId?, orderId?, areaId?, lat?, lng?, positionAt? }`. One `key` raises one alert, ever. */
     raise: (fields) =>
       db.transaction(async () => {
         const alert = await queries.insert({ ...fields, urgency: KINDS.indexOf(fields.kind), createdAt: clock.now() });
@@ -46,6 +46,13 @@ export function createAlertService({ db, clock, events, hub, jobs, options, sett
         const mail = alertMail(alert, options.publicUrl);
         for (const to of await recipients(alert.kind)) await jobs.enqueue('mail', { to, ...mail });
       }),
+
+    /** Makes an open alert ring again with newer facts, and sends no mail. Gives nothing if it has just been closed. */
+    async raiseAgain(id, changes) {
+      const alert = await queries.updateOpen(id, { ...changes, createdAt: clock.now() });
+      if (alert) tell(alert);
+      return alert;
+    },
 
     /** A subquery of the open alerts, for another feature to join. */
     view: () => queries.open(KINDS),

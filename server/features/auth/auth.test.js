@@ -79,6 +79,32 @@ test('a gateway failure is told and does not start the resend wait', async (t) =
   await api.verifyCode({ body: await sentCode(phone) });
 });
 
+test('a gateway that may have sent the code keeps the code and the resend wait', async (t) => {
+  const { send } = server.services.sms;
+  const noAnswer = Object.assign(new Error('timed out'), { maybeSent: true });
+  t.mock.method(server.services.sms, 'send', (sms) => send(sms).then(() => Promise.reject(noAnswer)));
+  const sent = await sentCode();
+  await assert.rejects(sentCode(sent.phone), { code: 'resend_too_soon' });
+  await api.verifyCode({ body: sent });
+});
+
+test('the invite code that binds is the last one given, and an emptied one binds nobody', async () => {
+  const { id, inviteCode } = await server.newCaptain();
+  async function invitedBy(withCodes, withVerify) {
+    const phone = newPhone();
+    for (const given of withCodes) {
+      await server.advance(60);
+      await api.requestCode({ body: { phone, inviteCode: given } });
+    }
+    const body = { phone, code: await server.lastCode(phone), inviteCode: withVerify };
+    return (await api.verifyCode({ body })).captain.invitedBy;
+  }
+  assert.equal(await invitedBy([''], inviteCode), id);
+  assert.equal(await invitedBy([inviteCode], ''), null);
+  assert.equal(await invitedBy([inviteCode, '']), null);
+  assert.equal(await invitedBy([inviteCode, undefined]), id);
+});
+
 test('a wrong invite code is told before any SMS, and a right one binds only a new account', async () => {
   const [inviter, other, phone] = [await server.newCaptain(), await server.newCaptain(), newPhone()];
   await assert.rejects(server.signIn(phone, 'NOSUCH'), { status: 400, code: 'invalid_invite_code' });

@@ -10,10 +10,12 @@ import { codeQueries } from './queries.js';
 const resendAt = (sent) => addSeconds(sent.createdAt, CODE.resendSeconds);
 
 /** Sign-in codes. Their rows hold the number, the address and the code only as keyed hashes. */
-export function createCodes({ db, clock, sms, secrets, settings, captains }) {
+export function createCodes({ db, clock, secrets, settings, captains, textMessages }) {
   const queries = codeQueries(db);
 
+  /** Null for an empty invite code, and undefined for one that was left out, which keeps the one given earlier. */
   async function inviterOf(inviteCode) {
+    if (inviteCode === undefined) return undefined;
     if (!inviteCode) return null;
     const inviter = await captains.findByInviteCode(inviteCode);
     if (!inviter) throw new Refusal('invalid_invite_code');
@@ -43,8 +45,7 @@ export function createCodes({ db, clock, sms, secrets, settings, captains }) {
       const first = row.requestKey && sentToday.find(({ requestKey }) => requestKey === row.requestKey);
       if (first) return { ...first, repeated: true };
       await checkLimits(sentToday, row.addressHash, now);
-      // A resend need not carry the invite code again.
-      const invitedBy = row.invitedBy ?? sentToday[0]?.invitedBy;
+      const { invitedBy = sentToday[0]?.used ? null : sentToday[0]?.invitedBy } = row;
       const expiresAt = addMinutes(now, settings.current().codeMinutes);
       return queries.insert({ ...row, invitedBy, createdAt: now, expiresAt });
     });
@@ -60,16 +61,16 @@ export function createCodes({ db, clock, sms, secrets, settings, captains }) {
         invitedBy: await inviterOf(inviteCode),
       });
       try {
-        if (!sent.repeated) await sms.send({ phone, text: codeSms[language](code) });
-      } catch (cause) {
+        if (!sent.repeated) await textMessages.send({ phone, text: codeSms[language](code) });
+      } catch (error) {
         await queries.delete(sent.id);
-        throw new Refusal('sms_failed', {}, { cause });
+        throw error;
       }
       return { phone, resendAt: resendAt(sent), expiresAt: sent.expiresAt };
     },
 
     /** Uses the code up, inside the caller's transaction. Gives the id of the inviter, if there was one. */
-    async redeem({ phone, code }) {
+    async redeem({ phone, code, inviteCode }) {
       const sent = await queries.lockNewest(secrets.keyedHash(phone));
       if (sent?.tries >= CODE.tries) throw new Refusal('too_many_tries');
       if (!sent || sent.used || sent.expiresAt <= clock.now()) throw new Refusal('code_expired');
@@ -78,7 +79,7 @@ export function createCodes({ db, clock, sms, secrets, settings, captains }) {
         throw new Refusal('wrong_code', { triesLeft: CODE.tries - sent.tries - 1 }, { keepsWrites: true });
       }
       await queries.update(sent.id, { used: true });
-      return sent.invitedBy;
+      return typeof inviteCode === 'string' ? inviterOf(inviteCode) : sent.invitedBy;
     },
 
     forgetOld: (now) => queries.deleteBefore(new Date(now - DAY)),

@@ -8,13 +8,13 @@ export const needs = [
   'bus',
   'hub',
   'secrets',
-  'sms',
   'captains',
   'me',
   'presence',
   'settings',
+  'textMessages',
 ];
-export const emits = ['captain.registered'];
+export const emits = ['captain.registered', 'captain.signed_in'];
 
 export function create(services) {
   const { db, events, captains, presence, me } = services;
@@ -27,21 +27,33 @@ export function create(services) {
     return captain;
   }
 
-  const signIn = async (captain) => ({ ...(await sessions.open(captain.id)), captain: await me.present(captain) });
+  async function signIn(captain, language) {
+    const tokens = await sessions.open(captain.id);
+    await events.emit('captain.signed_in', { captain, language });
+    return { ...tokens, captain: await me.present(await captains.get(captain.id)) };
+  }
 
-  const verify = ({ phone, code }, language) =>
+  const verify = ({ phone, ...proof }, language) =>
     db.transaction(async () => {
-      const invitedBy = await codes.redeem({ phone, code });
-      return signIn((await captains.findByPhone(phone)) ?? (await register({ phone, invitedBy, language })));
+      const invitedBy = await codes.redeem({ phone, ...proof });
+      return signIn((await captains.lockPhone(phone)) ?? (await register({ phone, invitedBy, language })), language);
     });
 
-  const signOut = (captainId) =>
+  // A sign-out that waited for a signal may cross a newer sign-in, which it must leave alone.
+  const signOut = ({ id: captainId, session }) =>
     captains.withLock(captainId, async (captain) => {
-      await presence.stopWorking(captain);
-      await sessions.end(captainId);
+      if (await sessions.end({ captainId, id: session }, 'unauthorized')) await presence.stopWorking(captain);
     });
 
-  events.on('captain.erasing', ({ captain }) => signOut(captain.id));
+  const endSignInBecause =
+    (reason) =>
+    async ({ captain }) => {
+      await presence.stopWorking(captain);
+      await sessions.end({ captainId: captain.id }, reason);
+    };
+
+  events.on('captain.erasing', endSignInBecause('account_deleted'));
+  events.on('captain.phone_changed', endSignInBecause('account_moved'));
 
   return {
     service: { signIn },
@@ -51,7 +63,7 @@ export function create(services) {
         codes.send({ ...body, language, address, idempotencyKey }),
       verifyCode: ({ body, language }) => verify(body, language),
       refreshTokens: ({ body }) => sessions.refresh(body.refreshToken),
-      signOut: ({ caller }) => signOut(caller.id),
+      signOut: ({ caller }) => signOut(caller),
     },
     due: [
       {

@@ -15,7 +15,10 @@ export const sessionQueries = (db) => ({
   lock: (id) => db('sessions').where({ id }).forNoKeyUpdate().first(),
   endedAmong: (ids) => db('sessions').whereRaw('id = any(?)', [ids]).whereNotNull('endedAt'),
   insert: async (session) => (await db('sessions').insert(session, '*'))[0],
-  end: (captainId, ending) => db('sessions').where({ captainId, endedAt: null }).update(ending),
+  end: (where, ending) =>
+    db('sessions')
+      .where({ ...where, endedAt: null })
+      .update(ending),
   deleteEndedBefore: (time) => db('sessions').where('endedAt', '<', time).delete(),
 
   findToken: (hash, now) => db('refreshTokens').where({ hash }).where('expiresAt', '>', now).first(),

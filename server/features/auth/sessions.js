@@ -37,15 +37,17 @@ export function createSessions({ db, clock, bus, hub, secrets, settings, captain
     open: (captainId) =>
       captains.withLock(captainId, async () => {
         const reason = 'signed_in_elsewhere';
-        const replaced = await queries.end(captainId, { endedAt: clock.now(), endedAs: reason });
+        const replaced = await queries.end({ captainId }, { endedAt: clock.now(), endedAs: reason });
         const session = await queries.insert({ captainId, createdAt: clock.now() });
         if (replaced) hub.signOut({ kind: 'captain', id: captainId, keepSession: session.id, reason });
         return issueTokens(session, null);
       }),
 
-    async end(captainId) {
-      await queries.end(captainId, { endedAt: clock.now(), endedAs: 'unauthorized' });
-      hub.signOut({ kind: 'captain', id: captainId });
+    /** Ends the running sign-in that matches `{ captainId, id? }`, and gives whether there was one. */
+    async end(where, reason) {
+      const ended = await queries.end(where, { endedAt: clock.now(), endedAs: reason });
+      if (ended) hub.signOut({ kind: 'captain', id: where.captainId, reason });
+      return ended > 0;
     },
 
     /** A token works until its successor is used, so a reply lost on the way signs nobody out. */

@@ -36,6 +36,9 @@ export function createCaptainService({ db, clock, bus }) {
     findByPhone: (phone) => queries.find({ phone }),
     findByInviteCode: (inviteCode) => queries.find({ inviteCode, erasedAt: null }),
 
+    /** Gives the number's owner, if it has one, and keeps it from changing hands until the transaction ends. */
+    lockPhone: (phone) => db.lock(`phone:${phone}`).then(() => queries.find({ phone })),
+
     /** The given columns of several captains, by id. */
     byIds: async (ids, columns) => new Map((await queries.many(ids, ['id', ...columns])).map((row) => [row.id, row])),
 

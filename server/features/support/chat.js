@@ -7,9 +7,10 @@ export function createChat({ db, hub, captains }, thread, tickets) {
   const messages = messageQueries(db);
   const unread = async (captainId) => ({ unreadCount: await messages.unreadCount(captainId) });
 
-  async function write(captain, { ticketId, ...message }) {
+  async function write(captain, { ticketId, ticketClientId, ...message }) {
     if (captain.erasedAt) throw new Refusal('not_found');
-    return thread.append(await tickets.forMessage(captain, ticketId), { ...message, kind: 'text' });
+    const ticket = await tickets.forMessage(captain, { ticketId, ticketClientId });
+    return thread.append(ticket, { ...message, kind: 'text' });
   }
 
   return {

@@ -1,3 +1,4 @@
+import { createAlarms } from './alarms.js';
 import { createChat } from './chat.js';
 import { createReports } from './reports.js';
 import { createThread } from './thread.js';
@@ -7,7 +8,7 @@ export const needs = ['db', 'clock', 'events', 'hub', 'alerts', 'captains', 'med
 
 export function create(services) {
   const thread = createThread(services);
-  const tickets = createTickets(services, thread);
+  const tickets = createTickets(services, thread, createAlarms(services));
   const reports = createReports(services, tickets);
   const chat = createChat(services, thread, tickets);
   return {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import * as orders from '../../../test/support/orders.js';
 import { startTestServer } from '../../../test/support/server.js';
-import { alertsOf, resolveTicket, threadOf, ticketsOf } from '../../../test/support/tickets.js';
+import { alertsOf, captainWrites, resolveTicket, threadOf, ticketsOf } from '../../../test/support/tickets.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -93,4 +93,12 @@ test('all the steps that arrive after a cancellation share one ticket', async ()
 
   const opened = (await ticketsOf(server, captain)).map(({ category, orderId }) => [category, orderId]);
   assert.deepEqual(opened, [['late_step', order.id]]);
+});
+
+test("a message that followed a report on the phone joins that report's ticket, whatever came between", async () => {
+  const captain = await server.newCaptain();
+  const ticket = await report(captain, { category: 'store_closed', clientId: 'first' });
+  const other = await report(captain, { category: 'vehicle_issue' });
+  assert.equal((await captainWrites(captain, 'Hello?', { ticketClientId: 'given up' })).ticketId, other.id);
+  assert.equal((await captainWrites(captain, 'Still shut', { ticketClientId: 'first' })).ticketId, ticket.id);
 });

@@ -1,45 +1,45 @@
 import { Ticket, URGENT_CATEGORIES } from '@sekka/core/contract/support.js';
-import { MINUTE } from '@sekka/core/rules/time.js';
 import { Refusal, found } from '../../kernel/refusal.js';
 import { ticketQueries } from './queries.js';
 
-/** While a captain's alert is open and this new, another like it would only fill the staff's mail. */
-const SAME_ALERT_MS = 5 * MINUTE;
+const NO_PLACE = { position: null, positionAt: null };
 
-const alertKey = (ticket) => `ticket:${ticket.id}`;
+const sourceKeyOf = (captain, clientId) => clientId && `${captain.id}:${clientId}`;
 
-export function createTickets({ db, clock, events, alerts, captains, presence }, thread) {
+export function createTickets({ db, clock, events, captains, presence }, thread, alarms) {
   const queries = ticketQueries(db, captains);
   const get = async (id) => found(await queries.findWithCaptain(id));
 
-  async function lastPosition(captainId) {
+  async function lastPlace(captainId) {
     const seen = await presence.positions.latest(captainId);
-    return seen && { lat: seen.lat, lng: seen.lng };
-  }
-
-  async function raiseAlert(ticket, { id: captainId, areaId }) {
-    const { category: kind, orderId, position, createdAt } = ticket;
-    const since = new Date(createdAt - SAME_ALERT_MS);
-    if (await alerts.view().where({ kind, captainId }).where('createdAt', '>', since).first()) return;
-    await alerts.raise({ kind, key: alertKey(ticket), captainId, orderId, areaId, ...position });
+    return seen ? { position: { lat: seen.lat, lng: seen.lng }, positionAt: seen.seenAt } : NO_PLACE;
   }
 
   /** `captain` is the row that `captains.withLock` gave. `about` may hold whole records. */
-  async function create(captain, { about = {}, position, occurredAt, ...fields }) {
+  async function create(captain, { about = {}, position, positionAt, ...fields }) {
     const now = clock.now();
+    const occurredAt = fields.occurredAt > captain.createdAt && fields.occurredAt < now ? fields.occurredAt : now;
     const isUrgent = URGENT_CATEGORIES.includes(fields.category);
+    const toldPlace = position && { position, positionAt: positionAt < occurredAt ? positionAt : occurredAt };
     const ticket = await queries.insert({
       ...fields,
+      ...(isUrgent && (toldPlace ?? (await lastPlace(captain.id)))),
       captainId: captain.id,
       about: Ticket.shape.about.parse(about),
       urgency: isUrgent ? URGENT_CATEGORIES.indexOf(fields.category) : URGENT_CATEGORIES.length,
-      position: isUrgent ? (position ?? (await lastPosition(captain.id))) : null,
-      occurredAt: occurredAt > captain.createdAt && occurredAt < now ? occurredAt : now,
+      occurredAt,
       createdAt: now,
       updatedAt: now,
     });
-    if (isUrgent) await raiseAlert(ticket, captain);
-    return ticket;
+    return isUrgent ? queries.update(ticket.id, { alertKey: await alarms.ring(ticket, captain.areaId) }) : ticket;
+  }
+
+  /** The caller holds the captain's lock. An alarm ends with the last of the tickets that it rings for. */
+  async function close({ id }) {
+    const ticket = found(await queries.update(id, NO_PLACE));
+    const { captainId, alertKey } = ticket;
+    if (ticket.ticketStatus === 'open') await thread.append(ticket, { sender: 'agent', kind: 'resolved' });
+    if (alertKey && !(await queries.find({ captainId, alertKey, ticketStatus: 'open' }))) await alarms.end(alertKey);
   }
 
   events.on('captain.erasing', ({ captain }) => queries.deleteAll(captain.id));
@@ -49,7 +49,7 @@ export function createTickets({ db, clock, events, alerts, captains, presence },
     list: queries.list,
 
     /** Makes a ticket and puts its card in the thread. One `sourceKey`, or one `clientId`, opens one ticket, ever. */
-    async open(captain, { clientId, sourceKey = clientId && `${captain.id}:${clientId}`, ...fields }) {
+    async open(captain, { clientId, sourceKey = sourceKeyOf(captain, clientId), ...fields }) {
       const earlier = sourceKey && (await queries.find({ sourceKey }));
       if (earlier) return earlier;
       if (clientId && (await thread.findSent(captain.id, clientId))) throw new Refusal('idempotency_mismatch');
@@ -58,17 +58,19 @@ export function createTickets({ db, clock, events, alerts, captains, presence },
     },
 
     /** The ticket that a message names, else the open one that was last spoken of, else a new one for general chat. */
-    async forMessage(captain, ticketId) {
+    async forMessage(captain, { ticketId, ticketClientId }) {
       if (ticketId) return found(await queries.find({ id: ticketId, captainId: captain.id }));
-      return (await queries.lastOpen(captain.id)) ?? create(captain, { category: 'general' });
+      // The captain may have given up the report that the message followed.
+      const reported = ticketClientId && (await queries.find({ sourceKey: sourceKeyOf(captain, ticketClientId) }));
+      return reported ?? (await queries.lastOpen(captain.id)) ?? create(captain, { category: 'general' });
     },
 
-    resolve: async (id) =>
-      captains.withLock((await get(id)).captainId, async () => {
-        const ticket = found(await queries.update(id, { position: null }));
-        if (ticket.ticketStatus === 'open') await thread.append(ticket, { sender: 'agent', kind: 'resolved' });
-        await alerts.resolve(URGENT_CATEGORIES, { key: alertKey(ticket) });
-        return get(id);
-      }),
+    resolve: async (id) => captains.withLock((await get(id)).captainId, () => close({ id }).then(() => get(id))),
+
+    /** Resolves the ticket that `sourceKey` opened, if there is one. */
+    async resolveSource(sourceKey) {
+      const ticket = await queries.find({ sourceKey });
+      if (ticket) await captains.withLock(ticket.captainId, () => close(ticket));
+    },
   };
 }
