@@ -15,6 +15,7 @@ export function create(services) {
       { name: 'save-positions', everySeconds: 0.8, run: () => positions.flush() },
       { name: 'forget-silent-fixes', everySeconds: 60, run: positions.forgetSilent },
       { name: 'set-idle-offline', everySeconds: 15, run: service.setIdleOffline },
+      { name: 'sum-online-time', run: service.sumOnlineTime },
       { name: 'delete-old-trails', run: service.deleteOldTrails },
     ],
   };

@@ -48,8 +48,6 @@ export function createPositions({ db, clock, events, settings }) {
     if (orderIds) await events.emit('positions.mocked', { orderIds });
   }
 
-  events.on('captain.area_changing', ({ captain, areaId }) => queries.setArea(captain.id, areaId));
-
   return {
     record(captainId, { lat, lng, accuracy, mocked, ageMs }) {
       const heardAt = clock.now().getTime();

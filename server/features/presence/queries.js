@@ -12,7 +12,7 @@ export const positionQueries = (db) => ({
   find: (captainId) => db('positions').where({ captainId }).whereNotNull('lat').first().prepared(),
   insert: (row) => db('positions').insert(row),
   setArea: (captainId, areaId) => db('positions').where({ captainId }).update({ areaId }),
-  delete: (captainId) => db('positions').where({ captainId }).delete(),
+  delete: async (captainId) => (await db('positions').where({ captainId }).delete('*'))[0],
 
   /**
    * An offline captain has no row, and a fix heard before going online is older than the row, so both are dropped.
@@ -64,36 +64,31 @@ export const positionQueries = (db) => ({
 
 export const trailQueries = (db) => ({
   of: (orderId) => db('trailPoints').where({ orderId }).orderBy('seenAt'),
-  start: (captainId, orderId) =>
-    db.prepared(
-      `with tracked as (update positions set order_id = ? where captain_id = ? returning *)
-       insert into trail_points select order_id, captain_id, lat, lng, seen_at, mocked from tracked where lat is not null`,
-      [orderId, captainId],
-    ),
-  stop: (captainId) => db('positions').where({ captainId }).update({ orderId: null }).prepared(),
+
+  /** Puts the captain on the delivery and begins its trail at their position. Gives the captain's row. */
+  start: async (captainId, orderId, now) =>
+    (
+      await db.prepared(
+        `with tracked as (update positions set order_id = :orderId where captain_id = :captainId returning *),
+       begun as (
+         insert into trail_points select order_id, captain_id, lat, lng, seen_at, mocked from tracked where lat is not null
+       )
+       update captains set availability = 'on_delivery', availability_since = :now, offline_after_order = false
+       where id = :captainId returning *`,
+        { captainId, orderId, now },
+      )
+    )[0],
+
+  /** Ends the trail and puts the captain back online. Gives the captain's row. */
+  stop: async (captainId, now) =>
+    (
+      await db.prepared(
+        `with untracked as (update positions set order_id = null where captain_id = :captainId)
+       update captains set availability = 'online', availability_since = :now where id = :captainId returning *`,
+        { captainId, now },
+      )
+    )[0],
+
   erase: (captainId, orderIds) => db('trailPoints').where({ captainId }).whereIn('orderId', orderIds).delete(),
   deleteBefore: (time) => deleteBefore(db, 'trailPoints', 'seenAt', time),
-});
-
-export const spanQueries = (db) => ({
-  open: (captainId, startedAt) => db('onlineSpans').insert({ captainId, startedAt }),
-  close: (captainId, at) =>
-    db('onlineSpans')
-      .where({ captainId, endedAt: null })
-      .update({ endedAt: db.raw('greatest(started_at, ?)', [at]) }),
-
-  async onlineMs(windows) {
-    const rows = await db.rows(
-      `select (
-         select coalesce(sum(extract(epoch from least(ended_at, w.until) - greatest(started_at, w.since))), 0) * 1000
-         from online_spans
-         where captain_id = w.id and coalesce(ended_at, 'infinity') > w.since and started_at < w.until
-           and w.since < w.until
-       ) as ms
-       from unnest(?::uuid[], ?::timestamptz[], ?::timestamptz[]) with ordinality w (id, since, until, place)
-       order by place`,
-      ['captainId', 'from', 'to'].map((field) => windows.map((window) => window[field])),
-    );
-    return rows.map(({ ms }) => ms);
-  },
 });

@@ -1,10 +1,13 @@
 import { DAY } from '@sekka/core/rules/time.js';
 import { addMinutes } from 'date-fns/addMinutes';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { Refusal } from '../../kernel/refusal.js';
 import { setOfflineForSilence } from './messages.js';
-import { positionQueries, spanQueries, trailQueries } from './queries.js';
+import { positionQueries, trailQueries } from './queries.js';
+import { spanQueries } from './spanQueries.js';
 
 const IDLE_BATCH = 200;
+const SPAN_BATCH = 2000;
 
 function checkMayWork({ status, trainingPassed }) {
   if (status === 'suspended') throw new Refusal('suspended');
@@ -28,20 +31,34 @@ export function createPresenceService({
   const spans = spanQueries(db);
   const trail = trailQueries(db);
 
+  /** Listeners of `availability.changed` get the row as it was `before`, and on going offline the `lastPosition`. */
+  async function tellOfChange(before, captain, lastPosition) {
+    await events.emit('availability.changed', { captain, from: before.availability, before, lastPosition });
+    return captain;
+  }
+
   async function move(before, availability, at = clock.now()) {
     const { id, areaId, availability: from } = before;
     if (from === availability) return before;
     const captain = await captains.update(id, { availability, availabilitySince: at, offlineAfterOrder: false });
+    if (availability === 'offline') {
+      await spans.close(id, at);
+      return tellOfChange(before, captain, await positions.delete(id));
+    }
     if (from === 'offline') {
       await positions.insert({ captainId: id, areaId, seenAt: at });
-      await spans.open(id, at);
-    } else if (availability === 'offline') {
-      await positions.delete(id);
-      await spans.close(id, at);
+      await spans.open(id, areaId, at);
     }
-    await events.emit('availability.changed', { captain, from });
-    return captain;
+    return tellOfChange(before, captain);
   }
+
+  events.on('captain.area_changing', async ({ captain, areaId }) => {
+    if (captain.availability === 'offline') return;
+    const now = clock.now();
+    await positions.setArea(captain.id, areaId);
+    await spans.close(captain.id, now);
+    await spans.open(captain.id, areaId, now);
+  });
 
   async function goOnline(captain) {
     if (captain.availability === 'on_delivery') return captain;
@@ -66,15 +83,16 @@ export function createPresenceService({
         ? captains.update(captain.id, { offlineAfterOrder: true })
         : move(captain, 'offline'),
 
-    /** The captain's positions are kept as the order's trail from here on. */
-    async startDelivery(captain, orderId) {
-      await move(captain, 'on_delivery');
-      await trail.start(captain.id, orderId);
+    /** The captain's positions are kept as the order's trail from here on. Like `move`, these give the new row. */
+    async startDelivery(before, orderId) {
+      captains.announce(before.id);
+      return tellOfChange(before, await trail.start(before.id, orderId, clock.now()));
     },
 
-    async finishDelivery(captain) {
-      await move(captain, captain.offlineAfterOrder || captain.status !== 'approved' ? 'offline' : 'online');
-      await trail.stop(captain.id);
+    async finishDelivery(before) {
+      if (before.offlineAfterOrder || before.status !== 'approved') return move(before, 'offline');
+      captains.announce(before.id);
+      return tellOfChange(before, await trail.stop(before.id, clock.now()));
     },
 
     trailOf: trail.of,
@@ -83,6 +101,15 @@ export function createPresenceService({
 
     /** For each `{ captainId, from, to }`, the milliseconds not spent offline. `to` must not be in the future. */
     onlineMs: spans.onlineMs,
+
+    /** Subqueries of the seconds not spent offline, by Cairo date. They are up to ten minutes behind. */
+    onlineTime: spans.sums,
+
+    sumOnlineTime: (now) =>
+      db.transaction(async () => {
+        await db.lock('online-time');
+        return spans.addToSums(startOfMinute(now), SPAN_BATCH);
+      }),
 
     async setIdleOffline(now) {
       const { idleMinutes } = settings.current();

@@ -40,7 +40,7 @@ export async function seedFleet({ db, now, services }, counts) {
      ), signed_in as (
        insert into sessions (id, captain_id, created_at) select session, id, now from member
      ), online as (
-       insert into online_spans (captain_id, started_at) select id, now from member
+       insert into online_spans (captain_id, area_id, started_at) select id, "areaId", now from member
      )
      insert into positions (captain_id, area_id, seen_at) select id, "areaId", now from member`,
     { members: JSON.stringify(members), now: now() },
