@@ -4,19 +4,22 @@ import createKnex from 'knex';
 import pg from 'pg';
 import { postProcessResponse, wrapIdentifier } from './naming.js';
 import { TIMEOUTS_MS, withoutTimeouts } from './outages.js';
-import { STALE_STATEMENT, driverQuery, runPrepared } from './prepared.js';
+import { STALE_STATEMENT, compile, compileOnce, runPrepared } from './prepared.js';
+import { createTransaction } from './transaction.js';
 
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 
 createKnex.QueryBuilder.extend('prepared', function prepared() {
-  return runPrepared(this);
+  return this.queryContext().runAsPrepared(this);
 });
 
 const DEADLOCK = '40P01';
+const ROW_NOT_AS_EXPECTED = '40001';
+const WORTH_RETRYING = [DEADLOCK, ROW_NOT_AS_EXPECTED, STALE_STATEMENT];
 const LOCK = 'select pg_advisory_xact_lock(hashtextextended(?, 0))';
-const MOST_TRIES = 3;
+const MOST_TRIES = 4;
 // A new connection must prepare its statements again, and an offer would wait for that.
 const KEEP_IDLE_MS = 600_000;
 
@@ -47,7 +50,20 @@ export function openDatabase({ url, poolSize = 10, logger }) {
   const knex = createKnex(config);
   const scope = new AsyncLocalStorage();
   const running = new Set();
-  const current = () => scope.getStore()?.trx ?? knex;
+  const current = () => (scope.getStore()?.isOpen() ? scope.getStore() : null);
+
+  const pool = {
+    acquire: () => knex.client.acquireConnection(),
+    release: (acquired) => knex.client.releaseConnection(acquired),
+    async send(query) {
+      const acquired = await pool.acquire();
+      try {
+        return await acquired.query(query);
+      } finally {
+        pool.release(acquired);
+      }
+    },
+  };
 
   function inBackground(task) {
     const finished = scope
@@ -57,36 +73,68 @@ export function openDatabase({ url, poolSize = 10, logger }) {
     running.add(finished);
   }
 
-  async function attempt(work) {
-    const unit = { trx: null, afterCommit: [], refusal: null };
-    const result = await knex.transaction(async (trx) => {
-      unit.trx = trx;
+  async function attempt(work, isFirstTry) {
+    const trx = createTransaction(pool, { isFirstTry });
+    let result;
+    let refusal;
+    try {
       try {
-        return await scope.run(unit, async () => work());
+        result = await scope.run(trx, work);
       } catch (error) {
         if (!error.keepsWrites) throw error;
-        unit.refusal = error;
-      } finally {
-        unit.trx = null;
+        refusal = error;
       }
-    });
-    unit.afterCommit.forEach(inBackground);
-    if (unit.refusal) throw unit.refusal;
+      await trx.commit();
+    } catch (error) {
+      await trx.rollBack();
+      throw error;
+    }
+    trx.afterCommit.forEach(inBackground);
+    if (refusal) throw refusal;
     return result;
   }
 
   async function transaction(work) {
-    if (scope.getStore()?.trx) return work();
+    if (current()) return work();
     for (let tries = 1; ; tries++) {
       try {
-        return await attempt(work);
+        return await attempt(work, tries === 1);
       } catch (error) {
-        if (![DEADLOCK, STALE_STATEMENT].includes(error.code) || tries === MOST_TRIES) throw error;
+        if (!WORTH_RETRYING.includes(error.code) || tries === MOST_TRIES) throw error;
       }
     }
   }
 
-  const raw = (...sqlAndBindings) => current().raw(...sqlAndBindings);
+  function run({ statement, values }) {
+    const trx = current();
+    if (trx) return runPrepared(trx.send, statement, values);
+    const runOnPool = () => runPrepared(pool.send, statement, values);
+    return runOnPool().catch((error) => (error.code === STALE_STATEMENT ? runOnPool() : Promise.reject(error)));
+  }
+
+  function runAsPrepared(query) {
+    const statement = compile(query);
+    return run({ statement, values: statement.bindings });
+  }
+
+  function prepare(build) {
+    const fill = compileOnce(build);
+    return (...args) => run(fill(args));
+  }
+
+  function prepareWrite(build, { expectsRow = false } = {}) {
+    const fill = compileOnce(build);
+    return (...args) => {
+      const trx = current();
+      if (!trx || (expectsRow && !trx.isFirstTry)) return run(fill(args)).then(Boolean);
+      trx.addWrite({ ...fill(args), expectsRow });
+      return true;
+    };
+  }
+
+  const context = { runAsPrepared };
+  const joining = (query) => (current() ? query.connection(current().asConnection) : query);
+  const raw = (...sqlAndBindings) => joining(knex.raw(...sqlAndBindings));
   const lock = (name) => raw(LOCK, [name]);
 
   async function migrate() {
@@ -100,21 +148,42 @@ export function openDatabase({ url, poolSize = 10, logger }) {
     return ran;
   }
 
-  return Object.assign((table) => current()(table), {
+  return Object.assign((table) => joining(knex(table)).queryContext(context), {
     connection,
     transaction,
     raw,
     rows: async (...sqlAndBindings) => (await raw(...sqlAndBindings)).rows,
-    /** `rows`, as a prepared statement. */
-    prepared: (...sqlAndBindings) => runPrepared(raw(...sqlAndBindings)),
+    /** `rows` as a prepared statement. `query.prepared()` does the same for a Knex query. */
+    prepared: (...sqlAndBindings) => runAsPrepared(knex.raw(...sqlAndBindings)),
+
+    /**
+     * For what runs with every order: `prepare((id) => db('orders').where({ id }))` gives a function that runs the query
+     * as a prepared statement, without Knex building it again. `compileOnce` says what the builder may do.
+     */
+    prepare,
+
+    /**
+     * The same for one insert, update or delete that returns no rows. In a transaction it waits, and is sent with the
+     * other waiting writes as one statement before the next query or at the commit. Like them, it reads the other
+     * tables as they were before that statement.
+     *
+     * With `expectsRow` it gives whether it found a row. The first try assumes that it will. If it does not, the
+     * transaction is undone and run again, and this time the write is sent at once and gives the true answer.
+     */
+    prepareWrite,
+
+    /**
+     * Runs `read` outside the current transaction if that has done nothing yet and is on its first try, and otherwise
+     * gives null. Nothing is locked, so what relies on the answer must be guarded by a write with `expectsRow`.
+     */
+    readAhead: (read) => (current().isFirstTry && current().isUntouched() ? scope.run(undefined, read) : null),
 
     /** Waits for a named lock, across processes, and holds it until the transaction ends. */
     lock,
 
     /** Runs `task` once the transaction has committed, or at once outside one. Nothing waits for it. */
     afterCommit(task) {
-      const unit = scope.getStore();
-      if (unit?.trx) unit.afterCommit.push(task);
+      if (current()) current().afterCommit.push(task);
       else inBackground(task);
     },
 
@@ -127,7 +196,7 @@ export function openDatabase({ url, poolSize = 10, logger }) {
     queueLength: () => knex.client.pool.numPendingAcquires(),
 
     /** A query in the driver's own form, with $1 bindings and untouched column names. */
-    driverQuery: (...query) => driverQuery(current().client, ...query),
+    driverQuery: (text, values) => (current() ?? pool).send({ text, values }),
 
     /** Knex fails a second migrator; the lock makes it wait instead. Gives the names of the migrations it ran. */
     migrate,

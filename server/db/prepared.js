@@ -7,32 +7,74 @@ const names = new Map();
 let namesGiven = 0;
 const nameOf = (sql) => names.get(sql) ?? names.set(sql, `s${++namesGiven}`).get(sql);
 
-/** A query in the driver's own form, on a Knex client's pool or in its transaction. */
-export async function driverQuery(client, ...query) {
-  const held = await client.acquireConnection();
-  try {
-    return await held.query(...query);
-  } finally {
-    await client.releaseConnection(held);
-  }
-}
-
 /**
- * `query.prepared()` runs a Knex query as a statement that each connection parses and plans only once. It is for what
- * runs with every order. The plan then serves all values, so use it only where one index suits them all, and write the
- * condition of a partial index into the SQL. The SQL must take few forms: no `whereIn`.
+ * Runs SQL as a statement that each connection parses and plans only once. The plan then serves all values, so use it
+ * only where one index suits them all, and write the condition of a partial index into the SQL. `send` takes the
+ * driver's form of a query.
  */
-export async function runPrepared(query, mayRetry = !query.client.transacting) {
-  const compiled = query.toSQL();
-  const { sql, bindings } = compiled.toNative();
+export async function runPrepared(send, { sql, method }, values) {
   try {
-    const { rows, rowCount, fields } = await driverQuery(query.client, { name: nameOf(sql), text: sql }, bindings);
+    const { rows, rowCount, fields } = await send({ name: nameOf(sql), text: sql, values });
     if (!fields.length) return rowCount;
-    return postProcessResponse(compiled.method === 'first' ? rows[0] : rows);
+    return postProcessResponse(method === 'first' ? rows[0] : rows);
   } catch (error) {
     if (error.code === STALE_STATEMENT) names.clear();
-    if (error.code === STALE_STATEMENT && mayRetry) return runPrepared(query, false);
     error.message = `${sql} - ${error.message}`;
     throw error;
   }
+}
+
+/** A Knex query's `sql`, with $1 for its first value, its `method` and its `bindings`. */
+export function compile(query) {
+  const compiled = query.toSQL();
+  return { ...compiled.toNative(), method: compiled.method };
+}
+
+const isRecord = (value) => value?.constructor === Object;
+const shapeOfValue = (value) => (value == null ? value : '?');
+
+function shapeOf(args) {
+  let shape = '';
+  for (const arg of args) {
+    if (isRecord(arg)) for (const key in arg) shape += `${key}:${shapeOfValue(arg[key])},`;
+    else shape += shapeOfValue(arg);
+    shape += ';';
+  }
+  return shape;
+}
+
+/** Builds the query with a marker in place of each value, and notes which argument each marker stands for. */
+function compileFor(build, args) {
+  const readers = new Map();
+  function mark(value, read) {
+    if (value == null) return value;
+    const marker = `\0${readers.size}`;
+    readers.set(marker, read);
+    return marker;
+  }
+  const markFields = (record, at) =>
+    Object.fromEntries(Object.keys(record).map((key) => [key, mark(record[key], (given) => given[at][key])]));
+  const marked = args.map((arg, at) => (isRecord(arg) ? markFields(arg, at) : mark(arg, (given) => given[at])));
+
+  const { bindings, ...statement } = compile(build(...marked));
+  const readerOf = (binding) => {
+    if (readers.has(binding)) return readers.get(binding);
+    if (JSON.stringify(binding).includes('\\u0000')) throw new Error(`A value was altered in: ${statement.sql}`);
+    return () => binding;
+  };
+  return { ...statement, readers: bindings.map(readerOf) };
+}
+
+/**
+ * Turns `build(...args)`, which gives a Knex query, into a function that gives `{ statement, values }`. Knex compiles
+ * the query once for each shape of the arguments: which fields they have, and which of those are null. So `build` may
+ * only pass its values on to Knex; it cannot compute with them, compare them or give them to `whereIn` or `limit`.
+ */
+export function compileOnce(build) {
+  const statements = new Map();
+  return (args) => {
+    const shape = shapeOf(args);
+    const statement = statements.get(shape) ?? statements.set(shape, compileFor(build, args)).get(shape);
+    return { statement, values: statement.readers.map((read) => read(args)) };
+  };
 }

@@ -1,15 +1,18 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import pg from 'pg';
 import { createDatabaseIfMissing, dropDatabase } from '../../dev/backend/postgres.js';
 import { throwawayDatabaseUrl } from '../../test/support/server.js';
 import { createLogger } from '../adapters/logger.js';
 import { openDatabase } from './database.js';
+import { up as addExpectRow } from './migrations/110_expect_row.js';
 
 const url = throwawayDatabaseUrl();
 await createDatabaseIfMissing(url);
 const db = openDatabase({ url, poolSize: 1, logger: createLogger('error') });
 after(() => db.close().then(() => dropDatabase(url)));
 await db.raw('create table notes (id int primary key, short_text text)');
+await addExpectRow(db);
 
 const note = (id) => db('notes').where({ id });
 
@@ -34,4 +37,64 @@ test('a running server outlives a migration that adds a column', async () => {
   assert.equal((await read()).one, 1);
   await db.raw('alter table notes add two int default 2');
   assert.equal((await db.transaction(read)).two, 2);
+});
+
+const find = db.prepare((where) => db('notes').where(where).first());
+const insert = db.prepareWrite((row) => db('notes').insert(row));
+const rewrite = db.prepareWrite((where, shortText) => db('notes').where(where).update({ shortText }), {
+  expectsRow: true,
+});
+
+test('a query is built once for each shape of its arguments, and a null is compared as one', async (t) => {
+  await db('notes').insert([{ id: 10 }, { id: 11, shortText: '$1 ?' }]);
+  const build = t.mock.fn((where) => db('notes').where(where).first('id'));
+  const idOf = db.prepare(build);
+  const asked = [{ id: 10 }, { id: 11 }, { id: 10, shortText: null }, { id: 11, shortText: '$1 ?' }];
+  for (const where of asked) assert.deepEqual(await idOf(where), { id: where.id });
+  assert.equal(build.mock.callCount(), 3);
+  assert.throws(() => db.prepare((text) => db('notes').whereLike('shortText', `${text}%`))('a'), /altered/);
+});
+
+test('the writes of a transaction are one statement, and a query among them sees the earlier ones', async (t) => {
+  const sent = t.mock.method(pg.Client.prototype, 'query');
+  await db.transaction(() => [20, 21, 22].forEach((id) => insert({ id })));
+  assert.equal(sent.mock.callCount(), 1);
+
+  await db.transaction(async () => {
+    await insert({ id: 23, shortText: 'a' });
+    await rewrite({ id: 23 }, 'b');
+    await rewrite({ id: 23, shortText: 'b' }, 'c');
+    assert.equal((await note(23).first()).shortText, 'c');
+  });
+  assert.equal((await db('notes').whereBetween('id', [20, 29])).length, 4);
+});
+
+test('a write that fails undoes the others, and nothing runs after the commit', async (t) => {
+  const afterwards = t.mock.fn();
+  for (const between of [() => {}, () => find({ id: 30 })]) {
+    const failing = db.transaction(async () => {
+      db.afterCommit(afterwards);
+      await insert({ id: 30 });
+      await between();
+      await insert({ id: 30 });
+    });
+    await assert.rejects(failing, { code: '23505' });
+  }
+  assert.deepEqual([await find({ id: 30 }), afterwards.mock.callCount()], [undefined, 0]);
+});
+
+test('a transaction that acted on a row which has since changed is run again, and then learns the truth', async () => {
+  await insert({ id: 40, shortText: 'new' });
+  const tries = [];
+  await db.transaction(async () => {
+    const mayReadAhead = Boolean(await db.readAhead(() => find({ id: 40 })));
+    const matched = await rewrite({ id: 40, shortText: 'old' }, 'mine');
+    tries.push({ mayReadAhead, matched });
+    await insert({ id: matched ? 41 : 42 });
+  });
+  assert.deepEqual(tries, [
+    { mayReadAhead: true, matched: true },
+    { mayReadAhead: false, matched: false },
+  ]);
+  assert.deepEqual(await db('notes').where('id', '>', 40).pluck('id'), [42]);
 });
