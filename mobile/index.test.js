@@ -60,7 +60,9 @@ test('a signed-in captain sees Home with Arabic plurals, goes online and is loca
   expect(screen.getByText(/5\sدقايق/)).toBeOnTheScreen();
   await tap('ابدأ الشغل');
 
-  expect(wire.handshakes).toEqual([{ url: 'wss://api.sekka.test/ws', headers: { Authorization: 'Bearer access-1' } }]);
+  expect(wire.handshakes).toEqual([
+    { url: 'wss://api.sekka.test/ws?version=1.0.0', headers: { Authorization: 'Bearer access-1' } },
+  ]);
   expect(server.socket.sentOf('location')).toEqual([{ lat: 30.05, lng: 31.34 }]);
 });
 

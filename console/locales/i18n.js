@@ -5,6 +5,6 @@ import * as en from './en/index.js';
 
 export function createI18n(language) {
   const i18n = createInstance();
-  i18n.init(i18nOptions(language, { ar, en }));
+  i18n.init(i18nOptions(i18n, language, { ar, en }));
   return i18n;
 }

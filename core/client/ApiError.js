@@ -15,8 +15,13 @@ export class ApiError extends Error {
     return this.code === 'offline';
   }
 
+  /** The server did what was asked, and only its reply could not be read. */
+  get wasAccepted() {
+    return this.status >= 200 && this.status < 300;
+  }
+
   /** The same request may succeed later. Otherwise the server has read it and refused it. */
   get retryable() {
-    return this.offline || this.code === 'unreadable' || this.status >= 500 || NOT_A_VERDICT.includes(this.status);
+    return this.offline || this.wasAccepted || this.status >= 500 || NOT_A_VERDICT.includes(this.status);
   }
 }

@@ -1,8 +1,10 @@
+import { tolerant } from './tolerant.js';
+
 /** A frame from the server, checked by the contract's `framesToApp`, or null if it is of a type that is not there. */
 export function readFrame(framesToApp, text) {
   try {
     const { type, data } = JSON.parse(text);
-    return type in framesToApp ? { type, data: framesToApp[type].parse(data) } : null;
+    return type in framesToApp ? { type, data: tolerant(framesToApp[type]).parse(data) } : null;
   } catch {
     // Something was said that we could not read, and REST holds the truth.
     return { type: 'resync', data: {} };

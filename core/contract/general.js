@@ -4,6 +4,9 @@ import { instant } from './fields.js';
 /** Every reply carries the server's clock in this header. */
 export const SERVER_TIME_HEADER = 'x-server-time';
 
+/** The app names its version in this header, and in the socket's address as `?version=`. */
+export const APP_VERSION_HEADER = 'x-app-version';
+
 /** Set on the answer to a repeated write, which tells how things were at the first one. */
 export const REPLAYED_HEADER = 'idempotent-replayed';
 

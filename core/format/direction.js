@@ -9,5 +9,13 @@ export function directionOf(text, pageDirection) {
   return arabic ? 'rtl' : 'ltr';
 }
 
+const MARKS = { rtl: '\u200f', ltr: '\u200e' };
+
+/** The invisible mark that makes `text` read in `direction`, or '' where its first letter already does that. */
+export function directionMark(text, direction) {
+  const [firstLetter] = /[a-z\u0621-\u064a]/i.exec(text) ?? [];
+  return directionOf(firstLetter ?? '', direction) === direction ? '' : MARKS[direction];
+}
+
 /** Keeps a phone number, a code or a signed figure left to right, where Arabic around it would reverse its parts. */
 export const isolate = (text) => `\u2066${text}\u2069`;

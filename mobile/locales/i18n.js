@@ -8,6 +8,6 @@ import * as en from './en/index.js';
 /** Ready at once, since both languages are in the bundle. Screens get it through `I18nextProvider`. */
 export function createI18n(language) {
   const i18n = createInstance();
-  i18n.init(i18nOptions(language, { ar, en }));
+  i18n.init(i18nOptions(i18n, language, { ar, en }));
   return i18n;
 }

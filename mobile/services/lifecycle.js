@@ -13,6 +13,7 @@ import pLimit from 'p-limit';
 export function createLifecycle(services) {
   const resumed = createEmitter();
   const hidden = createEmitter();
+  const woke = createEmitter();
   let stopListening = null;
   const inTurn = pLimit(1);
 
@@ -31,6 +32,9 @@ export function createLifecycle(services) {
   return {
     onResume: resumed.on,
     onHide: hidden.on,
+    /** Off screen Android pauses timers, but each position wakes the app for a moment. Ring due alarms from this. */
+    onWake: woke.on,
+    wake: woke.emit,
 
     async startAll() {
       await callAll('load');

@@ -1,4 +1,5 @@
 import { SECOND } from '@sekka/core/rules/time.js';
+import { startStopwatch } from './stopwatch.js';
 
 /** The wait after so many failures in a row. It is jittered, so that phones which lost a server do not return as one. */
 export const backoffMs = (failures, longestMs = 30 * SECOND) =>
@@ -23,10 +24,10 @@ export function createAlarm() {
     clear,
     set(ms, action) {
       clear();
-      pending = { action, dueAt: performance.now() + ms, timer: setTimeout(ring, ms) };
+      pending = { ms, action, elapsedMs: startStopwatch(), timer: setTimeout(ring, ms) };
     },
     ringIfDue() {
-      if (pending && performance.now() >= pending.dueAt) ring();
+      if (pending && pending.elapsedMs() >= pending.ms) ring();
     },
   };
 }

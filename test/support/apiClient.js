@@ -29,7 +29,7 @@ export function apiClient(baseUrl, { token = () => null, renew } = {}) {
         ...headers,
       },
     });
-    if (response.ok) return route.response ? response.json() : response;
+    if (response.ok) return route.response ? route.response.parse(await response.json()) : response;
     const { error } = await response.json();
     if (error.code === 'token_expired' && mayRenew) return renew().then(() => send(request, false));
     throw Object.assign(new Error(error.message), error, { status: response.status });

@@ -40,6 +40,7 @@ export const common = {
   unnamed: 'No name',
   noMatch: { title: 'Nothing matches', text: 'Change the search or the filters.' },
   failed: 'That did not load',
+  unreadable: 'The reply could not be read. Reload the page, then try again.',
   offline: 'The server cannot be reached. Check the connection, then try again.',
   outOfDate: 'This could not be renewed, so it may be out of date.',
   crash: { title: 'This page has stopped', text: 'Reload the page to carry on.', reload: 'Reload' },

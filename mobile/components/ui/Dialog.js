@@ -10,8 +10,18 @@ import { Text } from './Text.js';
 import { tones } from './tones.js';
 import { useMotion } from './useMotion.js';
 
-/** Screens open it through `useDialog()`. */
-export function Dialog({ title, text, tone = 'accent', icon, confirmLabel, cancelLabel, cancellable, onAnswer }) {
+/** Screens open it through `useDialog()`. Its children are further buttons. */
+export function Dialog({
+  title,
+  text,
+  tone = 'accent',
+  icon,
+  confirmLabel,
+  cancelLabel,
+  cancellable,
+  onAnswer,
+  children,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const spring = useMotion('spring');
@@ -37,6 +47,7 @@ export function Dialog({ title, text, tone = 'accent', icon, confirmLabel, cance
             label={confirmLabel ?? t(cancellable ? 'confirm' : 'ok')}
             onPress={() => onAnswer(true)}
           />
+          {children}
           {cancellable && <Button pill variant="soft" label={cancelLabel ?? t('cancel')} onPress={decline} />}
         </Column>
       </Animated.View>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
+import { useServices } from '../../context/ServicesContext.js';
 import { Banner } from './Banner.js';
 import { LoadingState } from './Skeleton.js';
 import { ErrorState, NoNetworkState } from './States.js';
@@ -9,6 +10,7 @@ const isPaused = (query) => query.fetchStatus === 'paused';
 /** Marks a query's data, with its time, while it cannot be brought up to date. Otherwise it draws nothing. */
 export function SavedDataNotice({ query, style }) {
   const { t } = useTranslation();
+  const { clock } = useServices();
   const format = useFormat();
   const behind = isPaused(query) || (query.isError && !query.isFetchNextPageError);
   if (!behind || !query.dataUpdatedAt) return null;
@@ -16,7 +18,7 @@ export function SavedDataNotice({ query, style }) {
     <Banner
       tone="warning"
       icon="time"
-      text={t('savedData', { time: format.dateTime(query.dataUpdatedAt, new Date()) })}
+      text={t('savedData', { time: format.dateTime(clock.fromPhoneTime(query.dataUpdatedAt), clock.now()) })}
       action={isPaused(query) ? undefined : { label: t('refresh'), onPress: () => query.refetch() }}
       style={style}
     />

@@ -1,4 +1,4 @@
-import { directionOf, hasArabic, isolate } from '@sekka/core/format/direction.js';
+import { directionMark, directionOf, hasArabic, isolate } from '@sekka/core/format/direction.js';
 import { Children } from 'react';
 import { Text as NativeText, Platform } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
@@ -19,6 +19,9 @@ export function Text({ variant = 'body', color = 'text', align = 'start', ltr, t
     .join('');
   const writingDirection = directionOf(words, theme.direction);
   const font = theme.font(variant, words);
+  const content = ltr && theme.isRtl ? isolate(words) : children;
+  // Android ignores `writingDirection`, and goes by the first letter.
+  const mark = Platform.OS === 'android' && !ltr && directionMark(words, writingDirection);
   return (
     <NativeText
       dir={theme.direction}
@@ -32,7 +35,7 @@ export function Text({ variant = 'body', color = 'text', align = 'start', ltr, t
       ]}
       {...props}
     >
-      {ltr && theme.isRtl ? isolate(words) : children}
+      {mark ? [mark, ...Children.toArray(content)] : content}
     </NativeText>
   );
 }

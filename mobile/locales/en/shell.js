@@ -23,5 +23,6 @@ export const shell = {
     availableText: 'Update when it suits you, for the latest fixes.',
     findInStore: 'Open your phone’s app store, look for Sekka Captain and tap Update.',
     now: 'Update now',
+    stillRequired: 'The update is still needed.',
   },
 };

@@ -17,6 +17,7 @@ export function createChat(services) {
   const feed = createFeed(services, { listRoute: 'listChatMessages', readRoute: 'readChat', frame: 'chat', announce });
 
   outbox.onConfirmed(({ entry, reply }) => {
+    if (!reply) return;
     if (entry.lane === CHAT) feed.keep(reply);
     // A ticket's card comes as a frame, where there is a socket.
     else if (entry.meta.ticket && !realtime.store.getState().connected) queries.refresh(['listChatMessages']);

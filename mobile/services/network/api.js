@@ -1,26 +1,22 @@
 import { createEmitter } from '@sekka/core/client/emitter.js';
 import { routes } from '@sekka/core/contract/app.js';
-import { pathOf } from '@sekka/core/contract/client.js';
+import { createClient } from '@sekka/core/contract/client.js';
 
 /**
  * One method per route of the contract, which gives the checked reply or rejects with an ApiError:
- * `api.takeStep({ params, query, body, idempotencyKey, timeoutMs })`, `api.uploadPhoto({ file, onProgress })`.
+ * `api.takeStep({ params, query, body, idempotencyKey, timeoutMs, signal })`, `api.uploadPhoto({ file, onProgress })`.
  * `file` is a name from the files adapter, and progress runs from 0 to 1.
  */
 export function createApi({ http, session }) {
   const replied = createEmitter();
 
-  const methodFor =
-    (name, route) =>
-    async ({ params, ...request } = {}) => {
-      const send = (token) => http.send({ ...request, route, url: pathOf(route, params), token });
-      const reply = await (route.auth === 'open' ? send() : session.withToken(send));
-      replied.emit({ name, route, ...reply });
-      return reply.data;
-    };
+  async function call(request) {
+    const { name, route } = request;
+    const send = (token) => http.send({ ...request, token });
+    const reply = await (route.auth === 'open' ? send() : session.withToken(send));
+    replied.emit({ name, route, ...reply });
+    return reply.data;
+  }
 
-  return {
-    ...Object.fromEntries(Object.entries(routes).map(([name, route]) => [name, methodFor(name, route)])),
-    onReply: replied.on,
-  };
+  return { ...createClient(routes, call), onReply: replied.on };
 }

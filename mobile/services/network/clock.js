@@ -30,6 +30,8 @@ export function createClock({ lifecycle, storage }) {
     /** Milliseconds since the epoch. */
     now,
     onJump: jumped.on,
+    /** The server's time at a moment that a library stamped with the phone's own clock. */
+    fromPhoneTime: (time) => time + now() - Date.now(),
 
     /** The server said `serverTime` at most `ageMs` ago. An estimate that agrees with that is left alone. */
     sync(serverTime, ageMs = Infinity) {

@@ -6,6 +6,7 @@ import { SECOND } from '@sekka/core/rules/time.js';
 import { createStore } from 'zustand/vanilla';
 import { ignore } from '../../utils/ignore.js';
 import { backoffMs, createAlarm } from '../../utils/retry.js';
+import { startStopwatch } from '../../utils/stopwatch.js';
 
 const HANDSHAKE_MS = 15 * SECOND;
 const QUIET_MS = 25 * SECOND;
@@ -16,7 +17,8 @@ const STEADY_MS = 5 * SECOND;
 
 /** The socket, kept open while a captain is signed in. */
 export function createRealtime({ adapters, api, clock, connectivity, lifecycle, session }) {
-  const url = `${adapters.settings.apiUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/ws`;
+  const { apiUrl, appVersion } = adapters.settings;
+  const url = `${apiUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/ws?version=${appVersion}`;
   const store = createStore(() => ({ connected: false }));
   const frames = createEmitter();
   const catchUp = createEmitter();
@@ -24,13 +26,12 @@ export function createRealtime({ adapters, api, clock, connectivity, lifecycle, 
   let wanted = false;
   let socket = null;
   let token = null;
-  let openedAt = 0;
+  let sinceOpened = null;
   let failures = 0;
 
   const isConnected = () => store.getState().connected;
 
   function send(type, data) {
-    alarm.ringIfDue();
     if (isConnected()) socket.send(JSON.stringify({ type, data }));
     return isConnected();
   }
@@ -57,7 +58,7 @@ export function createRealtime({ adapters, api, clock, connectivity, lifecycle, 
   }
 
   function onOpen() {
-    openedAt = performance.now();
+    sinceOpened = startStopwatch();
     alarm.set(QUIET_MS, ping);
     connectivity.heardFromServer();
     store.setState({ connected: true });
@@ -73,7 +74,7 @@ export function createRealtime({ adapters, api, clock, connectivity, lifecycle, 
 
   async function onLost(event) {
     const wasOpen = isConnected();
-    if (wasOpen && performance.now() - openedAt > STEADY_MS) failures = 0;
+    if (wasOpen && sinceOpened() > STEADY_MS) failures = 0;
     hangUp();
     alarm.set(backoffMs(failures++, LONGEST_WAIT_MS), connect);
     if (wasOpen && event?.code !== SOCKET_SIGNED_OUT) return;
@@ -94,6 +95,7 @@ export function createRealtime({ adapters, api, clock, connectivity, lifecycle, 
   on('pong', ({ serverTime }) => clock.sync(Date.parse(serverTime)));
   connectivity.onOnline(checkLine);
   lifecycle.onResume(checkLine);
+  lifecycle.onWake(alarm.ringIfDue);
 
   return {
     store,
@@ -101,6 +103,7 @@ export function createRealtime({ adapters, api, clock, connectivity, lifecycle, 
     on,
     /** Frames may have been missed, so read the truth over REST. It fires on every connection, the first too. */
     onCatchUp: catchUp.on,
+    catchUp: catchUp.emit,
     /** Gives false, and keeps nothing, when the socket is down. */
     send,
 

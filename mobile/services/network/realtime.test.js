@@ -1,3 +1,4 @@
+import { lostReply } from '../../../test/doubles/memoryServer.js';
 import { anOrder } from '../../../test/doubles/records.js';
 import { elapse, startServices } from '../../../test/doubles/startServices.js';
 
@@ -62,6 +63,16 @@ describe('the socket', () => {
     expect(server.socket.sentOf('location').at(-1)).toEqual({ lat: 30, lng: 31 });
   });
 
+  test('counts the time that a locked phone slept, which its monotonic timer does not', async () => {
+    const { server, phone } = await startServices({ captain: { availability: 'online' } });
+    phone.setOnScreen(false);
+    server.socket.drop();
+    jest.setSystemTime(Date.now() + 10_000);
+    phone.moveTo({ lat: 30, lng: 31 });
+    await elapse();
+    expect(server.socket.isOpen()).toBe(true);
+  });
+
   test.each([
     ['a resync', '{"type":"resync","data":{}}', 1],
     ['a frame that breaks the contract', '{"type":"offer","data":{"id":7}}', 1],
@@ -112,6 +123,17 @@ describe('connectivity', () => {
     await elapse(30_000);
     expect(hasNetwork(services)).toBe(true);
     expect(cameOnline).toHaveBeenCalledTimes(1);
+  });
+
+  test('a listener whose one request keeps failing, while all others pass, is called ever more rarely', async () => {
+    const { services, server } = await startServices();
+    server.on('getWallet', () => Promise.reject(lostReply()));
+    const read = () => services.api.getWallet().catch(() => services.config.refresh());
+    services.connectivity.onOnline(read);
+    read();
+    await elapse(10_000);
+    expect(server.callsTo('getWallet').length).toBeGreaterThan(2);
+    expect(server.callsTo('getWallet').length).toBeLessThan(8);
   });
 
   test('makes no call in an idle hour', async () => {

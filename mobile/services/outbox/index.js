@@ -57,14 +57,18 @@ export function createOutbox({ adapters, api, clock, connectivity, i18n, lifecyc
 
   connectivity.onOnline(hurry);
   realtime.onCatchUp(hurry);
+  lifecycle.onWake(() => sender?.sendIfDue());
+  // The reply could not be read, so what it would have told has to be asked for.
+  confirmed.on(({ reply }) => reply === null && realtime.catchUp());
   lifecycle.onResume(sendNow);
 
   return {
     store,
     sendNow,
-    /** Sends what has fallen due, for a caller that still runs while the app's timers are paused. */
-    sendIfDue: () => sender?.sendIfDue(),
-    /** `({ entry, reply })`, just before the entry leaves. A repeat may get the reply that its first try did. */
+    /**
+     * `({ entry, reply })`, just before the entry leaves. A repeat may get the reply that its first try did.
+     * `reply` is null where it could not be read.
+     */
     onConfirmed: confirmed.on,
 
     /**

@@ -202,3 +202,31 @@ test('a storage that cannot be read at launch is not written over, and is read a
   await elapse(MINUTE);
   expect(sent()).toEqual(['at_store']);
 });
+
+test('an entry that this version cannot read is kept, and costs the others nothing', async () => {
+  const first = await start();
+  const key = `outbox:${first.server.state.captain.id}:0`;
+  first.setSignal(false);
+  const readable = await first.add('at_store');
+  const foreign = { ...readable, id: randomUUID(), route: 'aRouteOfAnotherVersion' };
+  first.phone.storage.set(key, JSON.stringify({ version: 1, entries: [foreign, readable] }));
+
+  const { outbox, phone, sent, setSignal } = await first.restart();
+  setSignal(true);
+  await elapse();
+  expect(sent()).toEqual(['at_store']);
+  expect(outbox.store.getState().hasUnreadable).toBe(true);
+  expect(JSON.parse(phone.storage.get(key)).entries).toMatchObject([{ id: foreign.id, route: foreign.route }]);
+});
+
+test('a 200 that cannot be read confirms the write, and the lane goes on', async () => {
+  const server = serverWithOrder();
+  const { http } = server;
+  server.http = async (request) => ({ ...(await http(request)), ...(/steps$/.test(request.url) && { data: '[7]' }) });
+  const { add, sent, states } = await start({ server });
+  await add('at_store');
+  await add('picked_up', withPhoto());
+  await elapse(MINUTE);
+  expect(sent()).toEqual(['at_store', 'picked_up']);
+  expect(states()).toEqual([]);
+});

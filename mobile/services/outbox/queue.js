@@ -1,14 +1,15 @@
+import pLimit from 'p-limit';
 import { ignore } from '../../utils/ignore.js';
 import { openSavedEntries } from './savedEntries.js';
 
 /** One captain's entries, oldest first. Changes are made one at a time, and `onChange` follows each. */
 export function createQueue({ storage, captainId, onChange }) {
+  const limit = pLimit(1);
   let saved = null;
-  let turn = Promise.resolve();
   let isOpen = true;
 
-  function inTurn(work) {
-    const result = turn.then(async () => {
+  const inTurn = (work) =>
+    limit(async () => {
       if (!isOpen) throw new Error('The captain has signed out');
       saved ??= await openSavedEntries(storage, captainId);
       try {
@@ -17,9 +18,6 @@ export function createQueue({ storage, captainId, onChange }) {
         onChange();
       }
     });
-    turn = result.catch(ignore);
-    return result;
-  }
 
   return {
     entries: () => (isOpen && saved ? saved.entries : []),
@@ -47,7 +45,7 @@ export function createQueue({ storage, captainId, onChange }) {
 
     close() {
       isOpen = false;
-      return turn;
+      return limit(ignore);
     },
   };
 }

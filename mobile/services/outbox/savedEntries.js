@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 const VERSION = 1;
 
-const Entry = z.object({
+const QueuedRequest = z.object({
   id: z.string(),
   lane: z.string(),
   route: z.enum(Object.keys(routes)),
@@ -13,9 +13,11 @@ const Entry = z.object({
   createdAt: z.string(),
   refusal: z.object({ code: z.string(), message: z.string() }).nullable(),
 });
-const Saved = z.object({ version: z.literal(VERSION), entries: z.array(Entry) });
+const Saved = z.object({ version: z.literal(VERSION), entries: z.array(z.unknown()) });
 
-function unpack(text) {
+const isReadable = (row) => QueuedRequest.safeParse(row).success;
+
+function rowsIn(text) {
   try {
     return Saved.parse(JSON.parse(text)).entries;
   } catch {
@@ -24,15 +26,23 @@ function unpack(text) {
 }
 
 /**
- * Reads one captain's entries. What is damaged, or was written by a newer app, is left as it is, and the queue moves
- * on to the next key. A storage that fails rejects instead, since what it holds may be fine.
+ * Reads one captain's queued requests, and judges each alone: one that this version cannot read stays in the storage,
+ * and the others are sent. A value that is damaged or has another format is left as it is, and the queue moves on to the
+ * next key. A storage that fails rejects instead, since what it holds may be fine.
  */
 export async function openSavedEntries(storage, captainId) {
   for (let slot = 0; ; slot += 1) {
     const key = `outbox:${captainId}:${slot}`;
     const text = await storage.getItem(key);
-    const entries = text === null ? [] : unpack(text);
-    const write = (next) => storage.setItem(key, JSON.stringify(Saved.parse({ version: VERSION, entries: next })));
-    if (entries) return { entries, write, hasUnreadable: slot > 0 };
+    const rows = text === null ? [] : rowsIn(text);
+    if (!rows) continue;
+
+    const unreadable = rows.filter((row) => !isReadable(row));
+    const pack = (entries) => ({ version: VERSION, entries: [...unreadable, ...QueuedRequest.array().parse(entries)] });
+    return {
+      entries: rows.filter(isReadable),
+      write: (entries) => storage.setItem(key, JSON.stringify(pack(entries))),
+      hasUnreadable: slot > 0 || unreadable.length > 0,
+    };
   }
 }

@@ -4,6 +4,9 @@ import { ignore } from '../../utils/ignore.js';
 import { backoffMs, createAlarm } from '../../utils/retry.js';
 import { changing, without } from './queue.js';
 
+/** Any 2xx confirms a write, also one whose body this version cannot read. */
+const nullIfAccepted = (error) => (error.wasAccepted ? null : Promise.reject(error));
+
 /** Sends one captain's queue. Each lane has one request in flight, for its oldest entry, and waits for no other lane. */
 export function createSender({ api, files, i18n, queue, onChange, onConfirmed }) {
   /** By the id of an entry that is at the head of its lane. */
@@ -25,7 +28,7 @@ export function createSender({ api, files, i18n, queue, onChange, onConfirmed })
     const { id, route, request, photo } = entry;
     const body = photo ? { ...request.body, [photo.field]: photo.fileKey ?? (await upload(entry)) } : request.body;
     if (!isQueued(entry)) return;
-    const reply = await api[route]({ ...request, body, idempotencyKey: id });
+    const reply = await api[route]({ ...request, body, idempotencyKey: id }).catch(nullIfAccepted);
     onConfirmed({ entry, reply });
     await queue.note(without([id]));
     if (photo) await files.remove(photo.name);
@@ -71,7 +74,10 @@ export function createSender({ api, files, i18n, queue, onChange, onConfirmed })
     drain,
     isSending: (id) => Boolean(attempts.get(id)?.isSending),
     sendNow: () => [...attempts.values()].forEach((tries) => endWait(tries)),
-    /** Cuts no two waits in a row short: a line that carries small calls but no photo must not eat the captain's data. */
+    /**
+     * Like `sendNow`, but a request whose last wait was cut short sits out this one. Otherwise a line that carries small
+     * calls but no photo would use up the captain's data.
+     */
     hurry: () => [...attempts.values()].forEach((tries) => tries.wasHurried || endWait(tries, { wasHurried: true })),
     sendIfDue: () => [...attempts.values()].forEach(({ alarm }) => alarm.ringIfDue()),
   };

@@ -9,7 +9,7 @@ const FRESH_MS = 10 * SECOND;
 const rounded = (degrees) => Math.round(degrees * 1e5) / 1e5;
 
 /** Shares the position, and keeps the screen awake, exactly while the captain is online, on a break or on a delivery. */
-export function createLocation({ adapters, availability, i18n, lifecycle, outbox, realtime }) {
+export function createLocation({ adapters, availability, i18n, lifecycle, realtime }) {
   const { gps, keepAwake, permissions } = adapters;
   const store = createStore(() => ({
     /** `{ lat, lng }`, and null while it is not shared. */
@@ -25,8 +25,7 @@ export function createLocation({ adapters, availability, i18n, lifecycle, outbox
     run.fixedAt = performance.now();
     realtime.send('location', position);
     store.setState({ position, problem: run.isRough ? 'approximate' : null });
-    // While the captain navigates in another app our timers are paused, but positions still arrive.
-    outbox.sendIfDue();
+    lifecycle.wake();
   }
 
   function onError(run, { code }) {
