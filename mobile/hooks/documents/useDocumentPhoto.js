@@ -38,13 +38,17 @@ export function useDocumentPhoto(kind) {
 
   useEffect(() => {
     if (!error?.retryable || upload.tries >= MOST_TRIES) return;
-    const tryAgain = () => mutate({ ...upload, tries: upload.tries + 1 });
+    function tryAgain() {
+      stopWaiting();
+      mutate({ ...upload, tries: upload.tries + 1 });
+    }
     const timer = setTimeout(() => connectivity.store.getState().online && tryAgain(), backoffMs(upload.tries + 1));
     const stopListening = connectivity.onOnline(tryAgain);
-    return () => {
+    function stopWaiting() {
       clearTimeout(timer);
       stopListening();
-    };
+    }
+    return stopWaiting;
   }, [connectivity, error, mutate, upload]);
 
   function cancel() {
