@@ -5,8 +5,12 @@ import { useServices } from '../context/ServicesContext.js';
 
 export const useSession = (select) => useStore(useServices().session.store, select);
 
-/** `useLive((live) => live.order)`; services/work/live.js has the parts. */
+/** `useLive((live) => live.offer)`; services/work/live.js has the parts. */
 export const useLive = (select) => useStore(useServices().live.store, select);
+
+/** Whether the captain has an order to finish, or one whose last steps the server has yet to hear of. */
+export const useHasOrder = () =>
+  useStore(useServices().delivery.store, ({ phase, isOpenOnServer }) => isOpenOnServer || phase === 'active');
 
 /** Never null on a signed-in screen. */
 export const useCaptain = () => useLive((live) => live.captain);

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ConnectionFrame } from '../components/shell/ConnectionFrame.js';
 import { useGate } from '../hooks/gate/useGate.js';
 import { useUpdateOffer } from '../hooks/gate/useUpdate.js';
-import { useLive, useSession } from '../hooks/useAppData.js';
+import { useHasOrder, useLive, useSession } from '../hooks/useAppData.js';
 import { MaintenanceScreen } from '../screens/gate/MaintenanceScreen.js';
 import { PermissionScreen } from '../screens/gate/PermissionScreen.js';
 import { SplashScreen } from '../screens/gate/SplashScreen.js';
@@ -18,7 +18,7 @@ export function Gate() {
   const { hasConfig, block, awaitsCode, error, retry } = useGate();
   const isSignedIn = useSession((session) => session.status === 'signedIn');
   const stage = useLive(({ captain }) => (isSignedIn ? captain && stageOf(captain) : 'signedOut'));
-  const hasOrder = useLive((live) => live.order !== null);
+  const hasOrder = useHasOrder();
   const [isFinishing, setIsFinishing] = useState(false);
   useUpdateOffer(Boolean(stage) && !block);
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext.js';
-import { useLive } from '../../hooks/useAppData.js';
+import { useHasOrder, useLive } from '../../hooks/useAppData.js';
 import { Button } from '../ui/index.js';
 import { BreakSheet } from './BreakSheet.js';
 import { Beacon, RestingDisc } from './Discs.js';
@@ -22,7 +22,7 @@ function useObstacle(hasNetwork) {
   const { location, realtime } = useServices();
   const isConnected = useStore(realtime.store, (state) => state.connected);
   const isUnseen = useStore(location.store, ({ problem }) => problem !== null && problem !== 'approximate');
-  const hasUnsentOrder = useLive((live) => live.order !== null);
+  const hasUnsentOrder = useHasOrder();
   if (!hasNetwork) return 'noNetwork';
   if (hasUnsentOrder) return 'uploading';
   if (isUnseen) return 'noPosition';

@@ -5,13 +5,13 @@ import { useServices } from '../../context/ServicesContext.js';
 /** Gives what signs out, after a question that says what would be left undone. */
 export function useSignOut() {
   const { t } = useTranslation('settings');
-  const { live, outbox, session } = useServices();
+  const { delivery, outbox, session } = useServices();
   const dialog = useDialog();
 
   function consequence() {
     const count = outbox.store.getState().entries.length;
     if (count > 0) return `${t('signOut.unsent', { count })} ${t('signOut.keptForLater')}`;
-    return t(live.store.getState().order ? 'signOut.withOrder' : 'signOut.text');
+    return t(delivery.store.getState().isOpenOnServer ? 'signOut.withOrder' : 'signOut.text');
   }
 
   return async () => {

@@ -33,5 +33,11 @@ export function useDeliveryNews() {
   });
 
   useEffect(() => delivery.store.subscribe((state, before) => onChange(state, before)), [delivery]);
-  useEffect(() => delivery.onCancelled((order) => onCancelled(order)), [delivery]);
+  useEffect(
+    () =>
+      delivery.store.subscribe(({ notices }, before) => {
+        if (notices.length > before.notices.length) onCancelled(notices.at(-1).order);
+      }),
+    [delivery],
+  );
 }

@@ -2,9 +2,9 @@ import { ReportInput, Ticket } from '@sekka/core/contract/support.js';
 import { useFormik } from 'formik';
 import { useEffect, useState } from 'react';
 import { useServices } from '../../context/ServicesContext.js';
+import { useDelivery } from '../delivery/useDelivery.js';
 import { useSave } from '../outbox/useSave.js';
 import { useApiQuery } from '../useApiQuery.js';
-import { useLive } from '../useAppData.js';
 import { usePhoto } from '../usePhoto.js';
 import { useValidate } from '../useValidate.js';
 
@@ -17,7 +17,8 @@ const findTransaction = (client, id) =>
 /** As much of the subject as the phone has. The server fills in the rest from the ids. */
 function useAbout({ orderId, transactionId }) {
   const { queries } = useServices();
-  const active = useLive(({ order }) => (order?.id === orderId ? order : null));
+  const { order } = useDelivery();
+  const active = order?.id === orderId ? order : null;
   const past = useApiQuery('getOrder', { params: { id: orderId } }, { enabled: Boolean(orderId) && !active });
   const [transaction] = useState(() => findTransaction(queries.client, transactionId));
   return Ticket.shape.about.parse({ order: active ?? past.data, transaction });

@@ -10,7 +10,11 @@ export function DeliveryScreen({ navigation }) {
   const { t } = useTranslation('delivery');
   const { delivery } = useServices();
   const state = useDelivery();
-  const leave = () => navigation.popToTop();
+
+  function leave() {
+    state.notices.forEach(delivery.acknowledge);
+    navigation.popToTop();
+  }
 
   useEffect(() => delivery.dismiss, [delivery]);
 

@@ -109,3 +109,23 @@ test("a late acceptance shows the server's message", async () => {
   await tap('Accept order');
   expect(screen.getByText('This offer is no longer available.')).toBeOnTheScreen();
 });
+
+test('a decline in a signal drop reaches the server, even after a restart, and the offer does not come back', async () => {
+  const { setSignal, answers, restart, server } = await offered();
+  await happen(() => setSignal(false));
+  await wait(1000);
+  await tap('Decline');
+  server.reachable = true;
+  await restart();
+  expect(answers()).toEqual(['declined']);
+  expect(screen.queryByText('New order')).toBeNull();
+});
+
+test('a decline that comes too late leaves nothing in the queue', async () => {
+  const { server, services, answers } = await offered();
+  server.on('answerOffer', () => Promise.reject(refusal('offer_expired')));
+  await wait(1000);
+  await tap('Decline');
+  expect(answers()).toEqual(['declined']);
+  expect(services.outbox.store.getState().entries).toEqual([]);
+});

@@ -25,7 +25,7 @@ describe('the socket', () => {
     await elapse(35_000);
 
     expect(server.socket.attempts).toBe(2);
-    expect(services.live.store.getState().order).toBeNull();
+    expect(services.delivery.store.getState().isOpenOnServer).toBe(false);
   });
 
   test('renews an expired token and comes back', async () => {

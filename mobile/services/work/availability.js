@@ -2,9 +2,10 @@ import { isOlder } from '@sekka/core/rules/gate.js';
 import { createStore } from 'zustand/vanilla';
 import { backoffMs, createAlarm } from '../../utils/retry.js';
 
-function availabilityOf({ captain, order, break: currentBreak }, { isLeaving, finishedOrder }) {
-  if (order && order.id !== finishedOrder?.id) return 'on_delivery';
-  if (order && finishedOrder.isLast) return 'offline';
+function availabilityOf({ captain, break: currentBreak }, { phase, isOpenOnServer, offlineAfterOrder }, isLeaving) {
+  if (phase === 'active') return 'on_delivery';
+  // The order is finished on this phone, and the server has yet to hear of it.
+  if (isOpenOnServer && offlineAfterOrder) return 'offline';
   if (isLeaving || captain?.status !== 'approved' || captain.availability === 'offline') return 'offline';
   if (captain.availability === 'on_delivery' && captain.offlineAfterOrder) return 'offline';
   return currentBreak ? 'on_break' : 'online';
@@ -14,16 +15,16 @@ function availabilityOf({ captain, order, break: currentBreak }, { isLeaving, fi
  * Going online needs the server's yes. Going offline does not: it holds on the phone at once, and is saved and sent
  * until the server has heard it.
  */
-export function createAvailability({ adapters, api, config, connectivity, live, storage }) {
-  const store = createStore(() => ({ availability: 'offline', isLeaving: false, finishedOrder: null }));
+export function createAvailability({ adapters, api, config, connectivity, delivery, live, storage }) {
+  const store = createStore(() => ({ availability: 'offline', isLeaving: false }));
   const retry = createAlarm();
   let failures = 0;
   let sending = null;
   let saved = null;
 
-  function update(changes) {
-    const state = { ...store.getState(), ...changes };
-    store.setState({ ...state, availability: saved ? availabilityOf(live.store.getState(), state) : 'offline' });
+  function update({ isLeaving } = store.getState()) {
+    const availability = availabilityOf(live.store.getState(), delivery.store.getState(), isLeaving);
+    store.setState({ isLeaving, availability: saved ? availability : 'offline' });
   }
 
   function setLeaving(isLeaving) {
@@ -69,6 +70,14 @@ export function createAvailability({ adapters, api, config, connectivity, live, 
     if (staysInDispatch && !sending && minVersion && isOlder(adapters.settings.appVersion, minVersion)) goOffline();
   }
 
+  /** The order may end before the server has heard that it was to be the last. */
+  function leaveAfterLastOrder({ isOpenOnServer, offlineAfterOrder }, before) {
+    const isWorking = live.store.getState().captain?.availability !== 'offline';
+    if (before.isOpenOnServer && !isOpenOnServer && offlineAfterOrder && isWorking) goOffline();
+  }
+
+  delivery.store.subscribe(leaveAfterLastOrder);
+  delivery.store.subscribe(() => update());
   live.store.subscribe(() => update());
   store.subscribe(leaveIfOutdated);
   config.store.subscribe(leaveIfOutdated);
@@ -77,12 +86,6 @@ export function createAvailability({ adapters, api, config, connectivity, live, 
   return {
     store,
     goOffline,
-
-    /**
-     * `{ id, isLast }` of an order that is finished on this phone alone, or null. It no longer keeps the captain from
-     * going offline, and `isLast` says that they have already chosen to.
-     */
-    setFinishedOrder: (finishedOrder) => update({ finishedOrder }),
 
     /** Rejects with the ApiError if the server says no or cannot be reached. */
     async goOnline() {

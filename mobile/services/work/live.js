@@ -1,27 +1,53 @@
-import { SignedIn } from '@sekka/core/contract/auth.js';
-import { State } from '@sekka/core/contract/me.js';
-import { Offer } from '@sekka/core/contract/offers.js';
+import { createEmitter } from '@sekka/core/client/emitter.js';
+import { SECOND } from '@sekka/core/rules/time.js';
 import { replaceEqualDeep } from '@tanstack/query-core';
 import { createStore } from 'zustand/vanilla';
 import { backoffMs, createAlarm } from '../../utils/retry.js';
-import { isNewer, newsIn, offerAfter } from './liveMerge.js';
+import { isNewer, stampOf } from '../network/stamps.js';
+
+/** An offer is stamped before it is committed, so a state read just after that stamp can still miss it. */
+const COMMIT_MARGIN_MS = 5 * SECOND;
+
+/** The offer to show once `state` has arrived. */
+function offerAfter(state, shown) {
+  if (!shown) return state.offer;
+  const age = Date.parse(state.at) - Date.parse(shown.sentAt);
+  const mayHaveMissedIt = !state.offer && state.captain.availability === 'online' && age < COMMIT_MARGIN_MS;
+  return age < 0 || mayHaveMissedIt ? shown : state.offer;
+}
+
+/** The routes that answer with the captain, and those that answer with the break. */
+export const CAPTAIN_ROUTES = [
+  'acceptTerms',
+  'getMe',
+  'requestDeletion',
+  'setAvailability',
+  'submitDocuments',
+  'updateMe',
+  'withdrawDeletion',
+];
+export const BREAK_ROUTES = ['endBreak', 'startBreak'];
+
+function partsIn(name, reply) {
+  if (CAPTAIN_ROUTES.includes(name)) return { captain: reply };
+  return BREAK_ROUTES.includes(name) ? { break: reply.endedAt ? null : reply } : {};
+}
 
 /**
- * The captain, the offer, the active order and the break. Frames keep them current, and so does every reply that is one
- * of these records, whoever asked for it. All but the offer are saved, for a cold start with no signal.
+ * The captain, the offer and the break. Frames keep them current, and so does every reply that is one of these records,
+ * whoever asked for it. The captain and the break are saved, for a cold start with no signal.
  */
 export function createLive({ api, clock, connectivity, realtime, storage }) {
   const store = createStore(() => ({
     captain: null,
     offer: null,
-    /** The active order, without the steps that still wait on this phone. */
-    order: null,
     break: null,
     /** Server time of the last whole state, in milliseconds. */
     updatedAt: null,
     /** Why the state could not be read, until it is. */
     error: null,
   }));
+  const stateRead = createEmitter();
   const endedOffers = new Set();
   const retry = createAlarm();
   let failures = 0;
@@ -29,53 +55,48 @@ export function createLive({ api, clock, connectivity, realtime, storage }) {
   let saved = null;
 
   /** A part that has not changed keeps its identity, so that nothing which shows it is redrawn. */
-  function hold(changes) {
-    const held = store.getState();
-    const next = replaceEqualDeep(held, { ...held, ...changes });
-    if (next === held) return;
-    saved?.write({ ...next, offer: null, error: null });
+  function update(changes) {
+    const before = store.getState();
+    const next = replaceEqualDeep(before, { ...before, ...changes });
+    if (next === before) return;
+    saved?.write({ captain: next.captain, break: next.break, updatedAt: next.updatedAt });
     store.setState(next, true);
   }
 
-  function newerParts(parts, at, askedAt = -Infinity) {
-    const stamp = { at, askedAt, heardAt: performance.now() };
+  function newerParts(parts, stamp) {
     const newer = Object.entries(parts).filter(([name]) => isNewer(stamp, stamps[name]));
     for (const [name] of newer) stamps[name] = stamp;
     return Object.fromEntries(newer);
   }
 
   function takeState(state, askedAt) {
-    const at = Date.parse(state.at);
+    const stamp = stampOf(Date.parse(state.at), askedAt);
     const offered = state.offer && !endedOffers.has(state.offer.id) ? state.offer : null;
     const offer = offerAfter({ ...state, offer: offered }, store.getState().offer);
-    const parts = { captain: state.captain, order: state.order, break: state.break, offer, updatedAt: at };
-    clock.sync(at);
-    hold({ ...newerParts(parts, at, askedAt), error: null });
+    const parts = { captain: state.captain, break: state.break, offer, updatedAt: stamp.at };
+    clock.sync(stamp.at);
+    update({ ...newerParts(parts, stamp), error: null });
+    stateRead.emit({ state, stamp });
   }
 
   function takeOffer(offer) {
     clock.sync(Date.parse(offer.sentAt));
-    if (!endedOffers.has(offer.id) && store.getState().order?.id !== offer.orderId) hold({ offer });
+    if (!endedOffers.has(offer.id)) update({ offer });
   }
 
-  function withoutOffer(id) {
+  function dropOffer(id) {
     endedOffers.add(id);
-    return store.getState().offer?.id === id ? { offer: null } : {};
+    if (store.getState().offer?.id === id) update({ offer: null });
   }
 
-  function takeReply({ route, data, serverTime, sentAt, isReplay }) {
-    if (route.response === State) return takeState(data, sentAt);
-    if (route.response === SignedIn) return store.setState({ captain: data.captain });
+  function takeReply({ name, data, serverTime, sentAt, isReplay }) {
+    if (name === 'getState') return takeState(data, sentAt);
+    if (name === 'verifyCode') return store.setState({ captain: data.captain });
     // A repeated write gets its first answer again, which may be long out of date.
     if (isReplay) return refresh();
-
-    const news = newsIn(route.response, data, store.getState());
-    const answered = route.response === Offer && withoutOffer(data.id);
-    hold({ ...newerParts(news, serverTime, sentAt), ...answered });
-
-    // These change the captain's availability too, which the socket would have told us.
-    const changesAvailability = answered || 'break' in news || news.order === null;
-    if (changesAvailability && !realtime.store.getState().connected) refresh();
+    const parts = partsIn(name, data);
+    update(newerParts(parts, stampOf(serverTime, sentAt)));
+    if ('break' in parts) refreshUnlessConnected();
   }
 
   async function refresh() {
@@ -91,19 +112,26 @@ export function createLive({ api, clock, connectivity, realtime, storage }) {
     }
   }
 
+  function refreshUnlessConnected() {
+    if (!realtime.store.getState().connected) refresh();
+  }
+
   api.onReply(takeReply);
   realtime.on('status', (state) => takeState(state));
   realtime.on('offer', takeOffer);
-  realtime.on('offer_expired', ({ id }) => hold(withoutOffer(id)));
   realtime.onCatchUp(refresh);
   connectivity.onOnline(() => store.getState().error && refresh());
 
   return {
     store,
+    /** `({ state, stamp })` for each whole state that arrives. The delivery takes its order from there. */
+    onState: stateRead.on,
     /** Reads the state again. It never rejects: a failure is in the store, and is retried. */
     refresh,
-    /** For an offer whose countdown has ended, or that the server says is gone. No late state brings it back. */
-    dropOffer: (id) => hold(withoutOffer(id)),
+    /** For after a write that changed the captain's availability, of which only the socket would tell us. */
+    refreshUnlessConnected,
+    /** For an offer that was answered or has ended. No late state brings it back. */
+    dropOffer,
 
     async open(captainId) {
       saved = storage.cache(`live:${captainId}`, 1);
@@ -119,7 +147,7 @@ export function createLive({ api, clock, connectivity, realtime, storage }) {
       retry.clear();
       endedOffers.clear();
       if (!signedOut) return;
-      store.setState(store.getInitialState());
+      store.setState(store.getInitialState(), true);
       await closing?.remove();
     },
   };

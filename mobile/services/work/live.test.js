@@ -1,11 +1,30 @@
+import { routes } from '@sekka/core/contract/app.js';
+import { Break } from '@sekka/core/contract/breaks.js';
+import { Captain } from '@sekka/core/contract/captain.js';
 import { REPLAYED_HEADER } from '@sekka/core/contract/general.js';
+import { Order } from '@sekka/core/contract/orders.js';
 import fc from 'fast-check';
 import { createMemoryServer } from '../../../test/doubles/memoryServer.js';
 import { anOffer, anOrder, inSeconds } from '../../../test/doubles/records.js';
 import { elapse, startServices } from '../../../test/doubles/startServices.js';
+import { ORDER_ROUTES } from '../delivery/orderStore.js';
+import { BREAK_ROUTES, CAPTAIN_ROUTES } from './live.js';
 
 const ONLINE = { captain: { availability: 'online' } };
-const heldBy = ({ live }) => live.store.getState();
+
+function stateOn({ delivery, live }) {
+  const { order, isOpenOnServer } = delivery.store.getState();
+  return { ...live.store.getState(), order: isOpenOnServer ? order : null };
+}
+
+test.each([
+  ['captain', Captain, CAPTAIN_ROUTES],
+  ['break', Break, BREAK_ROUTES],
+  ['order', Order, ORDER_ROUTES],
+])('every route that answers with the %s is listened to', (_, schema, listenedTo) => {
+  const answering = Object.keys(routes).filter((name) => routes[name].response === schema);
+  expect(listenedTo).toEqual(expect.arrayContaining(answering));
+});
 
 test('a cold start with no signal has the captain and the order', async () => {
   const order = anOrder({ status: 'picked_up' });
@@ -13,7 +32,7 @@ test('a cold start with no signal has the captain and the order', async () => {
   await services.stop();
   setSignal(false);
 
-  expect(heldBy((await startServices({ phone, server })).services)).toMatchObject({
+  expect(stateOn((await startServices({ phone, server })).services)).toMatchObject({
     order,
     captain: server.state.captain,
   });
@@ -26,7 +45,7 @@ test('whatever order states arrive in, the newest holds', async () => {
     for (const second of readAt) {
       server.socket.push('status', { ...server.state, order: anOrder({ callsCount: second }), at: inSeconds(second) });
     }
-    expect(heldBy(services).order.callsCount).toBe(Math.max(...readAt));
+    expect(stateOn(services).order.callsCount).toBe(Math.max(...readAt));
   });
   await fc.assert(newestHolds, { seed: 7, numRuns: 25 });
 });
@@ -37,7 +56,7 @@ test('a state that is asked for later holds even if the clock of the server has 
   server.aheadMs = -60_000;
   server.state.order = null;
   await services.live.refresh();
-  expect(heldBy(services).order).toBeNull();
+  expect(stateOn(services).order).toBeNull();
 });
 
 test('a slow reply does not undo what a frame has said since', async () => {
@@ -48,7 +67,7 @@ test('a slow reply does not undo what a frame has said since', async () => {
     return { ...order, status: 'at_store' };
   });
   await services.api.takeStep({ params: order, body: { status: 'at_store' } });
-  expect(heldBy(services).order).toBeNull();
+  expect(stateOn(services).order).toBeNull();
 });
 
 test('the remembered answer to a repeated step does not bring back an order that has ended', async () => {
@@ -61,7 +80,7 @@ test('the remembered answer to a repeated step does not bring back an order that
   }
   const { services } = await startServices({ server: { ...server, http } });
   await services.api.takeStep({ params: order, body: { status: 'at_store' }, idempotencyKey: 'again' });
-  expect(heldBy(services).order).toBeNull();
+  expect(stateOn(services).order).toBeNull();
 });
 
 test.each([
@@ -72,7 +91,7 @@ test.each([
   const offer = anOffer({ sentAt: inSeconds(2) });
   server.socket.push('offer', offer);
   server.socket.push('status', { ...server.state, at: inSeconds(readAt) });
-  expect(heldBy(services).offer.id).toBe(offer.id);
+  expect(stateOn(services).offer.id).toBe(offer.id);
 });
 
 test('an offer that was withdrawn while the socket was down goes on reconnecting', async () => {
@@ -82,7 +101,7 @@ test('an offer that was withdrawn while the socket was down goes on reconnecting
   await elapse(10_000);
   setSignal(true);
   await elapse();
-  expect(heldBy(services).offer).toBeNull();
+  expect(stateOn(services).offer).toBeNull();
 });
 
 test('no late state brings back an offer that has ended', async () => {
@@ -90,7 +109,7 @@ test('no late state brings back an offer that has ended', async () => {
   const { services, server } = await startServices({ ...ONLINE, state: { offer } });
   server.socket.push('offer_expired', { id: offer.id, missed: true });
   server.change({ offer });
-  expect(heldBy(services).offer).toBeNull();
+  expect(stateOn(services).offer).toBeNull();
 });
 
 test('the reply to an acceptance turns the offer into the order, with no frame', async () => {
@@ -98,8 +117,8 @@ test('the reply to an acceptance turns the offer into the order, with no frame',
   const order = { ...offer.order, status: 'accepted' };
   const handlers = { answerOffer: { ...offer, response: 'accepted', order } };
   const { services } = await startServices({ ...ONLINE, state: { offer }, handlers });
-  await services.api.answerOffer({ params: offer, body: { response: 'accepted' } });
-  expect(heldBy(services)).toMatchObject({ offer: null, order });
+  await services.offers.accept();
+  expect(stateOn(services)).toMatchObject({ offer: null, order });
 });
 
 test('a saved state of another format, or one that is damaged, is read afresh', async () => {
@@ -107,6 +126,6 @@ test('a saved state of another format, or one that is damaged, is read afresh', 
   await services.stop();
   for (const saved of ['{"version":99,"value":{"captain":7}}', '{"vers']) {
     phone.storage.set(`live:${server.state.captain.id}`, saved);
-    expect(heldBy((await startServices({ phone, server })).services).captain).toEqual(server.state.captain);
+    expect(stateOn((await startServices({ phone, server })).services).captain).toEqual(server.state.captain);
   }
 });
