@@ -59,6 +59,8 @@ export const test = base.extend({
   /** `open({ as: captain, ...options })`: each call is another phone. */
   open: ({ previewBuild: _built, windows, server, language, theme }, provide) =>
     provide(async ({ as, ...options } = {}) => {
+      // The app takes its language from the account.
+      await as?.api.updateMe({ body: { language: options.language ?? language } });
       const signIn = as && (await handOver(as, server.services));
       const app = await openApp(windows, server.url, { language, theme, as: signIn, ...options });
       windows.apps.push(app);

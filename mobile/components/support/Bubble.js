@@ -23,11 +23,12 @@ function Refused({ entry }) {
   );
 }
 
-function Progress({ entry, time }) {
+function Progress({ entry, isBehindReport, time }) {
   const { t } = useTranslation('support');
   const hasNetwork = useHasNetwork();
   if (entry?.refusal) return <Refused entry={entry} />;
-  const whileQueued = hasNetwork ? 'chat.sending' : 'chat.waiting';
+  const withNetwork = isBehindReport ? 'chat.behindReport' : 'chat.sending';
+  const whileQueued = hasNetwork ? withNetwork : 'chat.waiting';
   return (
     <Row gap="xs">
       <Hint variant="caption">{entry ? t(whileQueued) : t('chat.sent', { time })}</Hint>
@@ -36,7 +37,7 @@ function Progress({ entry, time }) {
   );
 }
 
-export function Bubble({ row: { sender, agentName, body, entry, createdAt } }) {
+export function Bubble({ row: { sender, agentName, body, entry, isBehindReport, createdAt } }) {
   const styles = useStyles();
   const time = useFormat().time(createdAt);
   const isMine = sender === 'captain';
@@ -48,7 +49,7 @@ export function Bubble({ row: { sender, agentName, body, entry, createdAt } }) {
         </Text>
       </View>
       {isMine ? (
-        <Progress entry={entry} time={time} />
+        <Progress entry={entry} isBehindReport={isBehindReport} time={time} />
       ) : (
         <Row wrap gap="sm">
           <Hint variant="tag">{agentName}</Hint>

@@ -2,21 +2,36 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
 import { Column, Hint, Icon, Inset, Row, Text, ValueRow } from '../ui/index.js';
 
-/** What a ticket is about: an order, a wallet row, or cash that differed. */
-export function Subject({ about: { order, transaction, cash } }) {
+const NamedRecord = ({ icon, title, detail }) => (
+  <Row>
+    <Icon name={icon} size={20} color="quiet" />
+    <Column grow gap="xxs">
+      <Text variant="label">{title}</Text>
+      <Hint variant="caption">{detail}</Hint>
+    </Column>
+  </Row>
+);
+
+/** What a ticket is about: an order, a shift, a wallet row, or cash that differed. */
+export function Subject({ about: { order, shift, transaction, cash } }) {
   const { t } = useTranslation('support');
   const format = useFormat();
-  if (!order && !transaction) return null;
+  if (!order && !shift && !transaction) return null;
   return (
     <Inset>
       {order && (
-        <Row>
-          <Icon name="receipt" size={20} color="quiet" />
-          <Column grow gap="xxs">
-            <Text variant="label">{order.storeName}</Text>
-            <Hint variant="caption">{t('ticket.order', { number: format.ltr(order.externalId) })}</Hint>
-          </Column>
-        </Row>
+        <NamedRecord
+          icon="receipt"
+          title={order.storeName}
+          detail={t('ticket.order', { number: format.ltr(order.externalId) })}
+        />
+      )}
+      {shift && (
+        <NamedRecord
+          icon="calendar"
+          title={t('ticket.shift', { day: format.day(shift.start) })}
+          detail={format.timeRange(shift.start, shift.end)}
+        />
       )}
       {transaction && (
         <ValueRow

@@ -2,26 +2,35 @@ import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext.js';
 import { useKeepProgress } from '../../hooks/training/useCourse.js';
 import { useOnLeave } from '../../hooks/useOnLeave.js';
 import { Card, EmptyState } from '../ui/index.js';
 
 const SAVE_EVERY_SECONDS = 5;
-// The header, the footer, and a glimpse of what is under the video.
-const ROOM_AROUND = 230;
+// The page's padding above the video, and as much again under it.
+const ROOM_AROUND = 32;
 
-/** Plays a lesson from where it was left, and keeps the place. Trying again starts a new player. */
-export function LessonVideo({ lesson }) {
+/**
+ * Plays a lesson from where it was left, and keeps the place. Trying again starts a new player. The captions are at the
+ * foot of the picture, so all of it must fit in `visibleHeight`, the room between the header and the footer.
+ */
+export function LessonVideo({ lesson, visibleHeight }) {
   const [attempt, setAttempt] = useState(0);
-  return <Player key={`${lesson.video.uri}:${attempt}`} lesson={lesson} onRetry={() => setAttempt(attempt + 1)} />;
+  return (
+    <Player
+      key={`${lesson.video.uri}:${attempt}`}
+      lesson={lesson}
+      height={Math.max(0, visibleHeight - ROOM_AROUND)}
+      onRetry={() => setAttempt(attempt + 1)}
+    />
+  );
 }
 
-function Player({ lesson: { id, video, positionSeconds, watched }, onRetry }) {
+function Player({ lesson: { id, video, positionSeconds, watched }, height, onRetry }) {
   const { t } = useTranslation('training');
   const styles = useStyles();
-  const { height } = useWindowDimensions();
   const keep = useKeepProgress(id);
   const hasStarted = useRef(false);
   const player = useVideoPlayer({ uri: video.uri, useCaching: true }, (created) => {
@@ -58,7 +67,7 @@ function Player({ lesson: { id, video, positionSeconds, watched }, onRetry }) {
     );
   }
   return (
-    <View style={[styles.frame, { height: height - ROOM_AROUND }]}>
+    <View style={[styles.frame, { height }]}>
       <VideoView player={player} playsInline contentFit="contain" surfaceType="textureView" style={styles.video} />
     </View>
   );

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { useCaptain } from '../../hooks/useAppData.js';
 import { EmptyState, MenuCard, MenuRow, Text } from '../ui/index.js';
 
 /** The score, and the lessons that the missed questions came from. */
 export function QuizResult({ result: { passed, correct, total, rewatch }, course, onOpenLesson }) {
   const { t } = useTranslation('training');
+  const isSuspended = useCaptain().status === 'suspended';
   const missedIn = ({ id }) => rewatch.find(({ lessonId }) => lessonId === id)?.missed;
   const look = passed
-    ? { drawing: 'success', title: t('passed.title'), text: t('passed.text') }
+    ? { drawing: 'success', title: t('passed.title'), text: t(isSuspended ? 'passed.whileSuspended' : 'passed.text') }
     : {
         icon: 'school',
         tone: 'warning',

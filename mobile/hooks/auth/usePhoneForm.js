@@ -6,7 +6,12 @@ import { useServices } from '../../context/ServicesContext.js';
 import { useValidate } from '../useValidate.js';
 
 const Body = routes.requestCode.body;
-const FIELD_OF_ERROR = { invalid_phone: 'phone', too_many_codes: 'phone', invalid_invite_code: 'inviteCode' };
+const FIELD_OF_ERROR = {
+  invalid_phone: 'phone',
+  resend_too_soon: 'phone',
+  too_many_codes: 'phone',
+  invalid_invite_code: 'inviteCode',
+};
 
 export function usePhoneForm(onSent) {
   const { signIn } = useServices();

@@ -18,7 +18,7 @@ export function useVerify({ onResent }) {
   // A code that the server never judged stays, to be sent again with one tap.
   const verify = useMutation({ mutationFn: signIn.verify, onError: (error) => error.offline || setCode('') });
   const resend = useMutation({
-    mutationFn: () => signIn.requestCode({ phone: sent.phone, inviteCode: sent.inviteCode }),
+    mutationFn: signIn.resendCode,
     onMutate() {
       verify.reset();
       setCode('');

@@ -1,10 +1,13 @@
-import { CHAT } from '../../services/messages/chat.js';
+import { isInThread, isQueuedMessage } from '../../services/messages/chat.js';
 
 /** What still waits in the outbox, in the shape that it will have in the thread. */
-function queuedRow(entry) {
+function queuedRow(entry, at, queued) {
   const { id, lane, request, meta, createdAt } = entry;
-  const content = lane === CHAT ? { kind: 'text', body: request.body.body } : { kind: 'opened', ticket: meta.ticket };
-  return { ...content, clientId: id, sender: 'captain', createdAt, entry };
+  const content = isQueuedMessage(entry)
+    ? { kind: 'text', body: request.body.body }
+    : { kind: 'opened', ticket: meta.ticket };
+  const isBehindReport = queued.slice(0, at).some((earlier) => earlier.lane === lane && earlier.meta.ticket);
+  return { ...content, clientId: id, sender: 'captain', createdAt, entry, isBehindReport };
 }
 
 /**
@@ -13,7 +16,7 @@ function queuedRow(entry) {
  */
 export function threadRows(messages, entries, dayOf) {
   const arrived = new Set(messages.map(({ clientId }) => clientId));
-  const queued = entries.filter(({ id, lane, meta }) => (lane === CHAT || meta.ticket) && !arrived.has(id));
+  const queued = entries.filter((entry) => isInThread(entry) && !arrived.has(entry.id));
   // A card may have been read long ago, but its ticket's newest message always tells where the ticket stands.
   const lastKinds = new Map(messages.map(({ ticketId, kind }) => [ticketId, kind]).reverse());
 

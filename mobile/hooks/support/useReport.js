@@ -15,27 +15,30 @@ const findTransaction = (client, id) =>
     .find((transaction) => transaction.id === id);
 
 /** As much of the subject as the phone has. The server fills in the rest from the ids. */
-function useAbout({ orderId, transactionId }) {
+function useAbout({ orderId, transactionId, bookingId }) {
   const { queries } = useServices();
   const { order } = useDelivery();
   const active = order?.id === orderId ? order : null;
   const past = useApiQuery('getOrder', { params: { id: orderId } }, { enabled: Boolean(orderId) && !active });
+  const booking = useApiQuery('getBooking', { params: { id: bookingId } }, { enabled: Boolean(bookingId) });
   const [transaction] = useState(() => findTransaction(queries.client, transactionId));
-  return Ticket.shape.about.parse({ order: active ?? past.data, transaction });
+  return Ticket.shape.about.parse({ order: active ?? past.data, shift: booking.data?.shift, transaction });
 }
 
-/** The form of a report. Each `subject`, `{ question, orderId, transactionId, note }`, keeps its own draft and photo. */
+/** The form of a report. Each `subject`, `{ question, orderId, transactionId, bookingId }`, keeps its own draft and photo. */
 export function useReport(subject, onSaved) {
-  const { question, orderId, transactionId, note = '' } = subject;
+  const { question, orderId, transactionId, bookingId } = subject;
   const { drafts, tickets } = useServices();
-  const name = [question ? 'question' : 'report', orderId, transactionId].join(':');
+  const name = [question ? 'question' : 'report', orderId, transactionId ?? bookingId].join(':');
   const photo = usePhoto(name);
   const about = useAbout(subject);
   const save = useSave();
-  const [initialValues] = useState(() => drafts.get(name)?.values ?? { category: question ? 'question' : '', note });
+  const [initialValues] = useState(
+    () => drafts.get(name)?.values ?? { category: question ? 'question' : '', note: '' },
+  );
 
   async function onSubmit(values) {
-    const report = ReportInput.parse({ ...values, orderId, transactionId });
+    const report = ReportInput.parse({ ...values, orderId, transactionId, bookingId });
     if (!(await save(tickets.report(report, { about, photoUri: photo.draft?.uri })))) return;
     await Promise.all([drafts.set(name), photo.discard()]);
     onSaved();

@@ -28,6 +28,7 @@ export const support = {
   ticket: {
     meta: 'بلاغ {{number}}، الساعة {{time}}',
     order: 'طلب {{number}}',
+    shift: 'شيفت {{day}}',
     expected: 'المفروض',
     confirmed: 'اللي انت أكّدته',
     photo: 'معاه صورة',
@@ -41,6 +42,7 @@ export const support = {
     field: 'اكتب رسالتك',
     sending: 'بتتبعت…',
     waiting: 'مستنية الشبكة',
+    behindReport: 'هتتبعت بعد البلاغ',
     sent: 'اتبعتت {{time}}',
     failed: 'متبعتتش. {{reason}}',
     remove: 'امسحها',

@@ -20,7 +20,12 @@ export const training = {
     finish: 'شوف النتيجة',
   },
   outOf: '{{number}} من {{total}}',
-  passed: { title: 'مبروك، نجحت', text: 'انت كده جاهز للطلبات.', action: 'روح للرئيسية' },
+  passed: {
+    title: 'مبروك، نجحت',
+    text: 'انت كده جاهز للطلبات.',
+    whileSuspended: 'نجاحك اتسجّل. هتقدر تاخد طلبات لما إيقاف حسابك يتشال.',
+    action: 'روح للرئيسية',
+  },
   notYet: {
     title: 'معلش، المرة الجاية',
     text: 'محتاج {{needed}} من {{total}}. راجع الدروس اللي تحت وجرّب تاني.',

@@ -7,6 +7,8 @@ export const emergency = {
   carries: {
     order: 'An alert tells our operations team who you are, where you are and which order you have.',
     position: 'An alert tells our operations team who you are and where you are.',
+    unsurePosition:
+      'An alert tells our operations team who you are. Your phone cannot say exactly where you are now, so tell them when they call.',
     noPosition:
       'An alert gives our operations team your name and number. You are offline, so they will not see where you are.',
   },

@@ -28,6 +28,7 @@ export const support = {
   ticket: {
     meta: 'Ticket {{number}} · {{time}}',
     order: 'Order {{number}}',
+    shift: 'Shift on {{day}}',
     expected: 'Expected',
     confirmed: 'You confirmed',
     photo: 'Photo attached',
@@ -41,6 +42,7 @@ export const support = {
     field: 'Write a message',
     sending: 'Sending…',
     waiting: 'Waiting for a signal',
+    behindReport: 'Goes after your report',
     sent: 'Sent {{time}}',
     failed: 'Not sent. {{reason}}',
     remove: 'Remove',

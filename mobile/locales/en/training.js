@@ -20,7 +20,12 @@ export const training = {
     finish: 'See my result',
   },
   outOf: '{{number}} of {{total}}',
-  passed: { title: 'You passed', text: 'You are ready for orders.', action: 'Go to Home' },
+  passed: {
+    title: 'You passed',
+    text: 'You are ready for orders.',
+    whileSuspended: 'Your pass is saved. You can take orders once your suspension ends.',
+    action: 'Go to Home',
+  },
   notYet: {
     title: 'Not this time',
     text: 'You need {{needed}} of {{total}}. Look at the lessons below, then have another go.',

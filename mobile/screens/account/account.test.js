@@ -19,13 +19,14 @@ test('the theme and the language hold at once and reach the account', async () =
   expect(server.state.captain).toMatchObject({ language: 'ar', theme: 'dark' });
 });
 
-test("the account takes the phone's language when only the sign-in was saved", async () => {
-  const server = createMemoryServer({ captain: { language: 'ar' } });
+test("another phone takes the account's language and theme, and changes neither", async () => {
+  const server = createMemoryServer({ captain: { language: 'ar', theme: 'dark' } });
   const slowly = () => new Promise((resolve) => setTimeout(resolve, 500));
   server.on('getState', () => slowly().then(() => ({ ...server.state, at: new Date() })));
-  await renderApp({ server });
+  const { services } = await renderApp({ server });
   await wait(2000);
-  expect(server.state.captain.language).toBe('en');
+  expect(services.preferences.store.getState()).toEqual({ language: 'ar', theme: 'dark' });
+  expect(server.callsTo('updateMe')).toEqual([]);
 });
 
 test('signing out warns of what has not been sent', async () => {

@@ -6,6 +6,8 @@ import { Banner, Button, FieldError, FormField, Screen } from '../../components/
 import { usePhoneForm } from '../../hooks/auth/usePhoneForm.js';
 import { useSession } from '../../hooks/useAppData.js';
 
+const ENDING_TONES = { account_deleted: 'success', account_moved: 'info' };
+
 export function PhoneScreen({ navigation }) {
   const { t, i18n } = useTranslation('auth');
   const endedBecause = useSession((session) => session.endedBecause);
@@ -22,7 +24,9 @@ export function PhoneScreen({ navigation }) {
   return (
     <Screen form footer={footer}>
       <Welcome />
-      {endedBecause && <Banner tone="warning" text={errorMessage(endedBecause, i18n.language)} />}
+      {endedBecause && (
+        <Banner tone={ENDING_TONES[endedBecause] ?? 'warning'} text={errorMessage(endedBecause, i18n.language)} />
+      )}
       <FormikProvider value={form}>
         <FormField
           ltr

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePhone } from '../../../test/doubles/fakePhone.js';
-import { refusal } from '../../../test/doubles/memoryServer.js';
+import { lostReply, refusal } from '../../../test/doubles/memoryServer.js';
 import { happen, renderApp, tap, type, wait } from '../../../test/doubles/renderApp.js';
 
 const expectHome = () => expect(screen.getByRole('button', { name: 'Go online' })).toBeOnTheScreen();
@@ -18,7 +18,7 @@ test('a number and a code typed in Arabic-Indic digits sign in', async () => {
   await tap('Send code');
   await type('Verification code', '٤٨٢٩١٣');
 
-  expect(server.callsTo('verifyCode')[0].body).toEqual({ phone: '+201012345678', code: '482913' });
+  expect(server.callsTo('verifyCode')[0].body).toEqual({ phone: '+201012345678', code: '482913', inviteCode: '' });
   expect(services.live.store.getState().captain.phone).toBe('+201012345678');
   expectHome();
 });
@@ -89,11 +89,36 @@ test('a code typed with no signal stays, and is sent with one tap', async () => 
   expectHome();
 });
 
-test('asking again within the minute leads to the code that is already on its way', async () => {
-  await askForCode({
-    handlers: { requestCode: () => Promise.reject(refusal('resend_too_soon', { retryAfterSeconds: 35 })) },
-  });
-  expect(screen.getByRole('button', { name: 'Send a new code in 0:35' })).toBeOnTheScreen();
+const tooSoon = () => Promise.reject(refusal('resend_too_soon', { retryAfterSeconds: 35 }));
+
+test.each([
+  ['added', '', 'KRM482'],
+  ['removed', 'KRM482', ''],
+])('an invite code %s within the minute goes with the code that is on its way', async (_, before, after) => {
+  const { server } = await renderApp({ signedIn: false });
+  await type('Mobile number', '010 1234 5678');
+  await type('Invite code (optional)', before);
+  await tap('Send code');
+  server.on('requestCode', tooSoon);
+  await tap('Change');
+  await wait(1000);
+  await type('Invite code (optional)', after);
+  await tap('Send code');
+  await type('Verification code', '482913');
+  expect(server.callsTo('verifyCode')[0].body.inviteCode).toBe(after);
+});
+
+test('when no SMS was sent and this phone awaits none, it says so and asks for no code', async () => {
+  await askForCode({ handlers: { requestCode: tooSoon } });
+  expect(screen.getByText(/we sent no new one/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Verification code')).toBeNull();
+});
+
+test('asking again after a lost reply repeats its key, so it gets the code that was sent', async () => {
+  const { server } = await askForCode({ handlers: { requestCode: () => Promise.reject(lostReply()) } });
+  await tap('Send code');
+  const [first, second] = server.callsTo('requestCode').map(({ headers }) => headers['Idempotency-Key']);
+  expect([second, typeof second]).toEqual([first, 'string']);
 });
 
 test('a secure store that throws leads to the Phone screen, and signing in still works', async () => {
@@ -119,14 +144,18 @@ test('the chosen language outlasts a restart, and reaches the account', async ()
   expect(app.server.state.captain.language).toBe('ar');
 });
 
-test('a sign-in on another phone ends this one, says why, and leaves nothing of the captain behind', async () => {
+test.each([
+  ['signed_in_elsewhere', /opened on another phone/],
+  ['account_deleted', /Your account has been deleted/],
+  ['account_moved', /moved your account to your new number/],
+])('a sign-in that ends as %s says why, and leaves nothing of the captain behind', async (reason, words) => {
   const { server, phone } = await renderApp({ captain: { availability: 'online' } });
   server.expireToken();
-  server.on('refreshTokens', () => Promise.reject(refusal('signed_in_elsewhere')));
-  await happen(() => server.socket.drop(4001, 'signed_in_elsewhere'));
+  server.on('refreshTokens', () => Promise.reject(refusal(reason)));
+  await happen(() => server.socket.drop(4001, reason));
   await wait(2000);
 
-  expect(screen.getByText(/opened on another phone/)).toBeOnTheScreen();
+  expect(screen.getByText(words)).toBeOnTheScreen();
   expect(phone.gps).toBeNull();
   expect(phone.secrets.size).toBe(0);
   expect([...phone.storage.values()].join()).not.toMatch(/Karim|Maadi/);

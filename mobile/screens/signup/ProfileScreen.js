@@ -10,7 +10,7 @@ import { useWayBack } from '../../hooks/useWayBack.js';
 export function ProfileScreen({ navigation, route }) {
   const { t } = useTranslation('signup');
   const goBack = useWayBack();
-  const { form, isSaving, failure } = useProfileForm({ pickedAreaId: route.params?.areaId, onSaved: goBack });
+  const { form, isSaving, failure } = useProfileForm({ pickedAreaId: route.params?.areaId, goBack });
   const pickArea = () => navigation.navigate('AreaPicker', { forProfile: true, areaId: form.values.areaId });
 
   const header = goBack ? <Header title={t('profile.edit')} onBack={goBack} /> : <StepHeader step="profile" />;

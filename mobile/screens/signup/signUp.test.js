@@ -95,3 +95,20 @@ test('the area picker searches both languages, greys what is closed, and explain
   await wait(500);
   expect(screen.getByText('Your area is now Helwan.')).toBeOnTheScreen();
 });
+
+test('leaving an edit of the profile asks first, and what was given up does not come back', async () => {
+  const { server } = await renderApp({ captain: { status: 'rejected' }, handlers: PLACES });
+  await tap(/Edit your details/);
+  await type('Full name', 'Somebody Else');
+  await tap('Back');
+  await tap('Leave');
+  await wait(1000);
+
+  await tap(/Edit your details/);
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Karim Adel');
+  await type('Full name', 'Karim  Adel Aly');
+  await tap('Save');
+  await wait(1000);
+  expect(server.state.captain.name).toBe('Karim Adel Aly');
+  expect(screen.queryByLabelText('Full name')).toBeNull();
+});

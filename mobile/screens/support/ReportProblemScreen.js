@@ -11,7 +11,7 @@ import { useHasNetwork } from '../../hooks/useAppData.js';
 
 const NO_SUBJECT = {};
 
-/** Takes `{ orderId }`, or `{ question: true }` with an `orderId`, a `transactionId` or the opening of a `note`. */
+/** Takes `{ orderId }`, or `{ question: true }` with an `orderId`, a `transactionId` or a `bookingId`. */
 export function ReportProblemScreen({ navigation, route: { params: subject = NO_SUBJECT } }) {
   const { t } = useTranslation('support');
   const hasNetwork = useHasNetwork();

@@ -111,3 +111,26 @@ test("a ticket's card follows it as it is resolved and opened again", async () =
   await agentSends({ ticketId: ticket.id, body: 'One more thing' });
   expect(screen.getByText('With support')).toBeOnTheScreen();
 });
+
+test('messages written after a report with a photo wait for it, and name it as their ticket', async () => {
+  const { server, services, setSignal } = await openChat();
+  await happen(() => setSignal(false));
+  const report = { category: 'store_closed', note: '' };
+  await happen(() => services.tickets.report(report, { about: {}, photoUri: 'file:///shut.jpg' }));
+  await write('One');
+  await write('Two');
+
+  server.on('uploadPhoto', () => new Promise((resolve) => setTimeout(resolve, 20_000, { fileKey: 'shut.jpg' })));
+  server.on('createReport', aTicket(report));
+  await happen(() => setSignal(true));
+  await wait(10_000);
+  expect(screen.getAllByText('Goes after your report')).toHaveLength(2);
+  expect([...server.callsTo('sendChatMessage'), ...server.socket.sentOf('chat_send')]).toEqual([]);
+
+  await wait(20_000);
+  const { clientId } = server.callsTo('createReport')[0].body;
+  expect(server.callsTo('sendChatMessage').map(({ body }) => [body.body, body.ticketClientId])).toEqual([
+    ['One', clientId],
+    ['Two', clientId],
+  ]);
+});

@@ -1,4 +1,5 @@
 import { linesOf } from '@sekka/core/format/prose.js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LessonVideo } from '../../components/training/LessonVideo.js';
 import {
@@ -16,10 +17,11 @@ import {
 } from '../../components/ui/index.js';
 import { useCourse, useKeepProgress } from '../../hooks/training/useCourse.js';
 
-export function LessonScreen({ navigation, route: { params } }) {
+export function LessonScreen({ navigation, route: { key, params } }) {
   const { t } = useTranslation('training');
   const query = useCourse();
   const keep = useKeepProgress(params.id);
+  const [visibleHeight, setVisibleHeight] = useState(0);
   const lesson = query.data?.lessons.find(({ id }) => id === params.id);
 
   if (!lesson) {
@@ -34,7 +36,7 @@ export function LessonScreen({ navigation, route: { params } }) {
   function goOn() {
     if (!lesson.video) keep({ positionSeconds: 0, watched: true });
     if (next) navigation.replace('Lesson', { id: next.id });
-    else navigation.popTo('Quiz');
+    else navigation.popTo('Quiz', { attempt: key });
   }
 
   const header = (
@@ -45,9 +47,11 @@ export function LessonScreen({ navigation, route: { params } }) {
     <Button variant={isRead ? 'accent' : 'quiet'} label={t(next ? 'nextLesson' : 'quiz.start')} onPress={goOn} />
   );
 
+  const onLayout = ({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height);
+
   return (
-    <Screen header={header} footer={footer}>
-      {lesson.video && <LessonVideo lesson={lesson} />}
+    <Screen key={lesson.id} header={header} footer={footer} scrollProps={{ onLayout }}>
+      {lesson.video && <LessonVideo lesson={lesson} visibleHeight={visibleHeight} />}
       <SectionTitle title={t('points')} />
       <Card>
         {linesOf(lesson.text).map((point, place) => (

@@ -15,13 +15,15 @@ import { useOpenLink } from '../../context/LinkContext.js';
 import { useCourse } from '../../hooks/training/useCourse.js';
 import { useQuiz } from '../../hooks/training/useQuiz.js';
 
-export function QuizScreen({ navigation }) {
+/** A new `attempt` puts away the result of the last one. */
+export function QuizScreen({ navigation, route }) {
   const { t } = useTranslation('training');
   const query = useCourse();
   const heading = { title: t('quiz.title'), onBack: navigation.goBack };
   const openLesson = ({ id }) => navigation.navigate('Lesson', { id });
 
-  if (query.data) return <Quiz course={query.data} heading={heading} onOpenLesson={openLesson} />;
+  if (query.data)
+    return <Quiz key={route.params?.attempt} course={query.data} heading={heading} onOpenLesson={openLesson} />;
   return (
     <Screen header={<Header {...heading} />}>
       <QueryView query={query} />

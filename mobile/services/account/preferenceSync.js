@@ -1,29 +1,38 @@
+import pLimit from 'p-limit';
 import { ignore } from '../../utils/ignore.js';
 
 /**
- * Keeps the account's language and theme the same as this phone's, since the server writes notifications in that
- * language. A change made with no signal is sent on the next connection.
+ * Brings the account's language and theme to the phone, and sends it what the captain chooses, since the server writes
+ * notifications in that language. A choice made with no signal is sent on the next connection.
  */
 export function createPreferenceSync({ api, live, preferences, realtime }) {
-  let sending = Promise.resolve();
+  const inTurn = pLimit(1);
 
-  async function sendIfChanged() {
-    // A sign-in can outlive the saved captain: the keychain survives a reinstall.
-    if (!live.store.getState().captain) await live.refresh();
+  async function exchange() {
     const { captain } = live.store.getState();
     if (!captain) return;
-    if (!preferences.hasChosen('theme') && captain.theme !== 'system')
-      await preferences.choose({ theme: captain.theme });
-    const { language, theme } = preferences.store.getState();
-    if (captain.language !== language || captain.theme !== theme) await api.updateMe({ body: { language, theme } });
+    await preferences.takeFrom(captain);
+    const body = preferences.unsentOf(captain.id);
+    if (!body) return;
+    await api.updateMe({ body });
+    await preferences.markSent(captain.id, body);
   }
 
-  function sync() {
-    sending = sending.then(sendIfChanged).catch(ignore);
-  }
+  let isRunning = false;
+  const sync = () => void (isRunning && inTurn(exchange).catch(ignore));
 
   preferences.store.subscribe(sync);
   realtime.onCatchUp(sync);
+  // A sign-in can outlive the saved captain, because the keychain survives a reinstall.
+  live.store.subscribe(({ captain }, before) => captain && !before.captain && sync());
 
-  return { run: sync };
+  return {
+    run() {
+      isRunning = true;
+      sync();
+    },
+    close() {
+      isRunning = false;
+    },
+  };
 }

@@ -1,19 +1,22 @@
 import { ApiError } from '@sekka/core/client/ApiError.js';
 import { errorMessage, routes } from '@sekka/core/contract/app.js';
+import { SIGN_OUT_REASONS } from '@sekka/core/contract/auth.js';
 import { createStore } from 'zustand/vanilla';
 import { ignore } from '../../utils/ignore.js';
 import { packSession, SESSION_KEY, unpackSession } from './savedSession.js';
+import { createSignOuts } from './signOuts.js';
 
 /** Who is signed in, and their tokens. Only the captain or the server's own rejection ends a sign-in. */
-export function createSession({ adapters: { secureStore }, http, i18n, lifecycle }) {
+export function createSession({ adapters: { network, secureStore }, http, i18n, lifecycle }) {
   const store = createStore(() => ({
     /** 'starting', 'signedOut' or 'signedIn'. It turns to 'signedIn' once every service has loaded the captain's data. */
     status: 'starting',
     captainId: null,
-    /** Why the server ended the last sign-in: 'signed_in_elsewhere' or 'token_expired'. */
+    /** Why the server ended the last sign-in: one of `SIGN_OUT_REASONS`, or 'token_expired'. */
     endedBecause: null,
   }));
   let current = null;
+  let stopListening = ignore;
 
   const post = (route, request) => http.send({ ...request, route, url: route.path });
   const signedOutError = () =>
@@ -42,7 +45,7 @@ export function createSession({ adapters: { secureStore }, http, i18n, lifecycle
       if (signIn === current) await save({ ...signIn, ...data });
       Object.assign(signIn, data);
     } catch (error) {
-      if (error.status === 401) end(signIn, error.code === 'signed_in_elsewhere' ? error.code : 'token_expired');
+      if (error.status === 401) end(signIn, SIGN_OUT_REASONS.includes(error.code) ? error.code : 'token_expired');
       throw error;
     } finally {
       signIn.refreshing = null;
@@ -60,6 +63,12 @@ export function createSession({ adapters: { secureStore }, http, i18n, lifecycle
     }
   }
 
+  const signOuts = createSignOuts({
+    secureStore,
+    send: (signIn) => sendAs(signIn, (token) => post(routes.signOut, { token })),
+  });
+  lifecycle.onResume(signOuts.sendAll);
+
   return {
     store,
 
@@ -76,12 +85,13 @@ export function createSession({ adapters: { secureStore }, http, i18n, lifecycle
       await begin(signIn);
     },
 
-    /** Works with no signal. Its promise ends once the server has been told, or could not be. */
+    /** Works with no signal. Its promise ends once the server has been told, or could not be yet. */
     async signOut() {
       const signIn = current;
       if (!signIn) return;
-      await end(signIn, null);
-      await sendAs(signIn, (token) => post(routes.signOut, { token })).catch(ignore);
+      const { accessToken, refreshToken } = signIn;
+      await Promise.all([signOuts.add({ accessToken, refreshToken }), end(signIn, null)]);
+      await signOuts.sendAll();
     },
 
     /** For what cannot go through the API client: the socket, and private images. */
@@ -96,7 +106,16 @@ export function createSession({ adapters: { secureStore }, http, i18n, lifecycle
       return reply;
     },
 
+    load: signOuts.load,
+
+    start() {
+      stopListening = network.onChange((isConnected) => isConnected && signOuts.sendAll());
+      signOuts.sendAll();
+    },
+
     stop() {
+      stopListening();
+      signOuts.stop();
       current = null;
     },
   };

@@ -85,3 +85,24 @@ test('a reply that comes after signing out is dropped', async () => {
   await expect(call).rejects.toMatchObject({ code: 'unauthorized' });
   expect(services.live.store.getState().captain).toBeNull();
 });
+
+test('a sign-out with no signal reaches the server later, through a restart and a failing server', async () => {
+  const { services, server, phone, setSignal } = await startServices({ captain: { availability: 'online' } });
+  setSignal(false);
+  await services.session.signOut();
+  await services.stop();
+  const restarted = await startServices({ phone, server });
+  expect(statusOf(restarted.services)).toBe('signedOut');
+
+  server.expireToken();
+  server.on('signOut', () => Promise.reject(refusal('unavailable')));
+  setSignal(true);
+  await elapse(10_000);
+  expect(phone.secrets.size).toBe(1);
+
+  const signOut = jest.fn(() => ({ ok: true }));
+  server.on('signOut', signOut);
+  await elapse(60_000);
+  expect(signOut).toHaveBeenCalledTimes(1);
+  expect(phone.secrets.size).toBe(0);
+});

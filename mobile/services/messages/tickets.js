@@ -10,12 +10,13 @@ export function createTickets({ adapters, api, clock, location, outbox, storage 
   /** `meta.ticket` is what the chat shows of it until the server has it. */
   function entryFor(route, ticket, fields) {
     const id = adapters.newId();
-    const position = URGENT_CATEGORIES.includes(ticket.category) && location.store.getState().position;
+    const { position, fixedAt } = location.store.getState();
+    const isPlaced = position && URGENT_CATEGORIES.includes(ticket.category);
     const body = {
       ...fields,
       clientId: id,
       occurredAt: new Date(clock.now()).toISOString(),
-      ...(position && { position }),
+      ...(isPlaced && { position, positionAt: new Date(fixedAt).toJSON() ?? undefined }),
     };
     return { id, lane: `ticket:${id}`, route, request: { body }, meta: { ticket } };
   }
