@@ -62,7 +62,7 @@ test('durations take the Arabic dual and plurals', () => {
   reads(ar.duration(195), '3 ساعات و15 دقيقة');
   reads(ar.minutes(60), '60 دقيقة');
   reads(en.duration(119.7), '2 h');
-  reads(en.duration(0), '0 min');
+  reads(ar.duration(0.4), 'أقل من دقيقة');
 });
 
 test('a countdown reaches zero only when the time is over', () => {

@@ -51,7 +51,7 @@ export function timeFormats(language, calendar) {
     const rounded = Math.max(0, Math.round(totalMinutes));
     const hours = counted(Math.floor(rounded / 60), say.hours);
     const minutes = counted(rounded % 60, say.minutes);
-    if (rounded < 60) return minutes;
+    if (rounded < 60) return rounded ? minutes : say.underAMinute;
     return rounded % 60 ? hours + say.and + minutes : hours;
   }
 

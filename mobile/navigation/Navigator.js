@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useCallback, useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { LinkContext } from '../context/LinkContext.js';
+import { useServices } from '../context/ServicesContext.js';
 import { useTheme } from '../context/ThemeContext.js';
 import { links, overlays, screens, tabs } from './declared.js';
 import { FIRST_SCREEN, SIGNED_IN, WORKING } from './stages.js';
@@ -27,6 +28,7 @@ function useNavigationTheme() {
 /** The stack of one stage, with the overlays above it. */
 export function Navigator({ stage, initialState, onStateChange }) {
   const navigation = useNavigationContainerRef();
+  const services = useServices();
   const [isReady, setIsReady] = useState(false);
   const { direction } = useTheme();
   const theme = useNavigationTheme();
@@ -34,13 +36,13 @@ export function Navigator({ stage, initialState, onStateChange }) {
 
   const openLink = useCallback(
     (link) => {
-      const { screen, params } = links[link?.to]?.(link.id) ?? {};
+      const { screen, params } = links[link?.to]?.(link.id, services) ?? {};
       const target = screen in tabs ? { name: 'Tabs', params: { screen, params } } : { name: screen, params };
       if (!navigation.getRootState().routeNames.includes(target.name)) return false;
       navigation.navigate(target.name, target.params, { pop: true });
       return true;
     },
-    [navigation],
+    [navigation, services],
   );
 
   return (

@@ -7,7 +7,7 @@ import { useServices } from '../../context/ServicesContext.js';
 import { ignore } from '../../utils/ignore.js';
 
 /** Fills its parent with the `draft` on the phone, or else with the captain's private file on the server. */
-export function DocumentPicture({ draft, fileKey, label, contentFit }) {
+export function DocumentPicture({ draft, fileKey, label, contentFit, onFail = ignore }) {
   const { adapters, api, session } = useServices();
   const [token, setToken] = useState(session.accessToken);
   const uri = fileKey && adapters.settings.apiUrl + pathOf(routes.getPhoto, { fileKey });
@@ -18,7 +18,12 @@ export function DocumentPicture({ draft, fileKey, label, contentFit }) {
   if (!source) return null;
 
   // The image loader cannot renew an expired token, and any call through the API does.
-  const renewToken = () => api.getMe().then(() => setToken(session.accessToken()), ignore);
+  async function renewToken() {
+    await api.getMe().catch(ignore);
+    if (session.accessToken() === token) onFail();
+    else setToken(session.accessToken());
+  }
+
   return (
     <Image
       source={source}

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -10,7 +11,7 @@ import { Text } from './Text.js';
 import { tones } from './tones.js';
 import { useMotion } from './useMotion.js';
 
-/** Screens open it through `useDialog()`. Its children are further buttons. */
+/** Screens open it through `useDialog()`. Its children are further buttons, and `Guard` wraps the main one. */
 export function Dialog({
   title,
   text,
@@ -20,6 +21,7 @@ export function Dialog({
   cancelLabel,
   cancellable,
   onAnswer,
+  Guard = Fragment,
   children,
 }) {
   const { t } = useTranslation();
@@ -41,12 +43,14 @@ export function Dialog({
           )}
         </ScrollView>
         <Column gap="sm">
-          <Button
-            pill
-            variant={tone === 'danger' && cancellable ? 'danger' : 'accent'}
-            label={confirmLabel ?? t(cancellable ? 'confirm' : 'ok')}
-            onPress={() => onAnswer(true)}
-          />
+          <Guard>
+            <Button
+              pill
+              variant={tone === 'danger' && cancellable ? 'danger' : 'accent'}
+              label={confirmLabel ?? t(cancellable ? 'confirm' : 'ok')}
+              onPress={() => onAnswer(true)}
+            />
+          </Guard>
           {children}
           {cancellable && <Button pill variant="soft" label={cancelLabel ?? t('cancel')} onPress={decline} />}
         </Column>

@@ -4,4 +4,8 @@ export { OrderOverlay as Overlay } from '../../screens/offer/OrderOverlay.js';
 
 export const screens = { Delivery: { component: DeliveryScreen } };
 
-export const links = { delivery: () => ({ screen: 'Delivery' }) };
+export const links = {
+  /** A notification outlives its order, and then leads to that order's receipt. */
+  delivery: (id, { delivery }) =>
+    id && id !== delivery.store.getState().order?.id ? { screen: 'Trip', params: { id } } : { screen: 'Delivery' },
+};
