@@ -1,19 +1,16 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Providers } from './components/shell/Providers.js';
 import { Gate } from './navigation/Gate.js';
-import { createServices } from './services/createServices.js';
 
 preventAutoHideAsync();
 
-/** The whole app. Its entry point hands it the phone as `adapters`. */
-export function App({ adapters }) {
-  const [services] = useState(() => createServices(adapters));
-
-  useEffect(() => {
-    services.start();
-    return () => void services.stop();
-  }, [services]);
+/**
+ * All that is drawn. Android destroys it at will while the captain is in another app, so the entry point makes the
+ * `services` once, and they go on working with no view. The first view starts them.
+ */
+export function App({ services }) {
+  useEffect(() => void services.start(), [services]);
 
   return (
     <Providers services={services}>

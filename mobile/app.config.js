@@ -10,9 +10,15 @@ if (!/^https?:\/\/\S+$/.test(API_URL)) {
 const APP_ID = 'app.sekka.captain';
 const androidPermissions = (...names) => names.map((name) => `android.permission.${name}`);
 
-const localeOf = ({ name, camera, location }) => ({
+const localeOf = ({ name, camera, location, motion, photos }) => ({
   android: { app_name: name },
-  ios: { CFBundleDisplayName: name, NSCameraUsageDescription: camera, NSLocationWhenInUseUsageDescription: location },
+  ios: {
+    CFBundleDisplayName: name,
+    NSCameraUsageDescription: camera,
+    NSLocationWhenInUseUsageDescription: location,
+    NSMotionUsageDescription: motion,
+    NSPhotoLibraryUsageDescription: photos,
+  },
 });
 
 const splashOn = ({ page }) => ({ image: './assets/images/splash.png', backgroundColor: page });
@@ -38,7 +44,7 @@ export default ({ config }) => ({
     // The queue holds customers' addresses and ID photos, and its steps must not be replayed from another phone.
     allowBackup: false,
     // expo-task-manager delivers positions through persisted jobs, which Android allows only with the second of these.
-    permissions: androidPermissions('POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED', 'CAMERA'),
+    permissions: androidPermissions('POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED', 'CAMERA', 'WAKE_LOCK'),
     // WRITE_EXTERNAL_STORAGE stays: on Android 9 and older, expo-image-picker will not open the camera without it.
     blockedPermissions: androidPermissions('READ_EXTERNAL_STORAGE', 'SCHEDULE_EXACT_ALARM', 'SYSTEM_ALERT_WINDOW'),
   },
@@ -51,6 +57,8 @@ export default ({ config }) => ({
   },
 
   plugins: [
+    './plugins/withHttpPing.cjs',
+    './plugins/withSteadyActivity.cjs',
     './plugins/withoutBackgroundModes.cjs',
     ['./plugins/withIosSound.cjs', { sound: './assets/sounds/offer.wav' }],
     ['expo-asset', { assets: ['./assets/sounds/offer.mp3'] }],
@@ -62,7 +70,7 @@ export default ({ config }) => ({
     ],
     [
       'expo-image-picker',
-      { cameraPermission: nativeTexts.en.camera, photosPermission: false, microphonePermission: false },
+      { cameraPermission: nativeTexts.en.camera, photosPermission: nativeTexts.en.photos, microphonePermission: false },
     ],
     // No `supportsRTL`: on iOS it resets the direction to the phone's at each launch, undoing the captain's choice.
     ['expo-localization', { supportedLocales: Object.keys(nativeTexts) }],
@@ -72,7 +80,7 @@ export default ({ config }) => ({
         locationWhenInUsePermission: nativeTexts.en.location,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: nativeTexts.en.motion,
         isAndroidForegroundServiceEnabled: true,
         androidForegroundServiceIcon: './assets/images/notification_icon.png',
       },

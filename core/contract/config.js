@@ -25,6 +25,7 @@ export const AppConfig = z.object({
   storeWaitFreeMinutes: z.int(),
   storeWaitPaidMinutes: z.int(),
   longWaitMinutes: z.int(),
+  shiftReminderMinutes: z.int(),
   waitMinutes: z.int(),
   minCalls: z.int(),
   serverTime: instant,

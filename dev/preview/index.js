@@ -1,7 +1,10 @@
+import './standIns/sleep.js';
 import { newId } from '@sekka/mobile/adapters/newId.js';
 import { storage } from '@sekka/mobile/adapters/storage.js';
 import { App } from '@sekka/mobile/App.js';
+import { createServices } from '@sekka/mobile/services/createServices.js';
 import { registerRootComponent } from 'expo';
+import { useStore } from 'zustand';
 import { phone } from './phone.js';
 import { camera } from './standIns/camera.js';
 import { http, network, openSocket } from './standIns/connection.js';
@@ -15,12 +18,14 @@ import {
   keepAwake,
   links,
   permissions,
+  power,
   readSettings,
+  reload,
   secureStore,
   share,
 } from './standIns/system.js';
 
-const adapters = {
+const services = createServices({
   settings: readSettings(),
   secureStore,
   storage,
@@ -37,10 +42,15 @@ const adapters = {
   push,
   offerSound,
   keepAwake,
+  power,
+  reload,
   links,
   share,
   MapView: null,
-};
+});
+
+/** Android's activity, which the system may destroy while the app is off screen. */
+const Activity = () => useStore(phone.store, (state) => state.hasActivity) && <App services={services} />;
 
 window.simulatedPhone = phone;
-registerRootComponent(() => <App adapters={adapters} />);
+registerRootComponent(Activity);

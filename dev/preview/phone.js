@@ -6,13 +6,14 @@ const store = createStore(
   persist(() => NEW_PHONE, {
     name: PHONE_KEY,
     // What the running app was doing ends with it.
-    partialize: ({ onScreen, sharingLocation, sounding, awake, ...lasting }) => lasting,
+    partialize: ({ onScreen, locked, hasActivity, sharingLocation, sounding, awake, ...lasting }) => lasting,
     merge: (saved, fresh) => patched(fresh, saved ?? {}),
   }),
 );
 
 /** The simulated phone: the stand-ins read it and record in it, and the dev panel and the journeys drive it. */
 export const phone = {
+  store,
   get: store.getState,
   set: (changes) => void store.setState((state) => patched(state, changes)),
   subscribe: store.subscribe,

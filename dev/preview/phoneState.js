@@ -12,6 +12,10 @@ export const NEW_PHONE = {
   deviceLanguage: null,
 
   onScreen: true,
+  /** Asleep in a pocket: off screen, with timers frozen, the monotonic clock slowed and fixes late. */
+  locked: false,
+  /** False once Android has destroyed the app's view. The return to the app makes a new one. */
+  hasActivity: true,
   /** Whether the API and the socket can be reached. */
   network: true,
   /** What NetInfo claims. Null is the truth. */
@@ -24,8 +28,17 @@ export const NEW_PHONE = {
   gpsEnabled: true,
   /** `{ lat, lng }`. Null is the middle of the captain's area. */
   position: null,
+  /** 'good', 'weak' or 'mocked'. */
+  fix: 'good',
 
-  /** 'sample', 'chooser', 'cancel', or 'killed': the photo is taken, and only `recover` after a restart gives it. */
+  offersRing: true,
+  batteryOptimised: false,
+  hasPowerManager: false,
+
+  /**
+   * 'sample', 'chooser' or 'cancel'. With 'killed' the photo is taken, and only `recover` after a restart gives it.
+   * 'stuck' is the same, but the captain comes back to an app that is still waiting for the photo.
+   */
   camera: 'sample',
   photoToRecover: null,
 
@@ -44,6 +57,7 @@ export const NEW_PHONE = {
   opened: [],
   shared: [],
   notifications: [],
+  scheduled: [],
   /** `{ number, scene }` of each sample photo. */
   photos: [],
 
@@ -57,6 +71,8 @@ export const NEW_PHONE = {
 export const patched = (state, changes) => ({
   ...state,
   ...changes,
+  ...((changes.locked || changes.hasActivity === false) && { onScreen: false }),
+  ...(changes.onScreen && { locked: false, hasActivity: true }),
   permissions: { ...state.permissions, ...changes.permissions },
   answers: { ...state.answers, ...changes.answers },
 });

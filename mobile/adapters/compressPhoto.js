@@ -9,7 +9,7 @@ const ATTEMPTS = [
 
 async function saveJpeg({ uri, width, height }, { longEdge, quality }) {
   const context = ImageManipulator.manipulate(uri);
-  // The picker gives a size of 0 when the system did not tell it.
+  // The picker gives a size of 0 when the system did not tell it, and a recovered file has none.
   const fits = width > 0 && Math.max(width, height) <= longEdge;
   if (!fits) context.resize(height > width ? { height: longEdge } : { width: longEdge });
 

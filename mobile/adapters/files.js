@@ -10,6 +10,19 @@ export function deleteFile(uri) {
   if (file.exists) file.delete();
 }
 
+/** Some file systems keep a file's time only to the second. */
+const FILE_TIME_MARGIN_MS = 1000;
+
+/** The newest picture that the camera has written for expo-image-picker since a time on the phone's own clock. */
+export function findCapture(since) {
+  const captures = new Directory(Paths.cache, 'ImagePicker');
+  // The picker makes an empty file before the camera opens, which stays empty if no photo is taken.
+  const [newest] = (captures.exists ? captures.list() : [])
+    .filter((file) => file.size > 0 && file.lastModified >= since - FILE_TIME_MARGIN_MS)
+    .sort((a, b) => b.lastModified - a.lastModified);
+  return newest && { uri: newest.uri };
+}
+
 export const files = {
   async keep(uri) {
     const name = `${newId()}.jpg`;

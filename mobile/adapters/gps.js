@@ -1,4 +1,12 @@
-import { Accuracy, getForegroundPermissionsAsync, hasServicesEnabledAsync, watchPositionAsync } from 'expo-location';
+import {
+  Accuracy,
+  enableNetworkProviderAsync,
+  getForegroundPermissionsAsync,
+  hasServicesEnabledAsync,
+  watchPositionAsync,
+} from 'expo-location';
+import pLimit from 'p-limit';
+import { Linking, Platform } from 'react-native';
 import { appState } from './appState.js';
 import { createLocationService } from './locationService.js';
 
@@ -11,7 +19,14 @@ const OPTIONS = {
   mayShowUserSettingsDialog: false,
 };
 
-const pointOf = ({ coords }) => ({ lat: coords.latitude, lng: coords.longitude });
+/** Only Android says whether a fix came from a mock-location app. */
+const fixOf = ({ coords, mocked, timestamp }) => ({
+  lat: coords.latitude,
+  lng: coords.longitude,
+  accuracy: coords.accuracy,
+  mocked,
+  takenAt: timestamp,
+});
 
 async function findObstacle() {
   if (!(await hasServicesEnabledAsync())) return 'gps_off';
@@ -25,16 +40,21 @@ async function findObstacle() {
 export function createGps() {
   let sharing = null;
   let watcher = null;
+  let tellInterrupted = null;
 
   // Native starts and stops take turns, so that a slow start can never outlive the stop that follows it.
-  let lastTurn = Promise.resolve();
-  const inTurn = (work) => (lastTurn = lastTurn.then(work, work));
+  const inTurn = pLimit(1);
 
   const service = createLocationService(async (fix) => {
-    // Android restores the task after the app was killed, when nobody is sharing any more.
-    if (!sharing) await inTurn(release);
-    else if (!appState.isActive()) sharing.onPosition(pointOf(fix));
+    if (!sharing) await endRestoredTask();
+    else if (!appState.isActive()) sharing.onPosition(fixOf(fix));
   });
+
+  /** Android restores the task after the app was killed, and unloads the app again two seconds after the task ends. */
+  async function endRestoredTask() {
+    if (!appState.isActive()) await tellInterrupted?.();
+    await inTurn(() => sharing || release());
+  }
 
   function dropWatcher() {
     watcher?.remove();
@@ -54,7 +74,7 @@ export function createGps() {
 
   function remember(run, fix) {
     const isFirst = !run.latest;
-    run.latest = pointOf(fix);
+    run.latest = fixOf(fix);
     if (isFirst && run === sharing) run.onPosition(run.latest);
   }
 
@@ -75,7 +95,8 @@ export function createGps() {
     if (!appState.isActive()) return;
     if (run.hasFailed) return engage(run);
     if (await findObstacle()) return fail(run);
-    if (run === sharing && run.latest) run.onPosition(run.latest);
+    // A running watcher's latest fix is current, however long ago it was taken.
+    if (run === sharing && run.latest) run.onPosition({ ...run.latest, takenAt: null });
   }
 
   function endSharing() {
@@ -86,6 +107,12 @@ export function createGps() {
 
   return {
     isEnabled: () => hasServicesEnabledAsync(),
+
+    /** Android asks in a dialog, and rejects if the captain says no. iOS has only its settings. */
+    enable: () => (Platform.OS === 'android' ? enableNetworkProviderAsync().catch(() => {}) : Linking.openSettings()),
+
+    /** The one listener that is awaited when a position comes for an app that was killed. */
+    onInterrupted: (listener) => void (tellInterrupted = listener),
 
     start({ onPosition, onError, notice }) {
       endSharing();

@@ -6,6 +6,7 @@ const TAG = 'working';
 const ignoreMissingActivity = () => {};
 
 export const keepAwake = {
-  on: () => activateKeepAwakeAsync(TAG).catch(ignoreMissingActivity),
+  /** The library flags a window only when it holds no tag, and it keeps the tag of a window that has been destroyed. */
+  on: () => Promise.all([keepAwake.off(), activateKeepAwakeAsync(TAG).catch(ignoreMissingActivity)]),
   off: () => deactivateKeepAwake(TAG).catch(ignoreMissingActivity),
 };

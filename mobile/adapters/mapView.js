@@ -1,5 +1,5 @@
 import { Camera, MapView, MarkerView, setAccessToken, setTelemetryEnabled, StyleURL } from '@rnmapbox/maps';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 const MAX_ZOOM = 16;
@@ -27,6 +27,7 @@ export function createMapView({ mapboxToken }) {
 
   return function MapboxView({ pins, dark, padding = 48, onReady, onFail }) {
     const [isSetUp, setIsSetUp] = useState(false);
+    const hasLoaded = useRef(false);
     const onSetUpFailed = useEffectEvent(() => onFail?.());
     useEffect(() => {
       setUpOnce().then(
@@ -48,8 +49,12 @@ export function createMapView({ mapboxToken }) {
         pitchEnabled={false}
         // A SurfaceView ignores the opacity and the transitions of the views around it.
         surfaceView={false}
-        onDidFinishLoadingMap={onReady}
-        onMapLoadingError={onFail}
+        onDidFinishLoadingMap={() => {
+          hasLoaded.current = true;
+          onReady?.();
+        }}
+        // This also fires for any single tile that fails, which is no reason to take a loaded map away.
+        onMapLoadingError={() => hasLoaded.current || onFail?.()}
       >
         <Camera {...frame} defaultSettings={frame} maxZoomLevel={MAX_ZOOM} animationDuration={400} />
         {pins.map(({ id, lat, lng, element }) => (

@@ -24,13 +24,11 @@ test('there is no map without a token', () => {
 
 test('frames every pin, longitude first, with telemetry off', async () => {
   setAccessToken.mockResolvedValue('pk.test');
-  const [onReady, onFail] = [jest.fn(), jest.fn()];
-  await showMap({ padding: { top: 60, bottom: 90 }, onReady, onFail });
+  await showMap({ padding: { top: 60, bottom: 90 } });
   const map = screen.UNSAFE_getByType(MapView);
   act(() => screen.root.props.onLayout({ nativeEvent: { layout: { width: 390, height: 340 } } }));
 
   expect(setTelemetryEnabled).toHaveBeenCalledWith(false);
-  expect(map.props).toMatchObject({ onDidFinishLoadingMap: onReady, onMapLoadingError: onFail });
   expect(map.findAllByType(MarkerView).map(({ props }) => props.coordinate)).toEqual([
     [31.36, 30.05],
     [31.34, 30.07],
@@ -39,6 +37,15 @@ test('frames every pin, longitude first, with telemetry off', async () => {
     bounds: { ne: [31.36, 30.07], sw: [31.34, 30.05] },
     padding: { paddingTop: 60, paddingBottom: 90, paddingLeft: 0, paddingRight: 0 },
   });
+});
+
+test('a failure counts before the first load, and a failed tile after it does not', async () => {
+  setAccessToken.mockResolvedValue('pk.test');
+  const heard = [];
+  await showMap({ onReady: () => heard.push('ready'), onFail: () => heard.push('failed') });
+  const { onDidFinishLoadingMap, onMapLoadingError } = screen.UNSAFE_getByType(MapView).props;
+  for (const event of [onMapLoadingError, onDidFinishLoadingMap, onMapLoadingError]) event();
+  expect(heard).toEqual(['failed', 'ready']);
 });
 
 test('says so when Mapbox cannot be set up', async () => {

@@ -1,5 +1,13 @@
-import notifee, { AndroidImportance, AndroidStyle, AuthorizationStatus, EventType } from '@notifee/react-native';
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidStyle,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+} from '@notifee/react-native';
 import { createEmitter } from '@sekka/core/client/emitter.js';
+import pLimit from 'p-limit';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { storage } from './storage.js';
 
@@ -31,10 +39,19 @@ function toNotification({ id, title, body, link = null, offer, timeoutMs }) {
       pressAction: { id: 'default' },
       ...(body && { style: { type: AndroidStyle.BIGTEXT, text: asPlainText(body) } }),
       ...(timeoutMs > 0 && { timeoutAfter: Math.ceil(timeoutMs) }),
+      // The sound repeats until the notification goes, which the timeout ensures even if the app is killed.
+      ...(offer && timeoutMs > 0 && { loopSound: true, lightUpScreen: true }),
     },
     ios: { sound: offer ? 'offer.wav' : 'default' },
   };
 }
+
+// This kind of alarm wakes a sleeping phone, within some minutes of its time, and needs no permission.
+const triggerOf = ({ inMs }) => ({
+  type: TriggerType.TIMESTAMP,
+  timestamp: Date.now() + inMs,
+  alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+});
 
 const messageOf = (notification) => JSON.parse(notification.data.message);
 
@@ -42,6 +59,7 @@ const messageOf = (notification) => JSON.parse(notification.data.message);
 export function createPush() {
   const shown = createEmitter();
   const openListeners = new Set();
+  const inTurn = pLimit(1);
   let channelsReady;
   let unheardTap = null;
   let lastTappedId = null;
@@ -92,6 +110,24 @@ export function createPush() {
     },
 
     dismiss: (id) => notifee.cancelNotification(id),
+
+    /** Has the system show each message after its `inMs`, in place of all that were scheduled before. */
+    schedule: (messages) =>
+      inTurn(async () => {
+        await channelsReady;
+        await notifee.cancelTriggerNotifications();
+        for (const message of messages)
+          await notifee.createTriggerNotification(toNotification(message), triggerOf(message));
+      }),
+
+    /** Whether the captain has left Android's offer channel loud. Android 7 has no channels. */
+    async offersRing() {
+      await channelsReady;
+      const channel = await notifee.getChannel(OFFERS.id);
+      return !channel || (!channel.blocked && channel.importance >= AndroidImportance.DEFAULT);
+    },
+
+    openOfferSettings: () => notifee.openNotificationSettings(OFFERS.id),
   };
 }
 

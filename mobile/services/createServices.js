@@ -9,6 +9,7 @@ export function createServices(adapters) {
   const services = wire(factories, { adapters, i18n });
   const { lifecycle, session } = services;
   const inTurn = pLimit(1);
+  let launched = null;
 
   async function launch() {
     await lifecycle.startAll();
@@ -22,8 +23,8 @@ export function createServices(adapters) {
 
   return {
     ...services,
-    /** Ends when what is saved has been read. It waits for no network. */
-    start: () => inTurn(launch),
+    /** Ends when what is saved has been read. It waits for no network, and a second call does nothing. */
+    start: () => (launched ??= inTurn(launch)),
     /** As when the app is closed: timers and the socket stop, and what is saved stays. */
     stop: () => inTurn(shutDown),
   };

@@ -24,6 +24,12 @@ export function createFakePhone({ permissions, ...settings } = {}) {
     /** What the camera gives after the system has killed the app behind it. */
     pendingPhoto: null,
     notifications: new Map(),
+    /** Notifications that the system will show later, each with its `inMs`. */
+    scheduled: [],
+    offersRing: true,
+    batteryOptimised: false,
+    hasPowerManager: false,
+    reloads: 0,
     opened: [],
     shared: [],
     awake: false,
@@ -42,6 +48,7 @@ export function createFakePhone({ permissions, ...settings } = {}) {
   };
 
   const setter = (field, value) => async () => void (phone[field] = value);
+  const opener = (page) => async () => void phone.opened.push(page);
 
   phone.adapters = {
     settings: {
@@ -72,10 +79,12 @@ export function createFakePhone({ permissions, ...settings } = {}) {
         phone.permissions[kind] = phone.answers[kind];
         return phone.permissions[kind];
       },
-      openSettings: async () => void phone.opened.push('app-settings:'),
+      openSettings: opener('app-settings:'),
     },
     gps: {
       isEnabled: async () => phone.gpsEnabled,
+      enable: setter('gpsEnabled', true),
+      onInterrupted: (listener) => void (phone.restoreLocationTask = listener),
       async start(listeners) {
         phone.gps = listeners;
         phone.moveTo(phone.position);
@@ -107,7 +116,17 @@ export function createFakePhone({ permissions, ...settings } = {}) {
         pushed.emit(notification);
       },
       dismiss: async (id) => void phone.notifications.delete(id),
+      schedule: async (messages) => void (phone.scheduled = messages),
+      offersRing: async () => phone.offersRing,
+      openOfferSettings: opener('offer-settings:'),
     },
+    power: {
+      isBatteryOptimised: async () => phone.batteryOptimised,
+      openBatterySettings: opener('battery-settings:'),
+      hasPowerManager: async () => phone.hasPowerManager,
+      openPowerManager: opener('power-manager:'),
+    },
+    reload: async () => void (phone.reloads += 1),
     offerSound: { play: setter('sounding', true), stop: setter('sounding', false) },
     keepAwake: { on: setter('awake', true), off: setter('awake', false) },
     links: { open: async (url) => void phone.opened.push(url) },

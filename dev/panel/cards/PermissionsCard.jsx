@@ -4,6 +4,12 @@ import { leaveAndReturn, setPhone, usePhone } from '../phoneLink.js';
 
 const STATUSES = { undetermined: 'Allow when asked', granted: 'Allowed', denied: 'Denied', blocked: 'Denied for good' };
 const LOCATION_STATUSES = { ...STATUSES, approximate: 'Approximate only' };
+const SWITCHES = {
+  gpsEnabled: 'GPS',
+  offersRing: 'The offer channel rings',
+  batteryOptimised: 'Battery optimisation',
+  hasPowerManager: "A maker's power manager",
+};
 
 /** On a real phone these are changed in the system's settings, from which the captain then returns. */
 function changeInSettings(changes) {
@@ -18,10 +24,10 @@ const setPermission = (kind, status) =>
   });
 
 export function PermissionsCard() {
-  const { permissions, gpsEnabled } = usePhone();
+  const phone = usePhone();
   return (
     <Card icon={IoLockOpen} title="Permissions">
-      {Object.entries(permissions).map(([kind, status]) => (
+      {Object.entries(phone.permissions).map(([kind, status]) => (
         <Choice
           key={kind}
           label={inWords(kind)}
@@ -30,7 +36,9 @@ export function PermissionsCard() {
           set={(chosen) => setPermission(kind, chosen)}
         />
       ))}
-      <Switch label="GPS" on={gpsEnabled} set={(isOn) => changeInSettings({ gpsEnabled: isOn })} />
+      {Object.entries(SWITCHES).map(([name, label]) => (
+        <Switch key={name} label={label} on={phone[name]} set={(isOn) => changeInSettings({ [name]: isOn })} />
+      ))}
     </Card>
   );
 }

@@ -7,14 +7,25 @@ const CAMERA_MODES = {
   chooser: 'My own file',
   cancel: 'Nothing: I cancel',
   killed: 'A photo on restart',
+  stuck: 'No answer, ever',
 };
 
+function destroyActivity() {
+  setPhone({ hasActivity: false });
+  return 'The app works on with no view. Return from the other app to get a new one.';
+}
+
 export function PhoneCard() {
-  const { network, onScreen, camera, deviceLanguage } = usePhone();
+  const { network, onScreen, locked, camera, deviceLanguage } = usePhone();
   return (
     <Card icon={IoPhonePortrait} title="Phone">
       <Switch label="Cut the network" on={!network} set={(isCut) => setPhone({ network: !isCut })} />
       <Switch label="Leave for another app" on={!onScreen} set={(hasLeft) => setPhone({ onScreen: !hasLeft })} />
+      <Switch
+        label="Lock the phone"
+        on={locked}
+        set={(isOn) => setPhone(isOn ? { locked: true } : { onScreen: true })}
+      />
       <Choice
         label="The camera gives"
         value={camera}
@@ -28,7 +39,8 @@ export function PhoneCard() {
         set={(language) => restartApp({ deviceLanguage: language || null })}
       />
       <div className="chips">
-        <Action run={restartApp}>Restart the app</Action>
+        <Action run={destroyActivity}>Destroy the activity</Action>
+        <Action run={restartApp}>Kill and restart the app</Action>
         <Action run={reinstallApp}>Fresh install</Action>
       </div>
     </Card>

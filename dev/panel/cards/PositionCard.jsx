@@ -1,11 +1,13 @@
 import { IoNavigate } from 'react-icons/io5';
 import { isInside, outsideOf } from '../../simulators/geometry.js';
-import { Action, Card } from '../controls.jsx';
+import { Action, Card, Choice } from '../controls.jsx';
 import { setPhone, usePhone } from '../phoneLink.js';
 import { useAreaOf } from '../server.js';
 
+const FIXES = { good: 'Good', weak: 'Weak: 3 km wide', mocked: 'From a mock app' };
+
 export function PositionCard() {
-  const { captain, order, position } = usePhone();
+  const { captain, order, position, fix } = usePhone();
   const area = useAreaOf(captain);
 
   // Null is the middle of the area, and undefined a place that does not exist yet.
@@ -31,6 +33,7 @@ export function PositionCard() {
           </Action>
         ))}
       </div>
+      <Choice label="The fix is" value={fix} options={FIXES} set={(chosen) => setPhone({ fix: chosen })} />
     </Card>
   );
 }

@@ -29,6 +29,11 @@ const MODES = {
     phone.set({ camera: 'sample', photoToRecover: sceneFor(facing) });
     return new Promise(() => {});
   },
+  stuck(options) {
+    phone.set({ hasActivity: false });
+    setTimeout(() => phone.set({ onScreen: true }), 300);
+    return MODES.killed(options);
+  },
 };
 
 export const camera = {

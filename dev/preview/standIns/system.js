@@ -63,6 +63,16 @@ export const keepAwake = {
   off: async () => phone.set({ awake: false }),
 };
 
+/** Here the captain mends a setting as soon as its page opens. */
+export const power = {
+  isBatteryOptimised: async () => phone.get().batteryOptimised,
+  openBatterySettings: async () => phone.set({ batteryOptimised: false }),
+  hasPowerManager: async () => phone.get().hasPowerManager,
+  openPowerManager: async () => handOver('opened', "A phone would open its maker's settings", 'power-manager:'),
+};
+
+export const reload = async () => window.location.reload();
+
 export const links = {
   async open(url) {
     if (phone.get().linksFail) throw new Error(`No app can open ${url}`);

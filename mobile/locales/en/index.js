@@ -9,6 +9,7 @@ export { inbox } from './inbox.js';
 export { outbox } from './outbox.js';
 export { outside } from './outside.js';
 export { permissions } from './permissions.js';
+export { closedApp, phoneCheck } from './phoneCheck.js';
 export { promotions } from './promotions.js';
 export { shell } from './shell.js';
 export { shifts } from './shifts.js';

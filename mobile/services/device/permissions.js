@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 export function createPermissions({ adapters, lifecycle, storage }) {
   /** `asking` is `{ kind, status, optional, wasPrompted }` while the explanation is on screen. */
   const store = createStore(() => ({ asking: null }));
-  const offeredBefore = storage.cache('permissionsOffered', 1);
+  const suggestions = storage.cache('permissionsOffered', 1);
   let settle = null;
 
   const statusOf = (kind) => adapters.permissions.status(kind).catch(() => 'undetermined');
@@ -45,12 +45,14 @@ export function createPermissions({ adapters, lifecycle, storage }) {
     },
 
     /** For a permission that work can go on without: it is asked for once, and a refusal is taken at its word. */
-    async offer(kind) {
-      const [status, offered] = await Promise.all([statusOf(kind), offeredBefore.read()]);
-      if (status === 'granted' || offered?.[kind]) return status === 'granted';
-      await offeredBefore.write({ ...offered, [kind]: true });
+    async suggest(kind) {
+      const [status, suggested] = await Promise.all([statusOf(kind), suggestions.read()]);
+      if (status === 'granted' || suggested?.[kind]) return status === 'granted';
+      await suggestions.write({ ...suggested, [kind]: true });
       return explain({ kind, status, optional: true });
     },
+
+    wasSuggested: async (kind) => Boolean((await suggestions.read())?.[kind]),
 
     async prompt() {
       const { kind } = store.getState().asking;

@@ -1,6 +1,11 @@
 import { PHOTO_TARGET_BYTES } from '@sekka/core/rules/limits.js';
+import { SECOND } from '@sekka/core/rules/time.js';
 import { createStore } from 'zustand/vanilla';
 import { ignore } from '../../utils/ignore.js';
+import { createAlarm } from '../../utils/retry.js';
+
+/** Time enough for a slow phone to compress a photo. One that takes longer is still recovered after the reload. */
+const RESULT_MS = 8 * SECOND;
 
 const targetFor = (purpose) => PHOTO_TARGET_BYTES[purpose.startsWith('document:') ? 'document' : 'other'];
 
@@ -8,21 +13,25 @@ const targetFor = (purpose) => PHOTO_TARGET_BYTES[purpose.startsWith('document:'
  * The camera. Android may kill the app behind it, so what a photo is for is saved before it opens, and the photo is then
  * a draft under that `purpose` until its taker has used it.
  */
-export function createPhotos({ adapters: { camera, files }, permissions, storage }) {
+export function createPhotos({ adapters, lifecycle, permissions, storage }) {
+  const { camera, files, settings } = adapters;
   const store = createStore(() => ({
     /** `{ name, uri }` by purpose. */
     drafts: {},
     /** The purpose for which the camera was open when the app was killed. With no draft, its photo was lost. */
     interrupted: null,
   }));
+  const resultOverdue = createAlarm();
   let saved = null;
+  /** The purpose for which the camera is open, and when it was opened by the phone's own clock. */
   let awaited = null;
+  let openedAt = null;
 
   const draftOf = async (name) => ({ name, uri: await files.uriOf(name) });
 
   function save() {
     const names = Object.entries(store.getState().drafts).map(([purpose, { name }]) => [purpose, name]);
-    return saved?.write({ awaited, names });
+    return saved?.write({ awaited, openedAt, names });
   }
 
   async function setDraft(purpose, draft) {
@@ -40,9 +49,23 @@ export function createPhotos({ adapters: { camera, files }, permissions, storage
       return draft;
     } finally {
       awaited = null;
+      resultOverdue.clear();
       await save();
     }
   }
+
+  // Once Android has made the activity anew, the picker either refuses to open or never answers, and it stays that way.
+  // A reload mends it, and comes back to the same step with the photo.
+  const reload = () => adapters.reload('The camera is stuck');
+
+  async function reloadIfStuck(error) {
+    if (error.isStuck) await reload();
+    throw error;
+  }
+
+  // On iOS the camera is part of the app, so there a return to the app does not mean that it has closed.
+  lifecycle.onResume(() => awaited && settings.platform === 'android' && resultOverdue.set(RESULT_MS, reload));
+  lifecycle.onHide(resultOverdue.clear);
 
   return {
     store,
@@ -51,9 +74,10 @@ export function createPhotos({ adapters: { camera, files }, permissions, storage
     async take(purpose, { facing } = {}) {
       if (!(await permissions.ask('camera'))) return null;
       awaited = purpose;
+      openedAt = Date.now();
       store.setState({ interrupted: null });
       await save();
-      return keep(purpose, camera.capture({ facing, targetBytes: targetFor(purpose) }));
+      return keep(purpose, camera.capture({ facing, targetBytes: targetFor(purpose) }).catch(reloadIfStuck));
     },
 
     /** Deletes a draft that has been used, or is no longer wanted. */
@@ -61,16 +85,19 @@ export function createPhotos({ adapters: { camera, files }, permissions, storage
 
     async open(captainId) {
       saved = storage.cache(`photos:${captainId}`, 1);
-      const { awaited: interrupted = null, names = [] } = (await saved.read()) ?? {};
+      const { awaited: interrupted = null, names = [], ...earlier } = (await saved.read()) ?? {};
       const drafts = await Promise.all(
         names.map(async ([purpose, name]) => [purpose, await draftOf(name).catch(ignore)]),
       );
       store.setState({ interrupted, drafts: Object.fromEntries(drafts.filter(([, draft]) => draft)) });
-      if (interrupted) await keep(interrupted, camera.recover({ targetBytes: targetFor(interrupted) })).catch(ignore);
+      if (!interrupted) return;
+      const recovering = camera.recover({ targetBytes: targetFor(interrupted), openedAt: earlier.openedAt });
+      await keep(interrupted, recovering).catch(ignore);
     },
 
     close() {
-      saved = null;
+      saved = awaited = null;
+      resultOverdue.clear();
       store.setState(store.getInitialState());
     },
   };

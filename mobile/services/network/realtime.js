@@ -106,6 +106,8 @@ export function createRealtime({ adapters, api, clock, connectivity, lifecycle, 
     catchUp: catchUp.emit,
     /** Gives false, and keeps nothing, when the socket is down. */
     send,
+    /** Tests an open socket, or opens a closed one without waiting. */
+    checkLine,
 
     run() {
       wanted = true;

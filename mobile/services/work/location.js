@@ -1,53 +1,91 @@
-import { SECOND } from '@sekka/core/rules/time.js';
+import { isVague } from '@sekka/core/rules/positions.js';
+import { MINUTE, SECOND } from '@sekka/core/rules/time.js';
 import { createStore } from 'zustand/vanilla';
 import { ignore } from '../../utils/ignore.js';
+import { createAlarm } from '../../utils/retry.js';
+import { startStopwatch } from '../../utils/stopwatch.js';
 
 /** A fix this recent is still where the captain is, so a socket that has just opened is told it. Older ones are lost. */
 const FRESH_MS = 10 * SECOND;
+/** Dispatch passes over a captain whose position is older than this. */
+const STALE_MS = MINUTE;
 
 /** About a metre, which is finer than the GPS and shortens every frame. */
 const rounded = (degrees) => Math.round(degrees * 1e5) / 1e5;
 
 /** Shares the position, and keeps the screen awake, exactly while the captain is online, on a break or on a delivery. */
-export function createLocation({ adapters, availability, i18n, lifecycle, realtime }) {
-  const { gps, keepAwake, permissions } = adapters;
+export function createLocation({ adapters, availability, clock, i18n, lifecycle, realtime }) {
+  const { appState, gps, keepAwake, permissions } = adapters;
   const store = createStore(() => ({
-    /** `{ lat, lng }`, and null while it is not shared. */
+    /** The latest usable `{ lat, lng }`, and null while it is not shared. */
     position: null,
-    /** 'gps_off', 'permission', 'approximate', 'unavailable' or null. */
+    /** When that fix was taken, by the server's clock. */
+    fixedAt: null,
+    /** 'gps_off', 'permission', 'unavailable', 'mocked', 'approximate', 'weak' or null. */
     problem: null,
   }));
+  const staleness = createAlarm();
   let sharing = null;
 
-  function onPosition(run, { lat, lng }) {
+  function update(run, changes, fix) {
+    if (run !== sharing) return;
+    const { failure, isMocked, isRough, vagueInARow, isStale } = Object.assign(run, changes);
+    const isWeak = vagueInARow > 1 || isStale;
+    const problem = failure || (isMocked && 'mocked') || (isRough && 'approximate') || (isWeak && 'weak') || null;
+    store.setState({ ...fix, problem });
+  }
+
+  // iOS gives no fixes off screen, which says nothing about the signal.
+  const awaitFix = (run) => staleness.set(STALE_MS, () => update(run, { isStale: appState.isActive() }));
+
+  /** The system stamps a fix by the phone's clock or by the satellites', and the phone's clock may be hours out. */
+  const ageOf = (takenAt) =>
+    takenAt ? Math.min(...[Date.now(), clock.now()].map((now) => Math.abs(now - takenAt))) : 0;
+
+  /** What is zero or false is left out, since a day has 3,600 of these frames. */
+  function send({ position, accuracy, mocked, ageMs, sinceHeard }) {
+    const extras = { accuracy: accuracy > 0 && Math.ceil(accuracy), mocked, ageMs: Math.floor(ageMs + sinceHeard()) };
+    realtime.send('location', { ...position, ...Object.fromEntries(Object.entries(extras).filter(([, is]) => is)) });
+  }
+
+  /** A fix with no `takenAt` is current. */
+  function onPosition(run, { lat, lng, accuracy, mocked, takenAt }) {
     if (run !== sharing) return;
     const position = { lat: rounded(lat), lng: rounded(lng) };
-    run.fixedAt = performance.now();
-    realtime.send('location', position);
-    store.setState({ position, problem: run.isRough ? 'approximate' : null });
+    const latest = { position, accuracy, mocked, ageMs: ageOf(takenAt), sinceHeard: startStopwatch() };
+    const heard = { latest, failure: null, isMocked: mocked };
+    send(latest);
+    if (isVague({ lat, lng, accuracy })) {
+      update(run, { ...heard, vagueInARow: run.vagueInARow + 1 });
+    } else {
+      const fix = { position, fixedAt: Math.round(clock.now() - latest.ageMs) };
+      update(run, { ...heard, vagueInARow: 0, isStale: false }, fix);
+      awaitFix(run);
+    }
     lifecycle.wake();
   }
 
-  function onError(run, { code }) {
-    if (run === sharing) store.setState({ problem: ['gps_off', 'permission'].includes(code) ? code : 'unavailable' });
+  const onError = (run, { code }) =>
+    update(run, { latest: null, failure: ['gps_off', 'permission'].includes(code) ? code : 'unavailable' });
+
+  async function checkPrecision(run) {
+    update(run, { isRough: (await permissions.status('location').catch(ignore)) === 'approximate' });
   }
 
-  async function checkPrecision() {
-    const run = sharing;
-    if (!run) return;
-    run.isRough = (await permissions.status('location').catch(ignore)) === 'approximate';
-    const isUnhindered = [null, 'approximate'].includes(store.getState().problem);
-    if (run === sharing && isUnhindered) store.setState({ problem: run.isRough ? 'approximate' : null });
+  /** Also after each return to the app, whose window Android may have made anew. */
+  function attend(run) {
+    keepAwake.on();
+    awaitFix(run);
+    checkPrecision(run);
   }
 
   async function startSharing() {
-    const run = { fixedAt: -Infinity, isRough: false };
+    const run = { vagueInARow: 0, ...sharing };
     sharing = run;
-    keepAwake.on();
-    checkPrecision();
+    attend(run);
     try {
       await gps.start({
-        onPosition: (position) => onPosition(run, position),
+        onPosition: (fix) => onPosition(run, fix),
         onError: (error) => onError(run, error),
         notice: { title: i18n.t('home:sharingNotice.title'), body: i18n.t('home:sharingNotice.body') },
       });
@@ -58,6 +96,7 @@ export function createLocation({ adapters, availability, i18n, lifecycle, realti
 
   function stopSharing() {
     sharing = null;
+    staleness.clear();
     store.setState(store.getInitialState());
     keepAwake.off();
     gps.stop();
@@ -65,7 +104,7 @@ export function createLocation({ adapters, availability, i18n, lifecycle, realti
 
   function recheck() {
     if (sharing && store.getState().problem) startSharing();
-    else checkPrecision();
+    else if (sharing) attend(sharing);
   }
 
   availability.store.subscribe((state) => {
@@ -73,8 +112,8 @@ export function createLocation({ adapters, availability, i18n, lifecycle, realti
     if (isWorking && !sharing) startSharing();
     if (!isWorking && sharing) stopSharing();
   });
-  realtime.onCatchUp(() => {
-    if (sharing && performance.now() - sharing.fixedAt < FRESH_MS) realtime.send('location', store.getState().position);
+  realtime.store.subscribe(({ connected }) => {
+    if (connected && sharing?.latest?.sinceHeard() < FRESH_MS) send(sharing.latest);
   });
   lifecycle.onResume(recheck);
 

@@ -2,7 +2,14 @@ import { numberFormats } from '@sekka/core/format/numbers.js';
 import { ignore } from '../../utils/ignore.js';
 
 /** Makes an offer heard: by the app's own sound on screen, and by a notification on the offer channel off it. */
-export function createOfferAlert({ adapters: { appState, offerSound, push }, clock, i18n, lifecycle, live }) {
+export function createOfferAlert({
+  adapters: { appState, offerSound, push },
+  clock,
+  i18n,
+  lifecycle,
+  live,
+  phoneCheck,
+}) {
   let isSounding = false;
   let notifiedId = null;
 
@@ -18,6 +25,7 @@ export function createOfferAlert({ adapters: { appState, offerSound, push }, clo
   }
 
   function alertFor(offer) {
+    if (offer) phoneCheck.stopTest();
     const isOnScreen = appState.isActive();
     const shouldSound = Boolean(offer) && isOnScreen;
     if (shouldSound !== isSounding) offerSound[shouldSound ? 'play' : 'stop']();
