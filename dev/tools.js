@@ -16,7 +16,7 @@ export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 /** Runs a Node program in a folder of the project. A failure carries all that it printed. */
 export async function runTool(args, { cwd, env }) {
-  const options = { cwd: path.join(ROOT, cwd), env: { ...process.env, ...EXPO_ENV, ...env }, maxBuffer: 2 ** 26 };
+  const options = { cwd: path.resolve(ROOT, cwd), env: { ...process.env, ...EXPO_ENV, ...env }, maxBuffer: 2 ** 26 };
   try {
     return (await promisify(execFile)(process.execPath, args, options)).stdout;
   } catch ({ message, stdout }) {

@@ -7,7 +7,6 @@ import { AppRegistry, I18nManager } from 'react-native';
 import { createMemoryServer } from '../test/doubles/memoryServer.js';
 import '../test/doubles/nativeSide.js';
 import { connectGlobalsTo, keepOnlyIntlOfHermes } from '../test/doubles/phoneGlobals.js';
-import { packSession } from './services/account/savedSession.js';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0', extra: { apiUrl: 'https://api.sekka.test' } } }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'ar' }] }));
@@ -30,6 +29,7 @@ jest.requireActual('./index.js');
 const { Providers } = jest.requireActual('./components/shell/Providers.js');
 const { happen, tap } = jest.requireActual('../test/doubles/renderApp.js');
 
+/** The services belong to the process, so each test here is a new view of the same ones. */
 async function launch() {
   const Root = registered.mock.calls.findLast(([name]) => name === 'main')[1]();
   render(<Root />);
@@ -37,8 +37,16 @@ async function launch() {
   return screen.UNSAFE_getByType(Providers).props.services;
 }
 
+async function launchSignedIn() {
+  const services = await launch();
+  const { session } = services;
+  const reply = { captain: server.state.captain, ...server.tokens() };
+  if (!session.accessToken()) await happen(() => session.signIn(reply));
+  return services;
+}
+
 beforeEach(() => {
-  SecureStore.getItemAsync.mockResolvedValue(packSession({ captainId: server.state.captain.id, ...server.tokens() }));
+  SecureStore.getItemAsync.mockRejectedValue(new Error('Could not decrypt the value'));
   SecureStore.setItemAsync.mockResolvedValue();
   Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true });
   Location.hasServicesEnabledAsync.mockResolvedValue(true);
@@ -50,13 +58,12 @@ beforeEach(() => {
 });
 
 test('a secure store that throws after a reinstall leads to the Phone screen', async () => {
-  SecureStore.getItemAsync.mockRejectedValue(new Error('Could not decrypt the value'));
   await launch();
   expect(screen.getByLabelText('رقم الموبايل')).toBeOnTheScreen();
 });
 
-test('a signed-in captain sees Home with Arabic plurals, goes online and is located', async () => {
-  await launch();
+test('a signed-in captain sees Home with Arabic plurals, goes online, and is located even with no view', async () => {
+  await launchSignedIn();
   expect(screen.getByText(/5\sدقايق/)).toBeOnTheScreen();
   await tap('ابدأ الشغل');
 
@@ -64,10 +71,16 @@ test('a signed-in captain sees Home with Arabic plurals, goes online and is loca
     { url: 'wss://api.sekka.test/ws?version=1.0.0', headers: { Authorization: 'Bearer access-1' } },
   ]);
   expect(server.socket.sentOf('location')).toEqual([{ lat: 30.05, lng: 31.34 }]);
+
+  screen.unmount();
+  await jest.advanceTimersByTimeAsync(10_000);
+  await launch();
+  expect(server.socket.sentOf('location')).toHaveLength(2);
+  expect(wire.handshakes).toHaveLength(1);
 });
 
 test('an upload that is sent again after a token refresh still carries its file, name and type', async () => {
-  const { adapters, api } = await launch();
+  const { adapters, api } = await launchSignedIn();
   const photo = new File(Paths.cache, 'taken.jpg');
   photo.create();
   const name = await adapters.files.keep(photo.uri);

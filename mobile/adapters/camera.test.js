@@ -1,6 +1,8 @@
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
 import { createCamera } from './camera.js';
+import { findCapture } from './files.js';
 
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: {}, SaveFormat: { JPEG: 'jpeg' } }));
@@ -22,7 +24,7 @@ function cameraGiving(...sizes) {
   }
   ImageManipulator.manipulate = () =>
     hold({ resize: (size) => seen.resized.push(size), renderAsync: async () => hold({ saveAsync }) });
-  return { seen, camera: createCamera({ discard: (uri) => seen.discarded.push(uri) }) };
+  return { seen, camera: createCamera({ discard: (uri) => seen.discarded.push(uri), findCapture }) };
 }
 
 test('shrinks the long edge, and frees the original and its bitmaps', async () => {
@@ -71,4 +73,28 @@ test.each([
 ])('after the app was killed behind the camera, recovers %s', async (_name, pending, photo) => {
   getPendingResultAsync.mockResolvedValue(pending);
   expect(await cameraGiving(200).camera.recover({ targetBytes })).toEqual(photo);
+});
+
+test('with no pending result, it recovers the newest file that the camera wrote since it opened', async () => {
+  const captures = new Directory(Paths.cache, 'ImagePicker');
+  captures.create();
+  const times = { 'older.jpg': 1000, 'first.jpg': 61_000, 'retaken.jpg': 70_000, 'empty.jpg': 80_000 };
+  for (const name of Object.keys(times)) new File(captures, name).write(name === 'empty.jpg' ? '' : 'picture');
+  jest.spyOn(Object.getPrototypeOf(File.prototype), 'lastModified', 'get').mockImplementation(function () {
+    return times[this.name];
+  });
+  getPendingResultAsync.mockResolvedValue(null);
+
+  const { camera, seen } = cameraGiving(200);
+  expect(await camera.recover({ targetBytes, openedAt: 75_000 })).toBeNull();
+  expect(await camera.recover({ targetBytes, openedAt: 60_000 })).toEqual({ uri: '200.jpeg' });
+  expect(seen.discarded).toEqual([new File(captures, 'retaken.jpg').uri]);
+});
+
+test.each([
+  ['java.lang.IllegalStateException: Attempting to launch an unregistered ActivityResultLauncher with contract', true],
+  ['Failed to resolve activity to handle the intent', false],
+])('knows whether "%s" needs a reload', async (message, isStuck) => {
+  launchCameraAsync.mockRejectedValue(new Error(message));
+  await expect(cameraGiving().camera.capture({ targetBytes })).rejects.toMatchObject({ isStuck });
 });

@@ -42,6 +42,16 @@ test('reports the first fix at once, then the latest every ten seconds, even whe
   expect(latitudes).toEqual([1, 3, 3, 3]);
 });
 
+test('a fix has its accuracy, mock flag and time, and a running watcher repeats it as current', async () => {
+  const fixes = [];
+  await gps.start({ notice, onPosition: (fix) => fixes.push(fix) });
+  const coords = { latitude: 30, longitude: 31, accuracy: 12.5 };
+  watchers.forEach((onFix) => onFix({ coords, mocked: true, timestamp: 5000 }));
+  await elapse(10);
+  const fix = { lat: 30, lng: 31, accuracy: 12.5, mocked: true };
+  expect(fixes).toEqual([5000, null].map((takenAt) => ({ ...fix, takenAt })));
+});
+
 test('stops everything, even when the start is still under way', async () => {
   Location.hasServicesEnabledAsync.mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 2000, true)));
   start();
@@ -124,9 +134,16 @@ if (isAndroid) {
     expect({ latitudes, errors }).toEqual({ latitudes: [1, 1], errors: [] });
   });
 
-  test('a task that Android restored after the app was killed stops itself', async () => {
+  test.each([
+    ['background', 1],
+    ['active', 0],
+  ])('a task that Android restored for an app that is %s stops itself, and says so %i times', async (state, times) => {
+    const interrupted = jest.fn();
+    gps.onInterrupted(interrupted);
+    setAppState(state);
     serviceRuns = true;
     await serviceSees(1);
     expect(serviceRuns).toBe(false);
+    expect(interrupted).toHaveBeenCalledTimes(times);
   });
 }

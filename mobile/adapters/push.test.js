@@ -1,7 +1,7 @@
 import { isAndroid, notifeeModule, sendNotifeeEvent } from '../../test/doubles/nativeSide.js';
 import { createPush } from './push.js';
 
-const { EventType } = jest.requireActual('@notifee/react-native');
+const { AlarmType, EventType } = jest.requireActual('@notifee/react-native');
 
 const CHANNEL_NAMES = { offerChannelName: 'Order offers', generalChannelName: 'Updates' };
 const message = { id: 'n1', title: 'Paid', body: 'Your transfer arrived', link: { to: 'wallet' } };
@@ -13,7 +13,7 @@ async function show(push, changes) {
   return notifeeModule.displayNotification.mock.lastCall[0];
 }
 
-test('an offer has its own sound, and goes away when it expires', async () => {
+test('an offer has its own sound, and rings until it expires', async () => {
   const push = createPush();
   await push.register(CHANNEL_NAMES);
   const { android, ios } = await show(push, { offer: true, timeoutMs: 29_500.4 });
@@ -21,7 +21,12 @@ test('an offer has its own sound, and goes away when it expires', async () => {
   if (isAndroid) {
     const channel = notifeeModule.createChannels.mock.lastCall[0].find(({ id }) => id === android.channelId);
     expect(channel).toMatchObject({ name: 'Order offers', sound: 'offer', importance: 4 });
-    expect(android).toMatchObject({ timeoutAfter: 29_501, pressAction: { launchActivity: 'default' } });
+    expect(android).toMatchObject({
+      timeoutAfter: 29_501,
+      loopSound: true,
+      lightUpScreen: true,
+      pressAction: { launchActivity: 'default' },
+    });
   } else {
     expect(ios.sound).toBe('offer.wav');
   }
@@ -67,3 +72,23 @@ test.each(isAndroid ? [true, false] : [true])(
     expect(opened.mock.calls).toEqual([[message]]);
   },
 );
+
+test('scheduled messages replace the earlier ones, and need no exact alarm', async () => {
+  await createPush().schedule([{ ...message, inMs: 60_000 }]);
+  const [notification, trigger] = notifeeModule.createTriggerNotification.mock.lastCall;
+  expect(notifeeModule.cancelTriggerNotifications).toHaveBeenCalledTimes(1);
+  expect(notification.id).toBe(message.id);
+  expect(trigger).toMatchObject({
+    timestamp: Date.now() + 60_000,
+    alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+  });
+});
+
+test.each([
+  [{ blocked: false, importance: 4 }, true],
+  [{ blocked: false, importance: 2 }, !isAndroid],
+  [{ blocked: true, importance: 0 }, !isAndroid],
+])('reads whether the offer channel %j rings', async (channel, rings) => {
+  notifeeModule.getChannel.mockResolvedValue(channel);
+  expect(await createPush().offersRing()).toBe(rings);
+});

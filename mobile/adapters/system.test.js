@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { createAudioPlayer } from 'expo-audio';
-import { deactivateKeepAwake } from 'expo-keep-awake';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Linking, Share } from 'react-native';
 import { setAppState } from '../../test/doubles/nativeSide.js';
 import { appState } from './appState.js';
@@ -59,6 +59,17 @@ test('the offer sound loops on one player, which stopping takes away', () => {
 test('letting the screen sleep after the activity has gone is no error', async () => {
   deactivateKeepAwake.mockRejectedValue(new Error('The current activity is no longer available'));
   await expect(keepAwake.off()).resolves.toBeUndefined();
+});
+
+test('a new window is kept awake although the library still holds the tag of the old one', async () => {
+  // This is what ExpoKeepAwakeManager.kt does.
+  const native = { hasTag: true, windowStaysOn: false };
+  deactivateKeepAwake.mockImplementation(async () => Object.assign(native, { hasTag: false, windowStaysOn: false }));
+  activateKeepAwakeAsync.mockImplementation(async () => {
+    if (!native.hasTag) Object.assign(native, { hasTag: true, windowStaysOn: true });
+  });
+  await keepAwake.on();
+  expect(native.windowStaysOn).toBe(true);
 });
 
 test('a message goes to the share sheet', async () => {

@@ -9,3 +9,4 @@ export * as account from './features/account.js';
 export * as signup from './features/signup.js';
 export * as training from './features/training.js';
 export * as money from './features/money.js';
+export * as phoneCheck from './features/phoneCheck.js';

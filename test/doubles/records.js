@@ -128,6 +128,7 @@ export const aConfig = (fields) => ({
   storeWaitFreeMinutes: 10,
   storeWaitPaidMinutes: 30,
   longWaitMinutes: 15,
+  shiftReminderMinutes: 30,
   waitMinutes: 10,
   minCalls: 2,
   cairoOffsets: [{ from: '2000-01-01T00:00:00.000Z', offsetMinutes: 120 }],

@@ -22,7 +22,7 @@ export function useGoOnline() {
       return;
     }
     // Asked before the first offer can come, so that it never covers one.
-    await permissions.offer('notifications');
+    await permissions.suggest('notifications');
     await availability.goOnline();
     haptics.success();
   }

@@ -36,6 +36,7 @@ export function AccountScreen({ navigation }) {
         <MenuRow icon="location" label={t('area')} hint={areaName} onPress={open('AreaPicker')} />
         <MenuRow icon="school" label={t('training:title')} onPress={open('Training')} />
         <MenuRow icon="id-card" label={t('documents:title')} onPress={open('Documents')} />
+        <MenuRow icon="phone-portrait" label={t('phoneCheck:title')} onPress={open('PhoneCheck')} />
       </MenuCard>
       <MenuCard title={t('help')}>
         <MenuRow icon="notifications" label={t('inbox:title')} count={unread.notifications} onPress={open('Inbox')} />

@@ -10,6 +10,7 @@ import { OnlineCard } from '../../components/home/OnlineCard.js';
 import { SavedDataLine } from '../../components/home/SavedDataLine.js';
 import { TrainingBanner } from '../../components/home/TrainingBanner.js';
 import { InboxCapsule } from '../../components/inbox/InboxCapsule.js';
+import { PhoneCheckBanner } from '../../components/phoneCheck/PhoneCheckBanner.js';
 import { PromotionsCarousel } from '../../components/promotions/PromotionsCarousel.js';
 import { NextShift } from '../../components/shifts/NextShift.js';
 import { Banner, Row, Screen } from '../../components/ui/index.js';
@@ -52,6 +53,7 @@ export function HomeScreen({ navigation }) {
       <ActiveOrderCard />
       {WorkCard && <WorkCard captain={captain} hasNetwork={hasNetwork} />}
       <CashLimitWarning />
+      <PhoneCheckBanner />
       <SavedDataLine />
       <Row gap="gap" align="stretch">
         <TodayEarningsTile onPress={() => navigation.navigate('Trips')} />

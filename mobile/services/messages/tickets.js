@@ -26,7 +26,7 @@ export function createTickets({ adapters, api, clock, location, outbox, storage 
     saved?.write(createdAt);
   }
 
-  outbox.onConfirmed(({ entry, reply }) => entry.route === 'raiseEmergency' && noteEmergency(reply));
+  outbox.onConfirmed(({ entry, reply }) => entry.route === 'raiseEmergency' && noteEmergency(reply ?? entry));
 
   return {
     store,

@@ -1,6 +1,6 @@
 import { lostReply, refusal } from '../../../test/doubles/memoryServer.js';
 import { aBreak, anOrder } from '../../../test/doubles/records.js';
-import { elapse, startServices } from '../../../test/doubles/startServices.js';
+import { buildServices, elapse, startServices } from '../../../test/doubles/startServices.js';
 
 const ONLINE = { captain: { availability: 'online' } };
 const isSharing = (phone) => phone.gps !== null;
@@ -118,4 +118,54 @@ test('an app that must be updated leaves dispatch, at once or after the order in
   expect(busy.server.state.captain.offlineAfterOrder).toBe(true);
   expect(busy.server.callsTo('updateMe')).toHaveLength(1);
   expect([isSharing(free.phone), isSharing(busy.phone)]).toEqual([false, true]);
+});
+
+describe('a fix', () => {
+  const place = { lat: 30, lng: 31 };
+  const HOUR = 3_600_000;
+
+  test('is sent with its accuracy, mock flag and age, and is dated from when it was taken', async () => {
+    const { services, server, phone } = await startServices(ONLINE);
+    phone.moveTo({ ...place, accuracy: 12.4, mocked: true, takenAt: Date.now() - 40_000 });
+    expect(server.socket.sentOf('location').at(-1)).toEqual({ ...place, accuracy: 13, mocked: true, ageMs: 40_000 });
+    expect(services.location.store.getState()).toEqual({
+      position: place,
+      fixedAt: services.clock.now() - 40_000,
+      problem: 'mocked',
+    });
+  });
+
+  test.each([
+    ["the phone's clock", 0],
+    ["the satellites' clock", -3 * HOUR],
+  ])('stamped by %s has its true age on a phone that is three hours fast', async (_, stampOffset) => {
+    const { server, phone } = await startServices(ONLINE);
+    jest.setSystemTime(Date.now() + 3 * HOUR);
+    phone.moveTo({ ...place, takenAt: Date.now() + stampOffset - 2000 });
+    expect(server.socket.sentOf('location').at(-1).ageMs).toBe(2000);
+  });
+
+  test('that is vague never moves the pin, and two in a row are a weak signal', async () => {
+    const { services, phone } = await startServices(ONLINE);
+    const after = (fix) => (phone.moveTo(fix), services.location.store.getState());
+    after(place);
+    expect(after({ lat: 0, lng: 0 })).toMatchObject({ position: place, problem: null });
+    expect(after({ lat: 30.3, lng: 31, accuracy: 17_000 })).toMatchObject({ position: place, problem: 'weak' });
+    expect(after(place).problem).toBeNull();
+    await elapse(60_000);
+    expect(services.location.store.getState().problem).toBe('weak');
+  });
+});
+
+test("a working captain whose app was killed is told so, in their own language, and an offline one isn't", async () => {
+  async function noticesAfterKill(options) {
+    const { services, phone, server } = await startServices(options);
+    await services.preferences.choose({ language: 'ar' });
+    await elapse();
+    buildServices({ phone, server });
+    await phone.restoreLocationTask();
+    return [...phone.notifications.values()].map(({ title }) => title);
+  }
+  expect(await noticesAfterKill(ONLINE)).toEqual(['موبايلك قفل كابتن سِكّة']);
+  expect(await noticesAfterKill()).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { createFormats } from '@sekka/core/format/index.js';
+import { createFormat } from '@sekka/core/format/index.js';
 import { LIMITS } from '@sekka/core/rules/limits.js';
 import { checkInOpensAt } from '@sekka/core/rules/shifts.js';
 import { calendarFromOffsets, MINUTE } from '@sekka/core/rules/time.js';
@@ -20,7 +20,7 @@ export function createShiftReminders({ adapters: { push }, api, clock, config, i
     const bookings = queries.client.getQueryData(queryKey)?.items;
     if (!settings || !bookings) return;
 
-    const format = createFormats(i18n.language, calendarFromOffsets(settings.cairoOffsets));
+    const format = createFormat({ language: i18n.language, calendar: calendarFromOffsets(settings.cairoOffsets) });
     const msUntilDue = ({ shift }) => Date.parse(shift.start) - settings.shiftReminderMinutes * MINUTE - clock.now();
     const reminderOf = (booking) => ({
       id: `reminder:${booking.id}`,
