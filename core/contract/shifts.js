@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { ABSENCES, GUARANTEE_LOSSES } from '../rules/guarantee.js';
 import { byId, egp, id, instant, pageOf, pageQuery } from './fields.js';
 
 export const Shift = z.object({
@@ -11,6 +12,7 @@ export const Shift = z.object({
   capacity: z.int(),
   booked: z.int(),
   minAttendancePct: z.int().nullable(),
+  maxPassedOffers: z.int().nullable(),
 });
 
 export const Booking = z.object({
@@ -19,10 +21,18 @@ export const Booking = z.object({
   captainId: id,
   status: z.enum(['booked', 'cancelled', 'checked_in', 'completed', 'no_show']),
   checkedInAt: instant.nullable(),
-  /** These five are the figures so far while checked in, and the statement once completed. */
+  /** When the area closed under the shift. The rest of it counts as attended. */
+  cutShortAt: instant.nullable(),
+  /** Why a checked-in captain's time is not counting as attendance now. */
+  absence: z.enum(ABSENCES).nullable(),
+  /** From here on are the figures so far while checked in, and the statement once completed. */
   tripsCount: z.int(),
   earnedEgp: egp,
   attendancePct: z.int(),
+  minutesAway: z.int(),
+  passedOffers: z.int(),
+  /** Why the guarantee is not paid. While the shift runs, it supposes that the captain stays to the end. */
+  guaranteeLoss: z.enum(GUARANTEE_LOSSES).nullable(),
   topUpEgp: egp,
   bonusEgp: egp,
   shift: Shift,
@@ -70,6 +80,7 @@ export const framesToApp = {
   shift: z.object({ bookingId: id }),
   /** Operations changed an area's shifts. */
   schedule: z.object({ areaId: id }),
+  area_closed: z.object({ areaId: id }),
 };
 
 const conflict = (en, ar) => ({ status: 409, en, ar });
@@ -96,8 +107,12 @@ export const errors = {
   ),
   check_in_needs_online: conflict('Go online first, then check in.', 'ابدأ الشغل الأول، وبعدها سجّل حضورك.'),
   check_in_needs_position: conflict(
-    'We do not have your location yet. Try again in a few seconds.',
-    'موقعك لسه موصلناش. جرّب تاني بعد ثواني.',
+    'We have no location from you in the last 2 minutes. Check that Location is on, and try again.',
+    'موقعك موصلناش في آخر دقيقتين. اتأكد إن الموقع مفتوح وجرّب تاني.',
+  ),
+  check_in_mocked: conflict(
+    'Your phone is giving a mock location. Switch off the app that changes it, then check in.',
+    'موبايلك بيبعت موقع وهمي. اقفل البرنامج اللي بيغيّر الموقع، وبعدها سجّل حضورك.',
   ),
   check_in_outside_area: conflict(
     'You are outside {{areaEn}}. Check in once you get there.',

@@ -29,19 +29,3 @@ export function checkInBlocker(shift, now) {
 /** The booking that a trip accepted at this time belongs to. `checkedInTo` is a column of the captain's row. */
 export const bookingIdAt = ({ checkedInTo }, at) =>
   checkedInTo.find((booking) => hasStarted(booking, at) && !hasEnded(booking, at))?.id ?? null;
-
-/** Rounded down, so that the figure shown reaches a minimum only when the time does. */
-export const attendanceOf = (shift, presentMs) =>
-  Math.min(100, Math.floor((100 * presentMs) / (ms(shift.end) - ms(shift.start))));
-
-export const meetsAttendance = (shift, attendancePct) => attendancePct >= (shift.minAttendancePct ?? 0);
-
-/** Whether a captain who has not checked in by `now` can still attend enough of the shift for its guarantee. */
-export const guaranteeInReach = (shift, now) =>
-  meetsAttendance(shift, attendanceOf(shift, Math.max(0, ms(shift.end) - ms(now))));
-
-/** What a shift adds to the trips' own pay. The guarantee looks at earnings before commission. */
-export const shiftPay = (shift, { earnedPiastres, tripsCount, attendancePct }) => ({
-  topUpPiastres: meetsAttendance(shift, attendancePct) ? Math.max(0, shift.guaranteedMinPiastres - earnedPiastres) : 0,
-  bonusPiastres: shift.perTripBonusPiastres * tripsCount,
-});

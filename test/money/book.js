@@ -43,7 +43,8 @@ export function createBook() {
 
     endShift() {
       const { guarantee, bonus, pay, trips } = book.shift;
-      book.earned += Math.max(0, guarantee - pay) + bonus * trips;
+      // These captains fall silent after ten minutes, so only one who made a trip has worked the shift.
+      if (trips) book.earned += Math.max(0, guarantee - pay) + bonus * trips;
       book.shift = null;
     },
 

@@ -19,3 +19,14 @@ export async function checkedIn(server, captain, fields) {
   await captain.goOnline(captain.area?.centre);
   return captain.api.checkIn({ params: { id } });
 }
+
+export const readBooking = (captain, { id }) => captain.api.getBooking({ params: { id } });
+
+/** Moves the clock on by so many minutes, while each captain's phone keeps reporting its fix: `[captain, fix]`. */
+export async function spendMinutes(server, minutes, ...phones) {
+  const report = () => Promise.all(phones.map(([captain, fix]) => captain.moveTo(fix ?? captain.area.centre)));
+  for (let left = minutes; left > 0; left -= 9) {
+    await report();
+    await server.advance(Math.min(left, 9) * 60);
+  }
+}

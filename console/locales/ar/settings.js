@@ -67,6 +67,7 @@ export const settings = {
     farArrivalMeters: { label: 'البعد عن المكان', hint: 'الوصول أبعد من كده بيتعلّم عليه بس، مش بيتمنع.' },
     breakAllowanceMin: { label: 'رصيد الاستراحة اليومي', hint: 'بيتجدّد نص الليل بتوقيت القاهرة.' },
     shiftReminderMinutes: { label: 'التذكير بالشيفت', hint: 'قبل البداية بقد إيه.' },
+    ordersPerCaptainHour: { label: 'طلبات الكابتن في الساعة', hint: 'عدد الأماكن المقترح للشيفت بيتحسب منه.' },
     missedOffersLimit: { label: 'طلبات فايتة ورا بعض', hint: 'بعد العدد ده الكابتن بيبقى أوفلاين.' },
     idleMinutes: { label: 'مدة من غير موقع', hint: 'بعدها الكابتن الفاضي بيبقى أوفلاين.' },
     searchAlertMinutes: { label: 'طلب من غير كابتن', hint: 'بيتحسب واقف بعد المدة دي.' },

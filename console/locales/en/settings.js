@@ -82,6 +82,10 @@ export const settings = {
     farArrivalMeters: { label: 'Far from the pin', hint: 'An arrival beyond this is flagged, never blocked.' },
     breakAllowanceMin: { label: 'Daily break allowance', hint: 'It starts again at midnight in Cairo.' },
     shiftReminderMinutes: { label: 'Shift reminder', hint: 'How long before the start.' },
+    ordersPerCaptainHour: {
+      label: 'Orders per captain an hour',
+      hint: 'The spots suggested for a shift are worked out from this.',
+    },
     missedOffersLimit: { label: 'Missed offers in a row', hint: 'This many set a captain offline.' },
     idleMinutes: { label: 'Time with no position', hint: 'This long sets a free captain offline.' },
     searchAlertMinutes: { label: 'Order with no captain', hint: 'It counts as stuck after this long.' },

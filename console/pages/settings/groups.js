@@ -46,6 +46,7 @@ export const GROUPS = {
   day: {
     breakAllowanceMin: 'minutes',
     shiftReminderMinutes: 'minutes',
+    ordersPerCaptainHour: 'count',
     missedOffersLimit: 'count',
     idleMinutes: 'minutes',
   },

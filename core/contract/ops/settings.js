@@ -72,6 +72,7 @@ const SETTINGS = {
 
   breakAllowanceMin: [count(0, 480), 60],
   shiftReminderMinutes: [count(5, 720), 30],
+  ordersPerCaptainHour: [z.number().min(0.5).max(20), 2],
 
   codeMinutes: [count(1, 30), 5],
   codesPerHour: [count(1, 100), 5],

@@ -1,4 +1,4 @@
-import { guaranteeInReach } from '@sekka/core/rules/shifts.js';
+import { lossIfJoiningAt } from '@sekka/core/rules/guarantee.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
 import { useServerTime } from '../../hooks/useCountdown.js';
@@ -10,7 +10,7 @@ const STRUCK_OUT = { color: 'quiet', style: { textDecorationLine: 'line-through'
 export function ShiftPay({ shift }) {
   const { t } = useTranslation('shifts');
   const format = useFormat();
-  const inReach = useServerTime((now) => guaranteeInReach(shift, now));
+  const inReach = useServerTime((now) => lossIfJoiningAt(shift, now) !== 'low_attendance');
   return (
     <>
       <Row align="flex-start">

@@ -1,5 +1,4 @@
 import { sumEgp } from '@sekka/core/rules/money.js';
-import { meetsAttendance } from '@sekka/core/rules/shifts.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
 import { Inset, TotalRow, ValueRow } from '../ui/index.js';
@@ -9,9 +8,9 @@ export function ShiftTotal({ booking: { topUpEgp, bonusEgp } }) {
   return <TotalRow signed label={t('statement.total')} egp={sumEgp([topUpEgp, bonusEgp])} />;
 }
 
-function topUpCause({ shift, attendancePct, earnedEgp }) {
+function topUpCause({ shift, guaranteeLoss, earnedEgp }) {
   if (earnedEgp >= shift.guaranteedMinEgp) return 'passed';
-  return meetsAttendance(shift, attendancePct) ? 'difference' : 'absent';
+  return guaranteeLoss ? 'absent' : 'difference';
 }
 
 /** How a completed shift's pay was worked out. */

@@ -1,4 +1,5 @@
-import { cancelBlocker, cancelDeadline, guaranteeInReach, hasStarted } from '@sekka/core/rules/shifts.js';
+import { lossIfJoiningAt } from '@sekka/core/rules/guarantee.js';
+import { cancelBlocker, cancelDeadline, hasStarted } from '@sekka/core/rules/shifts.js';
 import { SECOND } from '@sekka/core/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { useDialog, useToast } from '../../context/DialogContext.js';
@@ -15,7 +16,7 @@ const UNTIL_LOCATED = {
 };
 
 function whyFinal(shift, now) {
-  if (!guaranteeInReach(shift, now)) return 'bonusOnly';
+  if (lossIfJoiningAt(shift, now) === 'low_attendance') return 'bonusOnly';
   return hasStarted(shift, now) ? 'started' : 'text';
 }
 

@@ -1,6 +1,7 @@
 import { createAreaService } from './service.js';
 
-export const needs = ['db', 'bus', 'settings'];
+export const needs = ['db', 'bus', 'events', 'settings'];
+export const emits = ['area.closed'];
 
 export function create(services) {
   const service = createAreaService(services);

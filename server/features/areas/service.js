@@ -3,7 +3,7 @@ import { RESYNC } from '../../realtime/bus.js';
 import { areaQueries } from './queries.js';
 import { createLocator, holds } from './shapes.js';
 
-export function createAreaService({ db, bus, settings }) {
+export function createAreaService({ db, bus, events, settings }) {
   const queries = areaQueries(db);
   let cache = {};
   const forget = () => {
@@ -26,7 +26,13 @@ export function createAreaService({ db, bus, settings }) {
     get: async (id) => found(await queries.findWithoutShape(id)),
     getWithShape,
     create: (area) => changing(queries.insert(area)),
-    update: (id, changes) => changing(queries.update(id, changes)),
+    update: (id, changes) =>
+      db.transaction(async () => {
+        const before = found(await queries.findWithoutShape(id));
+        const area = await changing(queries.update(id, changes));
+        if (before.open && !area.open) await events.emit('area.closed', { area });
+        return area;
+      }),
     holds: async (id, point) => holds((await getWithShape(id)).polygon, point),
 
     /** The id of the open area that serves a store. */

@@ -20,10 +20,47 @@ export function demandQueries(db) {
           [ordersView().whereBetween('seq', [upToSeq + 1, max])],
         );
       }),
-    deleteBefore: (date) => db('hourlyOrders').where('cairoDate', '<', date).delete(),
 
     byArea: (dates) =>
       between(dates).groupBy('areaId').select('areaId').sum({ orders: 'orders' }).min({ firstDate: 'cairoDate' }),
     ofArea: (areaId, dates) => between(dates).where({ areaId }).orderBy('cairoDate'),
   };
 }
+
+export function gridQueries({ db, presence }) {
+  const inArea = (table, areaId) => (areaId ? table.where({ areaId }) : table);
+
+  /** A column's sum for each weekday and hour, from a date up to an hour of another. */
+  const sums = (table, column, { areaId, from, until }) =>
+    inArea(table, areaId)
+      .whereBetween('cairoDate', [from, until.date])
+      .whereRaw('(cairo_date, hour) < (?, ?)', [until.date, until.hour])
+      .select(db.raw('extract(dow from cairo_date)::int as weekday'), 'hour')
+      .sum({ sum: column })
+      .groupByRaw('1, 2');
+
+  return {
+    firstOrderDate: async (areaId) => (await inArea(db('hourlyOrders'), areaId).min('cairoDate').first()).min,
+    orders: (range) => sums(db('hourlyOrders'), 'orders', range),
+    onlineSeconds: (range) => sums(presence.onlineTime.byHour(), 'seconds', range),
+  };
+}
+
+export const shortageQueries = ({ db, captains, orders, presence }) => ({
+  /** The areas that have orders waiting: how many, roughly where, and how many captains are free for them. */
+  waiting: (times) =>
+    db.rows(
+      `select waiting.*, (
+         select count(*) from :positions place join :captains captain on captain.id = captain_id
+         where place.area_id = waiting.area_id and availability = 'online'
+           and lat is not null and not mocked and seen_at > :seenSince
+       ) as free_captains
+       from (
+         select area_id, count(*) as waiting_orders,
+           round(cast(avg(store_lat) as numeric), 2) as lat, round(cast(avg(store_lng) as numeric), 2) as lng
+         from :searching searching where ready_at is null or ready_at <= :readyBy group by area_id
+       ) waiting
+       order by waiting_orders desc`,
+      { ...times, positions: presence.positions.view(), captains: captains.view(), searching: orders.searchingView() },
+    ),
+});

@@ -21,10 +21,7 @@ export function createDemandService({ db, clock, orders }) {
 
   return {
     /** Off the path of a new order, and a minute behind, by when every earlier order has committed. */
-    async count(now) {
-      await queries.count(orders.view, new Date(now - MINUTE));
-      await queries.deleteBefore(history()[0]);
-    },
+    count: (now) => queries.count(orders.view, new Date(now - MINUTE)),
 
     async ofAreas() {
       const dates = history();

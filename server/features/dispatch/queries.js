@@ -2,6 +2,7 @@ export function offerQueries(db) {
   const pending = () => db('offers').whereRaw("response = 'pending'");
   return {
     pending,
+    passed: () => db('offers').whereRaw("(missed or response = 'declined')").select('captainId', 'sentAt as at'),
     find: (where) => db('offers').where(where).first().prepared(),
     pendingFor: (captainId) => pending().where({ captainId }).first().prepared(),
     ofOrder: (orderId) => db('offers').where({ orderId }).orderBy('sentAt'),

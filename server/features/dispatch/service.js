@@ -68,6 +68,8 @@ export function createDispatchService(services) {
   return {
     sweep,
     offersOf: queries.ofOrder,
+    /** A subquery of the offers that were declined or not answered in time. */
+    passedView: queries.passed,
 
     /** A process may have died between storing an offer and sending it. Phones know a repeat by its id. */
     resendPending: async () => send(await queries.pending().where('expiresAt', '>', clock.now())),

@@ -65,30 +65,21 @@ export const positionQueries = (db) => ({
 export const trailQueries = (db) => ({
   of: (orderId) => db('trailPoints').where({ orderId }).orderBy('seenAt'),
 
-  /** Puts the captain on the delivery and begins its trail at their position. Gives the captain's row. */
-  start: async (captainId, orderId, now) =>
-    (
-      await db.prepared(
-        `with tracked as (update positions set order_id = :orderId where captain_id = :captainId returning *),
-       begun as (
-         insert into trail_points select order_id, captain_id, lat, lng, seen_at, mocked from tracked where lat is not null
-       )
-       update captains set availability = 'on_delivery', availability_since = :now, offline_after_order = false
-       where id = :captainId returning *`,
-        { captainId, orderId, now },
-      )
-    )[0],
-
-  /** Ends the trail and puts the captain back online. Gives the captain's row. */
-  stop: async (captainId, now) =>
-    (
-      await db.prepared(
-        `with untracked as (update positions set order_id = null where captain_id = :captainId)
-       update captains set availability = 'online', availability_since = :now where id = :captainId returning *`,
-        { captainId, now },
-      )
-    )[0],
-
   erase: (captainId, orderIds) => db('trailPoints').where({ captainId }).whereIn('orderId', orderIds).delete(),
   deleteBefore: (time) => deleteBefore(db, 'trailPoints', 'seenAt', time),
+});
+
+/** The writes that start and finish a delivery. They go out in one statement with the order's own. */
+export const deliveryWrites = (db) => ({
+  setAvailability: db.prepareWrite((id, changes) => db('captains').where({ id }).update(changes)),
+  setOrder: db.prepareWrite((captainId, orderId) =>
+    db.raw('update positions set order_id = ? where captain_id = ?', [orderId, captainId]),
+  ),
+  beginTrail: db.prepareWrite((captainId, orderId) =>
+    db.raw(
+      `insert into trail_points select ?, captain_id, lat, lng, seen_at, mocked
+       from positions where captain_id = ? and lat is not null`,
+      [orderId, captainId],
+    ),
+  ),
 });

@@ -3,7 +3,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { Refusal } from '../../kernel/refusal.js';
 import { setOfflineForSilence } from './messages.js';
-import { positionQueries, trailQueries } from './queries.js';
+import { deliveryWrites, positionQueries, trailQueries } from './queries.js';
 import { spanQueries } from './spanQueries.js';
 
 const IDLE_BATCH = 200;
@@ -29,6 +29,7 @@ export function createPresenceService({
 }) {
   const positions = positionQueries(db);
   const spans = spanQueries(db);
+  const deliveries = deliveryWrites(db);
   const trail = trailQueries(db);
 
   /** Listeners of `availability.changed` get the row as it was `before`, and on going offline the `lastPosition`. */
@@ -50,6 +51,18 @@ export function createPresenceService({
       await spans.open(id, areaId, at);
     }
     return tellOfChange(before, captain);
+  }
+
+  async function changeDelivery(before, orderId) {
+    const changes = {
+      availability: orderId ? 'on_delivery' : 'online',
+      availabilitySince: clock.now(),
+      offlineAfterOrder: false,
+    };
+    await deliveries.setAvailability(before.id, changes);
+    await deliveries.setOrder(before.id, orderId);
+    captains.announce(before.id);
+    return tellOfChange(before, { ...before, ...changes });
   }
 
   events.on('captain.area_changing', async ({ captain, areaId }) => {
@@ -84,16 +97,15 @@ export function createPresenceService({
         : move(captain, 'offline'),
 
     /** The captain's positions are kept as the order's trail from here on. Like `move`, these give the new row. */
-    async startDelivery(before, orderId) {
-      captains.announce(before.id);
-      return tellOfChange(before, await trail.start(before.id, orderId, clock.now()));
+    async startDelivery(captain, orderId) {
+      await deliveries.beginTrail(captain.id, orderId);
+      return changeDelivery(captain, orderId);
     },
 
-    async finishDelivery(before) {
-      if (before.offlineAfterOrder || before.status !== 'approved') return move(before, 'offline');
-      captains.announce(before.id);
-      return tellOfChange(before, await trail.stop(before.id, clock.now()));
-    },
+    finishDelivery: (captain) =>
+      captain.offlineAfterOrder || captain.status !== 'approved'
+        ? move(captain, 'offline')
+        : changeDelivery(captain, null),
 
     trailOf: trail.of,
     eraseTrails: trail.erase,

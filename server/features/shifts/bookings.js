@@ -1,15 +1,14 @@
-import { bookingBlocker, cancelBlocker, checkInBlocker, hasEnded } from '@sekka/core/rules/shifts.js';
-import { max } from 'date-fns/max';
-import { Refusal, found } from '../../kernel/refusal.js';
+import { bookingBlocker, bookingIdAt, cancelBlocker } from '@sekka/core/rules/shifts.js';
+import { found } from '../../kernel/refusal.js';
 import { calledOff } from './messages.js';
 import { presentBooking, withTimes } from './present.js';
 import { bookingQueries, shiftQueries } from './queries.js';
+import { refusalNamingArea, refuseIf } from './refusals.js';
 
-function refuseIf(code) {
-  if (code) throw new Refusal(code);
-}
-
-export function createBookings({ db, clock, events, areas, captains, orders, presence }, { withProgress, tell }) {
+export function createBookings(
+  { db, clock, events, hub, areas, captains, orders, presence },
+  { checkIn, withProgress, tell },
+) {
   const shifts = shiftQueries(db);
   const queries = bookingQueries(db);
 
@@ -17,15 +16,10 @@ export function createBookings({ db, clock, events, areas, captains, orders, pre
   const present = async (row) => (await presentAll([row]))[0];
   const presentPage = async (listed) => ({ ...listed, items: await presentAll(listed.items) });
 
-  async function refuseNamingArea(code, areaId) {
-    const { nameAr, nameEn } = await areas.get(areaId);
-    throw new Refusal(code, { areaAr: nameAr, areaEn: nameEn });
-  }
-
   async function book(captain, shiftId) {
     presence.checkMayWork(captain);
     const shift = found(await shifts.lock(shiftId));
-    if (shift.areaId !== captain.areaId) await refuseNamingArea('shift_in_other_area', shift.areaId);
+    if (shift.areaId !== captain.areaId) throw refusalNamingArea('shift_in_other_area', await areas.get(shift.areaId));
     const clash = await queries.overlapping(captain.id, shift);
     refuseIf(clash && (clash.shiftId === shiftId ? 'shift_already_booked' : 'shift_overlaps'));
     refuseIf(shift.cancelledAt ? 'shift_withdrawn' : bookingBlocker(withTimes(shift), clock.now()));
@@ -51,29 +45,6 @@ export function createBookings({ db, clock, events, areas, captains, orders, pre
     return (await release({ id }))[0];
   }
 
-  async function checkIn(captain, id) {
-    const booking = found(await queries.lock({ id, captainId: captain.id }));
-    if (booking.status === 'checked_in') return booking;
-    refuseIf(checkInBlocker(withTimes(booking), clock.now()));
-    refuseIf(booking.status !== 'booked' && 'booking_closed');
-    refuseIf(captain.availability === 'offline' && 'check_in_needs_online');
-    const [{ areaId }] = await shifts.many([booking.shiftId]);
-    if (areaId !== captain.areaId) await refuseNamingArea('shift_in_other_area', areaId);
-    const position = await presence.positions.latest(captain.id);
-    refuseIf(!position && 'check_in_needs_position');
-    if (!(await areas.holds(areaId, position))) await refuseNamingArea('check_in_outside_area', areaId);
-
-    await captains.update(captain.id, {
-      priorityUntil: max([booking.endsAt, captain.priorityUntil ?? 0]),
-      checkedInTo: JSON.stringify([
-        ...captain.checkedInTo.filter((other) => !hasEnded(other, clock.now())),
-        { id, start: booking.startsAt, end: booking.endsAt },
-      ]),
-    });
-    await tell([booking]);
-    return queries.update(id, { status: 'checked_in', checkedInAt: clock.now() });
-  }
-
   const checkNotOnShift = async ({ captain }) =>
     refuseIf((await queries.anyCheckedIn(captain.id)) && 'shift_in_progress');
 
@@ -84,18 +55,21 @@ export function createBookings({ db, clock, events, areas, captains, orders, pre
     if (captain.status !== 'approved') await release({ captainId: captain.id }, calledOff);
   });
   events.on('order.status_changed', async ({ order }) => {
-    const booking = order.status === 'accepted' && (await queries.holdCheckedInAt(order.captainId, order.acceptedAt));
-    if (booking) await orders.setShiftBooking(order.id, booking.id);
+    const bookingId = order.status === 'accepted' && bookingIdAt(await captains.get(order.captainId), order.acceptedAt);
+    if (bookingId) await orders.setShiftBooking(order.id, bookingId);
   });
 
-  const asCaptain = (act) => (captainId, id) =>
-    captains.withLock(captainId, (captain) => act(captain, id)).then(present);
+  const asCaptain = (act) => async (captainId, id) => {
+    const booking = await captains.withLock(captainId, (captain) => act(captain, id));
+    hub.toStaff(['support', 'finance'], 'changed', { topic: 'shifts' });
+    return present(booking);
+  };
 
   return {
     book: asCaptain(book),
     cancel: asCaptain(cancel),
-    checkIn: asCaptain(checkIn),
-    callOff: (shiftId) => release({ shiftId }, calledOff),
+    checkIn: asCaptain(checkIn.byHand),
+    release,
     get: async (captainId, id) => present(found(await queries.find({ id, captainId }))),
     ofCaptain: (captainId, query) => queries.ofCaptain(captainId, query).then(presentPage),
 

@@ -1,5 +1,7 @@
+import { bookingIdAt } from '@sekka/core/rules/shifts.js';
 import { addMinutes } from 'date-fns/addMinutes';
 import { reminder, settled } from './messages.js';
+import { tripsView } from './progressQueries.js';
 import { bookingQueries } from './queries.js';
 
 const BATCH = 1000;
@@ -13,9 +15,41 @@ const ledgerRowsOf = ({ id, captainId, topUpPiastres, bonusPiastres }) =>
     sourceKey: `booking:${id}:${type}`,
   }));
 
-export function createDeadlines({ db, clock, events, settings, orders, wallet }, { withProgress, tell }) {
+export function createDeadlines(
+  { db, clock, events, settings, captains, orders, wallet },
+  { checkIn, withProgress, tell },
+) {
   const queries = bookingQueries(db);
-  const deadlines = {
+
+  /** Writes the statements of these bookings and pays them. A booking with a trip still open waits for that trip. */
+  const settle = (bookings, now) =>
+    db.transaction(async () => {
+      const views = { trips: tripsView(db, orders), captains: captains.view() };
+      const ended = await withProgress(await queries.lockSettleable(bookings(), views, BATCH), now);
+      const statements = ended
+        .filter(({ hasOpenTrip }) => !hasOpenTrip)
+        .map((booking) => ({ ...booking, status: booking.checkedInAt ? 'completed' : 'no_show' }));
+      if (!statements.length) return 0;
+      await queries.saveStatements(statements);
+      await wallet.post(statements.flatMap(ledgerRowsOf));
+      await tell(statements, settled);
+      return statements.length;
+    });
+
+  const settleOne = (id, now = clock.now()) => settle(() => queries.overBy(now, id), now);
+
+  // A shift that waited for its last trip is paid together with that trip.
+  events.on('order.status_changed', async ({ order: { closedAt, shiftBookingId }, captain }) => {
+    const isStillRunning = captain && bookingIdAt(captain, clock.now()) === shiftBookingId;
+    if (closedAt && shiftBookingId && !isStillRunning) await settleOne(shiftBookingId);
+  });
+
+  return {
+    settleOne,
+
+    /** Captains carry on first, because a settled shift no longer shows whether they were present at its end. */
+    settle: async (now) => (await checkIn.carryOn(now)) || settle(() => queries.endedBy(now), now),
+
     remind: (now) =>
       db.transaction(async () => {
         const due = await queries.markReminded(addMinutes(now, settings.current().shiftReminderMinutes), BATCH);
@@ -23,27 +57,5 @@ export function createDeadlines({ db, clock, events, settings, orders, wallet },
         await tell(notEnded, reminder);
         return due.length;
       }),
-
-    /** A booking with a trip still open waits for that trip. */
-    settle: (now, where = {}) =>
-      db.transaction(async () => {
-        const ended = await withProgress(await queries.lockEnded(now, orders.openView(), BATCH).where(where), now);
-        const statements = ended
-          .filter(({ hasOpenTrip }) => !hasOpenTrip)
-          .map((booking) => ({ ...booking, status: booking.checkedInAt ? 'completed' : 'no_show' }));
-        if (!statements.length) return 0;
-        await queries.saveStatements(statements);
-        await wallet.post(statements.flatMap(ledgerRowsOf));
-        await tell(statements, settled);
-        return statements.length;
-      }),
   };
-
-  // A shift that waited for its last trip is paid together with that trip.
-  events.on('order.status_changed', async ({ order: { closedAt, shiftBookingId } }) => {
-    const booking = closedAt && shiftBookingId && (await queries.find({ id: shiftBookingId }));
-    if (booking?.endsAt <= clock.now()) await deadlines.settle(clock.now(), { id: booking.id });
-  });
-
-  return deadlines;
 }

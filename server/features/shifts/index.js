@@ -1,32 +1,31 @@
+import { createAreaClosing } from './areaClosing.js';
+import { createAttendance } from './attendance.js';
 import { createBookings } from './bookings.js';
+import { createCheckIn } from './checkIn.js';
 import { createDeadlines } from './deadlines.js';
 import { createProgress } from './progress.js';
 import { createSchedule } from './schedule.js';
 import { createTell } from './tell.js';
 
 export const needs = [
-  'db',
-  'clock',
-  'events',
-  'hub',
-  'areas',
-  'captains',
-  'notifications',
-  'orders',
-  'presence',
-  'settings',
-  'wallet',
+  ...['db', 'clock', 'events', 'eachApart', 'hub'],
+  ...['areas', 'captains', 'dispatch', 'notifications', 'orders', 'presence', 'settings', 'uptime', 'wallet'],
 ];
 
 export function create(services) {
-  const shared = { withProgress: createProgress(services), tell: createTell(services) };
+  const tell = createTell(services);
+  const attendance = createAttendance(services, tell);
+  const checkIn = createCheckIn(services, { attendance, tell });
+  const shared = { checkIn, tell, withProgress: createProgress(services, attendance) };
   const bookings = createBookings(services, shared);
   const schedule = createSchedule(services, bookings);
   const deadlines = createDeadlines(services, shared);
+  const areaClosing = createAreaClosing(services, { attendance, bookings, deadlines });
 
   const announced = (change) => async (call) => {
     const result = await change(call);
-    services.hub.toAllCaptains('schedule', { areaId: result.areaId ?? call.body.areaId });
+    const areaIds = new Set((result.items ?? [result]).map(({ areaId }) => areaId));
+    for (const areaId of areaIds) services.hub.toAllCaptains('schedule', { areaId });
     return result;
   };
 
@@ -45,8 +44,11 @@ export function create(services) {
       opsPublishShifts: announced(({ body }) => schedule.publish(body)),
       opsResizeShift: announced(({ params, body }) => schedule.resize(params.id, body.capacity)),
       opsCancelShift: announced(({ params }) => schedule.callOff(params.id)),
+      opsCancelShifts: announced(({ body }) => schedule.callOffMany(body.ids)),
+      opsGetClosingImpact: ({ query }) => areaClosing.impactOf(query.areaId),
     },
     due: [
+      { name: 'watch-attendance', everySeconds: 15, run: attendance.watch },
       { name: 'settle-shifts', everySeconds: 5, run: deadlines.settle },
       { name: 'remind-of-shifts', everySeconds: 20, run: deadlines.remind },
     ],

@@ -1,31 +1,34 @@
-import { attendanceOf, shiftPay } from '@sekka/core/rules/shifts.js';
+import { attendanceOf, bestAttendance, shiftPay } from '@sekka/core/rules/guarantee.js';
 import { clamp } from 'date-fns/clamp';
 import { withTimes } from './present.js';
-import { bookingQueries, shiftQueries } from './queries.js';
+import { figureQueries } from './progressQueries.js';
+import { shiftQueries } from './queries.js';
 
 const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 
 /** A function that gives bookings with their `shift`, and the checked-in ones with their figures as of `now`. */
-export function createProgress({ db, orders, presence }) {
-  const shifts = shiftQueries(db);
-  const queries = bookingQueries(db);
+export function createProgress(services, attendance) {
+  const shifts = shiftQueries(services.db);
+  const queries = figureQueries(services);
 
   async function figuresOf(running, now) {
     if (!running.length) return [];
-    const trips = byId(await queries.tripsOf(orders.view(), [...byId(running).keys()]));
-    const windows = running.map(({ captainId, checkedInAt, shift }) => ({
-      captainId,
-      from: clamp(checkedInAt, shift),
-      to: clamp(now, shift),
-    }));
-    const presentMs = await presence.onlineMs(windows);
+    const ids = running.map(({ id }) => id);
+    const trips = byId(await queries.tripsOf(ids));
+    const notTaken = byId(await queries.offersNotTaken(ids));
 
-    return running.map((booking, at) => {
-      const { shift } = booking;
-      const soFar = { ...booking, ...trips.get(booking.id), attendancePct: attendanceOf(shift, presentMs[at]) };
+    return running.map((booking) => {
+      const { id, shift, cutShortAt } = booking;
+      const absentMs = attendance.absentMsAt(booking, now);
+      const soFar = {
+        ...booking,
+        ...trips.get(id),
+        absentMs,
+        attendancePct: attendanceOf(shift, (cutShortAt ? shift.end : clamp(now, shift)) - shift.start - absentMs),
+        passedOffers: notTaken.get(id).count + (trips.get(id)?.handedBack ?? 0),
+      };
       // The guarantee stands for as long as staying to the end would still earn it.
-      const withinReach = attendanceOf(shift, presentMs[at] + (shift.end - windows[at].to));
-      return { ...soFar, ...shiftPay(shift, { ...soFar, attendancePct: withinReach }) };
+      return { ...soFar, ...shiftPay(shift, { ...soFar, attendancePct: bestAttendance(shift, absentMs) }) };
     });
   }
 

@@ -15,6 +15,21 @@ export function shiftQueries(db) {
     update: (id, changes) => one(db('shifts').where({ id }).update(changes, '*')),
     addBooked: (id, count) => db('shifts').where({ id }).increment('booked', count),
 
+    callOffAll: (areaId, now) => inArea(areaId).where('endsAt', '>', now).update({ cancelledAt: now }, ['id']),
+
+    /** How many of an area's shifts have not ended, their bookings, and the captains who are working one now. */
+    comingIn: (areaId, now) =>
+      inArea(areaId)
+        .where('endsAt', '>', now)
+        .first(
+          db.raw(
+            `count(*) as shifts, coalesce(sum(booked), 0) as bookings, coalesce(sum((
+               select count(*) from shift_bookings where shift_id = shifts.id and status = 'checked_in' and starts_at <= ?
+             )), 0) as on_shift`,
+            [now],
+          ),
+        ),
+
     starting: ({ areaId, from, to, ...paging }, present) =>
       soonestFirst(inArea(areaId).where('startsAt', '>=', from).where('startsAt', '<', to), paging, present),
 
@@ -47,9 +62,22 @@ export function bookingQueries(db) {
     overlapping: (captainId, { startsAt, endsAt }) =>
       live().where({ captainId }).where('startsAt', '<', endsAt).where('endsAt', '>', startsAt).first(),
     anyCheckedIn: (captainId) => checkedIn(captainId).first('id'),
-    /** Held until the commit, so that settlement cannot miss a trip accepted in the shift's last moment. */
-    holdCheckedInAt: (captainId, at) =>
-      checkedIn(captainId).where('startsAt', '<=', at).where('endsAt', '>', at).forShare().first('id').prepared(),
+    liveIn: (shiftId) => live().where({ shiftId }),
+    captainsAtWork: (positions, areaId) => db(positions.as('position')).where({ areaId }).pluck('captain_id'),
+
+    /** Bookings that start within `minutes` of the end of a shift that ends by `endsBy`, with its captain present. */
+    following: (endsBy, minutes, limit) =>
+      db.rows(
+        `select later.id, later.captain_id, earlier.id as earlier_id
+         from shift_bookings earlier
+           join shift_bookings later on later.captain_id = earlier.captain_id and later.live and later.status = 'booked'
+             and later.starts_at between earlier.ends_at and earlier.ends_at + make_interval(mins => ?)
+         where earlier.live and earlier.status = 'checked_in' and earlier.ends_at <= ? and earlier.cut_short_at is null
+           and (earlier.absence is null or earlier.absence_changed_at > earlier.ends_at)
+           and (select area_id from shifts where id = earlier.shift_id) = (select area_id from shifts where id = later.shift_id)
+         limit ?`,
+        [minutes, endsBy, limit],
+      ),
 
     ofCaptain: (captainId, { live: isLive, ...paging }) =>
       page(db('shiftBookings').where({ captainId, ...(isLive !== undefined && { live: isLive }) }), paging, {
@@ -64,32 +92,30 @@ export function bookingQueries(db) {
       return db('shiftBookings').whereRaw('id = any(array ?)', [batch]).update({ reminded: true }, '*');
     },
 
-    lockEnded: (now, openOrders, limit) =>
-      live()
-        .where('endsAt', '<=', now)
-        .whereNotExists(openOrders.whereRaw('shift_booking_id = shift_bookings.id'))
+    endedBy: (now) => live().where('endsAt', '<=', now),
+    overBy: (now, id) => live().where({ id }).whereRaw('least(ends_at, cut_short_at) <= ?', [now]),
+
+    /**
+     * Those of the bookings that have no trip open. One whose captain is locked is left for the next run, because the
+     * captain may be accepting an order in the shift's last moment.
+     */
+    lockSettleable: (bookings, { trips, captains }, limit) =>
+      bookings
+        .whereNotExists(db(trips.as('trip')).whereRaw('shift_booking_id = shift_bookings.id and closed_at is null'))
+        .whereExists(captains.whereRaw('id = shift_bookings.captain_id').forShare().skipLocked())
         .orderBy('endsAt')
         .limit(limit)
         .forNoKeyUpdate()
         .skipLocked(),
 
-    tripsOf: (orders, ids) =>
-      orders
-        .whereRaw('shift_booking_id = any(?)', [ids])
-        .groupBy('shiftBookingId')
-        .select(
-          db.raw(`shift_booking_id as id,
-            count(*) filter (where status in ('delivered', 'returned')) as trips_count,
-            coalesce(sum(earned_piastres), 0) as earned_piastres,
-            bool_or(closed_at is null) as has_open_trip`),
-        ),
-
     saveStatements: (statements) =>
       db.raw(
         `update shift_bookings set status = s.status, trips_count = "tripsCount", attendance_pct = "attendancePct",
-           earned_piastres = "earnedPiastres", top_up_piastres = "topUpPiastres", bonus_piastres = "bonusPiastres"
+           earned_piastres = "earnedPiastres", top_up_piastres = "topUpPiastres", bonus_piastres = "bonusPiastres",
+           passed_offers = "passedOffers", guarantee_loss = "guaranteeLoss", absent_ms = "absentMs", absence = null
          from jsonb_to_recordset(?::jsonb) as s (id uuid, status text, "tripsCount" int, "attendancePct" int,
-           "earnedPiastres" bigint, "topUpPiastres" bigint, "bonusPiastres" bigint)
+           "earnedPiastres" bigint, "topUpPiastres" bigint, "bonusPiastres" bigint, "passedOffers" int,
+           "guaranteeLoss" text, "absentMs" int)
          where shift_bookings.id = s.id`,
         [JSON.stringify(statements.map(({ shift: _shift, ...statement }) => statement))],
       ),

@@ -1,6 +1,7 @@
 import { inPiastres } from '@sekka/core/rules/money.js';
 import { checkInOpensAt, lastBookableStart } from '@sekka/core/rules/shifts.js';
 import { Refusal, found } from '../../kernel/refusal.js';
+import { calledOff } from './messages.js';
 import { presentShift, withTimes } from './present.js';
 import { shiftQueries } from './queries.js';
 
@@ -10,13 +11,29 @@ export function createSchedule({ db, clock, areas, captains }, bookings) {
   const withShift = (id, work) => db.transaction(async () => presentShift(await work(found(await queries.lock(id)))));
 
   async function create({ start, end, ...terms }) {
-    await areas.get(terms.areaId);
     if (end <= clock.now()) throw new Refusal('shift_over');
     return presentShift(await queries.insert({ ...inPiastres(terms), startsAt: start, endsAt: end }));
   }
 
+  /** Closing an area takes the same lock, so no shift slips in behind it. */
+  const inOpenArea = (areaId, work) =>
+    db.transaction(async () => {
+      await db.lock(`shifts:${areaId}`);
+      if (!(await areas.get(areaId)).open) throw new Refusal('shift_in_closed_area');
+      return work();
+    });
+
+  const callOff = (id) =>
+    withShift(id, async (shift) => {
+      if (shift.cancelledAt) return shift;
+      if (shift.booked && clock.now() >= checkInOpensAt(withTimes(shift))) throw new Refusal('shift_under_way');
+      await bookings.release({ shiftId: id }, calledOff);
+      return queries.update(id, { cancelledAt: clock.now() });
+    });
+
   return {
-    create,
+    create: (shift) => inOpenArea(shift.areaId, () => create(shift)),
+    callOff,
     list: (query) => queries.starting(query, presentShift),
 
     async openTo(captainId, paging) {
@@ -26,8 +43,7 @@ export function createSchedule({ db, clock, areas, captains }, bookings) {
     },
 
     publish: ({ areaId, shifts }) =>
-      db.transaction(async () => {
-        await db.lock(`shifts:${areaId}`);
+      inOpenArea(areaId, async () => {
         const items = [];
         for (const shift of shifts) {
           if (!(await queries.hasTimes(areaId, shift.start, shift.end))) items.push(await create({ ...shift, areaId }));
@@ -41,11 +57,12 @@ export function createSchedule({ db, clock, areas, captains }, bookings) {
         return queries.update(id, { capacity });
       }),
 
-    callOff: (id) =>
-      withShift(id, async (shift) => {
-        if (shift.booked && clock.now() >= checkInOpensAt(withTimes(shift))) throw new Refusal('shift_under_way');
-        await bookings.callOff(id);
-        return queries.update(id, { cancelledAt: clock.now() });
+    /** All of them or none. */
+    callOffMany: (ids) =>
+      db.transaction(async () => {
+        const items = [];
+        for (const id of new Set(ids.toSorted())) items.push(await callOff(id));
+        return { items, nextCursor: null };
       }),
   };
 }
