@@ -7,7 +7,7 @@ const BATCH = 200;
 const NO_CAPTAIN = 'no_captain_found';
 
 /** Orders that nobody takes, and orders whose captain has gone silent. */
-export function createDeadlines({ db, eachApart, settings, alerts, presence }, lifecycle, interventions) {
+export function createDeadlines({ db, eachApart, settings, alerts, presence, uptime }, lifecycle, interventions) {
   const queries = orderQueries(db);
 
   async function markStuck(order, kind, now) {
@@ -35,7 +35,7 @@ export function createDeadlines({ db, eachApart, settings, alerts, presence }, l
 
     /** The order stays with its captain, who may have paid and picked up with no signal. */
     async watchSilence(now) {
-      const cutoff = addMinutes(now, -settings.current().silentAlertMinutes);
+      const cutoff = uptime.cutoff(now, settings.current().silentAlertMinutes);
       const changed = await queries.silenceChanged(presence.positions.view(), cutoff, BATCH);
       const done = await eachApart(changed, (seen) =>
         lifecycle.withOrder(seen.id, async ({ order }) => {

@@ -13,6 +13,7 @@ export const needs = [
   'notifications',
   'presence',
   'settings',
+  'uptime',
   'wallet',
 ];
 export const emits = ['order.needs_review', 'order.revised', 'order.status_changed'];
