@@ -10,6 +10,7 @@ import { composeFeatures } from './kernel/compose.js';
 import { createEachApart } from './kernel/eachApart.js';
 import { createMetrics } from './kernel/metrics.js';
 import { createSecrets } from './kernel/secrets.js';
+import { createVitals } from './kernel/vitals.js';
 import { createBus } from './realtime/bus.js';
 import { createHub } from './realtime/hub.js';
 import { serveSockets } from './realtime/sockets.js';
@@ -37,10 +38,16 @@ export function createServer({ db, clock, sms, mail, media, logger, options, ext
   const hub = createHub({ bus });
   const jobs = createJobQueue({ db, logger, metrics });
   const secrets = createSecrets({ secret: options.secret, clock });
-  const eachApart = createEachApart(logger);
+  const vitals = createVitals(clock);
+  const eachApart = createEachApart({ logger, vitals });
+  const adapters = {
+    sms: vitals.watched('sms', sms, ['send']),
+    mail: vitals.watched('mail', mail, ['send']),
+    fileStore: vitals.watched('files', media, ['put', 'read', 'remove']),
+  };
   const { services, parts, merged, due } = composeFeatures(
     { ...features, ...extension.features },
-    { db, clock, sms, mail, fileStore: media, logger, options, bus, hub, jobs, metrics, secrets, eachApart },
+    { ...adapters, db, clock, logger, options, bus, hub, jobs, metrics, secrets, eachApart, vitals },
   );
 
   const access = createAccess(merged('authenticate'));
@@ -54,7 +61,7 @@ export function createServer({ db, clock, sms, mail, media, logger, options, ext
   });
   const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
   const sockets = serveSockets(httpServer, { access, hub, handlers: merged('frames'), clock, logger });
-  const dueWork = createDueWork(due, { clock, db, jobs, logger });
+  const dueWork = createDueWork([...due, ...jobs.due], { clock, db, logger, vitals });
 
   return {
     services,
@@ -63,10 +70,10 @@ export function createServer({ db, clock, sms, mail, media, logger, options, ext
     /** Resolves with the port. `beforeListening` runs once the services work and before any caller is let in. */
     async start({ port, host, beforeListening }) {
       await bus.start();
+      jobs.start(merged('queues'));
       for (const part of parts) await part.start?.();
-      await jobs.start(merged('queues'));
       await beforeListening?.();
-      await dueWork.start();
+      dueWork.start();
       await once(httpServer.listen({ port, host, backlog: 4096 }), 'listening');
       return httpServer.address().port;
     },

@@ -35,7 +35,9 @@ export const SERVER_SETTINGS = DATABASE_SETTINGS.extend({
   MAIL_FROM: text,
 
   FILES_DIR: text.default('.data/files'),
-  S3_URL: address(HTTP, 'https://s3.example.com').optional(),
+  S3_URL: address(HTTP, 'https://s3.example.com')
+    .regex(/^[^/]+\/\/[^/]+\/?$/, 'must have no path: the bucket goes in S3_BUCKET')
+    .optional(),
   S3_BUCKET: text.optional(),
   S3_ACCESS_KEY: text.optional(),
   S3_SECRET_KEY: text.optional(),

@@ -27,6 +27,7 @@ await runCommand(async () => {
   const db = openDatabase({ url: env.DATABASE_URL, poolSize: env.DATABASE_POOL_SIZE, logger });
   await db.checkMigrated();
 
+  const mail = createSmtpMail({ url: env.SMTP_URL, from: env.MAIL_FROM });
   const server = createServer({
     db,
     logger,
@@ -37,7 +38,7 @@ await runCommand(async () => {
       password: env.SMS_PASSWORD,
       from: env.SMS_SENDER,
     }),
-    mail: createSmtpMail({ url: env.SMTP_URL, from: env.MAIL_FROM }),
+    mail,
     media: await openFileStore(env),
     options: {
       secret: env.SERVER_SECRET,
@@ -51,6 +52,7 @@ await runCommand(async () => {
   const port = await server.start({ port: env.PORT, host: env.HOST });
   stopOnSignal(async () => {
     await server.stop();
+    mail.close();
     await db.close();
     logger.info('stopped');
   });

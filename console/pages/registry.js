@@ -21,6 +21,7 @@ export const registry = [
   { name: 'settings', group: 'admin', rank: 1, icon: icons.IoOptionsOutline, needs: 'opsUpdateSettings', load: () => import('./settings/SettingsPage.jsx') },
   { name: 'keys', group: 'admin', rank: 2, icon: icons.IoKeyOutline, needs: 'opsListPlatformKeys', load: () => import('./keys/KeysPage.jsx') },
   { name: 'audit', group: 'admin', rank: 4, icon: icons.IoReaderOutline, needs: 'opsListAudit', load: () => import('./audit/AuditPage.jsx') },
+  { name: 'system', group: 'admin', rank: 5, icon: icons.IoServerOutline, needs: 'opsGetSystem', waiting: ['opsListFailedWebhooks', {}, []], load: () => import('./system/SystemPage.jsx') },
   { name: 'staff', group: 'admin', rank: 3, icon: icons.IoShieldCheckmarkOutline, needs: 'opsListStaff', load: () => import('./staff/StaffPage.jsx') },
   { name: 'training', group: 'content', rank: 2, icon: icons.IoSchoolOutline, needs: 'opsGetTraining', load: () => import('./training/TrainingPage.jsx') },
   { name: 'terms', group: 'content', rank: 3, icon: icons.IoDocumentTextOutline, needs: 'opsListTerms', load: () => import('./terms/TermsPage.jsx') },

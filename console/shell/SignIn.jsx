@@ -7,6 +7,7 @@ import { Form } from '../components/Form.jsx';
 import { useApiForm } from '../hooks/useApiForm.js';
 import { switchLanguage } from '../services/language.js';
 import { session } from '../services/session.js';
+import { BROWSER_KEY } from '../services/storageKeys.js';
 import { Brand } from './Brand.jsx';
 import classes from './shell.module.css';
 
@@ -23,7 +24,11 @@ export function SignIn() {
   useDocumentTitle(t('appName'));
   const form = useApiForm('opsSignIn', {
     initialValues: { email: '', password: '' },
-    onDone: ({ accessToken }) => session.begin(accessToken),
+    toBody: (values) => ({ ...values, browserKey: localStorage.getItem(BROWSER_KEY) }),
+    onDone({ accessToken, browserKey }) {
+      localStorage.setItem(BROWSER_KEY, browserKey);
+      session.begin(accessToken);
+    },
   });
 
   const footer = (

@@ -14,6 +14,7 @@ function collect(features, part) {
  * - unlimited: an open route that is not counted against its address
  * - params, query, body: schemas of the request; `bodyBytes` raises the size limit; `uploadBytes` takes a file
  * - ownIdempotency: the handler deals with a repeat itself, because it is too slow to hold a connection for
+ * - slow: a staff write that waits for an outside service, so it runs in no transaction and a repeat runs again
  * - response: the schema of the reply, or `produces`: its media type
  */
 export function assemble(features) {

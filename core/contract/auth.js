@@ -39,6 +39,8 @@ export const routes = {
     path: '/auth/refresh',
     auth: 'open',
     summary: 'Exchange a refresh token for a new pair',
+    // A token cannot be guessed, and a limit by address would let a stranger on the same carrier end sign-ins.
+    unlimited: true,
     body: z.object({ refreshToken: z.string().max(200) }),
     response: Tokens,
   },

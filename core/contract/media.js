@@ -40,6 +40,11 @@ export const errors = {
     en: 'That photo has more than 25 megapixels.',
     ar: 'الصورة دي أكبر من 25 ميجابكسل.',
   },
+  too_many_photos: {
+    status: 429,
+    en: 'You have sent too many photos today. Try again later.',
+    ar: 'بعتّ صور كتير النهارده. جرّب تاني بعدين.',
+  },
   unknown_photo: { status: 404, en: 'We do not have that photo. Take it again.', ar: 'الصورة دي موصلتناش. صوّر تاني.' },
   photo_already_used: {
     status: 409,

@@ -19,3 +19,4 @@ export * as wallet from './ops/wallet.js';
 export * as shifts from './ops/shifts.js';
 export * as audit from './ops/audit.js';
 export * as platformKeys from './ops/platformKeys.js';
+export * as system from './ops/system.js';

@@ -30,3 +30,6 @@ export const RATE = {
 
 /** What the app compresses a photo to. A document must be read; a day's 40 other photos are most of a captain's data. */
 export const PHOTO_TARGET_BYTES = { document: 230 * KB, other: 130 * KB };
+
+/** What one captain may upload in a day beside documents and the photos of order steps, and how many uploads at once. */
+export const PHOTO_QUOTA = { photos: 60, bytes: 20 * MB, atOnce: 16 };

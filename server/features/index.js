@@ -26,6 +26,7 @@ export * as settings from './settings/index.js';
 export * as shifts from './shifts/index.js';
 export * as staff from './staff/index.js';
 export * as support from './support/index.js';
+export * as system from './system/index.js';
 export * as terms from './terms/index.js';
 export * as textMessages from './textMessages/index.js';
 export * as training from './training/index.js';

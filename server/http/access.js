@@ -2,6 +2,7 @@ import { RATE } from '@sekka/core/rules/limits.js';
 import { hasRole } from '@sekka/core/rules/roles.js';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Refusal } from '../kernel/refusal.js';
+import { networkOf } from './network.js';
 
 export const bearerOf = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
@@ -22,9 +23,15 @@ export function createAccess(authenticate) {
     return caller;
   }
 
+  /** Carriers put many phones behind one address, so a flood closes only that route, and never to a signed-in captain. */
+  const countOpen = (route, request) =>
+    count('address', `${route.path} ${networkOf(request.ip)}`).catch((refusal) =>
+      identify('captain', bearerOf(request)).catch(() => Promise.reject(refusal)),
+    );
+
   return {
     async forRoute(route, request) {
-      if (route.auth === 'open') return route.unlimited ? null : count('address', request.ip).then(() => null);
+      if (route.auth === 'open') return route.unlimited ? null : countOpen(route, request).then(() => null);
       const caller = await identify(route.auth, bearerOf(request));
       if (route.auth === 'staff' && !hasRole(caller, route.roles)) throw new Refusal('forbidden');
       return caller;

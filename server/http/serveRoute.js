@@ -4,6 +4,7 @@ import { REPLAYED_HEADER } from '@sekka/core/contract/general.js';
 import { found } from '../kernel/refusal.js';
 import { validate } from '../kernel/validate.js';
 import { languageOf } from './language.js';
+import { networkOf } from './network.js';
 import { bodyReaderFor } from './readBody.js';
 
 /** `?type=` is how forms and many clients say that there is no filter. */
@@ -31,16 +32,16 @@ export function serveRoute(name, route, handle, { access, db, events, idempotenc
   }
 
   /** The handler may `note({ subjectName?, captainId?, was?, ...details })` what its request and reply do not show. */
-  const auditedReply = (call) =>
-    db.transaction(async () => {
-      const noted = {};
-      const result = await reply({ ...call, note: (facts) => Object.assign(noted, facts) });
-      await events.emit('staff.acted', { ...call, action: name, route, result, noted });
-      return result;
-    });
+  async function auditedReply(call) {
+    const noted = {};
+    const result = await reply({ ...call, note: (facts) => Object.assign(noted, facts) });
+    await events.emit('staff.acted', { ...call, action: name, route, result, noted });
+    return result;
+  }
 
-  const answer = writes && route.auth === 'staff' ? auditedReply : reply;
-  const remembers = writes && route.response && !route.ownIdempotency;
+  const staffWrite = route.slow ? auditedReply : (call) => db.transaction(() => auditedReply(call));
+  const answer = writes && route.auth === 'staff' ? staffWrite : reply;
+  const remembers = writes && route.response && !route.ownIdempotency && !route.slow;
 
   return async (request, response) => {
     const caller = await access.forRoute(route, request);
@@ -55,7 +56,7 @@ export function serveRoute(name, route, handle, { access, db, events, idempotenc
       body: route.body && validate(route.body, request.body ?? {}, language),
       file: request.file?.buffer,
       headers: request.headers,
-      address: request.ip,
+      address: networkOf(request.ip),
       idempotencyKey: request.get('idempotency-key'),
     };
     const { result, replayed } =

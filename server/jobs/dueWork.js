@@ -1,12 +1,14 @@
+import { isOutage } from '../db/outages.js';
 import { coalesce } from '../kernel/coalesce.js';
 
 const MOST_PASSES = 100;
+const HOUSEKEEPING_SECONDS = 600;
 
 /**
  * Deadlines are columns, and each piece of due work is an idempotent function of now that is safe in several
- * processes at once. Timers and schedules only make it prompt.
+ * processes at once. Timers only make it prompt.
  */
-export function createDueWork(pieces, { clock, db, jobs, logger }) {
+export function createDueWork(pieces, { clock, db, logger, vitals }) {
   const timers = new Map();
   const running = new Set();
   let stopped = false;
@@ -18,29 +20,28 @@ export function createDueWork(pieces, { clock, db, jobs, logger }) {
     for (let pass = 0; pass < MOST_PASSES; pass++) if (!(await run(piece))) return;
   }
 
-  function tick(piece) {
-    const finished = drain(piece)
-      .catch((err) => logger.error({ err, work: piece.name }, 'due work failed'))
-      .finally(() => running.delete(finished));
-    running.add(finished);
-    return finished;
+  function report(piece, err) {
+    logger.error({ err, work: piece.name }, 'due work failed');
+    // An outage of the database has ended by the time that anyone could be alerted to it.
+    if (isOutage(err)) vitals.stumbled('jobs', err);
+    else vitals.failed('jobs', err, piece.name);
   }
 
   function repeat(piece) {
-    const next = () => tick(piece).then(() => repeat(piece));
-    if (!stopped) timers.set(piece, setTimeout(next, piece.everySeconds * 1000));
+    const finished = drain(piece)
+      .then(
+        () => vitals.succeeded('jobs', piece.name),
+        (err) => report(piece, err),
+      )
+      .finally(() => {
+        running.delete(finished);
+        if (!stopped) timers.set(piece, setTimeout(repeat, (piece.everySeconds ?? HOUSEKEEPING_SECONDS) * 1000, piece));
+      });
+    running.add(finished);
   }
 
   return {
-    async start() {
-      // One schedule for them all, because pg-boss holds up the process while it checks each.
-      const housekeeping = pieces.filter(({ everySeconds }) => !everySeconds);
-      await jobs.schedule('housekeeping', '*/10 * * * *', () => Promise.all(housekeeping.map(tick)));
-      for (const piece of pieces) {
-        if (piece.everySeconds) repeat(piece);
-        tick(piece);
-      }
-    },
+    start: () => pieces.forEach(repeat),
 
     /** Resolves once everything that is due now, and all that follows from it, is done. */
     async runAll() {
@@ -53,6 +54,7 @@ export function createDueWork(pieces, { clock, db, jobs, logger }) {
 
     async stop() {
       stopped = true;
+      for (const piece of pieces) piece.interrupt?.();
       timers.forEach((timer) => clearTimeout(timer));
       await Promise.all(running);
     },

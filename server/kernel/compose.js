@@ -20,8 +20,8 @@ function withoutTwins(kind, entries) {
  *   - routes, frames: a handler for each of its names in the contract
  *   - authenticate: `{ [kind]: async (token) => caller }`
  *   - due: `[{ name, everySeconds, run(now) }]`; `run` gives how many things it did. Without `everySeconds` it is
- *     housekeeping, which one of the processes runs every ten minutes
- *   - queues: `{ [name]: async (data) => {} }`, retried until they succeed
+ *     housekeeping, which runs every ten minutes. A long one has `interrupt()`, for when the server stops
+ *   - queues: `{ [name]: { concurrency, run(data) } }`; a job is retried until `run` succeeds
  *   - start, stop
  *
  * `parts` lists what they returned, each after the features that it needs.

@@ -1,5 +1,5 @@
-import { createCipheriv, createDecipheriv, createHash, createHmac, hkdfSync, randomBytes, subtle } from 'node:crypto';
-import { SignJWT, errors, jwtVerify } from 'jose';
+import { createCipheriv, createDecipheriv, createHash, createHmac, hkdfSync, randomBytes } from 'node:crypto';
+import { createSigner, createVerifier } from 'fast-jwt';
 import { Refusal } from './refusal.js';
 
 export const randomToken = (bytes = 32) => randomBytes(bytes).toString('base64url');
@@ -12,8 +12,18 @@ export function createSecrets({ secret, clock }) {
   const keyFor = (use) => new Uint8Array(hkdfSync('sha256', secret, '', use, 32));
   const hashKey = keyFor('hash');
   const sealKey = keyFor('seal');
-  const hmac = { name: 'HMAC', hash: 'SHA-256' };
-  const tokenKey = subtle.importKey('raw', keyFor('token'), hmac, false, ['sign', 'verify']);
+  // Tokens are checked on the main thread, so they never wait behind images or disks in Node's thread pool.
+  const key = Buffer.from(keyFor('token'));
+  const sign = createSigner({ key, algorithm: 'HS256', noTimestamp: true });
+  const verify = createVerifier({ key, algorithms: ['HS256'], requiredClaims: ['exp'], ignoreExpiration: true });
+
+  function claimsOf(token) {
+    try {
+      return verify(token);
+    } catch {
+      throw new Refusal('unauthorized');
+    }
+  }
 
   return {
     keyedHash: (...parts) => createHmac('sha256', hashKey).update(JSON.stringify(parts)).digest('base64url'),
@@ -31,20 +41,17 @@ export function createSecrets({ secret, clock }) {
       return JSON.parse(Buffer.concat([decipher.update(text), decipher.final()]));
     },
 
-    signToken: async ({ kind, id, session }, lifetimeMs) =>
-      new SignJWT({ sub: id, aud: kind, sid: session, jti: randomToken(6) })
-        .setProtectedHeader({ alg: 'HS256' })
-        .setExpirationTime(new Date(clock.now().getTime() + lifetimeMs))
-        .sign(await tokenKey),
+    async signToken({ kind, id, session }, lifetimeMs) {
+      const exp = Math.floor((clock.now().getTime() + lifetimeMs) / 1000);
+      return sign({ sub: id, aud: kind, sid: session, jti: randomToken(6), exp });
+    },
 
+    /** Expiry is judged here, by the injected clock. */
     async readToken(token, kind) {
-      try {
-        const checks = { algorithms: ['HS256'], audience: kind, currentDate: clock.now() };
-        const { payload } = await jwtVerify(token, await tokenKey, checks);
-        return { kind, id: payload.sub, session: payload.sid, expiresAtMs: payload.exp * 1000 };
-      } catch (error) {
-        throw new Refusal(error instanceof errors.JWTExpired ? 'token_expired' : 'unauthorized');
-      }
+      const { aud, sub, sid, exp } = claimsOf(token);
+      if (aud !== kind) throw new Refusal('unauthorized');
+      if (exp * 1000 <= clock.now()) throw new Refusal('token_expired');
+      return { kind, id: sub, session: sid, expiresAtMs: exp * 1000 };
     },
   };
 }

@@ -35,6 +35,26 @@ export const alerts = {
       title: "Today's SMS budget is nearly spent",
       advice: 'Four fifths are gone. Check with the gateway where they went, and raise the budget if they were needed.',
     },
+    files_failing: {
+      title: 'Photos cannot be stored',
+      advice: 'Captains cannot finish a pickup or a delivery. Check the disk or the S3 store.',
+    },
+    sms_failing: {
+      title: 'SMS is not going out',
+      advice: 'Captains may get no sign-in code. Check the gateway and its credit.',
+    },
+    webhooks_failing: {
+      title: 'The platform is not receiving webhooks',
+      advice: 'It is missing order updates. They are kept, and sent once it answers.',
+    },
+    jobs_failing: {
+      title: 'Background work keeps failing',
+      advice: 'Deadlines or payouts may be late. Show the last error to whoever runs the server.',
+    },
+    mail_failing: {
+      title: 'Mail is not going out',
+      advice: 'Alerts show only in the console until the mail server answers.',
+    },
     payout_failed: {
       title: 'A payout has failed',
       advice: 'The money is back in the wallet. Ask the captain to check their payout method.',

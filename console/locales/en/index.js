@@ -17,3 +17,4 @@ export { settings } from './settings.js';
 export { terms } from './terms.js';
 export { training } from './training.js';
 export { staff } from './staff.js';
+export { system } from './system.js';

@@ -1,7 +1,16 @@
 import { Button, Group, Stack, Text, ThemeIcon, Title } from '@mantine/core';
 import { EMERGENCY_KINDS } from '@sekka/core/contract/ops/alerts.js';
 import { useTranslation } from 'react-i18next';
-import { IoCard, IoChatbox, IoCloudOffline, IoHourglass, IoMedkit, IoPersonRemove, IoWarning } from 'react-icons/io5';
+import {
+  IoCard,
+  IoChatbox,
+  IoCloudOffline,
+  IoHourglass,
+  IoMedkit,
+  IoPersonRemove,
+  IoServer,
+  IoWarning,
+} from 'react-icons/io5';
 import { Ago, CaptainLink, confirm, Panel, Phone, StatusBadge } from '../../components/index.js';
 import { useApiMutation, useAreas, useFormat, useOpen } from '../../hooks/index.js';
 import { LastPosition } from './LastPosition.jsx';
@@ -25,7 +34,8 @@ export function AlertCard({ alert, ...props }) {
   const resolve = useApiMutation('opsResolveAlert');
   const { id, kind, captainId, captainName, captainPhone, orderId, areaId, lat, createdAt, resolvedAt } = alert;
   const isEmergency = EMERGENCY_KINDS.includes(kind);
-  const Icon = ICONS[kind];
+  const isAboutSystem = kind.endsWith('_failing');
+  const Icon = isAboutSystem ? IoServer : ICONS[kind];
 
   async function markHandled() {
     if (!isEmergency || (await confirm({ title: t('safe.title'), text: t('safe.text') })))
@@ -57,6 +67,11 @@ export function AlertCard({ alert, ...props }) {
           {isEmergency && (
             <Button variant="default" onClick={() => open(`/support?captain=${captainId}`)}>
               {t('captains:chat')}
+            </Button>
+          )}
+          {isAboutSystem && (
+            <Button variant="default" onClick={() => open('/system')}>
+              {t('system:open')}
             </Button>
           )}
           {orderId && (

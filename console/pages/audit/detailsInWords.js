@@ -3,6 +3,7 @@ const INSTANT = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 /** Where the words of each enum that a request may hold are kept. */
 const ENUMS = {
   role: 'role',
+  part: 'system:names',
   vehicleType: 'vehicle',
   stage: 'orders:timeline.steps',
   kind: 'applications:kinds',

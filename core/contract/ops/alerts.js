@@ -6,6 +6,11 @@ import { byId, id, instant, pageOf, pageQuery } from '../fields.js';
 export const ALERT_ROLES = {
   emergency: 'support',
   accident: 'support',
+  files_failing: 'admin',
+  sms_failing: 'admin',
+  webhooks_failing: 'admin',
+  jobs_failing: 'admin',
+  mail_failing: 'admin',
   order_silent: 'support',
   order_unassigned: 'support',
   sms_budget_spent: 'admin',

@@ -23,7 +23,12 @@ export const password = z.string().min(12, 'weak_password').max(200);
 export const NewStaff = z.object({ email, name: text(80), role: Staff.shape.role, password });
 
 const knownPassword = z.string().min(1, 'required').max(200);
-const SignIn = z.object({ accessToken: z.string(), staff: Staff });
+const SignIn = z.object({
+  accessToken: z.string(),
+  /** Sent with a later sign-in, it keeps wrong guesses from the same network from counting against this browser. */
+  browserKey: z.string(),
+  staff: Staff,
+});
 const anyRole = { auth: 'staff', roles: STAFF_ROLES };
 const admin = { auth: 'staff', roles: [] };
 
@@ -34,7 +39,7 @@ export const routes = {
     auth: 'open',
     summary: 'Sign in as staff',
     ownIdempotency: true,
-    body: z.object({ email, password: knownPassword }),
+    body: z.object({ email, password: knownPassword, browserKey: z.string().max(100).nullish() }),
     response: SignIn,
   },
   opsSignOut: {

@@ -43,6 +43,7 @@ export const routes = {
     summary: "Replace a lesson's video in one language with the MP4 in the multipart field `file`",
     params: byId.extend({ language: z.enum(LANGUAGES) }),
     uploadBytes: LIMITS.videoBytes,
+    slow: true,
     response: Lesson,
   },
   opsUpdateQuestion: {

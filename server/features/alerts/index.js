@@ -1,9 +1,23 @@
+import { createMailing } from './mailing.js';
 import { createAlertService } from './service.js';
 
-export const needs = ['db', 'clock', 'events', 'hub', 'jobs', 'options', 'mail', 'captains', 'settings', 'staff'];
+export const needs = [
+  'db',
+  'clock',
+  'events',
+  'hub',
+  'jobs',
+  'options',
+  'mail',
+  'areas',
+  'captains',
+  'settings',
+  'staff',
+];
 
 export function create(services) {
-  const service = createAlertService(services);
+  const mailing = createMailing(services);
+  const service = createAlertService(services, mailing);
   return {
     service,
     routes: {
@@ -11,6 +25,7 @@ export function create(services) {
       opsGetAlert: ({ caller, params }) => service.getFor(caller, params.id),
       opsResolveAlert: ({ caller, params }) => service.resolveAs(caller, params.id),
     },
-    queues: { mail: (message) => services.mail.send(message) },
+    queues: mailing.queues,
+    due: [{ name: 'mail-alerts', everySeconds: 5, run: mailing.sendDigests }],
   };
 }

@@ -5,13 +5,22 @@ const SUBJECTS = {
   order_unassigned: { ar: 'طلب واقف من غير كابتن', en: 'An order is stuck: no captain has taken it' },
   sms_budget_spent: { ar: 'رسايل النهارده خلصت', en: "Today's SMS budget is spent: nobody can get a sign-in code" },
   sms_budget_low: { ar: 'رسايل النهارده قرّبت تخلص', en: "Today's SMS budget is nearly spent" },
+  files_failing: { ar: 'الصور مش بتتحفظ', en: 'Photos cannot be stored' },
+  sms_failing: { ar: 'رسايل SMS مش بتتبعت', en: 'SMS is not going out' },
+  webhooks_failing: { ar: 'المنصة مش بتستقبل الويب هوك', en: 'The platform is not receiving webhooks' },
+  jobs_failing: { ar: 'شغل الخلفية بيفشل', en: 'Background work keeps failing' },
+  mail_failing: { ar: 'الإيميلات مش بتتبعت', en: 'Mail is not going out' },
   payout_failed: { ar: 'تحويل لكابتن فشل', en: 'A payout has failed' },
   deletion_request: { ar: 'كابتن طلب يمسح حسابه', en: 'A captain has asked for account deletion' },
 };
 
-/** Mail leaves our hands, so it holds a link and nothing personal. */
-export function alertMail({ id, kind }, publicUrl) {
-  const { ar, en } = SUBJECTS[kind];
-  const link = new URL(`/console/alerts?id=${id}`, publicUrl);
+/** One mail about alerts of one kind and area. Mail leaves our hands, so it holds a link and nothing personal. */
+export function alertMail(alerts, area, publicUrl) {
+  const [{ id, kind }] = alerts;
+  const isDigest = alerts.length > 1;
+  const line = (subject, areaName) =>
+    [subject, area && `(${areaName})`, isDigest && `× ${alerts.length}`].filter(Boolean).join(' ');
+  const [en, ar] = [line(SUBJECTS[kind].en, area?.nameEn), line(SUBJECTS[kind].ar, area?.nameAr)];
+  const link = new URL(isDigest ? '/console/alerts' : `/console/alerts?id=${id}`, publicUrl);
   return { subject: `${en} | ${ar}`, text: `${en}.\n${ar}.\n\n${link}\n` };
 }

@@ -5,8 +5,22 @@ const NO_POSITION = { lat: null, lng: null, positionAt: null };
 
 export function alertQueries(db) {
   const open = (kinds) => db('alerts').whereNull('resolvedAt').whereIn('kind', kinds);
+
+  /** The open alerts that no mail has told of, but for those of an area that was mailed about after `quietSince`. */
+  const toMail = (quietSince) =>
+    db('alerts')
+      .where({ resolvedAt: null, mailedAt: null })
+      .whereNotExists(
+        db('alerts as told')
+          .whereRaw('told.kind = alerts.kind and told.area_id = alerts.area_id')
+          .where('told.mailedAt', '>', quietSince),
+      );
+
   return {
     open,
+    groupsToMail: (quietSince) => toMail(quietSince).distinct('kind', 'areaId', 'urgency').orderBy('urgency'),
+    markMailed: (group, quietSince, mailedAt) =>
+      toMail(quietSince).where(group).update({ mailedAt }, ['id', 'kind', 'areaId']),
     find: (id, kinds) => db('alerts').where({ id }).whereIn('kind', kinds).first(),
     listOpen: (kinds, paging) => page(open(kinds), paging, { by: ['urgency', 'seq'], direction: 'asc' }),
     insert: async (alert) => (await db('alerts').insert(alert, '*').onConflict('key').ignore())[0],

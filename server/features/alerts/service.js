@@ -1,21 +1,15 @@
-import { ALERT_ROLES } from '@sekka/core/contract/ops/alerts.js';
+import { ALERT_ROLES, EMERGENCY_KINDS } from '@sekka/core/contract/ops/alerts.js';
 import { hasRole } from '@sekka/core/rules/roles.js';
 import { found } from '../../kernel/refusal.js';
-import { alertMail } from './mail.js';
 import { alertQueries } from './queries.js';
 
 const KINDS = Object.keys(ALERT_ROLES);
 const kindsOf = (member) => KINDS.filter((kind) => hasRole(member, [ALERT_ROLES[kind]]));
 
 /** What needs a person in operations. */
-export function createAlertService({ db, clock, events, hub, jobs, options, settings, captains, staff }) {
+export function createAlertService({ db, clock, events, hub, captains }, mailing) {
   const queries = alertQueries(db);
   const tell = (alert) => hub.toStaff([ALERT_ROLES[alert.kind]], 'alert', alert);
-
-  async function recipients(kind) {
-    const { alertEmails } = settings.current();
-    return alertEmails.length ? alertEmails : staff.emailsOf(['admin', ALERT_ROLES[kind]]);
-  }
 
   /** Closes the open alerts of these kinds that match, such as `{ orderId }`. */
   async function resolve(kinds, where) {
@@ -40,11 +34,12 @@ export function createAlertService({ db, clock, events, hub, jobs, options, sett
     /** Takes `{ kind, key, captainId?, orderId?, areaId?, lat?, lng?, positionAt? }`. One `key` raises one alert, ever. */
     raise: (fields) =>
       db.transaction(async () => {
-        const alert = await queries.insert({ ...fields, urgency: KINDS.indexOf(fields.kind), createdAt: clock.now() });
+        const createdAt = clock.now();
+        const mailedAt = EMERGENCY_KINDS.includes(fields.kind) ? createdAt : null;
+        const alert = await queries.insert({ ...fields, urgency: KINDS.indexOf(fields.kind), createdAt, mailedAt });
         if (!alert) return;
         tell(alert);
-        const mail = alertMail(alert, options.publicUrl);
-        for (const to of await recipients(alert.kind)) await jobs.enqueue('mail', { to, ...mail });
+        if (mailedAt) await mailing.sendNow(alert);
       }),
 
     /** Makes an open alert ring again with newer facts, and sends no mail. Gives nothing if it has just been closed. */
@@ -56,6 +51,7 @@ export function createAlertService({ db, clock, events, hub, jobs, options, sett
 
     /** A subquery of the open alerts, for another feature to join. */
     view: () => queries.open(KINDS),
+    isOpen: async (kind) => Boolean(await queries.open([kind]).first('id')),
     getFor,
 
     async listFor(member, paging) {

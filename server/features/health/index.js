@@ -1,5 +1,8 @@
 import { Refusal } from '../../kernel/refusal.js';
+import { within } from '../../kernel/within.js';
 import { openApiDocument } from './openApi.js';
+
+const READY_MS = 2000;
 
 export const needs = ['db', 'bus', 'hub', 'secrets', 'options', 'metrics', 'staff'];
 
@@ -10,9 +13,11 @@ export function create({ db, bus, hub, metrics, options, secrets, staff }) {
 
   async function checkReady() {
     if (!bus.isListening()) throw new Refusal('unavailable');
-    await db.raw('select 1').catch((cause) => {
-      throw new Refusal('unavailable', {}, { cause });
-    });
+    await within(READY_MS, 'The database is not answering, or every connection is busy', db.rows('select 1')).catch(
+      (cause) => {
+        throw new Refusal('unavailable', {}, { cause });
+      },
+    );
   }
 
   async function operator(token) {

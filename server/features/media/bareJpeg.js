@@ -9,8 +9,8 @@ const ADOBE = 0xffee;
 const isMetadata = (marker) => (marker >> 4 === 0xffe && marker !== ADOBE) || marker === 0xfffe;
 
 /**
- * A plain baseline JPEG with nothing left but its picture, or null for any other file. The pixels are copied as they
- * are, which costs neither time nor quality.
+ * A plain baseline JPEG as a `file` with nothing left but its picture, and the `scan` that holds the pixels. Gives null
+ * for any other file. The pixels are copied as they are, which costs neither time nor quality.
  */
 export function bareJpeg(bytes) {
   const wordAt = (at) => (bytes[at] << 8) | bytes[at + 1];
@@ -28,5 +28,6 @@ export function bareJpeg(bytes) {
   // Within the scan, each 0xff is followed by a zero.
   let end = bytes.indexOf(0xff, at);
   while (bytes[end + 1] === 0) end = bytes.indexOf(0xff, end + 2);
-  return wordAt(end) === END ? Buffer.concat([...kept, bytes.subarray(at, end + 2)]) : null;
+  if (wordAt(end) !== END) return null;
+  return { file: Buffer.concat([...kept, bytes.subarray(at, end + 2)]), scan: bytes.subarray(at, end) };
 }

@@ -1,4 +1,5 @@
 import { LIMITS } from '@sekka/core/rules/limits.js';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { Refusal } from '../../kernel/refusal.js';
 import { bareJpeg } from './bareJpeg.js';
@@ -8,33 +9,45 @@ const LONGEST_SIDE = 2048;
 
 // No image is read twice, so libvips's cache would only hold memory.
 sharp.cache(false);
+sharp.concurrency(1);
+
+// One large image and one small one are decoded at a time, which bounds memory and keeps the small from waiting.
+const lanes = { large: pLimit(1), small: pLimit(1) };
 
 function notAnImage() {
   throw new Refusal('not_an_image');
 }
 
 const encodeAgain = (bytes) =>
-  sharp(bytes, { autoOrient: true, failOn: 'error' })
+  sharp(bytes, { autoOrient: true, failOn: 'warning' })
     .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: 82 })
+    .timeout({ seconds: 20 })
     .toBuffer()
     .catch(notAnImage);
 
-/** The upload as an upright JPEG that holds its pixels and nothing else. */
-export async function cleanPhoto(bytes) {
-  const {
-    format,
-    width,
-    height,
-    orientation = 1,
-  } = await Promise.resolve()
+/** A camera's picture takes over two bytes for each block of 64 pixels, and some of its bytes are 0xff. */
+const looksLikeAPicture = (scan, pixels) => scan.length > Math.max(pixels / 32, 8192) && scan.includes(0xff);
+
+/** Reads the header alone, and refuses what is no image or too large a one. */
+export async function inspectPhoto(bytes) {
+  const facts = await Promise.resolve()
     .then(() => sharp(bytes, { limitInputPixels: false }).metadata())
     .catch(notAnImage);
-  if (!FORMATS.includes(format)) notAnImage();
-  if (width * height > LIMITS.photoPixels) throw new Refusal('too_many_pixels');
+  if (!FORMATS.includes(facts.format)) notAnImage();
+  if (facts.width * facts.height > LIMITS.photoPixels) throw new Refusal('too_many_pixels');
+  return facts;
+}
 
-  // What the app sends is upright and small already, and encoding it again would cost more than the rest of its order.
-  const isFit = format === 'jpeg' && orientation === 1 && Math.max(width, height) <= LONGEST_SIDE;
-  return (isFit && bareJpeg(bytes)) || encodeAgain(bytes);
+/** The upload as an upright JPEG that holds its pixels and nothing else. */
+export async function cleanPhoto(bytes, { format, width, height, orientation = 1 }) {
+  const isSmall = Math.max(width, height) <= LONGEST_SIDE;
+  const decode = () => lanes[isSmall ? 'small' : 'large'](encodeAgain, bytes);
+  const bare = isSmall && format === 'jpeg' && orientation === 1 && bareJpeg(bytes);
+  if (!bare) return decode();
+
+  // What the app sends is upright and small already, and decoding it would cost as much as the rest of its order.
+  if (!looksLikeAPicture(bare.scan, width * height)) await decode();
+  return bare.file;
 }

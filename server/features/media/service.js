@@ -1,12 +1,10 @@
 import { DAY } from '@sekka/core/rules/time.js';
 import { Refusal, found, storeFailed } from '../../kernel/refusal.js';
-import { fingerprint, randomToken } from '../../kernel/secrets.js';
-import { cleanPhoto } from './cleanPhoto.js';
 import { photoQueries } from './queries.js';
 
 const DELETE_BATCH = 200;
 
-export function createMediaService({ db, clock, eachApart, events, fileStore, secrets, settings, audit }) {
+export function createMediaService({ db, clock, eachApart, events, fileStore, settings, audit }) {
   const queries = photoQueries(db);
   const usualEnd = () => new Date(clock.now().getTime() + settings.current().photoDays * DAY);
   const contentOf = async ({ key }) => ({ content: await fileStore.read(key).catch(storeFailed) });
@@ -35,15 +33,6 @@ export function createMediaService({ db, clock, eachApart, events, fileStore, se
   return {
     deleteExpired,
     discard: (key) => discard({ key }),
-
-    /** A repeat has the same key and writes the same file, so no connection is held while the store is waited for. */
-    async upload(captainId, bytes, idempotencyKey = randomToken()) {
-      const hash = secrets.keyedHash(captainId, idempotencyKey, fingerprint(bytes));
-      const key = `${Buffer.from(hash, 'base64url').toString('hex', 0, 16)}.jpg`;
-      await fileStore.put(key, await cleanPhoto(bytes), 'image/jpeg').catch(storeFailed);
-      await queries.insert({ key, captainId, createdAt: clock.now(), deleteAfter: usualEnd() });
-      return { fileKey: key };
-    },
 
     /** Binds a captain's photo to its one use, such as `pickup:<order id>`. A document is kept until it is discarded. */
     async claim({ key, captainId, usedFor, document = false }) {

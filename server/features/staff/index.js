@@ -9,7 +9,7 @@ export function create(services) {
     service,
     authenticate: { staff: service.authenticate },
     routes: {
-      opsSignIn: ({ body }) => service.signIn(body),
+      opsSignIn: ({ body, address }) => service.signIn(body, address),
       opsSignOut: ({ caller }) => service.signOut(caller.id),
       opsGetMe: ({ caller }) => service.get(caller.id),
       opsChangePassword: ({ caller, body }) => service.changePassword(caller.id, body),

@@ -1,11 +1,15 @@
 import { scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
+import pLimit from 'p-limit';
 import { randomToken } from '../../kernel/secrets.js';
 
 const COST = { N: 2 ** 15, r: 8, p: 3 };
 
+// Each hash takes 32 MB and one of Node's four threads, so a flood of guesses may have only one at a time.
+const oneAtATime = pLimit(1);
+
 const derive = (password, salt, cost) =>
-  promisify(scrypt)(password.normalize('NFKC'), salt, 32, { ...cost, maxmem: 256 * cost.N * cost.r });
+  oneAtATime(promisify(scrypt), password.normalize('NFKC'), salt, 32, { ...cost, maxmem: 256 * cost.N * cost.r });
 
 const stored = (salt, key) => ['scrypt', COST.N, COST.r, COST.p, salt, key.toString('base64url')].join(':');
 

@@ -15,17 +15,19 @@ export const staffQueries = (db) => ({
     return member;
   },
 
-  async countTry(email, now, resetsAt) {
-    const [{ tries }] = await db.rows(
-      `insert into staff_sign_in_tries as old values (:email, 1, :resetsAt)
-       on conflict (email) do update set
+  /** Gives this source's `tries` on the account, and `otherTries`: on how many other accounts it has guessed. */
+  async countTry(values) {
+    const [counts] = await db.rows(
+      `insert into staff_sign_in_tries as old (source, email, tries, resets_at) values (:source, :email, 1, :resetsAt)
+       on conflict (source, email) do update set
          tries = case when old.resets_at <= :now then 1 else old.tries + 1 end,
          resets_at = case when old.resets_at <= :now then excluded.resets_at else old.resets_at end
-       returning tries`,
-      { email, now, resetsAt },
+       returning tries,
+         (select count(*) from staff_sign_in_tries where source = :source and email <> :email and resets_at > :now) as other_tries`,
+      values,
     );
-    return tries;
+    return counts;
   },
-  clearTries: (email) => db('staffSignInTries').where({ email }).delete(),
+  clearTries: (where) => db('staffSignInTries').where(where).delete(),
   deleteOldTries: (now) => db('staffSignInTries').where('resetsAt', '<=', now).delete(),
 });

@@ -1,12 +1,12 @@
 import { HOUR } from '@sekka/core/rules/time.js';
 import { addMinutes } from 'date-fns/addMinutes';
-import { createTurns } from '../../../core/runtime/turns.js';
+import { createTurns } from '@sekka/core/runtime/turns.js';
 import { Refusal, found } from '../../kernel/refusal.js';
 import { endSignIn } from '../../realtime/hub.js';
 import { hashPassword, passwordMatches } from './passwords.js';
 import { staffQueries } from './queries.js';
 
-const SIGN_IN = { tries: 5, lockMinutes: 15, lifetimeMs: 12 * HOUR };
+const SIGN_IN = { tries: 5, triesOnOthers: 50, lockMinutes: 15, lifetimeMs: 12 * HOUR };
 
 export function createStaffService({ db, clock, events, hub, secrets }) {
   const queries = staffQueries(db);
@@ -14,21 +14,31 @@ export function createStaffService({ db, clock, events, hub, secrets }) {
 
   const get = async (id) => found(await queries.find({ id }));
   const tokenFor = ({ id, session }) => secrets.signToken({ kind: 'staff', id, session }, SIGN_IN.lifetimeMs);
-  const signInOf = async (member) => ({ accessToken: await tokenFor(member), staff: member });
+  const browserKeyOf = (email) => secrets.keyedHash('known browser', email);
+  const signInOf = async (member) => ({
+    accessToken: await tokenFor(member),
+    browserKey: browserKeyOf(member.email),
+    staff: member,
+  });
 
   /** Gives nothing if the address is taken. */
   const create = async ({ password, ...member }) =>
     queries.insert({ ...member, passwordHash: await hashPassword(password), createdAt: clock.now() });
 
-  /** Every guess at a password counts against one limit, wherever it is made. */
-  async function checkPassword(email, password, refusalCode) {
+  /** Guesses are counted by their `source`, so that those of a stranger lock out nobody else. */
+  async function checkPassword({ email, password, source }, refusalCode) {
     const now = clock.now();
-    const tries = await queries.countTry(email, now, addMinutes(now, SIGN_IN.lockMinutes));
-    if (tries > SIGN_IN.tries) throw new Refusal('too_many_sign_ins');
+    const { tries, otherTries } = await queries.countTry({
+      email,
+      source,
+      now,
+      resetsAt: addMinutes(now, SIGN_IN.lockMinutes),
+    });
+    if (tries > SIGN_IN.tries || otherTries >= SIGN_IN.triesOnOthers) throw new Refusal('too_many_sign_ins');
     const member = await queries.find({ email, active: true });
     const matches = await passwordMatches(password, member?.passwordHash);
     if (!matches) throw new Refusal(refusalCode, {}, { keepsWrites: true });
-    await queries.clearTries(email);
+    await queries.clearTries({ email, source });
     return member;
   }
 
@@ -41,7 +51,7 @@ export function createStaffService({ db, clock, events, hub, secrets }) {
   /** It also lifts the lock that wrong tries put on the account. */
   async function setPassword(id, password) {
     const member = await updateAndSignOut(id, { passwordHash: await hashPassword(password) });
-    await queries.clearTries(member.email);
+    await queries.clearTries({ email: member.email });
     return member;
   }
 
@@ -57,9 +67,11 @@ export function createStaffService({ db, clock, events, hub, secrets }) {
     /** A subquery of ids and names, for another feature to join. */
     view: queries.names,
 
-    async signIn({ email, password }) {
+    async signIn({ email, password, browserKey }, address) {
+      const isKnownBrowser = secrets.keyedHash(browserKey) === secrets.keyedHash(browserKeyOf(email));
+      const source = secrets.keyedHash(isKnownBrowser ? browserKey : address);
       // A try counts until it proves right, so right ones that were judged side by side would use up the limit.
-      const member = await inTurn(email, () => checkPassword(email, password, 'wrong_password'));
+      const member = await inTurn(source, () => checkPassword({ email, password, source }, 'wrong_password'));
       await events.emit('staff.signed_in', member);
       return signInOf(member);
     },
@@ -73,7 +85,8 @@ export function createStaffService({ db, clock, events, hub, secrets }) {
     },
 
     async changePassword(id, { currentPassword, password }) {
-      await checkPassword((await get(id)).email, currentPassword, 'wrong_current_password');
+      const { email } = await get(id);
+      await checkPassword({ email, password: currentPassword, source: id }, 'wrong_current_password');
       return signInOf(await setPassword(id, password));
     },
 

@@ -26,12 +26,17 @@ export function createLessons({ db, events }, videos) {
       return (await all()).map((lesson) => ({ ...lesson, ...(places.get(lesson.id) ?? NOT_STARTED) }));
     },
 
-    setVideo: (id, language, file) =>
-      withLock(id, async ({ uploads }) => {
-        const upload = await videos.store(file);
+    async setVideo(id, language, file) {
+      const upload = await videos.store(file);
+      const replace = async ({ uploads }) => {
         if (uploads[language]) videos.discard(uploads[language]);
         return present(await lessons.update(id, { uploads: { ...uploads, [language]: upload } }));
-      }),
+      };
+      return withLock(id, replace).catch((error) => {
+        if (error instanceof Refusal) videos.discard(upload);
+        throw error;
+      });
+    },
 
     delete: (id) =>
       withLock(id, async ({ uploads, titleAr }) => {

@@ -1,7 +1,7 @@
 import { PlatformOrder } from '@sekka/core/contract/ops/platformOrders.js';
-import { Webhook } from 'standardwebhooks';
+import { createSender } from './send.js';
 
-const TIMEOUT_MS = 10_000;
+const AT_ONCE = 200;
 
 // The platform has the customer's details already, and a waiting job should not hold a second copy.
 const Told = PlatformOrder.pick({
@@ -13,12 +13,12 @@ const Told = PlatformOrder.pick({
   cancelReason: true,
 });
 
-export const needs = ['events', 'jobs', 'options', 'orders'];
+export const needs = ['events', 'jobs', 'options', 'vitals', 'orders'];
 
 /** Tells the delivery platform of each order status, as a Standard Webhooks call. */
-export function create({ events, jobs, options: { webhook }, orders }) {
+export function create({ events, jobs, options: { webhook }, vitals, orders }) {
   if (!webhook) return {};
-  const signer = new Webhook(webhook.secret);
+  const send = vitals.watch('webhooks', createSender(webhook));
 
   events.on('order.status_changed', ({ order, from, sequence }) => {
     const data = { sequence, previousStatus: from ?? null, order: Told.parse(orders.present.inFull(order)) };
@@ -26,24 +26,5 @@ export function create({ events, jobs, options: { webhook }, orders }) {
     return jobs.enqueue('webhook', { id: `${order.id}_${sequence}`, body });
   });
 
-  async function deliver({ id, body }) {
-    // The receiver checks this against its own clock, so it is the real time even where ours has been moved.
-    const sentAt = new Date();
-    const response = await fetch(webhook.url, {
-      method: 'POST',
-      body,
-      headers: {
-        'content-type': 'application/json',
-        'webhook-id': id,
-        'webhook-timestamp': Math.floor(sentAt / 1000),
-        'webhook-signature': signer.sign(id, sentAt, body),
-      },
-      redirect: 'error',
-      signal: AbortSignal.timeout(TIMEOUT_MS),
-    });
-    await response.body?.cancel();
-    if (!response.ok) throw new Error(`The webhook receiver answered ${response.status}`);
-  }
-
-  return { queues: { webhook: deliver } };
+  return { service: { send }, queues: { webhook: { run: send, concurrency: AT_ONCE } } };
 }
