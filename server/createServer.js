@@ -46,7 +46,7 @@ export function createServer({ db, clock, sms, mail, media, logger, options, ext
     fileStore: vitals.watched('files', media, ['put', 'read', 'remove']),
   };
   const { services, parts, merged, due } = composeFeatures(
-    { ...features, ...extension.features },
+    { ...extension.features, ...features },
     { ...adapters, db, clock, logger, options, bus, hub, jobs, metrics, secrets, eachApart, vitals },
   );
 
