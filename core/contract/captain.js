@@ -7,6 +7,8 @@ export const Captain = z.object({
   phone: z.string(),
   name: z.string().nullable(),
   vehicleType: z.enum(VEHICLE_TYPES).nullable(),
+  /** A vehicle that support has entered. It replaces `vehicleType` once its licence is accepted. */
+  pendingVehicleType: z.enum(VEHICLE_TYPES).nullable().default(null),
   governorateId: z.int().nullable(),
   areaId: id.nullable(),
   status: z.enum(CAPTAIN_STATUSES),

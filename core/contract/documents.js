@@ -15,6 +15,10 @@ export const Document = z.object({
   status: z.enum(['missing', 'uploaded', 'approved', 'rejected']),
   rejectReason: z.string().nullable(),
   uploadedAt: instant.nullable(),
+  /** Why the photo before this one was rejected, until this one is accepted. */
+  earlierRejectReason: z.string().nullable().default(null),
+  /** The last day on which it is valid, where the reviewer recorded one. */
+  expiresOn: z.iso.date().nullable().default(null),
 });
 
 export const routes = {

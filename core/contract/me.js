@@ -20,7 +20,7 @@ export const State = z.object({
 
 export const fullName = optionalText(80)
   .overwrite((value) => tidy(value).replace(/\s+/g, ' '))
-  .min(2, 'invalid_name');
+  .refine((name) => name.match(/[\p{Lu}\p{Ll}\p{Lo}]/gu)?.length >= 2, 'invalid_name');
 
 export const routes = {
   getMe: { method: 'get', path: '/me', auth: 'captain', summary: 'The signed-in captain', response: Captain },
@@ -86,6 +86,11 @@ export const errors = {
   },
   training_required: { status: 403, en: 'Finish the training first.', ar: 'خلّص التدريب الأول.' },
   on_delivery: { status: 409, en: 'Finish your current delivery first.', ar: 'خلّص الطلب اللي معاك الأول.' },
+  name_locked: {
+    status: 409,
+    en: 'Your name matches your ID. Ask support to correct it.',
+    ar: 'اسمك مربوط ببطاقتك. كلّم الدعم عشان تصحّحه.',
+  },
   vehicle_locked: {
     status: 409,
     en: 'Your vehicle matches your documents. Ask support to change it.',

@@ -41,7 +41,7 @@ export const Ticket = z.object({
     .object({
       order: z.object({ externalId: z.string(), storeName: z.string() }),
       transaction: z.object({ type: z.enum(TRANSACTION_TYPES), amountEgp: egp, createdAt: instant }),
-      shift: z.object({ start: instant, end: instant }),
+      shift: z.object({ id, areaId: id, start: instant, end: instant }),
       cash: z.object({ expectedEgp: egp, confirmedEgp: egp }),
     })
     .partial(),

@@ -35,7 +35,10 @@ export const devRoutes = {
     body: Captain.pick(CHOSEN_FIELDS).partial().extend({ areaId: id }),
     response: SignedIn,
   }),
-  devSignIn: route('post', '/dev/sign-in', { body: z.object({ phone: mobile }), response: SignedIn }),
+  devSignIn: route('post', '/dev/sign-in', {
+    body: z.object({ phone: mobile, language: Captain.shape.language.default('ar') }),
+    response: SignedIn,
+  }),
   devMoveClock: route('post', '/dev/clock', {
     ownIdempotency: true,
     body: z.union([
@@ -111,7 +114,7 @@ function createDevFeature(services, runDueWork) {
       devMail: () => ({ items: mail.sent }),
       devMakeCaptain: async ({ body }) =>
         auth.signIn(await (body.status === 'under_review' ? makeApplicant : makeCaptain)(services, body)),
-      devSignIn: async ({ body, language }) => auth.signIn(found(await captains.findByPhone(body.phone)), language),
+      devSignIn: async ({ body }) => auth.signIn(found(await captains.findByPhone(body.phone)), body.language),
       devMoveClock: moveClock,
     },
   };

@@ -28,7 +28,7 @@ test('the queue is worked through: one application goes back with its reason, th
 
   await expect(desk.page.getByRole('heading', { name: second.name })).toBeVisible();
   await desk.button('applications:approve').click();
-  await expect(desk.text('applications:empty.title')).toBeVisible();
+  await expect(desk.text('applications:queues.applicants.empty')).toBeVisible();
   expect((await second.api.getMe()).status).toBe('approved');
   expect((await first.api.listDocuments()).items.slice(0, 2)).toMatchObject([
     { status: 'approved' },

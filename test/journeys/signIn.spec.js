@@ -4,9 +4,9 @@ import { acceptedOrder } from '../support/orders.js';
 
 const inArabicDigits = (text) => text.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
 
-inBothLanguages(() => {
+inBothLanguages((language) => {
   test('a captain signs in through a wrong code and a restart, works, and stops', async ({ server, open, clock }) => {
-    const captain = await server.newCaptain();
+    const captain = await server.newCaptain({ language });
     const position = () => server.services.presence.positions.latest(captain.id);
     const app = await open();
 

@@ -36,7 +36,7 @@ walk(() => {
 
   test('applications', async ({ server, openConsole, shot }) => {
     const desk = await openConsole({ as: 'support', path: 'applications' });
-    await expect(desk.text('applications:empty.title')).toBeVisible();
+    await expect(desk.text('applications:queues.applicants.empty')).toBeVisible();
     await shot('no-applications');
     await server.newApplicant({ name: 'مصطفى إبراهيم السيد' });
     await desk.button('applications:start').click();

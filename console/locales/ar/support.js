@@ -1,6 +1,7 @@
 export const support = {
   title: 'الدعم',
   subtitle: 'الطوارئ والحوادث الأول، وبعدها اللي مستني من بدري.',
+  subtitleForFinance: 'البلاغات اللي تخص الفلوس. الدعم بيرد عليها، وانت تقدر تسجّل تصحيح.',
   tickets: 'البلاغات',
   everyCaptain: 'اعرض كل الكباتن',
   queue: { waiting: 'مستني رد', open: 'مفتوح', resolved: 'اتحلّ' },
@@ -36,12 +37,16 @@ export const support = {
   facts: {
     madeAt: 'اتعمل على الموبايل',
     openedAt: 'وصلنا',
-    place: 'المكان',
-    noPlace: 'مش معروف: اتصل بيه',
+    shift: 'الشيفت',
+    noPlace: 'مكانه مش معروف: اتصل بيه',
     expected: 'المفروض',
     confirmed: 'اللي أكّده الكابتن',
     postedAt: 'اتسجّلت',
   },
   ticketPhoto: 'الصورة اللي بعتها الكابتن',
-  resolve: { action: 'اقفل البلاغ', done: 'البلاغ اتحلّ' },
+  resolve: {
+    action: 'اقفل البلاغ',
+    done: 'البلاغ اتحلّ',
+    endsAlarm: 'الإنذار هيقف عند كل زمايلك لما كل بلاغاته تتقفل.',
+  },
 };

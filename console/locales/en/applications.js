@@ -1,9 +1,30 @@
 export const applications = {
   title: 'Applications',
-  subtitle: 'People waiting to ride with us, the longest wait first.',
   start: 'Start reviewing',
   sent: 'Applied',
-  empty: { title: 'Nobody is waiting', text: 'A new application shows here by itself.' },
+  retaken: 'Sent',
+  documents: 'Documents',
+  lastDay: 'Was valid until',
+  queues: {
+    applicants: {
+      title: 'New captains',
+      subtitle: 'People waiting to ride with us, the longest wait first.',
+      empty: 'Nobody is waiting',
+      emptyText: 'A new application shows here by itself.',
+    },
+    retakes: {
+      title: 'New documents',
+      subtitle: 'Renewals and new vehicles. These captains keep working while they wait.',
+      empty: 'No new documents',
+      emptyText: 'A captain is asked for one 30 days before the old one expires.',
+    },
+    lapsed: {
+      title: 'Expired documents',
+      subtitle: 'These captains can still work. Call them, or suspend them.',
+      empty: 'No document has expired',
+      emptyText: 'Only the expiry dates that a reviewer recorded are watched.',
+    },
+  },
   approve: 'Approve the captain',
   approved: 'Approved. The captain has been told.',
   sendBack: {
@@ -14,6 +35,30 @@ export const applications = {
   accept: 'Accept',
   reject: 'Reject',
   captainReads: 'The captain reads this as you write it.',
+  captainReadsIfAny: 'Optional. The captain reads this as you write it.',
+  earlierPhoto: 'The photo that it replaces',
+  earlierReason: 'The last photo was rejected:',
+  identity: {
+    title: 'From the photos',
+    nationalId: 'National ID number',
+    notRecorded: 'Once saved, it can be matched but not read.',
+    recorded: 'Recorded. Type it again to replace it.',
+    born: 'Born on {{date}}',
+    idExpiresOn: 'ID valid until',
+    plate: 'Plate, in Arabic letters and digits',
+    licenceExpiresOn: 'Licence valid until',
+    save: 'Save and check',
+    done: 'Saved, and checked against the other captains',
+    saveFirst: 'Save what you typed from the photos first, so that it is checked against the other captains.',
+  },
+  matches: {
+    title: 'Another account has the same details',
+    on: { national_id: 'Same national ID', plate: 'Same plate', payout_account: 'Same payout account' },
+    ask: 'Approve despite the match?',
+    askText:
+      'Another account has this ID number, plate or payout account. Make sure that this is not a suspended captain applying again.',
+    approve: 'Approve anyway',
+  },
   notPhotographed: 'Not photographed yet',
   kinds: {
     id_front: 'ID, front',
@@ -21,7 +66,13 @@ export const applications = {
     vehicle_licence: 'Vehicle licence',
     personal_photo: 'Personal photo',
   },
-  statuses: { missing: 'Missing', uploaded: 'To review', approved: 'Accepted', rejected: 'Rejected' },
+  statuses: {
+    missing: 'Missing',
+    uploaded: 'To review',
+    approved: 'Accepted',
+    rejected: 'Rejected',
+    lapsed: 'Expired',
+  },
   reasons: {
     unclear: { label: 'Unclear', text: 'The photo is not clear. Take it again in good light.' },
     cropped: { label: 'Cut off', text: 'Part of it is cut off. Show all four corners.' },

@@ -27,8 +27,18 @@ export const captains = {
   },
   correct: {
     title: 'Correct details',
-    hint: 'A vehicle that needs a licence we do not hold reopens the application.',
+    hint: "A working captain keeps their present vehicle until you accept the new one's licence, which the app asks them for.",
     done: 'Corrected',
+  },
+  changingTo: '{{vehicle}}, once its licence is accepted',
+  move: {
+    title: 'Move to a new number',
+    hint: 'Whoever has the new number gets the account and its money, so make sure who is asking. The old number is signed out, and a payout method on it is removed.',
+    done: 'The account is on its new number',
+    phone: 'New mobile number',
+    reason: 'Why, and how you checked who was asking',
+    reasonHint: 'It goes in the audit log. The captain does not see it.',
+    replacesSignUp: 'The captain began a new sign-up on that number. Delete it.',
   },
   suspend: {
     title: 'Suspend',
@@ -38,7 +48,7 @@ export const captains = {
   reinstate: { title: 'Reinstate', hint: 'They can go online again at once.', done: 'The captain can work again' },
   erase: {
     title: 'Complete the deletion',
-    hint: 'Their name, phone, documents, positions and chat are erased for good. The ledger stays, with no name on it.',
+    hint: 'Their name, phone, documents, positions and chat are erased for good. The ledger stays, with no name on it. If they are suspended, their ID number can still be matched.',
     done: 'The account is deleted',
   },
   deposit: {

@@ -1,6 +1,7 @@
 export const support = {
   title: 'Support',
   subtitle: 'Emergencies and accidents first, then whoever has waited longest.',
+  subtitleForFinance: 'The tickets about money. Support answers them, and you can post a correction.',
   tickets: 'Tickets',
   everyCaptain: 'Show every captain',
   queue: { waiting: 'Waiting', open: 'Open', resolved: 'Resolved' },
@@ -36,12 +37,16 @@ export const support = {
   facts: {
     madeAt: 'Made on the phone',
     openedAt: 'Received',
-    place: 'Position',
-    noPlace: 'Not shared: call them',
+    shift: 'Shift',
+    noPlace: 'No position: call them',
     expected: 'Expected',
     confirmed: 'Confirmed',
     postedAt: 'Posted',
   },
   ticketPhoto: "The captain's photo",
-  resolve: { action: 'Resolve the ticket', done: 'Ticket resolved' },
+  resolve: {
+    action: 'Resolve the ticket',
+    done: 'Ticket resolved',
+    endsAlarm: 'The alarm ends for all your colleagues once each ticket behind it is resolved.',
+  },
 };

@@ -1,11 +1,15 @@
-import { Button, Group, SimpleGrid, Text, Textarea } from '@mantine/core';
+import { Button, Group, SimpleGrid, Stack, Text, Textarea } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { hasJoined, hasLapsed } from '@sekka/core/rules/documents.js';
 import { useTranslation } from 'react-i18next';
 import { IoCameraOutline } from 'react-icons/io5';
 import { EmptyState, FormDialog, Panel, PrivatePhoto, StatusBadge, UserText } from '../../components/index.js';
-import { useApiMutation } from '../../hooks/index.js';
+import { useApiMutation, useFormat, useNow } from '../../hooks/index.js';
+import classes from './applications.module.css';
+import { IdentityForm } from './IdentityForm.jsx';
+import { Matches } from './Matches.jsx';
 
-const TONES = { uploaded: 'info', approved: 'success', rejected: 'danger' };
+const TONES = { uploaded: 'info', approved: 'success', rejected: 'danger', lapsed: 'danger' };
 const USUAL_REASONS = ['unclear', 'cropped', 'expired', 'mismatch', 'wrong'];
 
 function Verdict({ document: { captainId: id, kind, status }, language }) {
@@ -70,31 +74,69 @@ function Verdict({ document: { captainId: id, kind, status }, language }) {
   );
 }
 
-/** An application's documents side by side. While it is under review, each can be accepted or rejected. */
-export function Documents({ application: { documents, status, language } }) {
+function DocumentPanel({ document, application }) {
   const { t } = useTranslation('applications');
+  const today = useFormat().calendar.dateOf(useNow());
+  const { kind, status, fileKey, earlierFileKey, rejectReason, earlierRejectReason } = document;
+  const title = t(`kinds.${kind}`);
+  const shownStatus = status === 'approved' && hasLapsed(document, today) ? 'lapsed' : status;
+  const awaitsVerdict = hasJoined(application)
+    ? status === 'uploaded'
+    : application.status === 'under_review' && fileKey;
+
   return (
-    <SimpleGrid cols={{ base: 1, md: 2 }} spacing="lg">
-      {documents.map((document) => (
-        <Panel
-          key={document.kind}
-          gap="sm"
-          title={t(`kinds.${document.kind}`)}
-          actions={<StatusBadge tone={TONES[document.status]}>{t(`statuses.${document.status}`)}</StatusBadge>}
-        >
-          {document.fileKey ? (
-            <PrivatePhoto fileKey={document.fileKey} label={t(`kinds.${document.kind}`)} height="max(290px, 22vw)" />
-          ) : (
-            <EmptyState icon={IoCameraOutline} tone="neutral" title={t('notPhotographed')} />
-          )}
-          {document.rejectReason && (
-            <Text size="sm" c="danger">
-              <UserText>{document.rejectReason}</UserText>
-            </Text>
-          )}
-          {status === 'under_review' && <Verdict document={document} language={language} />}
-        </Panel>
-      ))}
-    </SimpleGrid>
+    <Panel
+      gap="sm"
+      p="md"
+      title={title}
+      actions={<StatusBadge tone={TONES[shownStatus]}>{t(`statuses.${shownStatus}`)}</StatusBadge>}
+    >
+      {fileKey ? (
+        <PrivatePhoto fileKey={fileKey} label={title} height="max(240px, 18vw)" />
+      ) : (
+        <EmptyState icon={IoCameraOutline} tone="neutral" title={t('notPhotographed')} />
+      )}
+      {earlierFileKey && (
+        <>
+          <Text size="sm" c="dimmed">
+            {t('earlierPhoto')}
+          </Text>
+          <PrivatePhoto fileKey={earlierFileKey} label={t('earlierPhoto')} height={100} />
+        </>
+      )}
+      {rejectReason && (
+        <Text size="sm" c="danger">
+          <UserText>{rejectReason}</UserText>
+        </Text>
+      )}
+      {!rejectReason && earlierRejectReason && (
+        <Text size="sm" c="dimmed">
+          {t('earlierReason')} <UserText>{earlierRejectReason}</UserText>
+        </Text>
+      )}
+      {awaitsVerdict && <Verdict document={document} language={application.language} />}
+    </Panel>
+  );
+}
+
+/** A captain's documents, beside what was read from them. One that waits for review can be accepted or rejected. */
+export function Documents({ application, onUnsaved }) {
+  const { documents, matches } = application;
+  return (
+    <Stack>
+      <Matches matches={matches} />
+      <div className={classes.papers}>
+        <SimpleGrid cols={{ base: 1, lg: 2 }} spacing="md">
+          {documents.map((document) => (
+            <DocumentPanel key={document.kind} document={document} application={application} />
+          ))}
+        </SimpleGrid>
+        {documents.some(({ fileKey }) => fileKey) && (
+          <div className={classes.identity}>
+            <IdentityForm application={application} onUnsaved={onUnsaved} />
+          </div>
+        )}
+      </div>
+    </Stack>
   );
 }

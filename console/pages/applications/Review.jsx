@@ -1,14 +1,16 @@
 import { Button, Textarea } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { needsPhoto } from '@sekka/core/rules/documents.js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate, useParams } from 'react-router';
-import { FormDialog, QueryView } from '../../components/index.js';
+import { confirm, FormDialog, QueryView, toast } from '../../components/index.js';
 import { useApiMutation, useApiQuery } from '../../hooks/index.js';
-import { CorrectButton } from '../captains/CaptainActions.jsx';
+import { CorrectButton, SuspendButton } from '../captains/CaptainActions.jsx';
 import { CaptainHeader } from '../captains/CaptainHeader.jsx';
 import { Documents } from './Documents.jsx';
 
-function Decision({ application: { id, documents } }) {
+function Decision({ application: { id, documents }, reread, hasUnsavedDetails }) {
   const { t } = useTranslation('applications');
   const navigate = useNavigate();
   const [rejecting, rejection] = useDisclosure();
@@ -16,9 +18,22 @@ function Decision({ application: { id, documents } }) {
   const next = queue.data?.items.find((other) => other.id !== id);
   const toNext = () => navigate(next ? `/applications/${next.id}` : '/applications', { replace: true });
   const approve = useApiMutation('opsApproveCaptain', { done: t('approved'), onSuccess: toNext });
-  const hasRejected = documents.some(({ status }) => status === 'rejected');
-  // The second half of a double click would land on the next applicant's button.
-  const approveOnce = ({ detail: clicks }) => clicks < 2 && approve.mutate({ params: { id } });
+  const hasRejected = documents.some(needsPhoto);
+
+  async function approveOnce({ detail: clicks }) {
+    // The second half of a double click would land on the next applicant's button.
+    if (clicks > 1) return;
+    if (hasUnsavedDetails) return toast(t('identity.saveFirst'), 'warning');
+    // A match may have appeared since the page was read.
+    const { matches } = (await reread()).data;
+    const question = {
+      title: t('matches.ask'),
+      text: t('matches.askText'),
+      confirmLabel: t('matches.approve'),
+      tone: 'danger',
+    };
+    if (!matches.length || (await confirm(question))) approve.mutate({ params: { id } });
+  }
 
   return (
     <>
@@ -44,7 +59,8 @@ function Decision({ application: { id, documents } }) {
           {(form) => (
             <Textarea
               label={t('reason')}
-              description={hasRejected && t('optional')}
+              dir="auto"
+              description={t(hasRejected ? 'captainReadsIfAny' : 'captainReads')}
               {...form.getInputProps('reason')}
             />
           )}
@@ -56,15 +72,20 @@ function Decision({ application: { id, documents } }) {
 
 export function Review() {
   const { id } = useParams();
+  const query = useApiQuery('opsGetApplication', { params: { id } }, { refreshOn: ['application'] });
+  const [hasUnsavedDetails, setUnsavedDetails] = useState(false);
   return (
-    <QueryView key={id} query={useApiQuery('opsGetApplication', { params: { id } }, { refreshOn: ['application'] })}>
+    <QueryView key={id} query={query}>
       {(application) => (
         <>
           <CaptainHeader captain={application} back="/applications">
             <CorrectButton captain={application} />
-            {application.status === 'under_review' && <Decision application={application} />}
+            {application.status === 'approved' && <SuspendButton captain={application} />}
+            {application.status === 'under_review' && (
+              <Decision application={application} reread={query.refetch} hasUnsavedDetails={hasUnsavedDetails} />
+            )}
           </CaptainHeader>
-          <Documents application={application} />
+          <Documents application={application} onUnsaved={setUnsavedDetails} />
         </>
       )}
     </QueryView>

@@ -1,4 +1,4 @@
-import { Button, NativeSelect, Textarea, TextInput } from '@mantine/core';
+import { Button, Checkbox, NativeSelect, Textarea, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { VEHICLE_TYPES } from '@sekka/core/contract/enums.js';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +35,8 @@ const GRAVE = { tone: 'danger', look: { variant: 'outline', color: 'danger' } };
 
 export function CorrectButton({ captain }) {
   const { t } = useTranslation('captains');
-  const { name, vehicleType } = captain;
+  const { name } = captain;
+  const vehicleType = captain.pendingVehicleType ?? captain.vehicleType;
   if (!name || !vehicleType) return null;
   const vehicles = VEHICLE_TYPES.map((value) => ({ value, label: t(`vehicle.${value}`) }));
   return (
@@ -44,6 +45,22 @@ export function CorrectButton({ captain }) {
         <>
           <TextInput label={t('name')} autoComplete="off" {...form.getInputProps('name')} />
           <NativeSelect label={t('rides')} data={vehicles} {...form.getInputProps('vehicleType')} />
+        </>
+      )}
+    </CaptainAction>
+  );
+}
+
+export function MoveButton({ captain }) {
+  const { t } = useTranslation('captains');
+  const initialValues = { phone: '', reason: '', replacesSignUp: false };
+  return (
+    <CaptainAction captain={captain} route="opsMoveCaptain" words="move" initialValues={initialValues}>
+      {(form) => (
+        <>
+          <TextInput label={t('move.phone')} type="tel" autoComplete="off" {...form.getInputProps('phone')} />
+          <Textarea label={t('move.reason')} description={t('move.reasonHint')} {...form.getInputProps('reason')} />
+          <Checkbox label={t('move.replacesSignUp')} {...form.getInputProps('replacesSignUp', { type: 'checkbox' })} />
         </>
       )}
     </CaptainAction>

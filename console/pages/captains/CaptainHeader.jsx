@@ -18,12 +18,15 @@ export function CaptainBadges({ captain: { status, availability, deletionRequest
 export function CaptainHeader({ captain, ...props }) {
   const { t } = useTranslation('captains');
   const { areaName } = useAreas();
-  const { name, phone, vehicleType, areaId } = captain;
+  const { name, phone, vehicleType, pendingVehicleType, areaId } = captain;
   const subtitle = (
     <Group gap="4px 12px" mt={4}>
       <CaptainBadges captain={captain} />
       {phone && <Phone number={phone} />}
       <span>{[vehicleType && t(`vehicle.${vehicleType}`), areaName(areaId)].filter(Boolean).join(' · ')}</span>
+      {pendingVehicleType && (
+        <StatusBadge tone="info">{t('changingTo', { vehicle: t(`vehicle.${pendingVehicleType}`) })}</StatusBadge>
+      )}
     </Group>
   );
   return <PageHeader title={<UserText>{name ?? t('unnamed')}</UserText>} subtitle={subtitle} {...props} />;

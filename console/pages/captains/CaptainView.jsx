@@ -9,12 +9,19 @@ import { AuditTable } from '../audit/AuditTable.jsx';
 import { CashTable } from '../cash/CashTable.jsx';
 import { OrderTable } from '../orders/OrderTable.jsx';
 import { TransferTable } from '../payouts/TransferTable.jsx';
-import { CorrectButton, DepositButton, EraseButton, ReinstateButton, SuspendButton } from './CaptainActions.jsx';
+import {
+  CorrectButton,
+  DepositButton,
+  EraseButton,
+  MoveButton,
+  ReinstateButton,
+  SuspendButton,
+} from './CaptainActions.jsx';
 import { CaptainHeader } from './CaptainHeader.jsx';
 import { Ledger } from './Ledger.jsx';
 
 const Papers = ({ query: { captainId: id } }) => (
-  <QueryView query={useApiQuery('opsGetApplication', { params: { id } })}>
+  <QueryView query={useApiQuery('opsGetApplication', { params: { id } }, { refreshOn: ['application'] })}>
     {(application) => <Documents application={application} />}
   </QueryView>
 );
@@ -69,6 +76,7 @@ function Captain({ captain }) {
           </Button>
         )}
         <CorrectButton captain={captain} />
+        <MoveButton captain={captain} />
         {status === 'approved' && <SuspendButton captain={captain} />}
         {status === 'suspended' && <ReinstateButton captain={captain} />}
         {status === 'under_review' && can('opsGetApplication') && (

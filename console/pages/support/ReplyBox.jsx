@@ -5,14 +5,15 @@ import { LIMITS } from '@sekka/core/rules/limits.js';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoSend } from 'react-icons/io5';
-import { useApiMutation } from '../../hooks/index.js';
+import { useApiMutation, useStaff } from '../../hooks/index.js';
 import { socket } from '../../services/socket.js';
 
-/** Each captain has a draft of their own, so turning to another ticket loses nothing and misdirects nothing. */
+/** A draft belongs to one agent and one captain, so neither another ticket nor the next person to sign in gets it. */
 export function ReplyBox({ captainId, ticketId }) {
   const { t } = useTranslation('support');
+  const agentId = useStaff().id;
   const [text, setText] = useSessionStorage({
-    key: `reply:${captainId}`,
+    key: `reply:${agentId}:${captainId}`,
     defaultValue: '',
     getInitialValueInEffect: false,
   });

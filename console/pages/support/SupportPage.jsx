@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IoChatbubblesOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { EmptyState, PageHeader, Panel, QueryView } from '../../components/index.js';
-import { useApiQuery, useUrlParam } from '../../hooks/index.js';
+import { useApiQuery, useStaff, useUrlParam } from '../../hooks/index.js';
 import { Conversation } from './Conversation.jsx';
 import classes from './support.module.css';
 import { TicketDetails } from './TicketDetails.jsx';
@@ -18,6 +18,7 @@ const Placeholder = ({ children }) => (
 function OpenTicket({ id }) {
   const query = useApiQuery('opsGetTicket', { params: { id } });
   const ticket = query.data;
+  const readsChat = useStaff().can('opsListChatMessages');
   if (!ticket)
     return (
       <Placeholder>
@@ -32,7 +33,7 @@ function OpenTicket({ id }) {
   };
   return (
     <>
-      <Conversation captain={captain} ticketId={id} />
+      {readsChat && <Conversation captain={captain} ticketId={id} />}
       <TicketDetails ticket={ticket} />
     </>
   );
@@ -54,20 +55,21 @@ export function Page() {
   const { t } = useTranslation('support');
   const [ticketId, setTicketId] = useUrlParam('ticket');
   const [captainId] = useUrlParam('captain');
+  const readsChat = useStaff().can('opsListChatMessages');
 
   function chosen() {
     if (ticketId) return <OpenTicket key={ticketId} id={ticketId} />;
-    if (captainId) return <CaptainThread key={captainId} id={captainId} />;
+    if (captainId && readsChat) return <CaptainThread key={captainId} id={captainId} />;
     return (
       <Placeholder>
-        <EmptyState icon={IoChatbubblesOutline} title={t('choose.title')} text={t('choose.text')} />
+        <EmptyState icon={IoChatbubblesOutline} title={t('choose.title')} text={readsChat && t('choose.text')} />
       </Placeholder>
     );
   }
 
   return (
     <>
-      <PageHeader title={t('title')} subtitle={t('subtitle')}>
+      <PageHeader title={t('title')} subtitle={t(readsChat ? 'subtitle' : 'subtitleForFinance')}>
         {captainId && (
           <Button component={Link} to="/support" variant="default">
             {t('everyCaptain')}

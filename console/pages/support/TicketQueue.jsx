@@ -63,7 +63,7 @@ export function TicketQueue({ captainId, chosenId, onChoose }) {
         <SegmentedControl
           fullWidth
           size="xs"
-          classNames={{ label: classes.segment }}
+          classNames={{ root: classes.tabs, label: classes.segment }}
           data={queues}
           value={status}
           onChange={setStatus}

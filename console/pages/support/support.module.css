@@ -33,6 +33,11 @@
   }
 }
 
+/* The list under the tabs gives way when room is short, and the tabs do not. */
+.tabs {
+  flex-shrink: 0;
+}
+
 .queue .segment {
   padding-inline: 6px;
 }

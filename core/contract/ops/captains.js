@@ -1,8 +1,7 @@
 import * as z from 'zod';
 import { Captain } from '../captain.js';
-import { Document, documentKind } from '../documents.js';
 import { CAPTAIN_STATUSES, VEHICLE_TYPES } from '../enums.js';
-import { byId, egp, id, instant, optionalText, pageOf, pageQuery, text } from '../fields.js';
+import { byId, egp, id, instant, mobile, optionalText, pageOf, pageQuery, text } from '../fields.js';
 import { fullName } from '../me.js';
 
 /** A captain as staff see one. An erased captain has no name and no phone. */
@@ -18,14 +17,12 @@ export const CaptainFile = Captain.omit({
   erasedAt: instant.nullable(),
 });
 
-export const Application = CaptainFile.extend({ documents: z.array(Document) });
-
 /** The captain reads it as it is written. */
 export const reason = text(300);
 
-const support = { auth: 'staff', roles: ['support'] };
+export const support = { auth: 'staff', roles: ['support'] };
 const lookUp = { method: 'get', auth: 'staff', roles: ['support', 'finance'] };
-const decision = (action, summary, body) => ({
+export const decision = (action, summary, body) => ({
   ...support,
   method: 'post',
   path: `/ops/captains/:id/${action}`,
@@ -36,46 +33,22 @@ const decision = (action, summary, body) => ({
 });
 
 export const routes = {
-  opsListApplications: {
-    ...support,
-    method: 'get',
-    path: '/ops/applications',
-    summary: 'The captains under review, oldest application first',
-    query: pageQuery,
-    response: pageOf(CaptainFile),
-  },
-  opsGetApplication: {
-    ...support,
-    method: 'get',
-    path: '/ops/applications/:id',
-    summary: "A captain of any status with their documents, by the captain's id",
-    params: byId,
-    response: Application,
-  },
-  opsReviewDocument: {
-    ...support,
-    method: 'put',
-    path: '/ops/applications/:id/documents/:kind',
-    summary: 'Approve or reject one document. The captain learns of it with the decision on the application',
-    params: byId.extend({ kind: documentKind }),
-    body: z.discriminatedUnion('status', [
-      z.object({ status: z.literal('approved') }),
-      z.object({ status: z.literal('rejected'), reason }),
-    ]),
-    response: Document,
-  },
-  opsApproveCaptain: decision('approve', 'Approve an application, and with it each document not yet reviewed'),
-  opsRejectCaptain: decision(
-    'reject',
-    'Send an application back. It needs a reason or a rejected document',
-    z.object({ reason: optionalText(300).optional() }),
-  ),
   opsSuspendCaptain: decision(
     'suspend',
     'Suspend an approved captain, who still finishes the order in hand',
     z.object({ reason }),
   ),
   opsReinstateCaptain: decision('reinstate', 'End a suspension'),
+  opsMoveCaptain: decision(
+    'move',
+    'Move an account to a new number. Its sign-in ends, and the old number is free to open a new account',
+    z.object({
+      phone: mobile,
+      reason,
+      /** Deletes a sign-up that was begun on the new number and never sent, as when the captain used it to reach support. */
+      replacesSignUp: z.boolean().default(false),
+    }),
+  ),
   opsEraseCaptain: decision('erase', 'Complete a deletion request'),
 
   opsListCaptains: {
@@ -95,15 +68,12 @@ export const routes = {
     ...support,
     method: 'patch',
     path: '/ops/captains/:id',
-    summary: 'Correct a name or a vehicle. A vehicle that needs a document not on file reopens the application',
+    summary: "Correct a name or a vehicle. A working captain's new vehicle is pending until its licence is accepted",
     params: byId,
     body: z.object({ name: fullName, vehicleType: z.enum(VEHICLE_TYPES) }).partial(),
     response: CaptainFile,
   },
 };
-
-/** To staff: this captain joined or left the applications queue. */
-export const framesToApp = { application: z.object({ captainId: id }) };
 
 export const errors = {
   captain_status_changed: {
@@ -111,20 +81,21 @@ export const errors = {
     en: "The captain's present status does not allow this. Someone may have acted before you.",
     ar: 'حالة الكابتن دلوقتي متسمحش بده. يمكن حد اتصرّف قبلك.',
   },
-  document_rejected: {
-    status: 409,
-    en: 'One of the documents is rejected. Approve it, or send the application back.',
-    ar: 'فيه ورقة مرفوضة. اقبلها أو رجّع الطلب للكابتن.',
-  },
-  rejection_needs_reason: {
-    status: 400,
-    en: 'Reject a document or write a reason, so that the captain knows what to fix.',
-    ar: 'ارفض ورقة أو اكتب سبب، عشان الكابتن يعرف يصلّح إيه.',
-  },
   captain_on_delivery: {
     status: 409,
     en: 'The captain is on a delivery. Try again when it has closed.',
     ar: 'الكابتن معاه طلب. جرّب تاني لما يخلص.',
+  },
+  same_number: { status: 409, en: 'The account already has that number.', ar: 'ده هو رقم الحساب دلوقتي.' },
+  number_taken: {
+    status: 409,
+    en: 'Another account has that number. Search for it among the captains.',
+    ar: 'الرقم ده عليه حساب تاني. دوّر عليه في الكباتن.',
+  },
+  number_has_sign_up: {
+    status: 409,
+    en: "A sign-up was begun on that number and never sent. If it is this captain's own, choose to delete it.",
+    ar: 'فيه تسجيل بدأ بالرقم ده ومتبعتش. لو بتاع نفس الكابتن، اختار إنه يتمسح.',
   },
   captain_erased: { status: 409, en: 'That account has been deleted.', ar: 'الحساب ده اتمسح.' },
   deletion_not_requested: {

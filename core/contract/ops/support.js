@@ -22,11 +22,13 @@ export const OpsTicket = Ticket.extend({
 });
 
 const support = { auth: 'staff', roles: ['support'] };
+// Finance reads only the tickets about money, and none of the chat.
+const readers = { auth: 'staff', roles: ['support', 'finance'] };
 const thread = { ...support, path: '/ops/captains/:id/messages', params: byId };
 
 export const routes = {
   opsListTickets: {
-    ...support,
+    ...readers,
     method: 'get',
     path: '/ops/tickets',
     summary: 'Tickets, the last to change first. Those `waiting` for an answer come urgent first, then oldest first',
@@ -34,7 +36,7 @@ export const routes = {
     response: pageOf(OpsTicket),
   },
   opsGetTicket: {
-    ...support,
+    ...readers,
     method: 'get',
     path: '/ops/tickets/:id',
     summary: 'One ticket',

@@ -5,7 +5,11 @@ import { restartApp, usePhone } from '../phoneLink.js';
 import { call, useServer } from '../server.js';
 
 const asTyped = (phone) => phone.replace('+20', '0');
-const signIn = async (phone) => restartApp(signedInAs(await call('post', '/dev/sign-in', { phone })));
+
+async function signIn(phone) {
+  const language = (usePhone.getState().deviceLanguage ?? navigator.language).startsWith('en') ? 'en' : 'ar';
+  restartApp(signedInAs(await call('post', '/dev/sign-in', { phone, language })));
+}
 
 export function SignInCard() {
   const { captain } = usePhone();

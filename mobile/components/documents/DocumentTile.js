@@ -12,6 +12,7 @@ const ICONS = { id_front: 'id-card', id_back: 'card', vehicle_licence: 'document
 
 const PILLS = {
   missing: { tone: 'accent', icon: 'camera' },
+  due: { tone: 'accent', icon: 'camera' },
   absent: { tone: 'neutral' },
   unsent: { tone: 'warning', icon: 'cloud-upload' },
   uploading: { tone: 'info', pulse: true },
@@ -20,38 +21,47 @@ const PILLS = {
   rejected: { tone: 'danger', icon: 'camera' },
 };
 
-function stateOf({ status }, { draft, isUploading }, editable) {
+function stateOf({ status, editable }, { draft, isUploading }) {
   if (!editable) return status === 'missing' ? 'absent' : status;
   if (isUploading) return 'uploading';
-  return draft ? 'unsent' : status;
+  if (draft) return 'unsent';
+  return status === 'approved' ? 'due' : status;
 }
 
-/** A dashed square that fills with its photo. A tap opens the camera where a photo is needed, and else the photo. */
-export function DocumentTile({ document, editable }) {
+/**
+ * A dashed square that fills with its photo. A tap opens the camera where a photo is needed, and else the photo.
+ * `document` is one of `useDocuments`. With a notice it takes the whole width, and the notice stands beside the photo.
+ */
+export function DocumentTile({ document }) {
   const { t } = useTranslation('documents');
   const styles = useStyles();
-  const { kind, fileKey, rejectReason } = document;
+  const { kind, fileKey, editable, isWanted, notice } = document;
   const photo = useDocumentPhoto(kind);
   const draft = editable ? photo.draft : null;
   const [isOpen, setIsOpen] = useState(Boolean(draft) && photo.wasInterrupted);
 
-  const state = stateOf(document, photo, editable);
-  const opensCamera = editable && !draft && needsPhoto(document);
+  const state = stateOf(document, photo);
+  const opensCamera = editable && !draft && (needsPhoto(document) || isWanted);
   const label = t(`kind.${kind}`);
   const problem =
     (photo.error && (photo.error.retryable ? t('keptOnPhone') : t('notUploaded'))) ||
-    (opensCamera && (photo.wasInterrupted ? t('lost') : rejectReason));
+    (opensCamera && photo.wasInterrupted && t('lost'));
 
   return (
-    <Column gap="xs" style={styles.tile}>
+    <Column gap="xs" style={[styles.tile, notice && styles.wideTile]}>
       <Touchable
-        disabled={state === 'absent' || photo.isUploading || photo.isTaking}
-        style={styles.button}
+        disabled={state === 'absent' || photo.isTaking}
+        style={[styles.button, notice && styles.wideButton]}
         onPress={async () => setIsOpen(!opensCamera || Boolean(await photo.take()))}
       >
         <View
           aria-hidden
-          style={[styles.square, (draft || fileKey) && styles.filled, state === 'rejected' && styles.rejected]}
+          style={[
+            styles.square,
+            notice && styles.thumbnail,
+            (draft || fileKey) && styles.filled,
+            state === 'rejected' && styles.rejected,
+          ]}
         >
           <IconTile icon={ICONS[kind]} tone="accent" size={56} />
           <DocumentPicture draft={draft} fileKey={fileKey} label={label} contentFit="cover" />
@@ -61,8 +71,15 @@ export function DocumentTile({ document, editable }) {
             </View>
           )}
         </View>
-        <Text variant="label">{label}</Text>
-        <Pill label={t(`state.${state}`)} {...PILLS[state]} />
+        <Column grow={Boolean(notice)} style={styles.caption}>
+          <Text variant="label">{label}</Text>
+          {notice && (
+            <Text variant="small" color={notice.color}>
+              {notice.text}
+            </Text>
+          )}
+          <Pill label={t(`state.${state}`)} {...PILLS[state]} />
+        </Column>
       </Touchable>
       {Boolean(problem) && (
         <Text role="alert" variant="small" color={photo.error?.retryable ? 'warning' : 'danger'}>
@@ -76,7 +93,11 @@ export function DocumentTile({ document, editable }) {
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   tile: { width: '47.5%', marginBottom: space.gap },
+  wideTile: { width: '100%' },
   button: { gap: 6 },
+  wideButton: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  thumbnail: { width: 88 },
+  caption: { gap: 6 },
   square: {
     aspectRatio: 1,
     alignItems: 'center',

@@ -16,6 +16,7 @@ export const documents = {
   },
   state: {
     missing: 'Take photo',
+    due: 'Photograph the new one',
     absent: 'Not on file',
     unsent: 'Not uploaded',
     uploading: 'Uploading',
@@ -26,6 +27,7 @@ export const documents = {
   use: 'Use this photo',
   retake: 'Retake',
   keepEarlier: 'Keep the earlier one',
+  discard: 'Delete this photo',
   keptOnPhone: 'The photo is safe on your phone. Tap it to try again.',
   notUploaded: 'This photo could not be used. Take another.',
   lost: 'The app closed before the photo was saved. Take it again.',
@@ -35,7 +37,27 @@ export const documents = {
   submit: 'Send for review',
   review: {
     title: 'Under review',
-    text: 'We are checking your documents. You can close the app; the answer will be here.',
+    text: 'We are checking your documents. You can close the app; we will send you the answer by SMS.',
   },
-  rejected: { title: 'A change is needed', text: 'Tap each rejected photo to retake it, then send again.' },
+  rejected: {
+    title: 'A change is needed',
+    text: 'Tap each rejected photo to retake it, then send again.',
+    mended: 'Your new photos are ready. Send them for review.',
+  },
+  notice: {
+    earlier: 'The last photo was rejected: {{reason}}',
+    expires: 'Valid until {{date}}',
+    expired: 'Expired on {{date}}',
+    licenceOf: {
+      motorbike: 'Your vehicle changes to a motorbike once we accept its licence.',
+      car: 'Your vehicle changes to a car once we accept its licence.',
+    },
+  },
+  wanted: {
+    id: 'We need a new photo of your ID.',
+    licence: 'We need a new photo of your vehicle licence.',
+    open: 'See why',
+    how: 'Tap a document to photograph the new one. You keep working meanwhile.',
+    inReview: 'We are checking your new photo. You keep working meanwhile.',
+  },
 };

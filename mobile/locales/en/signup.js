@@ -18,6 +18,7 @@ export const signup = {
     title: 'About you',
     text: 'You can change your area later.',
     edit: 'Edit your details',
+    editHint: 'With a new name we check your ID again, and a new vehicle needs its own licence.',
     name: 'Full name',
     nameHint: 'As on your ID',
     area: 'Governorate and area',
@@ -26,6 +27,7 @@ export const signup = {
     vehicle: 'Your vehicle',
     vehicleMissing: 'Choose what you will deliver with.',
   },
+  payoutHint: 'Where we send what you earn. You can set it later.',
   vehicle: { motorbike: 'Motorbike', bicycle: 'Bicycle', car: 'Car' },
   suits: { motorbike: 'Suits most orders', bicycle: 'Light orders, close by', car: 'Large and heavy orders too' },
 };

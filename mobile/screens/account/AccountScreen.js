@@ -3,6 +3,7 @@ import { AccountHero } from '../../components/account/AccountHero.js';
 import { DeletionCard } from '../../components/account/DeletionCard.js';
 import { IdentityCard } from '../../components/account/IdentityCard.js';
 import { WeekTiles } from '../../components/account/WeekTiles.js';
+import { DocumentsBanner } from '../../components/documents/DocumentsBanner.js';
 import { Banner, MenuCard, MenuRow, Screen, TextLink } from '../../components/ui/index.js';
 import { useSignOut } from '../../hooks/account/useSignOut.js';
 import { useUnread } from '../../hooks/inbox/useUnread.js';
@@ -25,6 +26,7 @@ export function AccountScreen({ navigation }) {
       {captain.status === 'suspended' && (
         <Banner tone="danger" title={t('home:suspended.title')} text={captain.statusReason} />
       )}
+      <DocumentsBanner />
       {captain.deletionRequestedAt && <DeletionCard />}
       <WeekTiles onPress={open('Trips')} />
       <MenuCard title={t('money')}>

@@ -1,53 +1,50 @@
-import { isApplying, mayReplace } from '@sekka/core/rules/documents.js';
+import { hasJoined, isApplying } from '@sekka/core/rules/documents.js';
 import { useTranslation } from 'react-i18next';
 import { ApplicationStatus } from '../../components/documents/ApplicationStatus.js';
 import { DocumentTile } from '../../components/documents/DocumentTile.js';
 import { SubmitFooter } from '../../components/documents/SubmitFooter.js';
+import { ApplicantDetails } from '../../components/signup/ApplicantDetails.js';
 import { StepHeader } from '../../components/signup/StepHeader.js';
-import { Banner, DashedRule, Header, MenuRow, QueryView, Row, Screen } from '../../components/ui/index.js';
-import { VEHICLE_ICONS } from '../../constants/vehicles.js';
-import { useApiQuery } from '../../hooks/useApiQuery.js';
+import { Banner, Header, QueryView, Row, Screen } from '../../components/ui/index.js';
+import { useDocuments } from '../../hooks/documents/useDocuments.js';
 import { useCaptain } from '../../hooks/useAppData.js';
 import { useWayBack } from '../../hooks/useWayBack.js';
 
-export function DocumentsScreen({ navigation }) {
+/** Those with something to say come first, so that it is in view with no scrolling. */
+const noticesFirst = (documents) => [
+  ...documents.filter(({ notice }) => notice),
+  ...documents.filter(({ notice }) => !notice),
+];
+
+export function DocumentsScreen() {
   const { t } = useTranslation('documents');
   const captain = useCaptain();
   const goBack = useWayBack();
-  const query = useApiQuery('listDocuments');
-  const editable = query.data?.items.filter((document) => mayReplace(captain, document));
+  const { query, documents } = useDocuments();
 
   const header = goBack ? (
     <Header title={t('title')} onBack={goBack} />
   ) : (
     <StepHeader step="documents" isDone={!isApplying(captain)} />
   );
-  const footer = isApplying(captain) && editable && <SubmitFooter documents={editable} />;
+  const footer = isApplying(captain) && query.data && (
+    <SubmitFooter documents={documents.filter(({ editable }) => editable)} />
+  );
 
   // A new status starts at the top of the page, where it is told.
   return (
     <Screen key={captain.status} form header={header} footer={footer}>
-      <ApplicationStatus captain={captain} />
+      <ApplicationStatus captain={captain} documents={documents} />
       <QueryView query={query}>
-        {({ items }) => (
+        {() => (
           <Row wrap gap="xs" align="flex-start" justify="space-between">
-            {items.map((document) => (
-              <DocumentTile key={document.kind} document={document} editable={editable.includes(document)} />
+            {noticesFirst(documents).map((document) => (
+              <DocumentTile key={document.kind} document={document} />
             ))}
           </Row>
         )}
       </QueryView>
-      {isApplying(captain) && (
-        <>
-          <DashedRule />
-          <MenuRow
-            icon={VEHICLE_ICONS[captain.vehicleType]}
-            label={t('signup:profile.edit')}
-            hint={[captain.name, t(`signup:vehicle.${captain.vehicleType}`)].join(' · ')}
-            onPress={() => navigation.navigate('Profile')}
-          />
-        </>
-      )}
+      {!hasJoined(captain) && <ApplicantDetails captain={captain} />}
       <Banner tone="neutral" icon="lock-closed" text={t('private')} />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActiveOrderCard } from '../../components/delivery/ActiveOrderCard.js';
+import { DocumentsBanner } from '../../components/documents/DocumentsBanner.js';
 import { EmergencyButton } from '../../components/emergency/EmergencyButton.js';
 import { BreakCard } from '../../components/home/BreakCard.js';
 import { BreakTile } from '../../components/home/BreakTile.js';
@@ -54,6 +55,7 @@ export function HomeScreen({ navigation }) {
       {WorkCard && <WorkCard captain={captain} hasNetwork={hasNetwork} />}
       <CashLimitWarning />
       <PhoneCheckBanner />
+      <DocumentsBanner />
       <SavedDataLine />
       <Row gap="gap" align="stretch">
         <TodayEarningsTile onPress={() => navigation.navigate('Trips')} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AreaField } from '../../components/signup/AreaField.js';
 import { StepHeader, StepTitle } from '../../components/signup/StepHeader.js';
 import { VehicleField } from '../../components/signup/VehicleField.js';
-import { Button, FieldError, FormField, Header, Screen } from '../../components/ui/index.js';
+import { Button, FieldError, FormField, Header, Hint, Screen } from '../../components/ui/index.js';
 import { useProfileForm } from '../../hooks/signup/useProfileForm.js';
 import { useWayBack } from '../../hooks/useWayBack.js';
 
@@ -25,7 +25,11 @@ export function ProfileScreen({ navigation, route }) {
 
   return (
     <Screen form header={header} footer={footer}>
-      {!goBack && <StepTitle title={t('profile.title')} text={t('profile.text')} />}
+      {goBack ? (
+        <Hint>{t('profile.editHint')}</Hint>
+      ) : (
+        <StepTitle title={t('profile.title')} text={t('profile.text')} />
+      )}
       <FormikProvider value={form}>
         <FormField
           name="name"

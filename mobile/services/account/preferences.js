@@ -17,6 +17,8 @@ export function createPreferences({ adapters, i18n, storage }) {
     unsent: {},
     /** The captain whose account the present look was taken from. */
     takenFrom: null,
+    /** The phone's own language at the last launch. */
+    phoneLanguage: null,
   };
   let chooser = SIGNED_OUT;
 
@@ -41,14 +43,15 @@ export function createPreferences({ adapters, i18n, storage }) {
     await apply();
   }
 
+  /** `choose({ language })` or `choose({ theme })`. */
+  async function choose(choice) {
+    await setUnsent({ [chooser]: { ...choices.unsent[chooser], ...choice } });
+    await show(choice);
+  }
+
   return {
     store,
-
-    /** `choose({ language })` or `choose({ theme })`. */
-    async choose(choice) {
-      await setUnsent({ [chooser]: { ...choices.unsent[chooser], ...choice } });
-      await show(choice);
-    },
+    choose,
 
     unsentOf: (captainId) => choices.unsent[captainId],
 
@@ -62,10 +65,14 @@ export function createPreferences({ adapters, i18n, storage }) {
       await note({ takenFrom: id });
     },
 
+    /** Changing the phone's own language is a choice too. */
     async load() {
+      const phoneLanguage = i18n.language;
       look = (await savedLook.read()) ?? look;
       choices = (await savedChoices.read()) ?? choices;
-      await apply();
+      const before = choices.phoneLanguage;
+      if (before !== phoneLanguage) await note({ phoneLanguage });
+      await (before && before !== phoneLanguage ? choose({ language: phoneLanguage }) : apply());
     },
 
     /** A language chosen on the sign-in screen is the choice of whoever then signs in. */

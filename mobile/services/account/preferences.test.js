@@ -27,3 +27,14 @@ test('on a shared phone each captain keeps their own choices, even one that was 
   expect(preferences.store.getState()).toEqual({ language: 'en', theme: 'light' });
   expect(server.state.captain).toMatchObject({ id: first.id, language: 'en', theme: 'light' });
 });
+
+test("changing the phone's own language while signed in changes the app's and the account's", async () => {
+  const { services, server, phone } = await startServices();
+  await services.stop();
+  phone.adapters.settings.deviceLanguage = 'ar';
+  const restarted = await startServices({ phone, server });
+  expect([restarted.services.preferences.store.getState().language, server.state.captain.language]).toEqual([
+    'ar',
+    'ar',
+  ]);
+});

@@ -68,6 +68,7 @@ export function createSession({ adapters: { network, secureStore }, http, i18n, 
     send: (signIn) => sendAs(signIn, (token) => post(routes.signOut, { token })),
   });
   lifecycle.onResume(signOuts.sendAll);
+  lifecycle.onWake(signOuts.sendIfDue);
 
   return {
     store,

@@ -39,6 +39,7 @@ export function createSignOuts({ secureStore, send }) {
 
   return {
     sendAll,
+    sendIfDue: nextTry.ringIfDue,
 
     add(signIn) {
       unsent = [...unsent, signIn];

@@ -7,10 +7,10 @@ export function createSignUp({ live, queries, storage }) {
 
   queries.refreshOn('terms', ['getTermsVersion', 'getTerms']);
 
-  // The vehicle decides which documents there are, and a decision brings their verdicts.
+  // The vehicle decides which documents there are, a decision brings their verdicts, and a new name undoes them.
   live.store.subscribe(({ captain }, { captain: before }) => {
     const hasChanged = (field) => captain && before && captain[field] !== before[field];
-    if (['status', 'vehicleType'].some(hasChanged)) queries.refresh(['listDocuments']);
+    if (['status', 'name', 'vehicleType', 'pendingVehicleType'].some(hasChanged)) queries.refresh(['listDocuments']);
   });
 
   return {

@@ -4,10 +4,11 @@ import { createFeed } from './feed.js';
 export const INBOX_LINK = { to: 'inbox' };
 
 export function createInbox(services) {
-  const { notifier } = services;
+  const { notifier, queries } = services;
   const announced = new Set();
 
   function announce({ id, title, body, link }) {
+    if (link?.to === 'documents') queries.refresh(['listDocuments']);
     announced.add(id);
     notifier.show({ id, title, body, link: link ?? INBOX_LINK });
   }

@@ -16,7 +16,7 @@ export function createTickets({ adapters, api, clock, location, outbox, storage 
       ...fields,
       clientId: id,
       occurredAt: new Date(clock.now()).toISOString(),
-      ...(isPlaced && { position, positionAt: new Date(fixedAt).toJSON() ?? undefined }),
+      ...(isPlaced && { position, positionAt: new Date(fixedAt).toISOString() }),
     };
     return { id, lane: `ticket:${id}`, route, request: { body }, meta: { ticket } };
   }

@@ -1,18 +1,18 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
+import { putDocument as put, reviewDocument } from '../../../test/support/documents.js';
 import { eventually } from '../../../test/support/eventually.js';
 import { startTestServer } from '../../../test/support/server.js';
+import { decisionSms } from './messages.js';
 
 const server = await startTestServer();
 after(server.stop);
 const { ops } = server;
 
-const put = async (captain, kind, fileKey) =>
-  captain.api.putDocument({ params: { kind }, body: { fileKey: fileKey ?? (await captain.uploadPhoto()) } });
 const documentsOf = async (captain) => (await captain.api.listDocuments()).items;
 const statusesOf = async (captain) => (await documentsOf(captain)).map(({ status }) => status);
-const review = ({ id }, kind, body) => ops.opsReviewDocument({ params: { id, kind }, body });
+const review = (...verdict) => reviewDocument(server, ...verdict);
 
 test('an application needs the terms, a profile and each document of its vehicle', async () => {
   const captain = await server.signIn('01055500001');
@@ -71,6 +71,38 @@ test('a rejected applicant learns why with the decision, and retakes only what w
   await assert.rejects(captain.goOnline(), { code: 'training_required' });
 });
 
+test('a rejected applicant who changes name and vehicle has the ID checked again, and needs a new licence', async () => {
+  const captain = await server.newApplicant();
+  for (const kind of ['id_front', 'id_back', 'vehicle_licence']) await review(captain, kind);
+  await assert.rejects(captain.api.updateMe({ body: { name: 'Someone Else' } }), { code: 'name_locked' });
+  await ops.opsRejectCaptain({ params: captain, body: { reason: 'Check your details' } });
+  await captain.api.updateMe({ body: { name: captain.name } });
+  assert.deepEqual(await statusesOf(captain), ['approved', 'approved', 'approved', 'uploaded']);
+
+  for (const name of ['12', '١٢', '. .', 'ـــ']) {
+    await assert.rejects(captain.api.updateMe({ body: { name } }), { code: 'invalid_name' });
+  }
+  await captain.api.updateMe({ body: { name: 'Someone Else', vehicleType: 'car' } });
+  assert.deepEqual(await statusesOf(captain), ['uploaded', 'uploaded', 'missing', 'uploaded']);
+  await assert.rejects(captain.api.submitDocuments(), { code: 'documents_incomplete' });
+  for (const kind of ['id_front', 'vehicle_licence']) await put(captain, kind);
+  await captain.api.submitDocuments();
+  await ops.opsApproveCaptain({ params: captain });
+  await assert.rejects(captain.api.updateMe({ body: { name: 'A Third Name' } }), { status: 409, code: 'name_locked' });
+  assert.equal((await captain.api.updateMe({ body: { name: 'Someone Else', theme: 'dark' } })).theme, 'dark');
+});
+
+test("each decision goes by SMS in the captain's language, in one message", async () => {
+  const captain = await server.newApplicant({ language: 'en' });
+  const texts = () => server.services.sms.sent.filter(({ phone }) => phone === captain.phone).map(({ text }) => text);
+  await ops.opsRejectCaptain({ params: captain, body: { reason: 'Blurred' } });
+  await eventually(() => assert.deepEqual(texts(), [decisionSms.rejected.en]));
+  await captain.api.submitDocuments();
+  await ops.opsApproveCaptain({ params: captain });
+  await eventually(() => assert.deepEqual(texts(), [decisionSms.approved.en, decisionSms.rejected.en]));
+  assert.ok(Object.values(decisionSms).every(({ ar, en }) => ar.length <= 70 && en.length <= 70));
+});
+
 test('the queue is oldest first, and of two decisions at once only one counts', async () => {
   const [first, second] = [await server.newApplicant(), await server.newApplicant()];
   const queue = async () => (await ops.opsListApplications()).items.map(({ id }) => id).slice(-2);
@@ -86,7 +118,7 @@ test('the queue is oldest first, and of two decisions at once only one counts', 
   assert.deepEqual(both.map(({ reason }) => reason?.code).sort(), ['captain_status_changed', undefined]);
 });
 
-test('in whatever order the captain and staff act, nobody is approved without every document', async () => {
+test('in whatever order the captain and staff act, nobody works without every document of their vehicle', async () => {
   const decide = (route) => (captain) => ops[route]({ params: captain, body: { reason: 'Checked' } });
   const changeVehicle = (vehicleType) => (captain) => captain.api.updateMe({ body: { vehicleType } });
   const actions = {
@@ -101,6 +133,8 @@ test('in whatever order the captain and staff act, nobody is approved without ev
     chooseCar: changeVehicle('car'),
     chooseBicycle: changeVehicle('bicycle'),
     correctToCar: (captain) => ops.opsUpdateCaptain({ params: captain, body: { vehicleType: 'car' } }),
+    correctToBicycle: (captain) => ops.opsUpdateCaptain({ params: captain, body: { vehicleType: 'bicycle' } }),
+    acceptLicence: (captain) => review(captain, 'vehicle_licence'),
   };
   const stories = fc.array(fc.constantFrom('approve', 'submit', ...Object.keys(actions)), {
     minLength: 10,
@@ -112,9 +146,10 @@ test('in whatever order the captain and staff act, nobody is approved without ev
     const captain = await server.newApplicant({ vehicleType: 'bicycle' });
     for (const name of story) {
       await actions[name](captain).catch((error) => assert.equal(error.status, 409));
-      const { status, documents } = await ops.opsGetApplication({ params: captain });
+      const { status, vehicleType } = await ops.opsGetApplication({ params: captain });
       if (status !== 'approved') continue;
       approvals += 1;
+      const documents = await server.services.documents.of({ id: captain.id, vehicleType });
       assert.ok(documents.every((document) => document.status === 'approved'));
     }
   });

@@ -6,7 +6,20 @@ const NO_IDENTITY = { phone: null, name: null, statusReason: null, deletionReque
 export function createDeletion({ clock, events, captains, alerts, wallet }) {
   const closeAlert = (captainId) => alerts.resolve(['deletion_request'], { captainId });
 
+  /** Takes the locked captain. The row stays, with no identity: its id is the pseudonym under which the ledger is kept. */
+  async function erase(captain, signOutReason) {
+    await events.emit('captain.erasure_checking', { captain });
+    await events.emit('captain.erasing', { captain, signOutReason });
+    // Read last, so that it counts anything that a listener has just settled.
+    const balance = await wallet.balanceOf(captain.id);
+    if (balance !== 0) throw new Refusal('balance_not_zero', { balanceEgp: toEgp(balance) });
+    await closeAlert(captain.id);
+    return captains.update(captain.id, { ...NO_IDENTITY, erasedAt: clock.now() });
+  }
+
   return {
+    erase,
+
     request: (captainId) =>
       captains.withAccount(captainId, async (captain) => {
         if (captain.deletionRequestedAt) return captain;
@@ -21,17 +34,10 @@ export function createDeletion({ clock, events, captains, alerts, wallet }) {
         return captains.update(captainId, { deletionRequestedAt: null });
       }),
 
-    /** The row stays, with no identity: its id is the pseudonym under which the ledger is kept. */
     complete: (captainId) =>
-      captains.withAccount(captainId, async (captain) => {
+      captains.withAccount(captainId, (captain) => {
         if (!captain.deletionRequestedAt) throw new Refusal('deletion_not_requested');
-        await events.emit('captain.erasure_checking', { captain });
-        await events.emit('captain.erasing', { captain });
-        // Read last, so that it counts anything that a listener has just settled.
-        const balance = await wallet.balanceOf(captainId);
-        if (balance !== 0) throw new Refusal('balance_not_zero', { balanceEgp: toEgp(balance) });
-        await closeAlert(captainId);
-        return captains.update(captainId, { ...NO_IDENTITY, erasedAt: clock.now() });
+        return erase(captain, 'account_deleted');
       }),
   };
 }

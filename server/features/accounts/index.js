@@ -1,31 +1,39 @@
 import { createApplications } from './applications.js';
+import { createCorrections } from './corrections.js';
+import { createDecisions } from './decisions.js';
 import { createDeletion } from './deletion.js';
 import { createDirectory } from './directory.js';
-import { createStanding } from './standing.js';
+import { createIdentity } from './identity.js';
 
 export const needs = [
   'db',
   'clock',
   'events',
   'hub',
+  'jobs',
+  'secrets',
   'alerts',
   'captains',
   'documents',
   'me',
   'notifications',
   'presence',
+  'textMessages',
+  'transfers',
   'wallet',
 ];
 export const emits = ['captain.erasure_checking', 'captain.erasing', 'captain.phone_changed', 'captain.status_changed'];
 
 export function create(services) {
-  const { documents, me } = services;
-  const standing = createStanding(services);
-  const applications = createApplications(services, standing);
+  const { me } = services;
+  const decisions = createDecisions(services);
+  const applications = createApplications(services, decisions);
   const deletion = createDeletion(services);
+  const corrections = createCorrections(services, deletion);
+  const identity = createIdentity(services);
   const directory = createDirectory(services);
   const asFile = ({ id }) => directory.get(id);
-  const withDocuments = async (captain) => ({ ...captain, documents: await documents.of(captain) });
+  const asApplication = ({ id }) => directory.get(id).then(async (file) => ({ ...file, ...(await identity.of(file)) }));
 
   return {
     service: { submit: applications.submit },
@@ -35,17 +43,22 @@ export function create(services) {
       withdrawDeletion: ({ caller }) => deletion.withdraw(caller.id).then(me.present),
 
       opsListApplications: ({ query }) => directory.underReview(query),
-      opsGetApplication: ({ params }) => directory.get(params.id).then(withDocuments),
+      opsListRetakes: ({ query }) => directory.withRetakes(query),
+      opsListLapsed: ({ query }) => directory.withLapsedDocuments(query),
+      opsGetApplication: ({ params }) => asApplication(params),
+      opsRecordIdentity: ({ params, body }) => identity.record(params.id, body).then(() => asApplication(params)),
       opsReviewDocument: ({ params, body }) => applications.review(params.id, params.kind, body),
       opsApproveCaptain: ({ params }) => applications.approve(params.id).then(asFile),
       opsRejectCaptain: ({ params, body }) => applications.reject(params.id, body.reason).then(asFile),
 
       opsListCaptains: ({ query }) => directory.list(query),
       opsGetCaptain: ({ params }) => directory.get(params.id),
-      opsUpdateCaptain: ({ params, body }) => standing.correct(params.id, body).then(asFile),
-      opsSuspendCaptain: ({ params, body }) => standing.suspend(params.id, body.reason).then(asFile),
-      opsReinstateCaptain: ({ params }) => standing.reinstate(params.id).then(asFile),
+      opsUpdateCaptain: ({ params, body, note }) => corrections.correct(params.id, body, note).then(asFile),
+      opsMoveCaptain: ({ params, body, note }) => corrections.move(params.id, body, note).then(asFile),
+      opsSuspendCaptain: ({ params, body }) => decisions.suspend(params.id, body.reason).then(asFile),
+      opsReinstateCaptain: ({ params }) => decisions.reinstate(params.id).then(asFile),
       opsEraseCaptain: ({ params }) => deletion.complete(params.id).then(asFile),
     },
+    queues: { sms: { run: applications.sendDecision, concurrency: 4 } },
   };
 }

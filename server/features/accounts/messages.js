@@ -14,9 +14,16 @@ export const rejected = {
   en: { title: 'Your application needs a change', body: 'Open your documents to see what to fix, then send it again.' },
 };
 
-export const licenceNeeded = {
-  ar: { title: 'محتاجين رخصة مركبتك', body: 'غيّرنا نوع مركبتك. صوّر رخصتها وابعتها للمراجعة.' },
-  en: { title: 'We need your vehicle licence', body: 'Your vehicle was changed. Photograph its licence for review.' },
+// Each must fit one SMS, which is 70 characters.
+export const decisionSms = {
+  approved: {
+    ar: 'كابتن سكة: مبروك، أوراقك اتقبلت. افتح التطبيق وابدأ.',
+    en: 'Sekka Captain: you are approved. Open the app to start.',
+  },
+  rejected: {
+    ar: 'كابتن سكة: أوراقك محتاجة تعديل. افتح التطبيق تعرف المطلوب.',
+    en: 'Sekka Captain: your application needs a change. Open the app.',
+  },
 };
 
 export const suspended = (reason) => ({

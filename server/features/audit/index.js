@@ -4,7 +4,7 @@ import { describeAct } from './describe.js';
 import { auditQueries } from './queries.js';
 
 // Secrets, what is personal to a customer or a chat, and bulk.
-const LEFT_OUT = /password|phone$|^drop|^customer|^(deliveryCode|body|polygon|items|shifts|textAr|textEn)$/i;
+const LEFT_OUT = /password|phone$|^drop|^customer|^(deliveryCode|nationalId|body|polygon|items|shifts|textAr|textEn)$/i;
 
 export const needs = ['db', 'clock', 'events', 'hub', 'captains', 'staff'];
 

@@ -45,15 +45,13 @@ export function create(services) {
       if (await sessions.end({ captainId, id: session }, 'unauthorized')) await presence.stopWorking(captain);
     });
 
-  const endSignInBecause =
-    (reason) =>
-    async ({ captain }) => {
-      await presence.stopWorking(captain);
-      await sessions.end({ captainId: captain.id }, reason);
-    };
+  async function endSignIn(captain, reason) {
+    await presence.stopWorking(captain);
+    await sessions.end({ captainId: captain.id }, reason);
+  }
 
-  events.on('captain.erasing', endSignInBecause('account_deleted'));
-  events.on('captain.phone_changed', endSignInBecause('account_moved'));
+  events.on('captain.erasing', ({ captain, signOutReason }) => endSignIn(captain, signOutReason));
+  events.on('captain.phone_changed', ({ captain }) => endSignIn(captain, 'account_moved'));
 
   return {
     service: { signIn },

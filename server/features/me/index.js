@@ -2,7 +2,7 @@ import { createProfile } from './profile.js';
 import { createState } from './state.js';
 
 export const needs = ['clock', 'events', 'bus', 'hub', 'areas', 'breaks', 'captains', 'dispatch', 'orders', 'presence'];
-export const emits = ['captain.area_changing'];
+export const emits = ['applicant.chose_vehicle', 'applicant.renamed', 'captain.area_changing'];
 
 export function create(services) {
   const { captains, presence } = services;

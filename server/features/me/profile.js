@@ -18,9 +18,14 @@ export function createProfile({ events, areas, captains }) {
   return {
     update: (captainId, changes) =>
       captains.withAccount(captainId, async (captain) => {
-        const { vehicleType, areaId } = { ...captain, ...changes };
-        if (vehicleType !== captain.vehicleType && !isApplying(captain)) {
-          throw new Refusal('vehicle_locked');
+        const { name, vehicleType, areaId } = { ...captain, ...changes };
+        if (vehicleType !== captain.vehicleType) {
+          if (!isApplying(captain)) throw new Refusal('vehicle_locked');
+          await events.emit('applicant.chose_vehicle', { captain, vehicleType });
+        }
+        if (name !== captain.name) {
+          if (!isApplying(captain)) throw new Refusal('name_locked');
+          await events.emit('applicant.renamed', { captain });
         }
         const place = areaId && (await placeIn(captain, areaId, changes.governorateId));
         return captains.update(captainId, { ...inPiastres(changes), ...place });

@@ -4,7 +4,19 @@ import { createReports } from './reports.js';
 import { createThread } from './thread.js';
 import { createTickets } from './tickets.js';
 
-export const needs = ['db', 'clock', 'events', 'hub', 'alerts', 'captains', 'media', 'orders', 'presence', 'wallet'];
+export const needs = [
+  'db',
+  'clock',
+  'events',
+  'hub',
+  'alerts',
+  'captains',
+  'media',
+  'orders',
+  'presence',
+  'shifts',
+  'wallet',
+];
 
 export function create(services) {
   const thread = createThread(services);
@@ -18,8 +30,8 @@ export function create(services) {
       listChatMessages: ({ caller, query }) => chat.history(caller.id, query),
       sendChatMessage: ({ caller, body }) => chat.fromCaptain(caller.id, body),
       readChat: ({ caller, body }) => chat.markRead(caller.id, body.upTo),
-      opsListTickets: ({ query }) => tickets.list(query),
-      opsGetTicket: ({ params }) => tickets.get(params.id),
+      opsListTickets: ({ caller, query }) => tickets.listFor(caller, query),
+      opsGetTicket: ({ caller, params }) => tickets.getFor(caller, params.id),
       opsResolveTicket: ({ params }) => tickets.resolve(params.id),
       opsListChatMessages: ({ params, query }) => thread.list(params.id, query),
       opsSendChatMessage: ({ caller, params, body }) => chat.fromAgent(caller, params.id, body),

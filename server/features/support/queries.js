@@ -17,8 +17,10 @@ export function ticketQueries(db, captains) {
     lastOpen: (captainId) =>
       db('tickets').where({ captainId, ticketStatus: 'open' }).orderByRaw('updated_at desc, number desc').first(),
 
-    list({ status, captainId, ...paging }) {
-      const query = withCaptain().where(captainId ? { 't.captainId': captainId } : {});
+    list(categories, { status, captainId, ...paging }) {
+      const query = withCaptain()
+        .whereIn('t.category', categories)
+        .where(captainId ? { 't.captainId': captainId } : {});
       if (status === 'waiting') return page(query.whereNotNull('t.waitingSince'), paging, LONGEST_WAIT_FIRST);
       return page(query.where(status ? { 't.ticketStatus': status } : {}), paging, LAST_CHANGED_FIRST);
     },

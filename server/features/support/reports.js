@@ -1,7 +1,7 @@
 import { toEgp } from '@sekka/core/rules/money.js';
 
 /** The tickets that are about something: a captain's report or question, or an order that needs a person's review. */
-export function createReports({ events, captains, media, orders, wallet }, tickets) {
+export function createReports({ events, captains, media, orders, shifts, wallet }, tickets) {
   events.on('order.needs_review', ({ order, captainId, cause, note, photoKey, ...amounts }) => {
     const cash = cause === 'cash_difference' && {
       expectedEgp: toEgp(amounts.expectedPiastres),
@@ -26,7 +26,14 @@ export function createReports({ events, captains, media, orders, wallet }, ticke
         const transaction = transactionId ? await wallet.transactionOf(captainId, transactionId) : undefined;
         const orderId = report.orderId ?? transaction?.orderId;
         const order = orderId ? await orders.getOwn(captainId, orderId) : undefined;
-        const ticket = await tickets.open(captain, { ...report, orderId, about: { order, transaction } });
+        const bookingId = report.bookingId ?? transaction?.bookingId;
+        const shift = bookingId ? (await shifts.bookingOf(captainId, bookingId)).shift : undefined;
+        const ticket = await tickets.open(captain, {
+          ...report,
+          orderId,
+          bookingId,
+          about: { order, shift, transaction },
+        });
         if (photoKey) await media.claim({ key: photoKey, captainId, usedFor: `report:${ticket.id}` });
         return ticket;
       }),

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import * as orders from '../../../test/support/orders.js';
 import { startTestServer } from '../../../test/support/server.js';
+import { bookedShift } from '../../../test/support/shifts.js';
 import { alertsOf, captainWrites, resolveTicket, threadOf, ticketsOf } from '../../../test/support/tickets.js';
 
 const server = await startTestServer();
@@ -101,4 +102,26 @@ test("a message that followed a report on the phone joins that report's ticket, 
   const other = await report(captain, { category: 'vehicle_issue' });
   assert.equal((await captainWrites(captain, 'Hello?', { ticketClientId: 'given up' })).ticketId, other.id);
   assert.equal((await captainWrites(captain, 'Still shut', { ticketClientId: 'first' })).ticketId, ticket.id);
+});
+
+test("a question about a shift carries its booking, needs words, and cannot name another's", async () => {
+  const captain = await server.newCaptain();
+  const { id: bookingId, shift } = await bookedShift(server, captain);
+  const question = { category: 'question', note: 'Why no guarantee?', bookingId };
+  const ticket = await report(captain, question);
+  assert.deepEqual(
+    [ticket.bookingId, ticket.about.shift.start, ticket.about.shift.id],
+    [bookingId, shift.start, shift.id],
+  );
+  await assert.rejects(report(captain, { ...question, note: '' }), { status: 400 });
+  await assert.rejects(report(await server.newCaptain(), question), { status: 404 });
+});
+
+test('finance reads the tickets about money, and no others', async () => {
+  const [captain, finance] = [await server.newCaptain(), await server.newStaff('finance')];
+  const question = await report(captain, { category: 'question', note: 'Where is my bonus?' });
+  const accident = await report(captain, { category: 'accident' });
+  const { items } = await finance.opsListTickets({ query: { captainId: captain.id } });
+  assert.deepEqual(items, [await finance.opsGetTicket({ params: question })]);
+  await assert.rejects(finance.opsGetTicket({ params: accident }), { status: 404 });
 });

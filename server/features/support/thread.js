@@ -29,7 +29,7 @@ export function createThread({ db, clock, hub, captains }) {
       const message = { ...(await messages.insert(row)), ticket: kind === 'text' ? null : ticket };
       hub.toCaptain(captainId, 'chat', message);
       hub.toStaff(AGENT_ROLES, 'chat', message);
-      hub.toStaff(AGENT_ROLES, 'ticket', ticket);
+      hub.toStaff([...AGENT_ROLES, 'finance'], 'ticket', ticket);
       return message;
     },
 

@@ -1,8 +1,13 @@
-import { Ticket, URGENT_CATEGORIES } from '@sekka/core/contract/support.js';
+import { TICKET_CATEGORIES, Ticket, URGENT_CATEGORIES } from '@sekka/core/contract/support.js';
+import { hasRole } from '@sekka/core/rules/roles.js';
 import { Refusal, found } from '../../kernel/refusal.js';
 import { ticketQueries } from './queries.js';
+import { AGENT_ROLES } from './thread.js';
 
 const NO_PLACE = { position: null, positionAt: null };
+
+const MONEY_CATEGORIES = ['question', 'cash_difference', 'late_step'];
+const categoriesFor = (member) => (hasRole(member, AGENT_ROLES) ? TICKET_CATEGORIES : MONEY_CATEGORIES);
 
 const sourceKeyOf = (captain, clientId) => clientId && `${captain.id}:${clientId}`;
 
@@ -45,8 +50,12 @@ export function createTickets({ db, clock, events, captains, presence }, thread,
   events.on('captain.erasing', ({ captain }) => queries.deleteAll(captain.id));
 
   return {
-    get,
-    list: queries.list,
+    listFor: (member, query) => queries.list(categoriesFor(member), query),
+
+    async getFor(member, id) {
+      const ticket = await get(id);
+      return found(categoriesFor(member).includes(ticket.category) && ticket);
+    },
 
     /** Makes a ticket and puts its card in the thread. One `sourceKey`, or one `clientId`, opens one ticket, ever. */
     async open(captain, { clientId, sourceKey = sourceKeyOf(captain, clientId), ...fields }) {
