@@ -1,0 +1,17 @@
+export const appVersions = {
+  title: 'الإصدارات اللي اشتغلت في آخر 7 أيام',
+  none: 'مفيش كابتن فتح التطبيق في الفترة دي.',
+  captains_zero: 'إصدار {{version}} عند ولا كابتن',
+  captains_one: 'إصدار {{version}} عند كابتن واحد',
+  captains_two: 'إصدار {{version}} عند اتنين كباتن',
+  captains_few: 'إصدار {{version}} عند {{count}} كباتن',
+  captains_many: 'إصدار {{version}} عند {{count}} كابتن',
+  captains_other: 'إصدار {{version}} عند {{count}} كابتن',
+  blocked_zero: 'أقل إصدار ده مش هيوقّف حد.',
+  blocked_one: 'أقل إصدار ده هيوقّف كابتن واحد لحد ما يحدّث.',
+  blocked_two: 'أقل إصدار ده هيوقّف اتنين كباتن لحد ما يحدّثوا.',
+  blocked_few: 'أقل إصدار ده هيوقّف {{count}} كباتن لحد ما يحدّثوا.',
+  blocked_many: 'أقل إصدار ده هيوقّف {{count}} كابتن لحد ما يحدّثوا.',
+  blocked_other: 'أقل إصدار ده هيوقّف {{count}} كابتن لحد ما يحدّثوا.',
+  noneBlocked: 'أقل إصدار ده مش هيوقّف حد فيهم.',
+};

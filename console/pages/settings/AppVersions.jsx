@@ -1,0 +1,45 @@
+import { Badge, Group, Stack, Text } from '@mantine/core';
+import { isOlder } from '@sekka/core/rules/gate.js';
+import { useTranslation } from 'react-i18next';
+import { QueryView } from '../../components/index.js';
+import { useApiQuery } from '../../hooks/index.js';
+
+/** The only version that does not name itself. */
+const FIRST_VERSION = '1.0.0';
+
+function Counts({ versions, minVersion }) {
+  const { t } = useTranslation('appVersions');
+  const hasMinimum = /^\d+\.\d+\.\d+$/.test(minVersion);
+  const isBlocked = ({ version }) => hasMinimum && isOlder(version ?? FIRST_VERSION, minVersion);
+  const blocked = versions.filter(isBlocked).reduce((sum, { captains }) => sum + captains, 0);
+  if (!versions.length) return <Text size="sm">{t('none')}</Text>;
+  return (
+    <>
+      <Group gap="xs">
+        {versions.map((row) => (
+          <Badge key={row.version} size="lg" color={isBlocked(row) ? 'danger' : 'neutral'}>
+            {t('captains', { version: row.version ?? FIRST_VERSION, count: row.captains })}
+          </Badge>
+        ))}
+      </Group>
+      <Text size="sm" role="status" c={blocked ? 'var(--danger)' : 'dimmed'}>
+        {blocked ? t('blocked', { count: blocked }) : t('noneBlocked')}
+      </Text>
+    </>
+  );
+}
+
+/** Who runs which version, and whom the minimum that is being typed would stop. */
+export function AppVersions({ minVersion }) {
+  const { t } = useTranslation('appVersions');
+  return (
+    <Stack gap="xs" mb="md">
+      <Text size="sm" fw={700}>
+        {t('title')}
+      </Text>
+      <QueryView query={useApiQuery('opsListAppVersions')}>
+        {({ versions }) => <Counts versions={versions} minVersion={minVersion.trim()} />}
+      </QueryView>
+    </Stack>
+  );
+}

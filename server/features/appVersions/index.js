@@ -1,0 +1,12 @@
+import { createAppVersions } from './service.js';
+
+export const needs = ['db', 'clock', 'events'];
+
+export function create(services) {
+  const { note, save, count } = createAppVersions(services);
+  return {
+    service: { note },
+    routes: { opsListAppVersions: async () => ({ versions: await count() }) },
+    due: [{ name: 'save-app-versions', everySeconds: 30, run: save }],
+  };
+}
