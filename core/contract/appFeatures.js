@@ -2,6 +2,7 @@
 export * as areas from './areas.js';
 export * as auth from './auth.js';
 export * as breaks from './breaks.js';
+export * as catchUp from './catchUp.js';
 export * as config from './config.js';
 export * as deletion from './deletion.js';
 export * as documents from './documents.js';

@@ -1,6 +1,7 @@
 // One line a service. Its factory takes the other services by name, and may give the hooks that lifecycle.js lists.
 export { createApi as api } from './network/api.js';
 export { createAvailability as availability } from './work/availability.js';
+export { createCatchUp as catchUp } from './network/catchUp.js';
 export { createChat as chat } from './messages/chat.js';
 export { createClock as clock } from './network/clock.js';
 export { createConfig as config } from './network/config.js';

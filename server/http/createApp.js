@@ -25,7 +25,7 @@ const API_HEADERS = {
 };
 
 export function createApp({ routes, handlers, access, services, trustProxy, middleware }) {
-  const { clock, db, events, idempotency, logger } = services;
+  const { clock, logger } = services;
   const app = express().set('trust proxy', trustProxy).set('etag', false);
 
   if (middleware) app.use(middleware);
@@ -41,7 +41,7 @@ export function createApp({ routes, handlers, access, services, trustProxy, midd
   const parameters = ([, route]) => route.path.split(':').length;
   for (const [name, route] of Object.entries(routes).sort((a, b) => parameters(a) - parameters(b))) {
     if (!handlers[name]) throw new Error(`No feature handles the route ${name}`);
-    app[route.method](route.path, serveRoute(name, route, handlers[name], { access, db, events, idempotency }));
+    app[route.method](route.path, serveRoute(name, route, handlers[name], { ...services, access }));
   }
 
   app.use((_request, _response, next) => next(new Refusal('not_found')));

@@ -2,6 +2,7 @@ import { SOCKET_SIGNED_OUT } from '@sekka/core/contract/general.js';
 import { framesToApp } from '@sekka/core/contract/index.js';
 import { hasRole } from '@sekka/core/rules/roles.js';
 import { RESYNC } from './bus.js';
+import { paced } from './pacing.js';
 
 const MOST_UNSENT_BYTES = 512 * 1024;
 const MOST_SOCKETS_EACH = 10;
@@ -38,7 +39,10 @@ export function createHub({ bus }) {
     const ended = socketsOf(kind, id).filter(({ caller }) => caller.session !== keepSession);
     for (const socket of ended) endSignIn(socket, reason);
   });
-  bus.subscribe(RESYNC, () => sendAll([...allSockets('captain'), ...allSockets('staff')], encodeFrame('resync', {})));
+  // Each of these frames brings a call, so they are spread out.
+  const resync = encodeFrame('resync', {});
+  const askToCatchUp = paced((socket) => sendText(socket, resync));
+  bus.subscribe(RESYNC, () => askToCatchUp([...allSockets('staff'), ...allSockets('captain')]));
 
   return {
     toCaptain: (id, type, data) => bus.publish('frame.captain', { id, text: encodeFrame(type, data) }),

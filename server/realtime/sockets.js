@@ -29,7 +29,7 @@ function refuseUpgrade(connection, refusal, language) {
 const ignore = () => {};
 
 /** Serves /ws on `httpServer`. Listeners are shared, so a socket costs no closures. */
-export function serveSockets(httpServer, { access, hub, handlers, clock, logger }) {
+export function serveSockets(httpServer, { access, appVersions, hub, handlers, clock, logger }) {
   const server = new WebSocketServer({
     noServer: true,
     clientTracking: false,
@@ -54,8 +54,10 @@ export function serveSockets(httpServer, { access, hub, handlers, clock, logger 
   httpServer.on('upgrade', async (request, connection, head) => {
     connection.on('error', ignore);
     try {
-      if (request.url.split('?')[0] !== '/ws') throw new Refusal('not_found');
+      const [path, search] = request.url.split('?');
+      if (path !== '/ws') throw new Refusal('not_found');
       const caller = await access.forSocket(tokenOf(request));
+      appVersions.note(caller, new URLSearchParams(search).get('version'));
       connection.off('error', ignore);
       server.handleUpgrade(request, connection, head, (socket) => {
         Object.assign(socket, { caller, language: languageOf(request), heard: true });

@@ -78,10 +78,28 @@ export function createMemoryServer({ captain, config, state, handlers: scripted 
     signOut: { ok: true },
     getMe: () => server.state.captain,
     getState: snapshot,
+    catchUp: async () => ({
+      state: await replyTo('getState'),
+      config: await replyTo('getConfig'),
+      notifications: await summaryOf('listNotifications'),
+      chat: await summaryOf('listChatMessages'),
+      balanceEgp: (await replyTo('getWallet').catch(() => null))?.balanceEgp ?? 0,
+    }),
     updateMe: ({ body }) => server.change({ captain: body }).captain,
     setAvailability: ({ body }) => server.change({ captain: body, break: null }).captain,
     ...scripted,
   };
+
+  async function replyTo(name, call) {
+    const handler = name in handlers ? handlers[name] : routes[name].response?.safeParse(EMPTY_PAGE).data;
+    if (handler === undefined) throw refusal('not_found');
+    return typeof handler === 'function' ? handler(call) : handler;
+  }
+
+  async function summaryOf(listRoute) {
+    const { items, unreadCount } = await replyTo(listRoute, { query: { after: 0, limit: 1 } }).catch(() => EMPTY_PAGE);
+    return { newestSeq: items[0]?.seq ?? 0, unreadCount };
+  }
 
   async function answer({ method, url, params: query = {}, data, headers }) {
     const { name, route, params } = findRoute(method, url);
@@ -92,9 +110,7 @@ export function createMemoryServer({ captain, config, state, handlers: scripted 
 
     const isAllowed = route.auth === 'open' || headers.Authorization === `Bearer ${tokens().accessToken}`;
     if (!isAllowed) throw refusal('token_expired');
-    const handler = name in handlers ? handlers[name] : route.response?.safeParse(EMPTY_PAGE).data;
-    if (handler === undefined) throw refusal('not_found');
-    const reply = typeof handler === 'function' ? await handler(call) : handler;
+    const reply = await replyTo(name, call);
     return { status: route.status ?? 200, data: JSON.stringify(route.response.parse(reply)) };
   }
 

@@ -1,7 +1,7 @@
-import { Badge, Group, Stack, Text } from '@mantine/core';
+import { Group, Stack, Text } from '@mantine/core';
 import { isOlder } from '@sekka/core/rules/gate.js';
 import { useTranslation } from 'react-i18next';
-import { QueryView } from '../../components/index.js';
+import { QueryView, StatusBadge } from '../../components/index.js';
 import { useApiQuery } from '../../hooks/index.js';
 
 /** The only version that does not name itself. */
@@ -17,9 +17,9 @@ function Counts({ versions, minVersion }) {
     <>
       <Group gap="xs">
         {versions.map((row) => (
-          <Badge key={row.version} size="lg" color={isBlocked(row) ? 'danger' : 'neutral'}>
+          <StatusBadge key={row.version} tone={isBlocked(row) ? 'danger' : 'neutral'}>
             {t('captains', { version: row.version ?? FIRST_VERSION, count: row.captains })}
-          </Badge>
+          </StatusBadge>
         ))}
       </Group>
       <Text size="sm" role="status" c={blocked ? 'var(--danger)' : 'dimmed'}>
@@ -38,7 +38,7 @@ export function AppVersions({ minVersion }) {
         {t('title')}
       </Text>
       <QueryView query={useApiQuery('opsListAppVersions')}>
-        {({ versions }) => <Counts versions={versions} minVersion={minVersion.trim()} />}
+        {({ versions }) => <Counts versions={versions} minVersion={minVersion?.trim()} />}
       </QueryView>
     </Stack>
   );

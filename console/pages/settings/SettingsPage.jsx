@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Form, LeaveGuard, PageHeader, Panel, QueryView } from '../../components/index.js';
 import { useApiForm, useApiQuery } from '../../hooks/index.js';
+import { AppVersions } from './AppVersions.jsx';
 import { GROUPS } from './groups.js';
 import { Maintenance } from './Maintenance.jsx';
 import { SettingField } from './SettingField.jsx';
@@ -23,6 +24,7 @@ function SettingGroup({ group, form }) {
           </Text>
         </Grid.Col>
         <Grid.Col span={{ base: 12, lg: 9 }}>
+          {group === 'app' && <AppVersions minVersion={form.values.minVersion} />}
           <SimpleGrid cols={{ base: 1, xs: 2 }}>
             {Object.entries(GROUPS[group]).map(([name, kind]) => (
               <SettingField key={name} name={name} kind={kind} {...form.getInputProps(name)} />

@@ -26,10 +26,15 @@ export function createChat(services) {
     notifier.show({ id: CHAT, title: i18n.t('support:chat.title'), body: words, link: { to: CHAT } });
   }
 
-  const feed = createFeed(services, { listRoute: 'listChatMessages', readRoute: 'readChat', frame: 'chat', announce });
+  const feed = createFeed(services, {
+    listRoute: 'listChatMessages',
+    readRoute: 'readChat',
+    frame: 'chat',
+    summary: 'chat',
+    announce,
+  });
 
   outbox.onConfirmed(({ entry, reply }) => {
-    if (!reply) return;
     if (isQueuedMessage(entry) && reply) feed.keep(reply);
     // A ticket's card comes as a frame, where there is a socket.
     else if (isInThread(entry) && !realtime.store.getState().connected) queries.refresh(['listChatMessages']);

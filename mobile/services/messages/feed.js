@@ -1,4 +1,3 @@
-import { routes } from '@sekka/core/contract/app.js';
 import { createStore } from 'zustand/vanilla';
 import { ignore } from '../../utils/ignore.js';
 
@@ -8,9 +7,10 @@ const NO_PAGES = { pages: [{ items: [], nextCursor: null }], pageParams: [null] 
 
 /**
  * Keeps a paged list and its unread count current from its frames, and after a reconnect reads only what is new.
- * `announce(item)` is called once for each unread item that comes while the app runs.
+ * `announce(item)` is called once for each unread item that comes while the app runs. `summary` names the list's part
+ * of the catch-up reply.
  */
-export function createFeed({ api, queries, realtime }, { listRoute, readRoute, frame, announce }) {
+export function createFeed({ api, queries, realtime }, { listRoute, readRoute, frame, summary, announce }) {
   const store = createStore(() => ({ unreadCount: 0 }));
   const queryKey = [listRoute, {}, 'pages'];
   const heard = new Set();
@@ -40,30 +40,40 @@ export function createFeed({ api, queries, realtime }, { listRoute, readRoute, f
     return true;
   }
 
-  async function catchUp() {
+  async function readMissed() {
     const attempt = { wasOvertaken: false, hasFailed: false };
     catchingUp = attempt;
-    const query = completeTo === null ? { limit: 1 } : { limit: CATCH_UP_ROWS, after: completeTo };
-    const page = await api[listRoute]({ query }).catch(ignore);
+    const page = await api[listRoute]({ query: { limit: CATCH_UP_ROWS, after: completeTo } }).catch(ignore);
     attempt.hasFailed = !page;
     if (!page || attempt !== catchingUp) return;
 
-    [...page.items].reverse().forEach(completeTo === null ? keep : hear);
+    [...page.items].reverse().forEach(hear);
     if (page.nextCursor) queries.refresh([listRoute]);
-    completeTo = page.items[0]?.seq ?? completeTo ?? 0;
+    completeTo = page.items[0]?.seq ?? completeTo;
     catchingUp = null;
-    if (attempt.wasOvertaken) catchUp();
+    if (attempt.wasOvertaken) readMissed();
   }
 
-  realtime.onCatchUp(catchUp);
+  function takeSummary({ newestSeq, unreadCount }) {
+    // What came before the app started is counted, but not announced.
+    completeTo ??= newestSeq;
+    store.setState({ unreadCount });
+    if (newestSeq > completeTo) queries.refreshAfterMissedNews();
+    if (newestSeq > completeTo || catchingUp?.wasOvertaken) readMissed();
+    else catchingUp = null;
+  }
+
+  // Until the catch-up has answered, a frame proves nothing about what came before it.
+  realtime.onCatchUp(() => (catchingUp = { wasOvertaken: false, hasFailed: false }));
   realtime.on(frame, (item) => {
     if (hear(item)) store.setState(({ unreadCount }) => ({ unreadCount: unreadCount + 1 }));
     if (!catchingUp) completeTo = Math.max(completeTo, item.seq);
-    else if (catchingUp.hasFailed) catchUp();
+    else if (catchingUp.hasFailed) readMissed();
     else catchingUp.wasOvertaken = true;
   });
-  api.onReply(({ route, data }) => {
-    if (route === routes[listRoute] || route === routes[readRoute]) store.setState({ unreadCount: data.unreadCount });
+  api.onReply(({ name, data }) => {
+    if (name === 'catchUp') takeSummary(data[summary]);
+    if (name === listRoute || name === readRoute) store.setState({ unreadCount: data.unreadCount });
   });
 
   return {

@@ -14,7 +14,7 @@ export function createInbox(services) {
   }
 
   const names = { listRoute: 'listNotifications', readRoute: 'readNotifications', frame: 'notification' };
-  const feed = createFeed(services, { ...names, announce });
+  const feed = createFeed(services, { ...names, summary: 'notifications', announce });
 
   return {
     store: feed.store,

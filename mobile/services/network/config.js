@@ -1,4 +1,3 @@
-import { AppConfig } from '@sekka/core/contract/config.js';
 import { replaceEqualDeep } from '@tanstack/query-core';
 import { createStore } from 'zustand/vanilla';
 
@@ -9,18 +8,20 @@ export function createConfig({ api, clock, lifecycle, realtime, storage }) {
 
   function take({ serverTime, ...settings }) {
     clock.sync(Date.parse(serverTime));
-    const held = store.getState().config;
-    const config = replaceEqualDeep(held, settings);
-    if (config !== held) saved.write(config);
+    const before = store.getState().config;
+    const config = replaceEqualDeep(before, settings);
+    if (config !== before) saved.write(config);
     store.setState({ config, error: null });
   }
 
   /** It never rejects: a failure is in the store. */
   const refresh = () => api.getConfig().catch((error) => store.setState({ error }));
 
-  api.onReply(({ route, data }) => route.response === AppConfig && take(data));
+  api.onReply(({ name, data }) => {
+    if (name === 'getConfig') take(data);
+    if (name === 'catchUp') take(data.config);
+  });
   realtime.on('config', take);
-  realtime.onCatchUp(refresh);
   lifecycle.onResume(refresh);
 
   return {

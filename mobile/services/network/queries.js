@@ -4,8 +4,10 @@ import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstac
 import { ignore } from '../../utils/ignore.js';
 import { firstPage, persistenceFor } from './queryPersistence.js';
 
+const filterFor = (routeNames) => ({ predicate: ({ queryKey }) => routeNames.includes(queryKey[0]) });
+
 /** The cache of server data, kept per captain. A query's key starts with the name of its route. */
-export function createQueries({ adapters, connectivity, lifecycle, realtime }) {
+export function createQueries({ adapters, api, connectivity, lifecycle, realtime }) {
   // Our own connectivity decides when to try again, so the library never pauses for the system's idea of it.
   const client = new QueryClient({
     defaultOptions: {
@@ -23,7 +25,7 @@ export function createQueries({ adapters, connectivity, lifecycle, realtime }) {
   let persistence = null;
 
   async function refresh(routeNames) {
-    const filter = { predicate: ({ queryKey }) => routeNames.includes(queryKey[0]) };
+    const filter = filterFor(routeNames);
     // A first load that is under way may have been read before the change.
     await client.cancelQueries(filter);
     // Every page that is held would be read again, so a list that nobody is looking at keeps only its first.
@@ -39,7 +41,15 @@ export function createQueries({ adapters, connectivity, lifecycle, realtime }) {
       { cancelRefetch: false },
     );
 
-  realtime.onCatchUp(() => refresh([...toldByFrames]));
+  const refreshAfterMissedNews = () => refresh([...toldByFrames]);
+
+  // News that cannot wait moves the balance or brings a notification. With neither, a screen is read when next shown.
+  api.onReply(({ name, data }) => {
+    if (name !== 'catchUp') return;
+    const wallet = client.getQueryData(['getWallet', {}]);
+    if (wallet && wallet.balanceEgp !== data.balanceEgp) refreshAfterMissedNews();
+    else client.invalidateQueries({ ...filterFor([...toldByFrames]), refetchType: 'none' });
+  });
   // With no network these can no longer be vouched for. The read fails, and their screens mark the data as saved.
   connectivity.store.subscribe(({ online }, before) => before.online && !online && refresh([...toldByFrames]));
   connectivity.onOnline(refetchOnScreen);
@@ -49,8 +59,9 @@ export function createQueries({ adapters, connectivity, lifecycle, realtime }) {
     client,
     /** Reads these routes again: at once where they are on screen, and otherwise when they next are. */
     refresh,
+    refreshAfterMissedNews,
 
-    /** Refreshes these routes whenever such a frame arrives or may have been missed. */
+    /** Refreshes these routes whenever such a frame arrives or turns out to have been missed. */
     refreshOn(frameType, routeNames) {
       routeNames.forEach((name) => toldByFrames.add(name));
       realtime.on(frameType, () => refresh(routeNames));

@@ -11,6 +11,8 @@ import { startStopwatch } from '../../utils/stopwatch.js';
 const HANDSHAKE_MS = 15 * SECOND;
 const QUIET_MS = 25 * SECOND;
 const PONG_MS = 8 * SECOND;
+/** A server that restarts closes every socket at once, with this code, so the phones spread their return. */
+const RESTART = { code: 1012, spreadMs: 5 * SECOND };
 const LONGEST_WAIT_MS = 15 * SECOND;
 /** A line that drops sooner than this still counts as a failure, so a server that accepts and closes is not hammered. */
 const STEADY_MS = 5 * SECOND;
@@ -76,7 +78,8 @@ export function createRealtime({ adapters, api, clock, connectivity, lifecycle, 
     const wasOpen = isConnected();
     if (wasOpen && sinceOpened() > STEADY_MS) failures = 0;
     hangUp();
-    alarm.set(backoffMs(failures++, LONGEST_WAIT_MS), connect);
+    const turnMs = event?.code === RESTART.code ? Math.random() * RESTART.spreadMs : 0;
+    alarm.set(turnMs + backoffMs(failures++, LONGEST_WAIT_MS), connect);
     if (wasOpen && event?.code !== SOCKET_SIGNED_OUT) return;
 
     // A socket does not say why it was refused. A call does: it renews the token, signs out, or finds no network.

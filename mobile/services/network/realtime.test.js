@@ -1,4 +1,5 @@
-import { lostReply } from '../../../test/doubles/memoryServer.js';
+import { QueryObserver } from '@tanstack/query-core';
+import { lostReply, refusal } from '../../../test/doubles/memoryServer.js';
 import { anOrder } from '../../../test/doubles/records.js';
 import { elapse, startServices } from '../../../test/doubles/startServices.js';
 
@@ -80,13 +81,47 @@ describe('the socket', () => {
     ['a frame from a newer server', '{"type":"novelty","data":{}}', 0],
   ])('takes %s in its stride', async (_, text, catchUps) => {
     const { services, server } = await startServices();
-    const before = server.callsTo('getState').length;
+    const before = server.callsTo('catchUp').length;
     server.socket.pushText(text);
     await elapse();
 
-    expect(server.callsTo('getState')).toHaveLength(before + catchUps);
+    expect(server.callsTo('catchUp')).toHaveLength(before + catchUps);
     expect(services.live.store.getState().offer).toBeNull();
   });
+});
+
+test('a reconnect costs one call, and the wallet on screen is read again only if its balance moved', async () => {
+  const wallet = { balanceEgp: 10, nextPayoutAt: new Date(), today: '2027-03-01', todayEarningsEgp: 0 };
+  const { services, server } = await startServices({ handlers: { getWallet: wallet } });
+  const screen = new QueryObserver(services.queries.client, {
+    queryKey: ['getWallet', {}],
+    queryFn: () => ({ ...wallet }),
+  });
+  screen.subscribe(() => {});
+  async function reconnect() {
+    server.calls.length = 0;
+    server.socket.drop();
+    await elapse(1000);
+    return [server.calls.map(({ name }) => name), screen.getCurrentQuery().state.dataUpdateCount];
+  }
+
+  expect(await reconnect()).toEqual([['catchUp'], 1]);
+  wallet.balanceEgp = 50;
+  expect(await reconnect()).toEqual([['catchUp'], 2]);
+});
+
+test('a catch-up that fails is made again', async () => {
+  const { services, server } = await startServices();
+  server.on('getState', () => Promise.reject(refusal('unavailable')));
+  server.socket.push('resync', {});
+  await elapse();
+  server.on('getState', () => ({
+    ...server.state,
+    captain: { ...server.state.captain, name: 'Omar' },
+    at: new Date(),
+  }));
+  await elapse(1000);
+  expect(services.live.store.getState().captain.name).toBe('Omar');
 });
 
 test('a frame leaves a long list that is off screen with its first page, to be read again', async () => {

@@ -91,6 +91,7 @@ export function createLive({ api, clock, connectivity, realtime, storage }) {
 
   function takeReply({ name, data, serverTime, sentAt, isReplay }) {
     if (name === 'getState') return takeState(data, sentAt);
+    if (name === 'catchUp') return takeState(data.state, sentAt);
     if (name === 'verifyCode') return store.setState({ captain: data.captain });
     // A repeated write gets its first answer again, which may be long out of date.
     if (isReplay) return refresh();
@@ -119,7 +120,6 @@ export function createLive({ api, clock, connectivity, realtime, storage }) {
   api.onReply(takeReply);
   realtime.on('status', (state) => takeState(state));
   realtime.on('offer', takeOffer);
-  realtime.onCatchUp(refresh);
   connectivity.onOnline(() => store.getState().error && refresh());
 
   return {

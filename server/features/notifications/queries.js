@@ -1,4 +1,4 @@
-import { countForBadge, feedPage } from '../../db/feeds.js';
+import { countForBadge, feedPage, feedSummary } from '../../db/feeds.js';
 import { deleteBefore } from '../../db/retention.js';
 
 export function notificationQueries(db) {
@@ -21,6 +21,7 @@ export function notificationQueries(db) {
         .update({ read: true }),
 
     unreadCount: (captainId) => countForBadge(db, unread(captainId)),
+    summaryView: (captainId) => feedSummary(db, 'notifications', captainId),
     deleteBefore: (time) => deleteBefore(db, 'notifications', 'createdAt', time),
     deleteAll: (captainId) => db('notifications').where({ captainId }).delete(),
   };

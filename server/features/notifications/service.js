@@ -24,6 +24,8 @@ export function createNotificationService({ db, clock, events, hub, settings, ca
       }
     },
 
+    summaryView: queries.summaryView,
+
     deleteOld: (now) => queries.deleteBefore(new Date(now - settings.current().notificationDays * DAY)),
 
     async inbox(captainId, paging) {

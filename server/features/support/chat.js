@@ -14,6 +14,7 @@ export function createChat({ db, hub, captains }, thread, tickets) {
   }
 
   return {
+    summaryView: messages.summaryView,
     history: async (captainId, paging) => ({ ...(await thread.list(captainId, paging)), ...(await unread(captainId)) }),
 
     fromCaptain: (captainId, message) =>

@@ -1,4 +1,4 @@
-import { countForBadge, feedPage } from '../../db/feeds.js';
+import { countForBadge, feedPage, feedSummary } from '../../db/feeds.js';
 import { page } from '../../db/paging.js';
 
 const LONGEST_WAIT_FIRST = { by: ['t.urgency', 't.waitingSince', 't.number'], direction: 'asc' };
@@ -40,6 +40,7 @@ export function messageQueries(db) {
     list: (captainId, paging) => feedPage(thread(captainId), paging),
     insert: async (message) => (await db('chatMessages').insert(message, '*'))[0],
     markRead: (captainId, upTo) => unread(captainId).where('seq', '<=', upTo).update({ read: true }),
+    summaryView: (captainId) => feedSummary(db, 'chatMessages', captainId),
     unreadCount: (captainId) => countForBadge(db, unread(captainId)),
   };
 }
