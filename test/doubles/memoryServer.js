@@ -11,7 +11,7 @@ export const refusal = (code, details) => Object.assign(new Error(code), { refus
 /** For a handler to throw: the phone hears nothing, whatever the handler did before. */
 export const lostReply = () => Object.assign(new Error('Network Error'), { isLost: true });
 
-function findRoute(method, url) {
+export function findRoute(method, url) {
   const matches = Object.entries(routes).flatMap(([name, route]) => {
     const match = route.method === method && new RegExp(`^${route.path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`).exec(url);
     return match ? [{ name, route, params: { ...match.groups } }] : [];

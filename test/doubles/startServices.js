@@ -13,6 +13,11 @@ afterEach(async () => {
 /** Lets what is under way finish, and moves Jest's timers on by `ms`. */
 export const elapse = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
+export function signInOn(phone, server) {
+  phone.secrets.set(SESSION_KEY, packSession({ captainId: server.state.captain.id, ...server.tokens() }));
+  return phone;
+}
+
 /**
  * The app's real services on a fake phone and the in-memory server, signed in unless told otherwise.
  * `captain`, `state`, `config` and `handlers` go to the server, and `device` to the phone.
@@ -21,9 +26,7 @@ export const elapse = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 export function buildServices({ signedIn = true, device, phone: usedPhone, server: usedServer, ...script } = {}) {
   const server = usedServer ?? createMemoryServer(script);
   const phone = usedPhone ?? createFakePhone({ platform: process.env.EXPO_OS, ...device });
-  if (signedIn && !usedPhone) {
-    phone.secrets.set(SESSION_KEY, packSession({ captainId: server.state.captain.id, ...server.tokens() }));
-  }
+  if (signedIn && !usedPhone) signInOn(phone, server);
   const services = createServices({ ...phone.adapters, http: server.http, openSocket: server.socket.openSocket });
   running.add(services);
 

@@ -22,6 +22,8 @@ walk(() => {
     await app.button('notNow').click();
 
     await configure({ minVersion: '9.0.0' }, 'shell:update.requiredTitle');
+    await app.button('retry').click();
+    await expect(app.text('shell:update.stillRequired')).toBeVisible();
     await shot('update-required');
 
     const maintenanceUntil = new Date(server.now().getTime() + 2 * HOUR).toISOString();

@@ -13,6 +13,7 @@ const OVERHEARD_REPLIES = {
   '/me': (captain) => overhear({ captain }),
   '/me/availability': (captain) => overhear({ captain }),
   '/me/state': overhear,
+  '/me/catch-up': ({ state }) => overhear(state),
 };
 
 /** An axios adapter. A cut while a request is under way loses its reply, as it would on the street. */
