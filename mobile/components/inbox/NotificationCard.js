@@ -12,7 +12,7 @@ const LOOKS = {
 export function NotificationCard({ notification: { kind, title, body, read, createdAt }, now, onPress }) {
   const { t } = useTranslation('inbox');
   const format = useFormat();
-  const { icon, tone } = LOOKS[kind];
+  const { icon, tone } = LOOKS[kind] ?? LOOKS.system;
   return (
     <Card onPress={onPress}>
       <Row align="flex-start">

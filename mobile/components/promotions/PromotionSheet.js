@@ -1,3 +1,4 @@
+import { isUnknown } from '@sekka/core/client/tolerant.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../context/FormatContext.js';
@@ -18,9 +19,10 @@ export function PromotionSheet({ promotion, onClose }) {
     openLink({ to: linkTo });
   }
 
-  const action = linkTo
-    ? { label: t(`open.${linkTo}`), onPress: follow }
-    : { variant: 'second', label: t('ok'), onPress: onClose };
+  const action =
+    linkTo && !isUnknown(linkTo)
+      ? { label: t(`open.${linkTo}`), onPress: follow }
+      : { variant: 'second', label: t('ok'), onPress: onClose };
 
   return (
     <Sheet title={format.localized(promotion, 'title')} footer={<Button {...action} />} onClose={onClose}>

@@ -14,13 +14,18 @@ function Resolved({ row: { ticket } }) {
   return <Banner tone="success" text={t('chat.resolved', { number: ticket.number })} />;
 }
 
+function OfUnknownKind({ row: { kind, body } }) {
+  const { t } = useTranslation('support');
+  return <Banner tone="neutral" text={body || t(`${kind}.text`)} />;
+}
+
 const CONTENTS = { text: Bubble, opened: TicketCard, resolved: Resolved };
 
 function ThreadRow({ row }) {
   const { clock } = useServices();
   const format = useFormat();
   const styles = useStyles();
-  const Content = CONTENTS[row.kind];
+  const Content = CONTENTS[row.kind] ?? OfUnknownKind;
   return (
     <Column style={styles.row}>
       <Hint role="heading" aria-level={2} variant="tag" align="center">

@@ -3,7 +3,8 @@ import { useTheme } from '../../context/ThemeContext.js';
 import { Icon } from './Icon.js';
 import { tones } from './tones.js';
 
-export function IconTile({ icon, tone = 'neutral', size = 48, round, style }) {
+/** With no icon and no tone it stands for a kind of thing that this version does not know. */
+export function IconTile({ icon = 'ellipsis-horizontal', tone = 'neutral', size = 48, round, style }) {
   const { colors } = useTheme();
   const { color, wash } = tones[tone];
   const shape = { width: size, height: size, borderRadius: size / (round ? 2 : 3), backgroundColor: colors[wash] };

@@ -1,4 +1,4 @@
-import { PayoutMethodInput } from '@sekka/core/contract/transfers.js';
+import { PAYOUT_KINDS, PayoutMethodInput } from '@sekka/core/contract/transfers.js';
 import { looksComplete } from '@sekka/core/rules/payoutAccounts.js';
 import { useFormik } from 'formik';
 import { useApiMutation } from '../useApiMutation.js';
@@ -7,7 +7,12 @@ import { useValidate } from '../useValidate.js';
 export function usePayoutForm(current) {
   const saving = useApiMutation('setPayoutMethod', { refreshes: ['getTransferQuote'] });
   const form = useFormik({
-    initialValues: { kind: current?.kind ?? 'instapay', handle: '', bankName: '', iban: '' },
+    initialValues: {
+      kind: PAYOUT_KINDS.includes(current?.kind) ? current.kind : 'instapay',
+      handle: '',
+      bankName: '',
+      iban: '',
+    },
     validate: useValidate(PayoutMethodInput),
     onSubmit: (values) => void (saving.isPending || saving.mutate({ body: PayoutMethodInput.parse(values) })),
   });
