@@ -60,7 +60,7 @@ export function createServer({ db, clock, sms, mail, media, logger, options, ext
     services,
   });
   const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
-  const sockets = serveSockets(httpServer, { access, hub, handlers: merged('frames'), clock, logger });
+  const sockets = serveSockets(httpServer, { ...services, access, handlers: merged('frames') });
   const dueWork = createDueWork([...due, ...jobs.due], { clock, db, logger, vitals });
 
   return {

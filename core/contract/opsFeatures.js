@@ -1,6 +1,7 @@
 // What staff and the delivery platform speak. The phone bundles none of it.
 export * as alerts from './ops/alerts.js';
 export * as applications from './ops/applications.js';
+export * as appVersions from './ops/appVersions.js';
 export * as areas from './ops/areas.js';
 export * as board from './ops/board.js';
 export * as captains from './ops/captains.js';

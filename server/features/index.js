@@ -1,11 +1,13 @@
 export * as accounts from './accounts/index.js';
 export * as alerts from './alerts/index.js';
+export * as appVersions from './appVersions/index.js';
 export * as areas from './areas/index.js';
 export * as audit from './audit/index.js';
 export * as auth from './auth/index.js';
 export * as board from './board/index.js';
 export * as breaks from './breaks/index.js';
 export * as captains from './captains/index.js';
+export * as catchUp from './catchUp/index.js';
 export * as demand from './demand/index.js';
 export * as dispatch from './dispatch/index.js';
 export * as documents from './documents/index.js';

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { REPLAYED_HEADER } from '@sekka/core/contract/general.js';
+import { APP_VERSION_HEADER, REPLAYED_HEADER } from '@sekka/core/contract/general.js';
 import { found } from '../kernel/refusal.js';
 import { validate } from '../kernel/validate.js';
 import { languageOf } from './language.js';
@@ -22,7 +22,7 @@ async function sendContent(response, type, { content, status = 200, headers = {}
  * The Express handler of one route of the contract. `handle` gets the checked request and returns the reply, from
  * which the contract keeps only the fields that it names.
  */
-export function serveRoute(name, route, handle, { access, db, events, idempotency }) {
+export function serveRoute(name, route, handle, { access, appVersions, db, events, idempotency }) {
   const readBody = bodyReaderFor(route);
   const writes = route.method !== 'get';
 
@@ -45,6 +45,7 @@ export function serveRoute(name, route, handle, { access, db, events, idempotenc
 
   return async (request, response) => {
     const caller = await access.forRoute(route, request);
+    appVersions.note(caller, request.headers[APP_VERSION_HEADER]);
     const params = route.params && found(route.params.safeParse(request.params).data);
     await readBody?.(request, response);
     const language = languageOf(request);

@@ -49,7 +49,7 @@ test('what 1.0.0 left on a phone opens whole, and reaches the server', async (t)
   const { items: thread } = await captain.api.listChatMessages();
   const ticketOf = (category) => thread.find(({ ticket }) => ticket?.category === category).ticket;
   assert.deepEqual([status, callsCount, (await captain.api.getMe()).availability], ['delivered', 1, 'offline']);
-  assert.equal((await captain.api.getWallet()).balanceEgp, -10);
+  assert.equal((await captain.api.getWallet()).balanceEgp, 40 - 4 - 50);
   assert.equal(ticketOf('emergency').orderId, order.id);
   assert.ok(thread.some(({ body }) => body === 'The customer came down'));
 

@@ -9,6 +9,7 @@ export { board } from './board.js';
 export { orders } from './orders.js';
 export { cash } from './cash.js';
 export { applications } from './applications.js';
+export { appVersions } from './appVersions.js';
 export { areas } from './areas.js';
 export { audit } from './audit.js';
 export { captains } from './captains.js';

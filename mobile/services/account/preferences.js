@@ -1,3 +1,4 @@
+import { isUnknown } from '@sekka/core/client/tolerant.js';
 import { isRtlLanguage } from '@sekka/core/format/direction.js';
 import { createStore } from 'zustand/vanilla';
 
@@ -61,7 +62,8 @@ export function createPreferences({ adapters, i18n, storage }) {
     /** Shows the account's language and theme, once for each sign-in. */
     async takeFrom({ id, language, theme }) {
       if (choices.takenFrom === id) return;
-      await show({ language, theme, ...choices.unsent[id] });
+      const known = Object.entries({ language, theme }).filter(([, value]) => !isUnknown(value));
+      await show({ ...Object.fromEntries(known), ...choices.unsent[id] });
       await note({ takenFrom: id });
     },
 

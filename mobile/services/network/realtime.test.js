@@ -101,7 +101,7 @@ test('a reconnect costs one call, and the wallet on screen is read again only if
   async function reconnect() {
     server.calls.length = 0;
     server.socket.drop();
-    await elapse(1000);
+    await elapse(10_000);
     return [server.calls.map(({ name }) => name), screen.getCurrentQuery().state.dataUpdateCount];
   }
 

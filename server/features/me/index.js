@@ -9,7 +9,7 @@ export function create(services) {
   const { present, read } = createState(services);
   const profile = createProfile(services);
   return {
-    service: { present },
+    service: { present, read },
     routes: {
       getMe: ({ caller }) => captains.get(caller.id).then(present),
       updateMe: ({ caller, body }) => profile.update(caller.id, body).then(present),

@@ -24,7 +24,7 @@ export function create(services) {
   const reports = createReports(services, tickets);
   const chat = createChat(services, thread, tickets);
   return {
-    service: { openTicket: tickets.open },
+    service: { chatSummaryView: chat.summaryView, openTicket: tickets.open },
     routes: {
       createReport: ({ caller, body }) => reports.create(caller.id, body),
       listChatMessages: ({ caller, query }) => chat.history(caller.id, query),
