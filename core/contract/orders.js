@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { ORDER_STATUSES } from './enums.js';
-import { byId, egp, egpInput, id, instant, instantInput, note, pageOf, pageQuery } from './fields.js';
+import { byId, dateInput, egp, egpInput, id, instant, instantInput, note, pageOf, pageQuery } from './fields.js';
 import { fileKey } from './media.js';
 
 export const HAND_BACK_REASONS = [
@@ -123,13 +123,29 @@ export const Order = SharedOrder.extend({
 
 const typedCode = z.union([z.string().max(50), z.int().transform(String)]);
 
+const occurredAt = instantInput.nullish();
+
+const captainsAction = (name, summary, fields) => ({
+  method: 'post',
+  path: `/orders/:id/${name}`,
+  auth: 'captain',
+  summary,
+  params: byId,
+  body: z.object(fields),
+  response: Order,
+});
+
+/** The order itself shows that the action was taken, so no answer is stored and a repeat gets the order as it now is. */
+const repeatableAction = (...definition) => ({ ...captainsAction(...definition), ownIdempotency: true });
+
 export const routes = {
   listOrders: {
     method: 'get',
     path: '/orders',
     auth: 'captain',
-    summary: "The captain's orders, newest first",
-    query: pageQuery,
+    summary:
+      "The captain's orders, released ones too, newest first. `from` and `to` are the Cairo dates on which they ended",
+    query: pageQuery.extend({ from: dateInput.optional(), to: dateInput.optional() }),
     response: pageOf(Order),
   },
   getOrder: {
@@ -140,38 +156,47 @@ export const routes = {
     params: byId,
     response: Order.extend({ timeline: z.array(z.object({ status, at: instant })).default([]) }),
   },
-  takeStep: {
-    method: 'post',
-    path: '/orders/:id/steps',
-    auth: 'captain',
-    summary:
-      'Move an order to its next status. A repeat changes nothing; a step after a cancellation is kept for review',
-    params: byId,
-    body: z.object({
+  takeStep: repeatableAction(
+    'steps',
+    'Move an order to its next status. A repeat changes nothing, and a step after a cancellation or release is kept',
+    {
       status: status.exclude(['offered', 'accepted', 'cancelled']),
       fileKey: fileKey.nullish(),
       cashEgp: egpInput.nullish(),
       note: note.nullish(),
-      occurredAt: instantInput.nullish(),
+      occurredAt,
       /** The revision of the order that the captain saw. */
       revision: z.int().min(1).nullish(),
       /** The customer's delivery code, with `delivered`. A wrong one never refuses the step. */
       code: typedCode.nullish(),
-    }),
-    response: Order,
-  },
-  recordCall: {
-    method: 'post',
-    path: '/orders/:id/calls',
-    auth: 'captain',
-    summary: 'Record one call to the customer',
-    params: byId,
-    body: z.object({ occurredAt: instantInput.nullish() }),
-    response: Order,
-  },
+    },
+  ),
+  recordCall: captainsAction('calls', 'Record one call to the customer', { occurredAt }),
+  checkCode: captainsAction('code', "Try the customer's delivery code. `codeResult` says whether it matched", {
+    code: typedCode.refine((code) => code.trim(), 'required'),
+  }),
+  sayNotReady: repeatableAction('not-ready', 'Say that the store does not have the order ready', { occurredAt }),
+  handBack: repeatableAction('release', 'Hand the order back before pickup', {
+    reason: z.enum(HAND_BACK_REASONS),
+    note: note.nullish(),
+    occurredAt,
+  }),
+  acknowledgeOrder: repeatableAction(
+    'acknowledge',
+    "Confirm having read an order's news, or its changes up to a revision",
+    {
+      news: z.string().max(50).nullish(),
+      revision: z.int().min(1).nullish(),
+    },
+  ),
 };
 
 export const errors = {
+  order_not_releasable: {
+    status: 409,
+    en: 'An order can be released or handed back only between accepting and pickup.',
+    ar: 'الطلب ينفع يتسحب أو يتساب بس بعد ما يتقبل وقبل ما يتستلم.',
+  },
   step_out_of_order: {
     status: 409,
     en: 'That is not the next step of this order.',

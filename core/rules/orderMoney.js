@@ -4,7 +4,8 @@ import { isCompletion } from './orderSteps.js';
 /**
  * What an order puts in the ledger, as `{ type, reason, amountPiastres }` rows. An `order` is in piastres here, with
  * the `commissionPct` of its offer. The reasons are:
- * - earning and commission: delivered, returned, cancelled, settled
+ * - earning and commission: delivered, returned, cancelled, handed_back, settled
+ * - bonus: waiting
  * - cash_adjust: order_cash, shortfall, shortfall_released
  */
 
@@ -22,36 +23,35 @@ export function earnedAt(stage, order, { storeCancelPayPct }) {
   return stage === 'at_store' ? percentOf(order.earningPiastres, storeCancelPayPct) : 0;
 }
 
-/**
- * The rows of an order that has just closed with `earnedPiastres`. `cash` is `{ expectedPiastres, confirmedPiastres }`
- * for a delivery or a return. A shortfall is held against the captain, so confirming less erases no debt.
- */
-export function closingRows(order, cash) {
-  const pay = [
-    row('earning', order.status, order.earnedPiastres),
-    row('commission', order.status, -commissionOn(order, order.earnedPiastres)),
-  ];
-  if (!cash) return withoutZeros(pay);
+/** Waiting pay reaches the ledger with the trip's full pay. */
+export const waitingPaidOn = (trip) =>
+  (isCompletion(trip.paidAs) && !trip.waitUnconfirmed && trip.waitPayPiastres) || 0;
+
+/** The rows that take a captain's ledger from what a trip had been paid to what it is paid now, up or down. */
+export function payRows(before, after, reason) {
+  const [was, is] = [before.earnedPiastres ?? 0, after.earnedPiastres ?? 0];
   return withoutZeros([
-    ...pay,
-    row('cash_adjust', 'order_cash', order.cashToStorePiastres - cash.confirmedPiastres),
-    row('cash_adjust', 'shortfall', -shortfallOf(cash)),
+    row('earning', reason, is - was),
+    row('commission', reason, commissionOn(after, was) - commissionOn(after, is)),
+    row('bonus', 'waiting', waitingPaidOn(after) - waitingPaidOn(before)),
+    row('cash_adjust', 'order_cash', after.cashAdjustPiastres - (before.cashAdjustPiastres ?? 0)),
   ]);
 }
 
 export const shortfallOf = ({ expectedPiastres, confirmedPiastres }) =>
   Math.max(0, expectedPiastres - confirmedPiastres);
 
+/** A shortfall is held against the captain, so confirming less erases no debt. */
+export const shortfallRows = (cash) => withoutZeros([row('cash_adjust', 'shortfall', -shortfallOf(cash))]);
+
 export const releaseRows = (cash) => withoutZeros([row('cash_adjust', 'shortfall_released', shortfallOf(cash))]);
 
 /**
- * The rows that bring a captain's pay from `paidPiastres` up to what operations found was earned. `cashPiastres` is
- * what a captain who paid the store got back for the goods, and null for one who never paid.
+ * All the rows of an order that closes with `earnedPiastres`, for the phone to show before the server has posted them.
+ * `cash` is `{ expectedPiastres, confirmedPiastres }` for a delivery or a return.
  */
-export function settlementRows(order, { paidPiastres, earnedPiastres, cashPiastres }) {
-  return withoutZeros([
-    row('earning', 'settled', earnedPiastres - paidPiastres),
-    row('commission', 'settled', commissionOn(order, paidPiastres) - commissionOn(order, earnedPiastres)),
-    row('cash_adjust', 'order_cash', cashPiastres === null ? 0 : order.cashToStorePiastres - cashPiastres),
-  ]);
+export function closingRows(order, cash) {
+  const cashAdjustPiastres = cash ? order.cashToStorePiastres - cash.confirmedPiastres : 0;
+  const pay = payRows({}, { ...order, paidAs: order.status, cashAdjustPiastres }, order.status);
+  return cash ? [...pay, ...shortfallRows(cash)] : pay;
 }

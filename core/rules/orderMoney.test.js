@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { closingRows, earnedAt, keptOf, releaseRows, settlementRows } from './orderMoney.js';
+import { closingRows, earnedAt, keptOf, payRows, releaseRows } from './orderMoney.js';
 
 const piastres = fc.oneof(fc.nat(3), fc.nat(100_000_000));
 const percent = fc.nat(10_000).map((hundredths) => hundredths / 100);
@@ -34,7 +34,8 @@ test('a cancellation that is later settled as delivered adds up to a plain deliv
   const addsUp = (order, cashPiastres, storeCancelPayPct, stage) => {
     const paidPiastres = earnedAt(stage, order, { storeCancelPayPct });
     const cancelled = closingRows({ ...order, status: 'cancelled', earnedPiastres: paidPiastres });
-    const settled = settlementRows(order, { paidPiastres, earnedPiastres: order.earningPiastres, cashPiastres });
+    const cashAdjustPiastres = order.cashToStorePiastres - cashPiastres;
+    const settled = payRows({ earnedPiastres: paidPiastres }, { ...order, cashAdjustPiastres }, 'settled');
     const plain = closingRows(order, { expectedPiastres: cashPiastres, confirmedPiastres: cashPiastres });
     assert.equal(total([...cancelled, ...settled]), total(plain));
   };

@@ -93,12 +93,6 @@ export function stepRecord(order, step) {
   };
 }
 
-/** The fields of the order that a step changes. */
-export function stepChanges(order, step) {
-  const { steps: _steps, arrivedAt: _arrived, pickedUpAt: _picked, ...record } = stepRecord(order, step);
-  return { ...record, ...onTime(step) };
-}
-
 const onTime = ({ status, occurredAt }) => ({ status, ...(isCompletion(status) && { closedAt: occurredAt }) });
 
 /** What a step does to the order besides being recorded, or null if it does nothing. */

@@ -1,11 +1,11 @@
-import { postProcessResponse } from './naming.js';
+import { rowReader } from './naming.js';
 
 /** PostgreSQL's answer to a statement whose columns have been changed by a migration since it was prepared. */
 export const STALE_STATEMENT = '0A000';
 
-const names = new Map();
+const known = new Map();
 let namesGiven = 0;
-const nameOf = (sql) => names.get(sql) ?? names.set(sql, `s${++namesGiven}`).get(sql);
+const preparedAs = (sql) => known.get(sql) ?? known.set(sql, { name: `s${++namesGiven}` }).get(sql);
 
 /**
  * Runs SQL as a statement that each connection parses and plans only once. The plan then serves all values, so use it
@@ -13,12 +13,18 @@ const nameOf = (sql) => names.get(sql) ?? names.set(sql, `s${++namesGiven}`).get
  * driver's form of a query.
  */
 export async function runPrepared(send, { sql, method }, values) {
+  const prepared = preparedAs(sql);
   try {
-    const { rows, rowCount, fields } = await send({ name: nameOf(sql), text: sql, values });
+    const { rows, rowCount, fields } = await send({ name: prepared.name, text: sql, values, rowMode: 'array' });
     if (!fields.length) return rowCount;
-    return postProcessResponse(method === 'first' ? rows[0] : rows);
+    // A connection that first meets the statement after a migration gives other columns under the same name.
+    if (prepared.columns?.length !== fields.length || fields.some(({ name }, at) => name !== prepared.columns[at])) {
+      prepared.columns = fields.map(({ name }) => name);
+      prepared.readRow = rowReader(prepared.columns);
+    }
+    return method === 'first' ? rows[0] && prepared.readRow(rows[0]) : rows.map(prepared.readRow);
   } catch (error) {
-    if (error.code === STALE_STATEMENT) names.clear();
+    if (error.code === STALE_STATEMENT) known.clear();
     error.message = `${sql} - ${error.message}`;
     throw error;
   }

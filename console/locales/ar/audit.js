@@ -93,6 +93,7 @@ export const audit = {
     opsCancelOrder: 'لغى طلب',
     opsReleaseOrder: 'سحب طلب من كابتن',
     opsReturnOrder: 'رجّع طلب للمحل',
+    opsDecideWait: 'قرّر في أجرة انتظار',
     opsSettleOrder: 'سوّى حساب طلب',
     opsReleaseCashDifference: 'قبل فرق كاش',
     opsUpholdCashDifference: 'حمّل فرق كاش للكابتن',

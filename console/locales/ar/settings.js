@@ -72,6 +72,7 @@ export const settings = {
     idleMinutes: { label: 'مدة من غير موقع', hint: 'بعدها الكابتن الفاضي بيبقى أوفلاين.' },
     searchAlertMinutes: { label: 'طلب من غير كابتن', hint: 'بيتحسب واقف بعد المدة دي.' },
     silentAlertMinutes: { label: 'كابتن مش ظاهر ومعاه طلب', hint: 'الطلب بيتحسب واقف بعد المدة دي.' },
+    returnAlertMinutes: { label: 'طلب ملغي لسه مرجعش', hint: 'بتتحسب من ساعة ما عرفنا إن الكابتن استلمه.' },
     alertEmails: { label: 'بريد التنبيهات', hint: 'افصل بينهم بفاصلة. لو فاضية بنبعت للمديرين وأصحاب الدور.' },
     codeMinutes: { label: 'صلاحية الكود', hint: 'كود الرسالة بيفضل شغّال قد إيه.' },
     codesPerHour: { label: 'الأكواد في الساعة', hint: 'لرقم الموبايل الواحد.' },

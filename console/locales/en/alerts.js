@@ -19,6 +19,22 @@ export const alerts = {
       title: 'A captain has had an accident',
       advice: 'Call the captain first, then release or return the order.',
     },
+    two_captains: {
+      title: 'A released captain had already picked the order up',
+      advice: 'Call both captains. Release the second if they have not paid; otherwise settle each for what they did.',
+    },
+    store_not_ready: {
+      title: 'Handed back after a long wait',
+      advice: 'Call the store before the next captain waits too. Change the ready time, or cancel the order.',
+    },
+    order_not_returned: {
+      title: 'An order has not gone back to its store',
+      advice: 'Call the captain, who gets no offers until it is returned or you settle it.',
+    },
+    wait_unconfirmed: {
+      title: 'A wait that no position bears out',
+      advice: 'Check with the store, then pay or refuse the wait on the order.',
+    },
     order_silent: {
       title: 'A captain has gone silent with an order',
       advice: 'Call before you release it: they may have paid and picked up with no signal.',

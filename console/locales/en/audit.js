@@ -93,6 +93,7 @@ export const audit = {
     opsCancelOrder: 'Cancelled an order',
     opsReleaseOrder: 'Took an order from its captain',
     opsReturnOrder: 'Sent an order back to the store',
+    opsDecideWait: 'Decided on waiting pay',
     opsSettleOrder: 'Settled an order',
     opsReleaseCashDifference: 'Accepted a cash difference',
     opsUpholdCashDifference: 'Charged a cash difference',

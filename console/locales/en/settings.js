@@ -90,6 +90,7 @@ export const settings = {
     idleMinutes: { label: 'Time with no position', hint: 'This long sets a free captain offline.' },
     searchAlertMinutes: { label: 'Order with no captain', hint: 'It counts as stuck after this long.' },
     silentAlertMinutes: { label: 'Captain silent on a delivery', hint: 'The order counts as stuck after this long.' },
+    returnAlertMinutes: { label: 'Cancelled order not returned', hint: 'Counted from when its pickup became known.' },
     alertEmails: {
       label: 'Alert e-mails',
       hint: 'Separate them with commas. Empty sends to admins and the role concerned.',

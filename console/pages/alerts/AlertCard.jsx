@@ -7,8 +7,10 @@ import {
   IoCloudOffline,
   IoHourglass,
   IoMedkit,
+  IoPeople,
   IoPersonRemove,
   IoServer,
+  IoStorefront,
   IoWarning,
 } from 'react-icons/io5';
 import { Ago, CaptainLink, confirm, Panel, Phone, StatusBadge } from '../../components/index.js';
@@ -20,6 +22,10 @@ const ICONS = {
   accident: IoMedkit,
   order_silent: IoCloudOffline,
   order_unassigned: IoHourglass,
+  two_captains: IoPeople,
+  store_not_ready: IoStorefront,
+  order_not_returned: IoStorefront,
+  wait_unconfirmed: IoHourglass,
   sms_budget_spent: IoChatbox,
   sms_budget_low: IoChatbox,
   payout_failed: IoCard,

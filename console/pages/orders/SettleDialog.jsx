@@ -1,5 +1,5 @@
 import { NativeSelect, Radio, Stack, Textarea } from '@mantine/core';
-import { SETTLEMENT_STAGES } from '@sekka/core/contract/ops/orders.js';
+import { SETTLEMENT_STAGES } from '@sekka/core/contract/orders.js';
 import { expectedCashEgp, isActive, isCompletion } from '@sekka/core/rules/orderSteps.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

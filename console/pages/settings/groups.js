@@ -50,7 +50,12 @@ export const GROUPS = {
     missedOffersLimit: 'count',
     idleMinutes: 'minutes',
   },
-  alerts: { searchAlertMinutes: 'minutes', silentAlertMinutes: 'minutes', alertEmails: 'emails' },
+  alerts: {
+    searchAlertMinutes: 'minutes',
+    silentAlertMinutes: 'minutes',
+    returnAlertMinutes: 'minutes',
+    alertEmails: 'emails',
+  },
   security: {
     codeMinutes: 'minutes',
     codesPerHour: 'count',

@@ -3,12 +3,22 @@ import { Captain } from '../captain.js';
 import { ORDER_STATUSES } from '../enums.js';
 import { byId, egp, egpInput, id, instant, optionalText, pageOf, pageQuery } from '../fields.js';
 import { Offer } from '../offers.js';
+import { Order, SETTLEMENT_STAGES } from '../orders.js';
 import { NewOrder, PlatformOrder, Position, withReason } from './platformOrders.js';
 
-export const ORDER_FLAGS = ['far_arrival', 'cash_difference', 'late_step'];
-
-/** How far a captain really got with an order: no pay, the store's share, or all of it. */
-export const SETTLEMENT_STAGES = ['accepted', 'at_store', 'delivered', 'returned'];
+/** Each flag has an entry in the order's `flagDetails`, with the fields named here. Older orders have none. */
+export const ORDER_FLAGS = [
+  'far_arrival', // step, meters
+  'mocked_location', // at
+  'too_fast', // km, seconds, vehicleType
+  'cash_difference', // expectedEgp, confirmedEgp
+  'late_step', // step
+  'two_captains',
+  'old_revision', // step, seen, current
+  'wrong_code', // tries
+  'no_code',
+  'wait_unconfirmed', // minutes
+];
 
 const status = z.enum(ORDER_STATUSES);
 const captainName = z.string().nullable();
@@ -19,12 +29,18 @@ export const OpsOrder = PlatformOrder.extend({
   /** Since when nobody has taken the order in time, or its captain has been silent for too long. */
   stuckAt: instant.nullable(),
   flags: z.array(z.enum(ORDER_FLAGS)),
+  flagDetails: z.record(z.string(), z.record(z.string(), z.union([z.string(), z.number()]))),
+  /** A captain who lost the order has its goods, or has handed them over. It is offered to nobody meanwhile. */
+  goodsElsewhere: z.boolean(),
 });
 
 export const TimelineEntry = z.object({
   id: z.int(),
-  /** A release is the status `offered` with the captain who lost the order. */
-  kind: z.enum(['status', 'call', 'late_step', 'settled']),
+  /**
+   * A release or a hand-back is the status `offered` with the captain who lost the order. Its kind is `released` where
+   * the order went straight back to an earlier captain.
+   */
+  kind: z.enum(['status', 'call', 'late_step', 'settled', 'released', 'not_ready', 'wait_paid', 'wait_refused']),
   sequence: z.int().nullable(),
   status: status.nullable(),
   actor: z.enum(['platform', 'staff', 'captain', 'system']),
@@ -56,6 +72,33 @@ export const CashDifference = z.object({
   decidedAt: instant.nullable(),
 });
 
+const stage = z.enum(SETTLEMENT_STAGES);
+
+/** One captain's part in an order. */
+export const Trip = Order.pick({
+  acceptedAt: true,
+  steps: true,
+  handBackReason: true,
+  underReview: true,
+  settledAs: true,
+  paidEgp: true,
+  cashConfirmedEgp: true,
+  waitPayEgp: true,
+  waitUnconfirmed: true,
+}).extend({
+  captainId: id,
+  captainName,
+  holdsOrder: z.boolean(),
+  /** What the captain's app tells them to do. */
+  instruction: z.enum(['pick_up', 'hold', 'deliver', 'take_back', 'await_review', 'leave', 'none']),
+  /** Whether the captain's own steps say delivered or returned. */
+  reportedEnd: stage.nullable(),
+  /** The stages at which the trip can be settled now, and the cash that is assumed for the last two. */
+  stages: z.array(stage),
+  cashIfDeliveredEgp: egp,
+  cashIfReturnedEgp: egp,
+});
+
 export const OrderDetail = OpsOrder.extend({
   captain: Captain.pick({ id: true, name: true, vehicleType: true })
     .extend({ phone: z.string().nullable() })
@@ -63,6 +106,7 @@ export const OrderDetail = OpsOrder.extend({
   captainPosition: Position.nullable(),
   cashDifference: CashDifference.nullable(),
   timeline: z.array(TimelineEntry),
+  trips: z.array(Trip),
   offers: z.array(Offer.omit({ order: true }).extend({ captainName, missed: z.boolean() })),
   trail: z.array(Position),
 });
@@ -123,10 +167,15 @@ export const routes = {
     'Pay a captain for the stage they really reached on a cancelled or released order, or close one that they cannot',
     withReason.extend({
       captainId: id,
-      stage: z.enum(SETTLEMENT_STAGES),
+      stage,
       /** What the captain collected or was refunded, where that is not the expected amount. */
       cashEgp: egpInput.nullish(),
     }),
+  ),
+  opsDecideWait: orderAction(
+    'wait',
+    'Pay or refuse a wait at the store that no position bears out',
+    z.object({ captainId: id, pay: z.boolean() }),
   ),
 
   opsListCashDifferences: {
@@ -144,11 +193,6 @@ export const routes = {
 export const framesToApp = { order_changed: z.object({ id, areaId: id, status }) };
 
 export const errors = {
-  order_not_releasable: {
-    status: 409,
-    en: 'Only an order that a captain has accepted and not yet picked up can be released.',
-    ar: 'سحب الطلب ينفع بس لو الكابتن قبله ولسه مستلموش.',
-  },
   order_not_picked_up: {
     status: 409,
     en: 'This order has not been picked up. Cancel or release it instead.',
@@ -163,6 +207,16 @@ export const errors = {
     status: 409,
     en: 'That captain has nothing left to settle on this order.',
     ar: 'الكابتن ده ملوش حاجة تتسوّى في الطلب ده.',
+  },
+  cash_already_counted: {
+    status: 409,
+    en: "The customer's cash is already in another captain's wallet. Settle this one with 0 collected.",
+    ar: 'كاش العميل متسجّل خلاص على كابتن تاني. سوّي حساب ده بصفر.',
+  },
+  order_unsettled: {
+    status: 409,
+    en: 'This captain has an order that is still to be settled.',
+    ar: 'الكابتن ده ليه طلب لسه حسابه متسوّاش.',
   },
   shortfall_released: { status: 409, en: 'That amount has already been released.', ar: 'المبلغ ده اتفك خلاص.' },
 };

@@ -68,6 +68,7 @@ const SETTINGS = {
   waitMinutes: [count(1, 60), 10],
   minCalls: [count(0, 10), 2],
   silentAlertMinutes: [count(1, 240), 10],
+  returnAlertMinutes: [count(1, 240), 30],
   farArrivalMeters: [count(50, 10000), 500],
 
   breakAllowanceMin: [count(0, 480), 60],

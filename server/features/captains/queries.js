@@ -1,7 +1,12 @@
 export const captainQueries = (db) => ({
   all: () => db('captains'),
-  find: (where) => db('captains').where(where).first().prepared(),
-  lock: (id) => db('captains').where({ id }).forNoKeyUpdate().first().prepared(),
+  find: db.prepare((where) => db('captains').where(where).first()),
+  lock: db.prepare((id) => db('captains').where({ id }).forNoKeyUpdate().first()),
+  versioned: () => db('captains').select('*', db.raw('xmin::text as version')),
+  lockUnchanged: db.prepareWrite(
+    (id, version) => db('captains').select('id').where({ id }).whereRaw('xmin = ?::xid', [version]).forNoKeyUpdate(),
+    { expectsRow: true },
+  ),
   many: (ids, columns) => db('captains').whereRaw('id = any(?)', [ids]).select(columns).prepared(),
   insert: async (captain) => (await db('captains').insert(captain, '*').onConflict('inviteCode').ignore())[0],
   update: async (id, changes) =>

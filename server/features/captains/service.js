@@ -51,7 +51,13 @@ export function createCaptainService({ db, clock, bus }) {
     /** Runs `work` in a transaction that holds the captain's row. Lock the captain before any record of theirs. */
     withLock,
 
-    /** The same for work that stores money or anything personal, neither of which a deleted account may gain. */
+    /** A subquery of whole rows, each with a `version` that changes with every update. */
+    versionedView: queries.versioned,
+
+    /** Locks a row that was read from that view. If it has changed since, the transaction is run again. */
+    lockUnchanged: ({ id, version }) => queries.lockUnchanged(id, version),
+
+    /** `withLock` for work that stores money or anything personal, neither of which a deleted account may gain. */
     withAccount: (id, work) =>
       withLock(id, (captain) => {
         if (captain.erasedAt) throw new Refusal('captain_erased');

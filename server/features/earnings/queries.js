@@ -6,9 +6,9 @@ const LONGEST_TRIP_MS = 7 * DAY;
 export const tripQueries = (orders) => ({
   finishedBetween: (captainId, [from, to]) =>
     orders
-      .view()
+      .tripsView()
       .where({ captainId })
-      .whereIn('status', ['delivered', 'returned'])
+      .whereIn('paidAs', ['delivered', 'returned'])
       .whereBetween('acceptedAt', [new Date(from - LONGEST_TRIP_MS), to])
       .where('closedAt', '>=', from)
       .where('closedAt', '<', to)

@@ -13,7 +13,7 @@ export function createState({ clock, bus, hub, captains, breaks, orders, dispatc
       at,
       captain,
       offer: await during('online', dispatch.pendingFor),
-      order: await during('on_delivery', orders.activeFor),
+      ...(await orders.currentFor(captainId)),
       break: await during('on_break', breaks.running),
     };
   }

@@ -7,11 +7,10 @@ import { cashQueries } from './queries.js';
 const present = (difference) => inEgp({ ...difference, shortfallPiastres: shortfallOf(difference) });
 
 /** Orders that closed on another amount than expected. A difference has its order's id. */
-export function createCashDifferences({ db, clock, captains }, lifecycle) {
+export function createCashDifferences({ db, clock, events, captains }, lifecycle) {
   const queries = cashQueries(db);
 
   return {
-    open: ({ id, captainId }, fields) => queries.insert({ ...fields, id, captainId, createdAt: clock.now() }),
     list: (query) => queries.list(query, present),
     find: (id) => queries.find(id).then((difference) => difference && present(difference)),
 
@@ -27,8 +26,9 @@ export function createCashDifferences({ db, clock, captains }, lifecycle) {
         const decision = { status, decidedAt: clock.now() };
         const difference = { ...before, ...decision };
         await queries.update({ id }, decision);
-        if (status === 'released') await lifecycle.pay(captainId, { id }, releaseRows(difference), 'reviewed');
+        if (status === 'released') await lifecycle.pay(captainId, difference, releaseRows(difference), 'reviewed');
         if (shortfallOf(difference)) await lifecycle.notify(captainId, { id }, shortfallDecided(difference));
+        await events.emit('order.reviewed', { orderId: id, captainId, cause: 'cash_difference' });
         return present(difference);
       });
     },

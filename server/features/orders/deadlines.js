@@ -39,7 +39,7 @@ export function createDeadlines({ db, eachApart, settings, alerts, presence, upt
       const changed = await queries.silenceChanged(presence.positions.view(), cutoff, BATCH);
       const done = await eachApart(changed, (seen) =>
         lifecycle.withOrder(seen.id, async ({ order }) => {
-          if (order.sequence !== seen.sequence || Boolean(order.stuckAt) !== Boolean(seen.stuckAt)) return;
+          if (order.statusCount !== seen.statusCount || Boolean(order.stuckAt) !== Boolean(seen.stuckAt)) return;
           if (!order.stuckAt) return markStuck(order, 'order_silent', now);
           await lifecycle.amend(order, { stuckAt: null });
           await lifecycle.clearAlerts(order);

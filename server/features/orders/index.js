@@ -16,7 +16,14 @@ export const needs = [
   'uptime',
   'wallet',
 ];
-export const emits = ['order.needs_review', 'order.revised', 'order.status_changed'];
+export const emits = [
+  'order.noted',
+  'order.reviewed',
+  'order.search_stopped',
+  'order.needs_review',
+  'order.revised',
+  'order.status_changed',
+];
 
 export function create(services) {
   const service = createOrderService(services);
@@ -27,8 +34,13 @@ export function create(services) {
       getOrder: ({ caller, params }) => service.getOwn(caller.id, params.id),
       takeStep: ({ caller, params, body }) => service.takeStep(caller.id, params.id, body),
       recordCall: ({ caller, params, body }) => service.recordCall(caller.id, params.id, body),
+      sayNotReady: ({ caller, params, body }) => service.sayNotReady(caller.id, params.id, body),
+      handBack: ({ caller, params, body }) => service.handBack(caller.id, params.id, body),
+      checkCode: ({ caller, params, body }) => service.checkCode(caller.id, params.id, body),
+      acknowledgeOrder: ({ caller, params, body }) => service.acknowledge(caller.id, params.id, body),
     },
     due: [
+      { name: 'watch-returns', everySeconds: 30, run: service.watchReturns },
       { name: 'watch-searches', everySeconds: 5, run: service.deadlines.watchSearches },
       { name: 'watch-silence', everySeconds: 15, run: service.deadlines.watchSilence },
     ],

@@ -1,87 +1,50 @@
-import { inEgp, toPiastres } from '@sekka/core/rules/money.js';
-import { earnedAt, settlementRows } from '@sekka/core/rules/orderMoney.js';
-import * as rules from '@sekka/core/rules/orderSteps.js';
+import { isBeforePickup, isBoundForCustomer } from '@sekka/core/rules/orderSteps.js';
+import { holds, paidFor } from '@sekka/core/rules/trips.js';
 import { Refusal } from '../../kernel/refusal.js';
-import * as messages from './messages.js';
-import { UNTAKEN } from './present.js';
-import { eventQueries } from './queries.js';
-import { standingOf } from './standing.js';
 
-/** What the platform, operations and the server's own deadlines do to an order. */
-export function createInterventions({ db, clock, settings, captains, presence }, lifecycle) {
-  const timeline = eventQueries(db);
+/** What the platform, operations and the server's own deadlines do to an order. Each gives the order's row. */
+export function createInterventions({ settings }, lifecycle) {
+  const withHolder = ({ order, trips }, change) => trips.map((trip) => (holds(order, trip) ? change(trip) : trip));
 
-  async function turnBack(before, changes, entry) {
-    const order = await lifecycle.advance(before, { ...changes, status: 'returning' }, entry);
-    await lifecycle.notify(order.captainId, order, messages.takeBack(order), 'delivery');
-    return order;
-  }
-
-  function cancel(held, entry) {
-    const { order } = held;
-    if (order.cancelledAt) return order;
+  function cancel(facts, event, now) {
+    const { order } = facts;
+    if (order.cancelledAt) return null;
     if (order.closedAt) throw new Refusal('order_closed');
-    const changes = { cancelledAt: clock.now(), cancelReason: entry.note };
-    if (order.status === 'returning') return lifecycle.amend(order, changes);
-    if (rules.isBoundForCustomer(order)) return turnBack(order, changes, entry);
-    return lifecycle.close(held, { ...changes, status: 'cancelled', closedAt: changes.cancelledAt }, entry);
-  }
-
-  function sendBack({ order }, entry) {
-    if (order.status === 'returning') return order;
-    if (order.closedAt) throw new Refusal('order_closed');
-    if (!rules.isBoundForCustomer(order)) throw new Refusal('order_not_picked_up');
-    return turnBack(order, {}, entry);
-  }
-
-  function release({ order, captain }, entry) {
-    if (!rules.isBeforePickup(order)) throw new Refusal('order_not_releasable');
-    return lifecycle.advance(order, UNTAKEN, entry, async () => {
-      await lifecycle.notify(captain.id, order, messages.released(order));
-      await presence.finishDelivery(captain);
-    });
-  }
-
-  /** Operations has judged the amount, so nothing is held against the captain. */
-  function closeForCaptain(held, entries, { status, ...entry }) {
-    if (!rules.isCompletion(status)) throw new Refusal('order_still_open');
-    const changes = {
-      status,
-      closedAt: clock.now(),
-      cashConfirmedPiastres: entry.cashPiastres,
-      [rules.PHOTO_FIELDS[status]]: entries.find((late) => late.status === status)?.photoKey ?? null,
+    const cancelled = { ...order, cancelledAt: now, cancelReason: event.note };
+    if (order.status === 'returning') return { order: cancelled };
+    if (isBoundForCustomer(order)) return sendBack({ order: cancelled }, event);
+    return {
+      order: { ...cancelled, status: 'cancelled', closedAt: now },
+      trips: withHolder(facts, (trip) => paidFor(order.status, order, trip, settings.current())),
+      event: { ...event, status: 'cancelled' },
     };
-    const cash = { expectedPiastres: entry.cashPiastres, confirmedPiastres: entry.cashPiastres };
-    return lifecycle.close(held, changes, entry, cash);
   }
 
-  async function payForLostOrder({ order, captain }, standing, entry) {
-    const paidPiastres = standing.earnedPiastres;
-    const earnedPiastres = Math.max(paidPiastres, earnedAt(entry.status, order, settings.current()));
-    const terms = { ...order, commissionPct: standing.acceptance.commissionPct };
-    const rows = settlementRows(terms, { paidPiastres, earnedPiastres, cashPiastres: entry.cashPiastres });
-    await lifecycle.pay(captain.id, order, rows, `settled:${captain.id}:${entry.status}:${earnedPiastres}`);
-    await lifecycle.record(order, { ...entry, kind: 'settled', captainId: captain.id, earnedPiastres });
-    await lifecycle.notify(captain.id, order, messages.settled(order, rows));
-    if (order.captainId !== captain.id) return order;
-    return lifecycle.amend(order, { earnedPiastres, cashConfirmedPiastres: entry.cashPiastres, underReview: false });
+  function sendBack({ order }, event) {
+    if (order.status === 'returning') return null;
+    if (order.closedAt) throw new Refusal('order_closed');
+    if (!isBoundForCustomer(order)) throw new Refusal('order_not_picked_up');
+    return { order: { ...order, status: 'returning' }, event: { ...event, status: 'returning' } };
   }
 
-  const settle = (id, { captainId, stage: status, cashEgp, reason }) =>
-    captains.withAccount(captainId, async (captain) => {
-      const order = await lifecycle.lock(id);
-      const entries = await timeline.list({ orderId: id, captainId });
-      const standing = standingOf(entries);
-      if (!standing.acceptance || standing.paidInFull) throw new Refusal('nothing_to_settle');
+  function release(facts, event, now) {
+    const { order } = facts;
+    if (!isBeforePickup(order)) throw new Refusal('order_not_releasable');
+    // A captain who was sent for goods that another had already taken is paid as for a cancellation.
+    const stage = order.goodsElsewhere ? order.status : 'accepted';
+    return {
+      order: { ...order, status: 'offered', captainId: null },
+      trips: withHolder(facts, (trip) => ({ ...paidFor(stage, order, trip, settings.current()), releasedAt: now })),
+      event: { ...event, kind: 'released', status: 'offered' },
+    };
+  }
 
-      const cash = rules.confirmedCashEgp(inEgp(order), { status, cashEgp });
-      const entry = { actor: 'staff', status, note: reason, cashPiastres: cash === null ? null : toPiastres(cash) };
-      return order.captainId === captainId && rules.isActive(order)
-        ? closeForCaptain({ order, captain }, entries, entry)
-        : payForLostOrder({ order, captain }, standing, entry);
-    });
+  const byId =
+    (move) =>
+    async (id, actor, note = null) => {
+      const act = (facts, now) => move(facts, { actor, note, captainId: facts.order.captainId }, now);
+      return (await lifecycle.change(id, act)).order;
+    };
 
-  const byId = (act) => (id, actor, note) => lifecycle.withOrder(id, (held) => act(held, { actor, note }));
-
-  return { cancel: byId(cancel), sendBack: byId(sendBack), release: byId(release), settle };
+  return { cancel: byId(cancel), sendBack: byId(sendBack), release: byId(release) };
 }

@@ -5,7 +5,7 @@ import { wordSearch } from '../../db/wordSearch.js';
 export function orderQueries(db) {
   const search = wordSearch(db, 'orderSearch');
   const open = () => db('orders').whereNull('closedAt');
-  const searching = () => open().whereNull('captainId');
+  const searching = () => open().whereNull('captainId').whereRaw('not goods_elsewhere');
   const active = () => open().whereNotNull('captainId');
 
   async function list({ status, id, words, areaId, captainId }, paging, present) {
@@ -25,10 +25,8 @@ export function orderQueries(db) {
     list,
     index: search.index,
     all: () => db('orders'),
-    find: (where) => db('orders').where(where).first().prepared(),
-    many: (ids) => db('orders').whereRaw('id = any(?)', [ids]).prepared(),
-    activeOf: (captainId) => open().where({ captainId }).first().prepared(),
-    lock: (id) => db('orders').where({ id }).forNoKeyUpdate().first().prepared(),
+    find: db.prepare((where) => db('orders').where(where).first()),
+    many: db.prepare((ids) => db('orders').whereRaw('id = any(?)', [ids])),
     insert: async (order) => (await db('orders').insert(order, '*').onConflict('externalId').ignore().prepared())[0],
     update: async (id, changes) => (await db('orders').where({ id }).update(changes, '*').prepared())[0],
 
@@ -44,24 +42,41 @@ export function orderQueries(db) {
       db(active().as('order'))
         .join(positions.as('position'), 'position.captainId', 'order.captainId')
         .whereRaw('(greatest(heard_at, seen_at) <= ?) = (stuck_at is null)', [cutoff])
-        .select('order.id', 'sequence', 'stuckAt')
+        .select('order.id', 'statusCount', 'stuckAt')
         .limit(limit),
 
-    erasePhotos: (captainId) =>
-      db('orders').where({ captainId }).update({ pickupPhotoKey: null, dropPhotoKey: null, returnPhotoKey: null }),
+    /** Raises a flag on those of the orders that lack it, and gives them. One that is locked is left for the next time. */
+    flag: (ids, flag, details) =>
+      db('orders')
+        .whereIn(
+          'id',
+          db('orders')
+            .select('id')
+            .whereIn('id', ids)
+            .whereRaw('? <> all(flags)', [flag])
+            .forNoKeyUpdate()
+            .skipLocked(),
+        )
+        .update(
+          {
+            flags: db.raw('array_append(flags, ?)', [flag]),
+            flagDetails: db.raw('flag_details || ?', [JSON.stringify({ [flag]: details })]),
+          },
+          ['id', 'areaId', 'status'],
+        ),
   };
 }
 
 export function eventQueries(db) {
-  const ordersHeldBy = (captainId) => db('orderEvents').where({ captainId, status: 'accepted' }).select('orderId');
+  const ordersAcceptedBy = (captainId) => db('orderEvents').where({ captainId, status: 'accepted' }).select('orderId');
   return {
-    ordersHeldBy,
-    insert: (event) => db('orderEvents').insert(event).prepared(),
+    ordersAcceptedBy,
+    insert: db.prepareWrite((event) => db('orderEvents').insert(event)),
     list: (where) => db('orderEvents').where(where).orderBy('id').prepared(),
     erase: (captainId) =>
       db('orderEvents')
         .where({ captainId })
-        .whereIn('orderId', ordersHeldBy(captainId))
+        .whereIn('orderId', ordersAcceptedBy(captainId))
         .update({ note: null, photoKey: null, metersAway: null }),
   };
 }

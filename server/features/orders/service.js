@@ -1,47 +1,48 @@
 import { isActive } from '@sekka/core/rules/orderSteps.js';
-import { Refusal, found } from '../../kernel/refusal.js';
+import { found } from '../../kernel/refusal.js';
+import { createAtStore } from './atStore.js';
 import { createCashDifferences } from './cashDifferences.js';
 import { createDeadlines } from './deadlines.js';
 import { createIntake } from './intake.js';
 import { createInterventions } from './interventions.js';
 import { createLifecycle } from './lifecycle.js';
-import { asOffered, forCaptain, inFull } from './present.js';
-import { cashQueries, eventQueries, orderQueries } from './queries.js';
+import { asOffered, inFull } from './present.js';
+import { eventQueries, orderQueries } from './queries.js';
 import { searchFor } from './search.js';
+import { settle } from './settlement.js';
 import { createSteps } from './steps.js';
+import { createTrips } from './trips.js';
 
-/** What is meant for a captain (`getOwn`, `listOwn`, `activeFor`, steps) is in the API's shape; the rest gives rows. */
+/** What is meant for a captain is given in the API's shape, and everything else as rows. */
 export function createOrderService(services) {
-  const { db, events, presence } = services;
+  const { db, clock, events, presence, settings } = services;
   const queries = orderQueries(db);
   const timeline = eventQueries(db);
   const lifecycle = createLifecycle(services);
   const interventions = createInterventions(services, lifecycle);
-  const cashDifferences = createCashDifferences(services, lifecycle);
-  const steps = createSteps(services, lifecycle, cashDifferences);
 
-  events.on('captain.erasure_checking', async ({ captain }) => {
-    if (await queries.activeOf(captain.id)) throw new Refusal('captain_on_delivery');
-  });
-  events.on('captain.erasing', async ({ captain: { id: captainId } }) => {
-    await queries.erasePhotos(captainId);
-    await timeline.erase(captainId);
-    await cashQueries(db).update({ captainId }, { note: null });
-    await presence.eraseTrails(captainId, timeline.ordersHeldBy(captainId));
+  events.on('positions.mocked', async ({ orderIds }) => {
+    if (!orderIds.length) return;
+    (await queries.flag(orderIds, 'mocked_location', { at: clock.now() })).forEach(lifecycle.tellStaff);
   });
 
   return {
     ...interventions,
-    cashDifferences,
+    ...createSteps(services, lifecycle),
+    ...createAtStore(services, lifecycle),
+    ...createTrips(services),
+    cashDifferences: createCashDifferences(services, lifecycle),
     deadlines: createDeadlines(services, lifecycle, interventions),
     create: createIntake(services, lifecycle),
     lock: lifecycle.lock,
     assign: lifecycle.assign,
-    takeStep: steps.take,
-    recordCall: steps.recordCall,
-    setShiftBooking: (id, shiftBookingId) => queries.update(id, { shiftBookingId }),
 
-    /** Subqueries for another feature to join: all orders, those not closed, and those with no captain yet. */
+    async settle(id, decision) {
+      const move = (facts, now) => settle(facts, decision, { now, settings: settings.current() });
+      return (await lifecycle.change(id, move)).order;
+    },
+
+    /** Subqueries for another feature to join: all orders, those not closed, and those that are looking for a captain. */
     view: queries.all,
     openView: queries.open,
     searchingView: queries.searching,
@@ -52,13 +53,5 @@ export function createOrderService(services) {
     search: ({ q, cursor, limit, ...filters }) => queries.list({ ...filters, ...searchFor(q) }, { cursor, limit }),
     timeline: (orderId) => timeline.list({ orderId }),
     captainPosition: async (order) => (isActive(order) && (await presence.positions.latest(order.captainId))) || null,
-
-    getOwn: steps.getOwn,
-    listOwn: (captainId, paging) => queries.list({ captainId }, paging, forCaptain),
-
-    async activeFor(captainId) {
-      const order = await queries.activeOf(captainId);
-      return order && forCaptain(order);
-    },
   };
 }

@@ -1,144 +1,154 @@
-import { kmBetween } from '@sekka/core/rules/geo.js';
-import { inEgp, inPiastres } from '@sekka/core/rules/money.js';
+import { inEgp, toEgp, toPiastres } from '@sekka/core/rules/money.js';
 import * as rules from '@sekka/core/rules/orderSteps.js';
-import { SECOND } from '@sekka/core/rules/time.js';
+import { cashOfStep, orderSeen } from '@sekka/core/rules/stepCash.js';
+import { minutesWaited, waitPayEgp } from '@sekka/core/rules/storeWait.js';
+import { holds, isInHand } from '@sekka/core/rules/trips.js';
 import { clamp } from 'date-fns/clamp';
-import { Refusal, found } from '../../kernel/refusal.js';
-import { flagged } from './lifecycle.js';
-import { stepsKept } from './messages.js';
-import { asSeenBy, forCaptain, statusTimes } from './present.js';
-import { eventQueries, orderQueries } from './queries.js';
-import { isRepeat, standingOf } from './standing.js';
+import { Refusal } from '../../kernel/refusal.js';
+import { afterCodeTry, doubtsAbout, flagged, showsAtStore, wasAtStore } from './evidence.js';
 
-const ARRIVALS = ['at_store', 'at_customer'];
+/** The time of a tap, held between the moment before which it cannot have been and now. */
+export const timeOfTap = ({ occurredAt }, start, now) => clamp(occurredAt ?? now, { start, end: now });
 
-// A position says where a step happened only if it is from about the same time.
-const SAME_MOMENT_MS = 30 * SECOND;
+export const lastTapOf = (trip) => trip.stepAt ?? trip.acceptedAt;
 
-const cashOf = (order, step) =>
-  inPiastres({
-    expectedEgp: rules.expectedCashEgp(inEgp(order), step.status),
-    confirmedEgp: rules.confirmedCashEgp(inEgp(order), step),
-  });
+/** Where the trip stands on a phone that has heard of nothing but its own steps. */
+const ownStageOf = (trip) => trip.steps.at(-1) ?? 'accepted';
 
-/** What a captain does with an order. Steps may come long after they happened, in a burst, and more than once. */
-export function createSteps({ db, clock, events, settings, captains, media, presence }, lifecycle, cashDifferences) {
-  const queries = orderQueries(db);
-  const timeline = eventQueries(db);
+const isToldToReturn = (order, trip) => trip.returnDue || (holds(order, trip) && order.status === 'returning');
 
-  /** A captain who never had the order has no entries, and gets a 404. */
-  async function entriesOf(captainId, orderId) {
-    const entries = await timeline.list({ orderId, captainId });
-    return found(entries.length && entries);
-  }
+/**
+ * The status from which a step is judged. A step that follows the captain's own last one is never refused for what has
+ * happened meanwhile, because that would halt the phone's queue with the later photos and cash still in it.
+ */
+function stageBefore({ order, trip }, step) {
+  const own = ownStageOf(trip);
+  // The phone may still show a return that the server has since called off, or that operations has settled.
+  const mayThinkSo = trip.pickedUpAt && !rules.isCompletion(own) && (!holds(order, trip) || trip.settledAs);
+  return step.status === 'returned' && (isToldToReturn(order, trip) || mayThinkSo) ? 'returning' : own;
+}
 
-  async function getOwn(captainId, id) {
-    const order = found(await queries.find({ id }));
-    const entries = await entriesOf(captainId, id);
-    return { ...asSeenBy(captainId, order, entries), timeline: statusTimes(entries) };
-  }
+/** Operations settled without knowing of this pickup or handover, so the goods are followed again. */
+const reopensSettlement = ({ settledAs }, { status }) =>
+  (status === 'delivered' && settledAs !== 'delivered') || (status === 'picked_up' && !rules.isCompletion(settledAs));
 
-  const withOwn = (captainId, id, work) =>
-    captains.withLock(captainId, async (captain) => {
-      const entries = await entriesOf(captainId, id);
-      return work({ captain, entries, order: await lifecycle.lock(id) });
-    });
+/** What a captain reports of a delivery. Steps may come long after they happened, in a burst, and more than once. */
+export function createSteps(services, lifecycle) {
+  const { settings, media } = services;
 
-  /** The time of the tap, held between the step before it and now. */
-  function timeOf({ occurredAt }, start) {
-    const end = clock.now();
-    return clamp(occurredAt ?? end, { start, end });
-  }
-
-  async function entryFor({ order, captain }, step, earliest) {
-    const photoKey = (rules.needsPhoto(step.status) && step.fileKey) || null;
-    if (photoKey) await media.claim({ key: photoKey, captainId: captain.id, usedFor: `${step.status}:${order.id}` });
-    const cashPiastres = cashOf(order, step).confirmedPiastres;
-    return { actor: 'captain', photoKey, cashPiastres, note: step.note || null, occurredAt: timeOf(step, earliest) };
-  }
-
-  /** Pins are often wrong, so a distant arrival is flagged and never refused. */
-  async function metersIfFar(order, occurredAt) {
-    const position = await presence.positions.latest(order.captainId);
-    if (!position || Math.abs(position.seenAt - occurredAt) > SAME_MOMENT_MS) return null;
-    const meters = Math.round(kmBetween(position, rules.destinationOf(order)) * 1000);
-    return meters > settings.current().farArrivalMeters ? meters : null;
-  }
-
-  const askForReview = (cause, order, captainId, step, { note, photoKey }) =>
-    events.emit('order.needs_review', {
-      order,
-      captainId,
-      cause,
-      note,
-      photoKey,
-      status: step.status,
-      ...cashOf(order, step),
-    });
-
-  async function complete(held, step, changes, entry) {
-    const cash = cashOf(held.order, step);
-    if (cash.confirmedPiastres === cash.expectedPiastres) return lifecycle.close(held, changes, entry, cash);
-    const order = await lifecycle.close(held, { ...changes, ...flagged(held.order, 'cash_difference') }, entry, cash);
-    await cashDifferences.open(order, { ...cash, note: entry.note });
-    await askForReview('cash_difference', order, order.captainId, step, entry);
-    return order;
-  }
-
-  async function follow(held, step) {
-    const { order } = held;
-    const config = settings.current();
-    const blocker = rules.stepBlocker(inEgp(order), step, config, clock.now());
+  function check(facts, step, cash, now) {
+    const status = stageBefore(facts, step);
+    const expectedEgp = cash && toEgp(cash.expectedPiastres);
+    const asOnPhone = {
+      ...facts.trip,
+      status,
+      returnDue: false,
+      closedAt: rules.isCompletion(status) || !isInHand(facts.order, facts.trip),
+      cashToCollectEgp: expectedEgp,
+      cashToStoreEgp: expectedEgp,
+    };
+    const blocker = rules.stepBlocker(asOnPhone, step, settings.current(), now);
     if (blocker) throw new Refusal(blocker);
-
-    const earliest = step.status === 'returning' ? rules.waitEndsAt(order, config) : order.statusAt;
-    const entry = await entryFor(held, step, earliest);
-    const changes = inPiastres(rules.stepChanges(inEgp(order), { ...step, occurredAt: entry.occurredAt }));
-    if (rules.isCompletion(step.status)) return complete(held, step, changes, entry);
-
-    const metersAway = ARRIVALS.includes(step.status) ? await metersIfFar(order, entry.occurredAt) : null;
-    const flags = metersAway && flagged(order, 'far_arrival');
-    return lifecycle.advance(order, { ...changes, ...flags }, { ...entry, metersAway });
   }
 
-  /** Not refused, because a refusal would halt the phone's queue with the later photos and cash still in it. */
-  async function keepLate(held, step) {
-    const { captain, entries } = held;
-    const previous = entries.findLast(({ actor, status }) => actor === 'captain' && status);
-    const entry = await entryFor(held, step, previous.occurredAt);
-    await lifecycle.record(held.order, { ...entry, kind: 'late_step', status: step.status, captainId: captain.id });
+  /** What the step fixes of the trip's money. `trip` already has the step. */
+  async function moneyOf(order, trip, step, cash, position) {
+    const config = settings.current();
+    if (cash) return { cashExpectedPiastres: cash.expectedPiastres, cashConfirmedPiastres: cash.confirmedPiastres };
+    if (step.status === 'at_store') {
+      return { seenAtStore: showsAtStore(position, order, [trip.arrivedAt, trip.arrivedAt], config) };
+    }
+    if (step.status !== 'picked_up') return {};
+    const waitPayPiastres = toPiastres(waitPayEgp({ ...trip, readyAt: order.readyAt }, config));
+    return {
+      paidToStorePiastres: orderSeen(order, trip, step).cashToStorePiastres,
+      waitPayPiastres,
+      waitUnconfirmed: waitPayPiastres > 0 && !(await wasAtStore(services, { order, trip, position }, trip.pickedUpAt)),
+    };
+  }
 
-    const { paidInFull, underReview } = standingOf(entries);
-    const order = await lifecycle.amend(held.order, {
-      ...flagged(held.order, 'late_step'),
-      ...(held.order.captainId === captain.id && { underReview: !paidInFull }),
-    });
-    if (!paidInFull && !underReview) await lifecycle.notify(captain.id, order, stepsKept(order));
-    await askForReview('late_step', order, captain.id, step, entry);
-    captains.announce(captain.id);
-    return getOwn(captain.id, order.id);
+  async function tripAfter({ order, trip }, step, { cash, position, isLate }) {
+    const { cashConfirmedEgp: _cash, ...reported } = rules.stepRecord(trip, step);
+    const stepped = { ...trip, ...reported, stepAt: step.occurredAt };
+    if (trip.settledAs && !reopensSettlement(trip, step)) {
+      const agrees = step.status === trip.settledAs && cash?.confirmedPiastres === trip.cashConfirmedPiastres;
+      return { ...stepped, underReview: trip.underReview || Boolean(cash && !agrees) };
+    }
+    const money = await moneyOf(order, stepped, step, cash, position);
+    return { ...stepped, ...money, settledAs: null, underReview: isLate, news: cash ? null : trip.news };
+  }
+
+  async function take(facts, sent, now) {
+    const { trip: before } = facts;
+    const { status } = sent;
+    const { captainId } = before;
+    if (before.steps.includes(status) || (status === 'returning' && isToldToReturn(facts.order, before))) return null;
+
+    const config = settings.current();
+    const cash = rules.isCompletion(status) ? cashOfStep(facts, before, sent) : null;
+    check(facts, sent, cash, now);
+    const earliest = status === 'returning' ? rules.waitEndsAt(before, config) : lastTapOf(before);
+    const step = { ...sent, occurredAt: timeOfTap(sent, earliest, now) };
+    const photoKey = rules.needsPhoto(status) ? step.fileKey : null;
+    if (photoKey) await media.claim({ key: photoKey, captainId, usedFor: `${status}:${facts.order.id}` });
+
+    const party = facts.parties.get(captainId);
+    const order = status === 'delivered' ? afterCodeTry(facts.order, step.code) : facts.order;
+    const isAskedFor = before.returnDue ? status === 'returned' : holds(order, before) && rules.canStep(order, status);
+    const trip = await tripAfter(facts, step, { cash, position: party.position, isLate: !isAskedFor });
+    const doubts = {
+      ...doubtsAbout(step, { order, trip }, party, config),
+      late_step: !isAskedFor && { step: status },
+      cash_difference: cash && cash.confirmedPiastres !== cash.expectedPiastres && inEgp(cash),
+      wait_unconfirmed: trip.waitUnconfirmed && { minutes: minutesWaited({ ...trip, readyAt: order.readyAt }) },
+    };
+    const movesOrder = isAskedFor && !before.returnDue;
+    return {
+      order: flagged(movesOrder && !cash ? { ...order, status } : order, doubts),
+      trip,
+      event: {
+        kind: movesOrder ? 'status' : 'late_step',
+        actor: 'captain',
+        captainId,
+        status,
+        photoKey,
+        cashPiastres: cash?.confirmedPiastres ?? null,
+        note: step.note || null,
+        metersAway: doubts.far_arrival?.meters ?? null,
+        occurredAt: step.occurredAt,
+      },
+    };
+  }
+
+  function recordCall({ order, trip }, call, now) {
+    const { captainId } = trip;
+    const { callsCount } = rules.applyCall({ ...trip, status: ownStageOf(trip) });
+    return {
+      order: holds(order, trip) ? { ...order, heardAt: now } : order,
+      trip: { ...trip, callsCount },
+      event: { kind: 'call', actor: 'captain', captainId, occurredAt: timeOfTap(call, trip.acceptedAt, now) },
+    };
+  }
+
+  /** Only a captain who is carrying the order may use up its tries. */
+  function checkCode({ order, trip }, { code }) {
+    if (!isInHand(order, trip)) throw new Refusal('order_closed');
+    if (!trip.pickedUpAt) throw new Refusal('step_out_of_order');
+    return { order: afterCodeTry(order, code) };
+  }
+
+  /** An acknowledgement that waited in the phone's queue must not clear news that came after it. */
+  function acknowledge({ order, trip }, { news, revision }) {
+    const seenRevision = Math.max(trip.seenRevision, Math.min(revision ?? 0, order.revision));
+    const unread = news === trip.news ? null : trip.news;
+    const isRepeat = seenRevision === trip.seenRevision && unread === trip.news;
+    return isRepeat ? null : { trip: { ...trip, seenRevision, news: unread } };
   }
 
   return {
-    getOwn,
-
-    take: (captainId, id, step) =>
-      withOwn(captainId, id, async (held) => {
-        const { order, entries } = held;
-        if (isRepeat(entries, step)) return asSeenBy(captainId, order, entries);
-        const follows = order.captainId === captainId && rules.canStep(order, step.status);
-        if (!follows && standingOf(entries).interruption) return keepLate(held, step);
-        return forCaptain(await follow(held, step));
-      }),
-
-    recordCall: (captainId, id, call) =>
-      withOwn(captainId, id, async ({ order, entries }) => {
-        const occurredAt = timeOf(call, standingOf(entries).acceptance.occurredAt);
-        await lifecycle.record(order, { kind: 'call', actor: 'captain', captainId, occurredAt });
-        if (order.captainId !== captainId) return asSeenBy(captainId, order, entries);
-        const { callsCount } = rules.applyCall(order);
-        captains.announce(captainId);
-        return forCaptain(await lifecycle.amend(order, { callsCount, heardAt: clock.now() }));
-      }),
+    takeStep: lifecycle.captainsMove(take),
+    recordCall: lifecycle.captainsMove(recordCall),
+    checkCode: lifecycle.captainsMove(checkCode),
+    acknowledge: lifecycle.captainsMove(acknowledge),
   };
 }

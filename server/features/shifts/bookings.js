@@ -1,14 +1,11 @@
-import { bookingBlocker, bookingIdAt, cancelBlocker } from '@sekka/core/rules/shifts.js';
+import { bookingBlocker, cancelBlocker } from '@sekka/core/rules/shifts.js';
 import { found } from '../../kernel/refusal.js';
 import { calledOff } from './messages.js';
 import { presentBooking, withTimes } from './present.js';
 import { bookingQueries, shiftQueries } from './queries.js';
 import { refusalNamingArea, refuseIf } from './refusals.js';
 
-export function createBookings(
-  { db, clock, events, hub, areas, captains, orders, presence },
-  { checkIn, withProgress, tell },
-) {
+export function createBookings({ db, clock, events, hub, areas, captains, presence }, { checkIn, withProgress, tell }) {
   const shifts = shiftQueries(db);
   const queries = bookingQueries(db);
 
@@ -53,10 +50,6 @@ export function createBookings(
   events.on('captain.erasing', ({ captain }) => release({ captainId: captain.id }));
   events.on('captain.status_changed', async ({ captain }) => {
     if (captain.status !== 'approved') await release({ captainId: captain.id }, calledOff);
-  });
-  events.on('order.status_changed', async ({ order }) => {
-    const bookingId = order.status === 'accepted' && bookingIdAt(await captains.get(order.captainId), order.acceptedAt);
-    if (bookingId) await orders.setShiftBooking(order.id, bookingId);
   });
 
   const asCaptain = (act) => async (captainId, id) => {

@@ -1,7 +1,6 @@
 import { bookingIdAt } from '@sekka/core/rules/shifts.js';
 import { addMinutes } from 'date-fns/addMinutes';
 import { reminder, settled } from './messages.js';
-import { tripsView } from './progressQueries.js';
 import { bookingQueries } from './queries.js';
 
 const BATCH = 1000;
@@ -24,7 +23,7 @@ export function createDeadlines(
   /** Writes the statements of these bookings and pays them. A booking with a trip still open waits for that trip. */
   const settle = (bookings, now) =>
     db.transaction(async () => {
-      const views = { trips: tripsView(db, orders), captains: captains.view() };
+      const views = { trips: orders.tripsView(), captains: captains.view() };
       const ended = await withProgress(await queries.lockSettleable(bookings(), views, BATCH), now);
       const statements = ended
         .filter(({ hasOpenTrip }) => !hasOpenTrip)

@@ -1,8 +1,5 @@
 /** The queries that join a booking to what its captain did: where they were, their trips and their offers. */
 
-export const tripsView = (db, orders) =>
-  db(orders.view().as('order')).select('*', 'status as paidAs', db.raw('false as passed'));
-
 export function attendanceQueries({ db, captains, orders, presence }) {
   const watched = () =>
     db('shiftBookings as booking').whereRaw("live and booking.status = 'checked_in' and cut_short_at is null");
@@ -21,7 +18,8 @@ export function attendanceQueries({ db, captains, orders, presence }) {
     changeAbsence: ({ id, absence, absentMs }, changes) => watched().where({ id, absence, absentMs }).update(changes),
 
     lastTrip: (captainId) =>
-      db(tripsView(db, orders).as('trip'))
+      orders
+        .tripsView()
         .where({ captainId })
         .whereNotNull('closedAt')
         .orderBy('acceptedAt', 'desc')
@@ -32,7 +30,8 @@ export function attendanceQueries({ db, captains, orders, presence }) {
 export function figureQueries({ db, dispatch, orders }) {
   return {
     tripsOf: (ids) =>
-      db(tripsView(db, orders).as('trip'))
+      orders
+        .tripsView()
         .whereRaw('shift_booking_id = any(?)', [ids])
         .groupBy('shiftBookingId')
         .select(

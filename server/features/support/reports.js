@@ -1,5 +1,7 @@
 import { toEgp } from '@sekka/core/rules/money.js';
 
+const reviewKey = ({ cause, orderId, captainId }) => `${cause}:${orderId}:${captainId}`;
+
 /** The tickets that are about something: a captain's report or question, or an order that needs a person's review. */
 export function createReports({ events, captains, media, orders, shifts, wallet }, tickets) {
   events.on('order.needs_review', ({ order, captainId, cause, note, photoKey, ...amounts }) => {
@@ -10,7 +12,7 @@ export function createReports({ events, captains, media, orders, shifts, wallet 
     return captains.withLock(captainId, (captain) =>
       tickets.open(captain, {
         category: cause,
-        sourceKey: `${cause}:${order.id}:${captainId}`,
+        sourceKey: reviewKey({ cause, orderId: order.id, captainId }),
         orderId: order.id,
         note: note ?? '',
         photoKey,
@@ -18,6 +20,7 @@ export function createReports({ events, captains, media, orders, shifts, wallet 
       }),
     );
   });
+  events.on('order.reviewed', (review) => tickets.resolveSource(reviewKey(review)));
 
   return {
     create: (captainId, report) =>

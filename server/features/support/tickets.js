@@ -57,7 +57,7 @@ export function createTickets({ db, clock, events, captains, presence }, thread,
       return found(categoriesFor(member).includes(ticket.category) && ticket);
     },
 
-    /** Makes a ticket and puts its card in the thread. One `sourceKey`, or one `clientId`, opens one ticket, ever. */
+    /** Makes a ticket and puts its card in the thread. One `sourceKey`, or one `clientId`, opens one ticket. */
     async open(captain, { clientId, sourceKey = sourceKeyOf(captain, clientId), ...fields }) {
       const earlier = sourceKey && (await queries.find({ sourceKey }));
       if (earlier) return earlier;
@@ -76,10 +76,13 @@ export function createTickets({ db, clock, events, captains, presence }, thread,
 
     resolve: async (id) => captains.withLock((await get(id)).captainId, () => close({ id }).then(() => get(id))),
 
-    /** Resolves the ticket that `sourceKey` opened, if there is one. */
+    /** Resolves the ticket that `sourceKey` opened, if there is one. The key can then open another. */
     async resolveSource(sourceKey) {
       const ticket = await queries.find({ sourceKey });
-      if (ticket) await captains.withLock(ticket.captainId, () => close(ticket));
+      if (!ticket) return;
+      await captains.withLock(ticket.captainId, async () =>
+        close(await queries.update(ticket.id, { sourceKey: null })),
+      );
     },
   };
 }

@@ -20,6 +20,7 @@ export function staffRoutes({ captains, dispatch, orders, presence }) {
       captainPosition: await orders.captainPosition(order),
       cashDifference: difference ? { ...difference, captainName } : null,
       timeline: await named((await orders.timeline(order.id)).map(inEgp)),
+      trips: await named(await orders.tripsOf(order)),
       offers: await named(await dispatch.offersOf(order.id)),
       trail: await presence.trailOf(order.id),
     };
@@ -43,6 +44,7 @@ export function staffRoutes({ captains, dispatch, orders, presence }) {
     },
     opsReturnOrder: ({ params, body }) => orders.sendBack(params.id, 'staff', body.reason).then(detail),
     opsSettleOrder: ({ params, body }) => orders.settle(params.id, body).then(detail),
+    opsDecideWait: ({ params, body }) => orders.decideWait(params.id, body).then(detail),
 
     opsListCashDifferences: ({ query }) => orders.cashDifferences.list(query).then(namedPage),
     opsReleaseCashDifference: ({ params }) => decide(params.id, 'released'),
