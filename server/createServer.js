@@ -39,7 +39,7 @@ export function createServer({ db, clock, sms, mail, media, logger, options, ext
   const jobs = createJobQueue({ db, logger, metrics });
   const secrets = createSecrets({ secret: options.secret, clock });
   const vitals = createVitals(clock);
-  const eachApart = createEachApart({ logger, vitals });
+  const eachApart = createEachApart({ db, logger, vitals });
   const adapters = {
     sms: vitals.watched('sms', sms, ['send']),
     mail: vitals.watched('mail', mail, ['send']),

@@ -50,7 +50,7 @@ export function openDatabase({ url, poolSize = 10, logger }) {
   const knex = createKnex(config);
   const scope = new AsyncLocalStorage();
   const running = new Set();
-  const current = () => (scope.getStore()?.isOpen() ? scope.getStore() : null);
+  const current = () => (scope.getStore()?.isOpen?.() ? scope.getStore() : null);
 
   const pool = {
     acquire: () => knex.client.acquireConnection(),
@@ -74,7 +74,7 @@ export function openDatabase({ url, poolSize = 10, logger }) {
   }
 
   async function attempt(work, isFirstTry) {
-    const trx = createTransaction(pool, { isFirstTry });
+    const trx = createTransaction(pool, { isFirstTry, lockWaitMs: scope.getStore()?.lockWaitMs });
     let result;
     let refusal;
     try {
@@ -177,6 +177,9 @@ export function openDatabase({ url, poolSize = 10, logger }) {
      * gives null. Nothing is locked, so what relies on the answer must be guarded by a write with `expectsRow`.
      */
     readAhead: (read) => (current().isFirstTry && current().isUntouched() ? scope.run(undefined, read) : null),
+
+    /** Runs `work`, whose transactions wait no longer than `lockWaitMs` for a lock. Call it outside a transaction. */
+    waitingAtMost: (lockWaitMs, work) => (current() ? work() : scope.run({ lockWaitMs }, work)),
 
     /** Waits for a named lock, across processes, and holds it until the transaction ends. */
     lock,

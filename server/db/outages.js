@@ -12,6 +12,8 @@ export const TIMEOUTS_MS = {
 export const withoutTimeouts = (url) =>
   Object.keys(TIMEOUTS_MS).reduce((address, name) => `${address}${address.includes('?') ? '&' : '?'}${name}=0`, url);
 
+export const isLockTimeout = (error) => error?.code === '55P03';
+
 // In order: a broken connection, a lack of resources, a shutdown or a statement timeout, a lock timeout, an idle
 // transaction that was ended, and a standby that has not been promoted yet.
 const OUTAGE_STATES = /^(08...|53...|57...|55P03|25P03|25006)$/;

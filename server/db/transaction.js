@@ -5,7 +5,7 @@ import { runPrepared } from './prepared.js';
  * One try at a transaction. It takes a connection and sends BEGIN only when its first query needs an answer. Writes
  * that need none wait until then, or until the end, where a single statement needs no BEGIN or COMMIT at all.
  */
-export function createTransaction(pool, { isFirstTry }) {
+export function createTransaction(pool, { isFirstTry, lockWaitMs }) {
   let waiting = [];
   let connection = null;
   let hasBegun = false;
@@ -17,7 +17,7 @@ export function createTransaction(pool, { isFirstTry }) {
 
   async function begin() {
     connection = await pool.acquire();
-    await sendNow('begin');
+    await sendNow(lockWaitMs ? `begin; set local lock_timeout = ${lockWaitMs}` : 'begin');
   }
 
   async function sendAfter(earlier, batches) {

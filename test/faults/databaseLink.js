@@ -23,6 +23,10 @@ export async function openDatabaseLink(databaseUrl, name) {
       isCut = true;
       for (const connection of open) connection.resetAndDestroy();
     },
+    /** Drops all that the server sends, and tells neither end, as a lost network does. */
+    silence() {
+      for (const connection of open) connection.unpipe();
+    },
     restore() {
       isCut = false;
     },

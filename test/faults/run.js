@@ -1,48 +1,16 @@
-import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { spawnSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
-import { eventually } from '../support/eventually.js';
-import { audit } from './audit.js';
-import { KILLS, OUTAGES, layTraps } from './faults.js';
-import { checkLimits } from './limits.js';
-import { HEAP_CAP_MB } from './servers.js';
-import { soak } from './soak.js';
-import { PATIENCE_MS, startTraffic } from './traffic.js';
-import { withWorld } from './world.js';
+import { globSync } from 'tinyglobby';
 
-const SOAK_MINUTES = 20;
+// Runs every file in scenarios/, or those that are named: `npm run test:faults -- --quick webhooks`.
+const options = { quick: { type: 'boolean' }, soak: { type: 'boolean' } };
+const { values, positionals } = parseArgs({ options, allowPositionals: true });
+const mode = Object.keys(values)[0] ?? 'full';
+const names = positionals.length ? positionals : [mode === 'soak' ? 'fleet' : '*'];
+const files = globSync(names.map((name) => `test/faults/scenarios/${name}.test.js`));
+if (!files.length) throw new Error(`No scenario is named ${names.join(' or ')}`);
 
-const { values: asked } = parseArgs({ options: { quick: { type: 'boolean' }, soak: { type: 'boolean' } } });
-const SIZES = {
-  quick: { captains: 80, areas: 2, ordersPerSecond: 2 },
-  soak: { captains: 500, areas: 5, ordersPerSecond: 1 },
-  full: { captains: 1500, areas: 10, ordersPerSecond: 6 },
-};
-const size = SIZES[Object.keys(asked)[0] ?? 'full'];
-
-async function playFaults(t, world, traffic) {
-  for (const [name, cause] of Object.entries({ ...KILLS, ...OUTAGES })) {
-    await t.test(`deliveries go on after ${name}`, () => cause(world, traffic).then(traffic.keepsDelivering));
-  }
-  await t.test('the Sunday run that was cut short pays each captain once', () =>
-    eventually(async () => {
-      const paid = (await world.db('transfers')).map(({ captainId }) => captainId);
-      assert.deepEqual(paid.sort(), world.members.map(({ id }) => id).sort());
-    }, PATIENCE_MS),
-  );
-  await t.test(`each limit is refused with ${HEAP_CAP_MB} MB of heap`, (t) => checkLimits(t, world));
-}
-
-test(`${size.captains} captains on two server processes`, (t) =>
-  withWorld(size, async (world) => {
-    await layTraps(world.db);
-    const traffic = await startTraffic(world, size.ordersPerSecond);
-    t.after(traffic.stop);
-    if (asked.soak) await t.test('memory stays flat', (t) => soak(t, world, traffic, SOAK_MINUTES));
-    else await playFaults(t, world, traffic);
-
-    await t.test('no order is stuck', traffic.finish);
-    await audit(t, world, traffic.record);
-    const { posts, steps, retries } = traffic.record;
-    t.diagnostic(`${posts.length} orders, ${steps.length} acknowledged steps, ${retries.length} retried requests`);
-  }));
+// A quick scenario mostly waits, so several run side by side. A full one needs the machine to itself.
+const flags = ['--test', `--test-concurrency=${mode === 'quick' ? 3 : 1}`, '--test-reporter=spec'];
+const env = { ...process.env, FAULTS_MODE: mode };
+process.exitCode = spawnSync(process.execPath, [...flags, ...files], { env, stdio: 'inherit' }).status ?? 1;

@@ -1,15 +1,14 @@
-import { PLATFORM_KEY } from '../../dev/backend/logins.js';
-import { apiClient } from '../support/apiClient.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { openDatabaseLink } from './databaseLink.js';
 
 export const HEAP_CAP_MB = 192;
 
 /** A server process under a memory cap, that can be killed and started again at the same address. */
-export async function startServer(databaseUrl, name) {
+export async function startServer(databaseUrl, name, options) {
   process.env.NODE_OPTIONS = `--max-old-space-size=${HEAP_CAP_MB}`;
   const link = await openDatabaseLink(databaseUrl, name);
-  const start = (port) => startServerProcess({ databaseUrl: link.url, port, poolSize: 10, showsErrors: false });
+  const start = (port) =>
+    startServerProcess({ databaseUrl: link.url, port, poolSize: 10, showsErrors: false, ...options });
   let running = await start();
   const { url, port } = running;
 
@@ -17,7 +16,7 @@ export async function startServer(databaseUrl, name) {
     name,
     url,
     link,
-    api: apiClient(url, { token: () => PLATFORM_KEY }),
+    api: running.platform,
     memory: () => running.memory(),
     kill: () => running.kill(),
     async restart() {

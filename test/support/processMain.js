@@ -21,7 +21,7 @@ const offered = {
   memory() {
     globalThis.gc();
     const { rss, heapUsed, external } = process.memoryUsage();
-    return { resident: rss, live: heapUsed + external };
+    return { resident: rss, live: heapUsed + external, peak: process.resourceUsage().maxRSS * 1024 };
   },
 };
 

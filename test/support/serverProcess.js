@@ -1,4 +1,6 @@
 import { createLogger } from '@sekka/server/adapters/logger.js';
+import { PLATFORM_KEY } from '../../dev/backend/logins.js';
+import { apiClient } from './apiClient.js';
 import { startProcess } from './processes.js';
 import { startTestServer } from './server.js';
 
@@ -14,4 +16,7 @@ export async function start({ showsErrors = true, ...options }) {
 }
 
 /** The real server in a process of its own, on the database of a test server. Takes `startTestServer`'s options. */
-export const startServerProcess = (options) => startProcess(import.meta.url, options);
+export async function startServerProcess(options) {
+  const running = await startProcess(import.meta.url, options);
+  return { ...running, api: apiClient(running.url), platform: apiClient(running.url, { token: () => PLATFORM_KEY }) };
+}

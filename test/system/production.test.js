@@ -25,7 +25,9 @@ async function release(t, settings) {
   await symlink(`${ROOT}node_modules`, `${cwd}/node_modules`);
   const filledIn = Object.entries(settings).map(([name, value]) => `${name}=${value}\n`);
   await writeFile(`${cwd}/.env`, [await readFile(`${ROOT}.env.example`), ...filledIn].join(''));
-  return (entry, ...args) => startProgram(t, process.execPath, [`server/${entry}.js`, ...args], { cwd, env: onlyPg() });
+  const options = { cwd, env: { ...onlyPg(), PATH: process.env.PATH } };
+  const run = (entry, ...args) => startProgram(t, process.execPath, [`server/${entry}.js`, ...args], options);
+  return Object.assign(run, { cwd, shell: (script) => startProgram(t, 'sh', ['-ec', script], options) });
 }
 
 const onlyPg = () => Object.fromEntries(Object.entries(process.env).filter(([name]) => name.startsWith('PG')));
@@ -34,6 +36,15 @@ async function finished(starting, exitCode = 0) {
   const program = await starting;
   assert.equal(await program.exited, exitCode, program.output());
   return program.output().trim();
+}
+
+const urlOf = async (server) => `http://127.0.0.1:${await eventually(() => /"port":(\d+)/.exec(server.output())[1])}`;
+
+async function emptyDatabase(t) {
+  const url = throwawayDatabaseUrl();
+  await createDatabaseIfMissing(url);
+  t.after(() => dropDatabase(url));
+  return url;
 }
 
 async function rightAnswers(databaseUrl) {
@@ -49,30 +60,29 @@ test('the example settings alone do not start, and each missing one is named', a
     assert.match(output, new RegExp(`${name} is missing`));
 });
 
-test('from an empty database, the production entry and the docs lead to a delivered order', async (t) => {
+test('from an empty database, the production entry and the docs lead to a delivered order, a backup and a restore', async (t) => {
   const texts = [];
   const gateway = http.createServer((request, response) => {
     texts.push(new URL(request.url, 'http://gateway').searchParams.get('text'));
     response.writeHead(202).end();
   });
-  const DATABASE_URL = throwawayDatabaseUrl();
-  await createDatabaseIfMissing(DATABASE_URL);
-  t.after(() => Promise.all([gateway.close(), dropDatabase(DATABASE_URL)]));
-  const run = await release(t, {
-    DATABASE_URL,
+  t.after(() => gateway.close());
+  const DATABASE_URL = await emptyDatabase(t);
+  const settings = {
     PORT: 0,
     SERVER_SECRET: 'k'.repeat(40),
     SMS_GATEWAY_URL: `http://127.0.0.1:${await listen(gateway)}/cgi-bin/sendsms`,
     SMS_USERNAME: 'sekka',
     SMS_PASSWORD: 'secret',
     SMTP_URL: `smtp://127.0.0.1:${(await startSmtp(t)).port}`,
-  });
+  };
+  const run = await release(t, { ...settings, DATABASE_URL });
 
   assert.match(await finished(run('index'), 1), /npm run migrate/);
   await finished(run('migrate'));
   const password = (await finished(run('createAdmin', 'Boss@Example.com', 'The Boss'))).split('\n').at(-1);
   const server = await run('index');
-  const url = `http://127.0.0.1:${await eventually(() => /"port":(\d+)/.exec(server.output())[1])}`;
+  const url = await urlOf(server);
   const api = apiClient(url);
 
   await assert.rejects(api.devLogins(), { status: 404 });
@@ -106,11 +116,21 @@ test('from an empty database, the production entry and the docs lead to a delive
     return JSON.parse(await finished(startProgram(t, 'sh', ['-c', command], { env })));
   };
   const { order } = await answerOffer(captain, await offerOf(captain, await curl(post)), 'accepted');
-  await stepTo(captain, order, 'delivered');
+  const { dropPhotoKey } = await stepTo(captain, order, 'delivered');
   assert.equal((await curl(read, order.id)).status, 'delivered');
   assert.equal((await captain.api.getWallet()).balanceEgp, -10);
+
+  const [backUp, restore] = (await readFile(`${ROOT}docs/production.md`, 'utf8')).match(/^setting\(\)[^`]+/gm);
+  await finished(run.shell(backUp));
 
   server.child.kill('SIGTERM');
   assert.match(await finished(server), /"msg":"stopped"/);
   assert.equal((await captain.socket.closed).code, 1012);
+
+  const runElsewhere = await release(t, { ...settings, DATABASE_URL: await emptyDatabase(t) });
+  await cp(`${run.cwd}/backup`, `${runElsewhere.cwd}/backup`, { recursive: true });
+  await finished(runElsewhere.shell(restore));
+  const restored = apiClient(await urlOf(await runElsewhere('index')), { token: () => captain.tokens.accessToken });
+  assert.equal((await restored.getWallet()).balanceEgp, -10);
+  assert.ok((await (await restored.getPhoto({ params: { fileKey: dropPhotoKey } })).arrayBuffer()).byteLength > 0);
 });

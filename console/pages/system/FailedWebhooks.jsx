@@ -16,6 +16,11 @@ function Retry({ id, ...props }) {
   );
 }
 
+function EventName({ type }) {
+  const { t } = useTranslation();
+  return t(type.replace('order.', 'orderStatus.'), { defaultValue: type });
+}
+
 const orderOf = ({ orderId, externalId }) =>
   orderId && (
     <Anchor component={Link} to={`/orders/${orderId}`} inherit>
@@ -35,7 +40,7 @@ export function FailedWebhooks() {
         empty={{ icon: IoCheckmarkDone, tone: 'success', title: t('none') }}
         columns={[
           { accessor: 'externalId', title: t('order'), noWrap: true, render: orderOf },
-          { accessor: 'type', title: t('event') },
+          { accessor: 'type', title: t('event'), noWrap: true, render: ({ type }) => <EventName type={type} /> },
           { accessor: 'createdAt', title: t('since'), render: ({ createdAt }) => <When at={createdAt} /> },
           { accessor: 'failures', title: t('tries') },
           { accessor: 'lastError', title: t('error'), render: ({ lastError }) => <UserText>{lastError}</UserText> },

@@ -3,12 +3,18 @@ import { after, test } from 'node:test';
 import { captainClient } from '../../../test/support/captainClient.js';
 import { eventually } from '../../../test/support/eventually.js';
 import { answerOffer, cancelOrder, offerOf, postOrder, stepTo, workingCaptain } from '../../../test/support/orders.js';
-import { startSecondServer } from '../../../test/support/secondServer.js';
 import { startTestServer } from '../../../test/support/server.js';
+import { startServerProcess } from '../../../test/support/serverProcess.js';
 
 const server = await startTestServer();
 after(server.stop);
 await server.ops.opsUpdateSettings({ body: { offerSeconds: 200, positionMaxAgeSeconds: 600 } });
+
+async function startSecondServer(t, { databaseUrl }) {
+  const second = await startServerProcess({ databaseUrl });
+  t.after(second.kill);
+  return second;
+}
 
 /** Declines every seventh offer and delivers every fifth; the platform cancels the rest once they are accepted. */
 async function work(captain, { accepted, faults }) {
@@ -60,8 +66,7 @@ test('an offer whose process is killed still runs out, and the order moves on', 
   const far = await workingCaptain(server, { area, at: { ...area.centre, lat: area.centre.lat + 0.01 } });
   const order = await postOrder(doomed, { at: area.centre });
   await offerOf(near, order);
-  doomed.child.kill('SIGKILL');
-  await doomed.exited;
+  await doomed.kill();
 
   await server.advance(200);
   assert.equal((await answerOffer(far, await offerOf(far, order), 'accepted')).order.captainId, far.id);

@@ -46,6 +46,17 @@ test('what is no photo, or too large a one, is refused with the reason', async (
   await assert.rejects(captain.api.uploadPhoto({ body: {} }), { status: 400, code: 'file_required' });
 });
 
+test('a JPEG that has its headers and no picture is refused, and a dark photo is not', async () => {
+  const grain = { width: 1280, height: 960, channels: 3, noise: { type: 'gaussian', mean: 128, sigma: 10 } };
+  const jpeg = await sharp({ create: grain }).jpeg().toBuffer();
+  const scanAt = jpeg.indexOf('ffda', 'hex') + 14;
+  for (const scan of [Buffer.alloc(0), Buffer.from('hello'), jpeg.subarray(scanAt, scanAt + 3000)]) {
+    const hollow = Buffer.concat([jpeg.subarray(0, scanAt), scan, jpeg.subarray(-2)]);
+    await assert.rejects(upload(hollow), { status: 415, code: 'not_an_image' });
+  }
+  assert.ok((await upload(picture(1280, 960).linear(0, 3).jpeg().toBuffer())).fileKey);
+});
+
 test('a photo of exactly 1 MB is taken', async () => {
   assert.ok((await upload(Buffer.concat([await samplePhoto()], 2 ** 20))).fileKey);
 });
