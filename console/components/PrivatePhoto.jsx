@@ -18,11 +18,11 @@ function Picture({ file, ...props }) {
 }
 
 /** A captain's photo, fetched with the staff token. A click enlarges it. */
-export function PrivatePhoto({ fileKey, label, height = 200 }) {
+export function PrivatePhoto({ fileKey, route = 'opsGetPhoto', params = { fileKey }, label, height = 200 }) {
   const { t } = useTranslation();
   const [turns, setTurns] = useState(null);
   // Read once for each showing and never kept, since the audit log records each view of a document.
-  const photo = useApiQuery('opsGetPhoto', { params: { fileKey } }, { staleTime: 'static', gcTime: 0 });
+  const photo = useApiQuery(route, { params }, { staleTime: 'static', gcTime: 0 });
 
   if (photo.error) {
     return (

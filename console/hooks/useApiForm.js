@@ -3,14 +3,16 @@ import { routes } from '@sekka/core/contract/index.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { mistypedIn, schemaErrors } from '../utils/formErrors.js';
+import { confirm } from '../utils/messages.jsx';
 import { useApiMutation } from './useApiMutation.js';
 
 /**
  * Mantine's `useForm`, checked by a route's own schema and sent to it. `toBody` turns the values into the body, and
- * `request` holds the rest (`params`, `file`). `validate` adds the form's own errors. Give the result to `<Form>`.
+ * `request` holds the rest (`params`, `file`). `validate` adds the form's own errors. `ask(values)` may give a question
+ * to confirm before anything is sent. Give the result to `<Form>`.
  */
 export function useApiForm(routeName, options) {
-  const { initialValues, request, toBody = (values) => values, validate, done, onDone } = options;
+  const { initialValues, request, toBody = (values) => values, validate, ask, done, onDone } = options;
   const { i18n } = useTranslation();
   const [failure, setFailure] = useState(null);
   const form = useForm({ initialValues });
@@ -23,7 +25,7 @@ export function useApiForm(routeName, options) {
     return { ...schemaErrors(routes[routeName].body, toBody(values), i18n), ...Object.fromEntries(own) };
   }
 
-  function submit(event) {
+  async function submit(event) {
     event.preventDefault();
     event.stopPropagation();
     if (mutation.isPending) return;
@@ -42,6 +44,8 @@ export function useApiForm(routeName, options) {
     const [first] = Object.values(errors);
     show(errors, first);
     if (first) return;
+    const question = ask?.(values);
+    if (question && !(await confirm(question))) return;
     mutation.mutate(
       { ...request, body: toBody(values) },
       {

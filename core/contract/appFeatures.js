@@ -14,6 +14,7 @@ export * as media from './media.js';
 export * as notifications from './notifications.js';
 export * as offers from './offers.js';
 export * as orders from './orders.js';
+export * as payIns from './payIns.js';
 export * as promotions from './promotions.js';
 export * as support from './support.js';
 export * as referrals from './referrals.js';

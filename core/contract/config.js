@@ -11,6 +11,10 @@ export const AppConfig = z.object({
   nextDayFeeEgp: egp,
   commissionPct: z.number(),
   cashLimitEgp: egp,
+  /** Where a captain can pay cash in. */
+  payInInstapay: z.string().nullable(),
+  payInWallet: z.string().nullable(),
+  payInOffice: z.string().nullable(),
   captainRewardEgp: egp,
   partnerRewardEgp: egp,
   storeCancelPayPct: z.number(),

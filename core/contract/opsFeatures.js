@@ -5,6 +5,8 @@ export * as appVersions from './ops/appVersions.js';
 export * as areas from './ops/areas.js';
 export * as board from './ops/board.js';
 export * as captains from './ops/captains.js';
+export * as corrections from './ops/corrections.js';
+export * as deposits from './ops/deposits.js';
 export * as health from './ops/health.js';
 export * as media from './ops/media.js';
 export * as orders from './ops/orders.js';

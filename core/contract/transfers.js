@@ -40,6 +40,8 @@ export const Transfer = z.object({
   arrivesOn: z.iso.date(),
   reference: z.string().nullable(),
   failureReason: z.string().nullable(),
+  /** It failed because we stopped it, when a deposit in it was reversed. */
+  calledOff: z.boolean(),
   requestedAt: instant,
   settledAt: instant.nullable(),
 });
@@ -53,6 +55,8 @@ const TransferQuote = z.object({
   weeklyOn: z.iso.date(),
   destination: Destination.nullable(),
   pending: z.array(Transfer),
+  /** The last transfer, if it failed and the captain has named no other account since. */
+  lastFailure: Transfer.nullable(),
   /** The error that a request would get just now. */
   refusal: z.enum(['transfer_pending', 'balance_below_fee', 'payout_method_required']).nullable(),
 });

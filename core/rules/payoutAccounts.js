@@ -1,5 +1,5 @@
 import { isValidIBAN } from 'ibantools';
-import { compact, formatMobile, parseMobile, tidy } from './typing.js';
+import { compact, formatMobile, parseMobile, searchKey, tidy } from './typing.js';
 
 /** An Egyptian IBAN with no spaces, or null. Banks come and go, so the bank code is not checked. */
 export function parseIban(text) {
@@ -19,10 +19,11 @@ export function parseInstapay(text) {
 
 const DOTS = '••••';
 
-/** Enough of an address, a number or an IBAN for its owner to know it. */
+/** Enough of an address, a number or an IBAN for its owner to know it. A store's hotline is public, and stays whole. */
 export function maskAccount(account) {
   const [name, domain] = account.split('@');
   if (domain) return `${name.slice(0, Math.min(3, Math.floor(name.length / 2)))}${DOTS}@${domain}`;
+  if (account.length < 8) return account;
   const start = account.startsWith('EG') ? account.slice(0, 4) : formatMobile(account).slice(0, 3);
   return `${start} ${DOTS} ${account.slice(-4)}`;
 }
@@ -33,3 +34,10 @@ export const spellAccount = (account) =>
 
 /** As long as a whole IBAN, mobile number or InstaPay address, so that typing more will not mend it. */
 export const looksComplete = (text) => /^(?:[a-z]{2}\d{27}|01\d{9}|.*@.{8})/i.test(compact(text));
+
+const ACCOUNT = /account|a\/c|iban|wallet|beneficiary|recipient|address|number|حساب|ايبان|محفظ|مستفيد|عنوان|رقم/;
+const UNUSABLE =
+  /closed|invalid|wrong|incorrect|unknown|inactive|dormant|frozen|blocked|no such|not (found|exist|registered|valid)|مغلق|مقفول|اتقفل|غلط|خطا|خاطئ|موقوف|مجمد|(غير|مش) (صحيح|موجود|مسجل|مفعل)/;
+
+/** Whether the bank's reason for a failed transfer says that the account itself cannot take money. */
+export const blamesAccount = (reason) => [ACCOUNT, UNUSABLE].every((words) => words.test(searchKey(reason ?? '')));

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { looksComplete, maskAccount, parseIban, parseInstapay, spellAccount } from './payoutAccounts.js';
+import { blamesAccount, looksComplete, maskAccount, parseIban, parseInstapay, spellAccount } from './payoutAccounts.js';
 import { cashStanding } from './payouts.js';
 
 const IBAN = 'EG380019000500000000263180002';
@@ -54,3 +54,13 @@ test('a debt is near the cash limit from three quarters of it, and reaches it at
   assert.equal(at(-1999.99).roomEgp, 0.01);
   assert.deepEqual(at(-5, 0), { level: 'reached', share: 1, owedEgp: 5, roomEgp: 0 });
 });
+
+test('a reason blames the account only when it says so', () => {
+  const blaming = ['Account closed', 'INVALID IBAN', 'Beneficiary not found', 'الحساب مقفول', 'رقم المحفظة غير صحيح'];
+  assert.deepEqual(
+    [...blaming, 'Bank closed today', 'Timeout', 'المحفظة وصلت لحدها', null].filter(blamesAccount),
+    blaming,
+  );
+});
+
+test("a store's hotline is not masked", () => assert.equal(maskAccount('19991'), '19991'));

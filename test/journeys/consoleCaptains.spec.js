@@ -61,9 +61,15 @@ test('finance finds a captain, accepts a cash difference, and records a deposit 
   await desk.button('cash:release.action').click();
   await desk.button('confirm').click();
   await expect(tile('owes')).toContainText('190');
-  await decide(desk, 'deposit', { amount: '١٥٠', 'captains:deposit.receipt': 'R-77' });
+  async function deposit(amount) {
+    await desk.button('money:deposit.title').click();
+    await desk.field('amount').fill(amount);
+    await desk.field('money:deposit.receipt').fill('R-77');
+    await desk.dialog().button('money:deposit.title').click();
+  }
+  await deposit('١٥٠');
   await expect(tile('owes')).toContainText('40');
-  await decide(desk, 'deposit', { amount: '40', 'captains:deposit.receipt': 'R-77' });
+  await deposit('40');
   await expect(desk.shown(errorMessage('receipt_used', 'ar'))).toBeVisible();
   await desk.button('cancel').click();
   await desk.button('discard.confirmLabel').click();
@@ -85,7 +91,7 @@ test('support suspends and reinstates a captain, and completes their deletion', 
   await decide(desk, 'suspend', { reason: 'Lent out the account' });
   await expect(desk.text('captains:suspend.done')).toBeVisible();
   expect(await captain.api.getMe()).toMatchObject({ status: 'suspended', statusReason: 'Lent out the account' });
-  await expect(desk.button('captains:deposit.title')).toBeHidden();
+  await expect(desk.button('money:deposit.title')).toBeHidden();
   await decide(desk, 'reinstate');
   await expect(desk.text('captainStatus.approved')).toBeVisible();
 

@@ -69,10 +69,10 @@ test('a captain adds a bank, asks for a transfer, sees it fail and come back, an
   await expect(app.figureOf('wallet:balance')).toHaveText(money(0));
 
   const [transfer] = (await captain.api.listTransfers()).items;
-  await recordResult(server, transfer, { status: 'failed', reason: 'الحساب مقفول' });
+  await recordResult(server, transfer, { status: 'failed', reason: 'عطل في البنك' });
   await expect(app.figureOf('wallet:balance')).toHaveText(money(500));
   await app.rows('transferBack').click();
-  await expect(app.sheet).toContainText('الحساب مقفول');
+  await expect(app.sheet).toContainText('عطل في البنك');
   await app.button('close').click();
 
   await clock.set('2027-03-07T04:00:00Z');
@@ -105,7 +105,7 @@ test('Home warns at the cash limit, and stops once cash is handed in', async ({ 
   await deposit(server, captain, 100);
   await expect(app.text('wallet:limit.near')).toBeVisible();
   await deposit(server, captain, 1000);
-  await expect(app.button('wallet:settle.title')).toBeHidden();
+  await expect(app.button('wallet:payIn.open')).toBeHidden();
 });
 
 test('the invite code is copied and shared, and whoever uses it is listed', async ({ server, open }) => {

@@ -1,7 +1,8 @@
 import { HOUR } from '@sekka/core/rules/time.js';
+import { PAY_IN_PLACES } from '../../dev/backend/seeds/payIn.js';
 import { expect, test, walk } from '../browser/walk.js';
 import { openWallet } from '../browser/wallet.js';
-import { IBAN, MOBILE_WALLET, captainWith, deposit, recordResult } from '../support/money.js';
+import { IBAN, MOBILE_WALLET, captainWith, deposit, recordResult, sendPayIn, tip } from '../support/money.js';
 import { acceptedOrder, cancelOrder, stepTo, workingCaptain } from '../support/orders.js';
 import { checkedIn } from '../support/shifts.js';
 
@@ -17,7 +18,7 @@ async function busyWeek(server) {
   async function trip(fields) {
     const order = await stepTo(captain, await acceptedOrder(server, captain, fields), 'picked_up');
     await server.advance(9 * 60);
-    await stepTo(captain, order, 'delivered');
+    return stepTo(captain, order, 'delivered');
   }
 
   for (const guaranteedMinEgp of [300, 420, 180, 510]) {
@@ -30,7 +31,7 @@ async function busyWeek(server) {
   await recordResult(server, await captain.api.requestTransfer(), { status: 'failed', reason: 'المحفظة وصلت لحدها' });
   const stopped = await acceptedOrder(server, captain, { storeName: 'Corner Bakery' });
   await cancelOrder(server, await stepTo(captain, stopped, 'at_store'));
-  await trip();
+  await tip(server, await trip(), 15);
   await captain.goOffline();
   return captain;
 }
@@ -80,12 +81,19 @@ walk(() => {
   });
 
   test('a debt near the cash limit, and nothing else', async ({ server, open, shot }) => {
+    await server.ops.opsUpdateSettings({ body: PAY_IN_PLACES });
     const app = await openWallet(open, await captainWith(server, -1640, { method: null }));
     await expect(app.text('wallet:addMethod')).toBeVisible();
     await shot('owing');
-    await app.button('wallet:settle.title').click();
-    await shot('settle');
-    await app.button('close').click();
+    await app.button('wallet:payIn.open').click();
+    await shot('pay-in');
+    await app.field('wallet:payIn.amount').fill('1500');
+    await app.holding(app.t('wallet:payIn.photo')).click();
+    await app.button('outbox:retake').scrollIntoViewIfNeeded();
+    await shot('pay-in-receipt');
+    await app.button('wallet:payIn.send').click();
+    await expect(app.text('wallet:payIn.waiting', { amount: app.format.money(1500) }).first()).toBeVisible();
+    await shot('pay-in-waiting');
 
     await app.button('transfers:nextDay.request').click();
     await shot('next-day-refused');
@@ -93,5 +101,17 @@ walk(() => {
     await app.button('wallet:trips').click();
     await expect(app.text('trips:empty.title')).toBeVisible();
     await shot('no-trips');
+  });
+
+  test("finance's receipts and corrections", async ({ server, openConsole, shot }) => {
+    const captain = await captainWith(server, -1640, { name: 'أسامة يحيى' });
+    for (const amountEgp of [900, 350, 350]) await sendPayIn(captain, amountEgp);
+    const desk = await openConsole({ as: 'finance', path: 'receipts' });
+    await expect(desk.page.locator('main img')).toHaveCount(3);
+    await shot('receipts');
+    await desk.shown(captain.name).first().click();
+    await desk.button('money:correction.action').click();
+    await desk.field('amount').fill('24');
+    await shot('correction');
   });
 });

@@ -6,6 +6,14 @@ export const MOBILE_WALLET = { kind: 'mobile_wallet', handle: '01012345678' };
 export const deposit = (server, { id }, amountEgp) =>
   server.ops.opsRecordDeposit({ params: { id }, body: { amountEgp, receipt: randomUUID() } });
 
+export const correct = (server, { id }, amountEgp, fields) =>
+  server.ops.opsPostCorrection({ params: { id }, body: { type: 'earning', amountEgp, note: 'Extra 4 km', ...fields } });
+
+export const tip = (server, { id }, amountEgp) => server.platform.platformTip({ params: { id }, body: { amountEgp } });
+
+export const sendPayIn = async (captain, amountEgp) =>
+  captain.api.sendPayIn({ body: { amountEgp, photoKey: await captain.uploadPhoto() } });
+
 /** A new captain with this balance and, unless `method` is null, a payout method. */
 export async function captainWith(server, balanceEgp, { method = MOBILE_WALLET, ...fields } = {}) {
   const captain = await server.newCaptain(fields);

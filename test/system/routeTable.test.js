@@ -51,8 +51,8 @@ test('no other route answers without the right kind of token', async () => {
 
 const ADMINS_OWN = /^\/ops\/(staff|audit|platform-keys|areas|terms|training|lessons|questions)/;
 const NOT_ITS_OWN = {
-  support: /payout|deposits|\/result$/,
-  finance: /^\/ops\/(applications|media|tickets|orders|board|shifts\/week)|messages|approve|suspend|erase/,
+  support: /payout|deposits|pay-ins|adjustments|\/result$/,
+  finance: /^\/ops\/(applications|media|orders|board|shifts\/week)|messages|approve|suspend|erase/,
 };
 
 for (const [role, others] of Object.entries(NOT_ITS_OWN)) {

@@ -21,6 +21,7 @@ export const settings = {
   groups: {
     app: { title: 'إصدارات التطبيق', hint: 'ارفعهم بعد ما الإصدار ينزل على المتاجر.' },
     money: { title: 'الرسوم والأجرة', hint: 'اللي نزل في المحفظة قبل كده مبيتغيّرش.' },
+    payIn: { title: 'الكباتن يسدّدوا فين', hint: 'التطبيق بيعرض اللي تملاه منهم.' },
     dispatch: { title: 'توزيع الطلبات', hint: 'الطلب بيلاقي الكابتن إزاي.' },
     vehicles: { title: 'المركبات', hint: 'كل مركبة تشيل إيه، وسرعتها كام، وتروح لحد فين.' },
     store: { title: 'في المحل', hint: 'الكابتن اللي مستني طلب لسه مجهزش.' },
@@ -42,6 +43,10 @@ export const settings = {
     captainRewardEgp: { label: 'مكافأة دعوة كابتن', hint: 'بتتدفع مع أول توصيلة ليه.' },
     partnerRewardEgp: { label: 'مكافأة دعوة شريك', hint: 'بتتدفع لما المحل ينضم.' },
     weeklyPayoutHour: { label: 'ساعة تحويل يوم الحد', hint: 'من 0 لـ 23 بتوقيت القاهرة.' },
+    largeCorrectionEgp: { label: 'التصحيح الكبير', hint: 'من المبلغ ده وطالع، الحسابات بتتسأل مرة تانية.' },
+    payInInstapay: { label: 'إنستاباي الشركة', hint: 'عنوان زي name@instapay، أو رقم موبايل.' },
+    payInWallet: { label: 'محفظة موبايل الشركة', hint: 'رقم موبايل.' },
+    payInOffice: { label: 'المكتب', hint: 'عنوانه ومواعيده، زي ما الكابتن هيقراهم.' },
     offerSeconds: { label: 'مهلة القبول', hint: 'بعدها الطلب بيروح للكابتن اللي بعده.' },
     reofferMinutes: { label: 'العرض تاني بعد ما يفوته', hint: 'اللي رفض مش بيتعرض عليه تاني.' },
     positionMaxAgeSeconds: { label: 'أقصى عمر للموقع', hint: 'الكابتن اللي مش ظاهر أكتر من كده مش بيجيله طلبات.' },

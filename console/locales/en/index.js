@@ -19,3 +19,5 @@ export { terms } from './terms.js';
 export { training } from './training.js';
 export { staff } from './staff.js';
 export { system } from './system.js';
+export { money } from './money.js';
+export { receipts } from './receipts.js';

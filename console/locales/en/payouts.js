@@ -29,6 +29,7 @@ export const payouts = {
     text: '{{name}} exported it on {{time}}. The file holds only the transfers with no result yet. Check with the bank that they were not paid from the first copy.',
     confirm: 'Download',
   },
+  failedLastTime: 'Failed last time',
   result: {
     column: 'Result',
     action: 'Record result',

@@ -21,6 +21,7 @@ export const settings = {
   groups: {
     app: { title: 'App versions', hint: 'Raise these once a release is in the stores.' },
     money: { title: 'Fees and pay', hint: 'What is already in a wallet never changes.' },
+    payIn: { title: 'Where captains pay cash in', hint: 'The app shows the ones that you fill in.' },
     dispatch: { title: 'Dispatch', hint: 'How an order finds its captain.' },
     vehicles: { title: 'Vehicles', hint: 'What each can carry, how fast it goes and how far it is sent.' },
     store: { title: 'At the store', hint: 'Captains who wait for an order that is not ready.' },
@@ -48,6 +49,10 @@ export const settings = {
     captainRewardEgp: { label: 'Reward for inviting a captain', hint: 'Paid on their first delivery.' },
     partnerRewardEgp: { label: 'Reward for inviting a partner', hint: 'Paid when the store joins.' },
     weeklyPayoutHour: { label: "Hour of Sunday's transfer", hint: '0 to 23, Cairo time.' },
+    largeCorrectionEgp: { label: 'Large correction', hint: 'From this amount, finance is asked a second time.' },
+    payInInstapay: { label: "The company's InstaPay", hint: 'An address such as name@instapay, or a mobile number.' },
+    payInWallet: { label: "The company's mobile wallet", hint: 'A mobile number.' },
+    payInOffice: { label: 'Office', hint: 'Its address and hours, as a captain should read them.' },
     offerSeconds: { label: 'Time to accept', hint: 'Then the order goes to the next captain.' },
     reofferMinutes: { label: 'Ask again after a miss', hint: 'One who declined is never asked again.' },
     positionMaxAgeSeconds: {

@@ -2,8 +2,8 @@ import { Button, Checkbox, NativeSelect, Textarea, TextInput } from '@mantine/co
 import { useDisclosure } from '@mantine/hooks';
 import { VEHICLE_TYPES } from '@sekka/core/contract/enums.js';
 import { useTranslation } from 'react-i18next';
-import { AmountField, FormDialog } from '../../components/index.js';
-import { useFormat, useStaff } from '../../hooks/index.js';
+import { FormDialog } from '../../components/index.js';
+import { useStaff } from '../../hooks/index.js';
 
 /** A button with its dialog, for the roles that may call `route`. `words` holds its title, hint and toast. */
 function CaptainAction({ captain, route, words, look = { variant: 'default' }, children = () => null, ...props }) {
@@ -89,29 +89,3 @@ export const ReinstateButton = ({ captain }) => (
 export const EraseButton = ({ captain }) => (
   <CaptainAction captain={captain} route="opsEraseCaptain" words="erase" {...GRAVE} />
 );
-
-export function DepositButton({ captain }) {
-  const { t } = useTranslation('captains');
-  const { money } = useFormat();
-  const after = (amount) => t('deposit.after', { amount: money(captain.balanceEgp + (Number(amount) || 0)) });
-  return (
-    <CaptainAction
-      captain={captain}
-      route="opsRecordDeposit"
-      words="deposit"
-      look={{}}
-      initialValues={{ amountEgp: null, receipt: '' }}
-    >
-      {(form) => (
-        <>
-          <AmountField
-            label={t('amount')}
-            description={after(form.values.amountEgp)}
-            {...form.getInputProps('amountEgp')}
-          />
-          <TextInput label={t('deposit.receipt')} autoComplete="off" {...form.getInputProps('receipt')} />
-        </>
-      )}
-    </CaptainAction>
-  );
-}

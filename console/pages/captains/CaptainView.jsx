@@ -7,16 +7,11 @@ import { useApiQuery, useFormat, useStaff, useUrlParam } from '../../hooks/index
 import { Documents } from '../applications/Documents.jsx';
 import { AuditTable } from '../audit/AuditTable.jsx';
 import { CashTable } from '../cash/CashTable.jsx';
+import { CorrectionButton } from '../money/CorrectionButton.jsx';
+import { DepositButton } from '../money/DepositButton.jsx';
 import { OrderTable } from '../orders/OrderTable.jsx';
 import { TransferTable } from '../payouts/TransferTable.jsx';
-import {
-  CorrectButton,
-  DepositButton,
-  EraseButton,
-  MoveButton,
-  ReinstateButton,
-  SuspendButton,
-} from './CaptainActions.jsx';
+import { CorrectButton, EraseButton, MoveButton, ReinstateButton, SuspendButton } from './CaptainActions.jsx';
 import { CaptainHeader } from './CaptainHeader.jsx';
 import { Ledger } from './Ledger.jsx';
 
@@ -84,6 +79,7 @@ function Captain({ captain }) {
             {t('review')}
           </Button>
         )}
+        {!erasedAt && <CorrectionButton captainId={id} />}
         <DepositButton captain={captain} />
       </CaptainHeader>
 

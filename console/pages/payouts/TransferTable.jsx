@@ -70,8 +70,11 @@ export function TransferTable({ query }) {
 
   const captainOf = ({ captainId, captainName }) => <CaptainLink id={captainId} name={captainName} />;
   const dueOf = ({ kind, arrivesOn }) => <WithNote note={t(`kind.${kind}`)}>{format.day(arrivesOn)}</WithNote>;
-  const destinationOf = ({ destination: { kind, bankName, masked } }) => (
-    <WithNote note={bankName ?? t(`method.${kind}`)}>{masked && format.ltr(masked)}</WithNote>
+  const destinationOf = ({ destination: { kind, bankName, masked }, failedLastTime, settledAt }) => (
+    <>
+      <WithNote note={bankName ?? t(`method.${kind}`)}>{masked && format.ltr(masked)}</WithNote>
+      {failedLastTime && !settledAt && <StatusBadge tone="warning">{t('failedLastTime')}</StatusBadge>}
+    </>
   );
   const statusOf = ({ status }) => <StatusBadge tone={TONES[status]}>{t(`state.${status}`)}</StatusBadge>;
   const resultOf = (transfer) =>

@@ -15,7 +15,9 @@ export const GROUPS = {
     captainRewardEgp: 'egp',
     partnerRewardEgp: 'egp',
     weeklyPayoutHour: 'count',
+    largeCorrectionEgp: 'egp',
   },
+  payIn: { payInInstapay: 'text', payInWallet: 'text', payInOffice: 'text' },
   dispatch: {
     offerSeconds: 'seconds',
     reofferMinutes: 'minutes',

@@ -17,6 +17,13 @@ const PayoutBatch = z.object({
   createdAt: instant,
 });
 
+const ListedTransfer = Transfer.extend({
+  captainName: z.string().nullable(),
+  batchNumber: z.int().nullable(),
+  /** The transfer before it to the same account failed. */
+  failedLastTime: z.boolean(),
+});
+
 export const TransferResult = z.object({
   status: z.enum(TRANSFER_RESULTS),
   reference: optionalText(200).nullish(),
@@ -53,7 +60,7 @@ export const routes = {
     roles: STAFF_ROLES,
     summary: 'Transfers, newest first',
     query: pageQuery.extend({ status: z.enum(TRANSFER_STATUSES).optional(), captainId: id.optional() }),
-    response: pageOf(Transfer.extend({ captainName: z.string().nullable(), batchNumber: z.int().nullable() })),
+    response: pageOf(ListedTransfer),
   },
   opsRecordTransferResult: {
     ...finance,

@@ -1,7 +1,8 @@
 import * as z from 'zod';
-import { tidy } from '../../rules/typing.js';
+import { parseInstapay } from '../../rules/payoutAccounts.js';
+import { parseMobile, tidy } from '../../rules/typing.js';
 import { STAFF_ROLES } from '../enums.js';
-import { egpInput } from '../fields.js';
+import { egpInput, text } from '../fields.js';
 
 const version = z
   .string()
@@ -11,6 +12,11 @@ const address = z
   .url({ protocol: /^https?$/ })
   .max(500)
   .nullable();
+const account = (parse, errorCode) =>
+  text(200)
+    .overwrite((typed) => parse(typed) ?? typed)
+    .refine(parse, errorCode)
+    .nullable();
 const count = (min, max) => z.int().min(min).max(max);
 const percent = z.number().min(0).max(100).multipleOf(0.01);
 const speed = z.number().min(1).max(120);
@@ -39,6 +45,10 @@ const SETTINGS = {
   captainRewardEgp: [egpInput, 100],
   partnerRewardEgp: [egpInput, 250],
   weeklyPayoutHour: [count(0, 23), 6],
+  largeCorrectionEgp: [egpInput, 500],
+  payInInstapay: [account(parseInstapay, 'invalid_instapay'), null],
+  payInWallet: [account(parseMobile, 'invalid_phone'), null],
+  payInOffice: [text(300).nullable(), null],
 
   offerSeconds: [count(5, 300), 30],
   positionMaxAgeSeconds: [count(15, 600), 60],

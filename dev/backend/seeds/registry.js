@@ -2,3 +2,4 @@
 export { seedApplicant } from './applicant.js';
 export { sampleShifts } from './shifts.js';
 export { seedPromotions } from './promotions.js';
+export { seedPayInPlaces } from './payIn.js';

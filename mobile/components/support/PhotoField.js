@@ -5,7 +5,7 @@ import { makeStyles } from '../../context/ThemeContext.js';
 import { Column, Hint, IconButton, IconTile, Row, Text, Touchable } from '../ui/index.js';
 
 /** `photo` is what `usePhoto` gives. */
-export function PhotoField({ photo: { draft, isTaking, take, discard } }) {
+export function PhotoField({ photo: { draft, isTaking, take, discard }, label, hint }) {
   const { t } = useTranslation('support');
   const styles = useStyles();
 
@@ -14,8 +14,8 @@ export function PhotoField({ photo: { draft, isTaking, take, discard } }) {
       <Touchable aria-busy={isTaking} disabled={isTaking} style={styles.empty} onPress={() => take()}>
         <IconTile icon="camera" tone="accent" size={40} />
         <Column grow gap="xxs">
-          <Text variant="bodyBold">{t('report.addPhoto')}</Text>
-          <Hint>{t('optional')}</Hint>
+          <Text variant="bodyBold">{label ?? t('report.addPhoto')}</Text>
+          <Hint>{hint ?? t('optional')}</Hint>
         </Column>
       </Touchable>
     );

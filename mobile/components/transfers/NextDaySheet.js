@@ -5,6 +5,7 @@ import { useFormat } from '../../context/FormatContext.js';
 import { useRequestTransfer, useTransferQuote } from '../../hooks/transfers/useTransfers.js';
 import { Banner, Button, FieldError, Inset, QueryView, Sheet, TotalRow, ValueRow } from '../ui/index.js';
 import { Destination } from './Destination.js';
+import { FailureBanner } from './FailureBanner.js';
 
 /** The fee, the amount and the day come first, and the server charges nothing but what was shown. */
 export function NextDaySheet({ today, onAddMethod, onClose }) {
@@ -35,6 +36,7 @@ export function NextDaySheet({ today, onAddMethod, onClose }) {
 
   return (
     <Sheet icon="flash" tone="accent" title={t('nextDay.title')} footer={footer} onClose={onClose}>
+      {!quoted?.refusal && <FailureBanner quote={quoted} onFix={onAddMethod} />}
       <QueryView compact query={query}>
         {(quote) => <Quote quote={request.isPending ? request.variables.body.quoted : quote} today={today} />}
       </QueryView>

@@ -18,7 +18,8 @@ export function TransferFacts({ transfer, today, onFix }) {
   const failure = [t(feeEgp ? 'failure.withFee' : 'failure.text'), failureReason && t('failure.reason', transfer)];
   return (
     <Column gap="sm">
-      {status === 'failed' && (
+      {transfer.calledOff && <Banner text={t('failure.calledOff')} />}
+      {status === 'failed' && !transfer.calledOff && (
         <Banner
           tone="warning"
           title={t('failure.title')}

@@ -1,61 +1,72 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useFormat } from '../../context/FormatContext.js';
 import { makeStyles } from '../../context/ThemeContext.js';
-import { Button, Card, Column, DashedRule, Icon, Money, Row, Text, Touchable } from '../ui/index.js';
+import { useDebt } from '../../hooks/wallet/useWallet.js';
+import { Button, Card, Column, DashedRule, Icon, Money, ProgressBar, Row, Text, Touchable } from '../ui/index.js';
 
-/** `destination` is null where there is no payout method, and undefined while that is not known. */
-export function BalanceCard({ wallet, destination, today, onTransfer, onMethod }) {
+/** A line of the dark card that leads somewhere. */
+function CardLink({ label, children, ...props }) {
+  const styles = useStyles();
+  return (
+    <Touchable style={styles.link} {...props}>
+      <Row grow wrap gap="xxs" justify="space-between">
+        <Text variant="label" color="onHero">
+          {label}
+        </Text>
+        {children}
+      </Row>
+      <Icon name="chevron-forward" size={18} color="onHeroQuiet" />
+    </Touchable>
+  );
+}
+
+/** The one main button is whatever can be done now: pay a debt in, or ask for a transfer. `quote` may be unknown. */
+export function BalanceCard({ wallet, quote, today, onTransfer, onMethod, onPayIn }) {
   const { t } = useTranslation('wallet');
   const format = useFormat();
   const styles = useStyles();
-  const owes = wallet.balanceEgp < 0;
+  const debt = useDebt();
+  const transfer = { label: t('transfers:nextDay.request'), onPress: onTransfer };
+  const canTransfer = quote?.refusal === null;
 
   return (
     <Card style={styles.card}>
-      <Column gap="xxs">
-        <Text variant="label" color={owes ? 'accent' : 'onHeroQuiet'}>
-          {t(owes ? 'youOwe' : 'balance')}
-        </Text>
-        <Money variant="display" color="onHero" egp={Math.abs(wallet.balanceEgp)} />
-        <Row gap="sm">
-          <Icon name={owes ? 'swap-vertical' : 'calendar-outline'} size={16} color="onHeroQuiet" />
-          <Text variant="small" color="onHeroQuiet" style={styles.words}>
-            {t(owes ? 'netted' : 'nextPayout', { day: format.day(wallet.nextPayoutAt, today) })}
+      <Column gap="xs">
+        <Row wrap gap="xxs" justify="space-between">
+          <Text variant="strong" color={debt ? 'accent' : 'onHeroQuiet'}>
+            {t(debt ? 'youOwe' : 'balance')}
           </Text>
+          <Money variant="display" color="onHero" egp={Math.abs(wallet.balanceEgp)} />
         </Row>
+        {debt && <ProgressBar label={t('limit.label')} value={debt.share} />}
+        <Text variant="small" color="onHeroQuiet">
+          {debt ? debt.text : t('nextPayout', { day: format.day(wallet.nextPayoutAt, today) })}
+        </Text>
       </Column>
-      <Button compact variant={owes ? 'quiet' : 'accent'} label={t('transfers:nextDay.request')} onPress={onTransfer} />
-      <DashedRule />
-      <Touchable style={styles.method} onPress={onMethod}>
-        <Row grow wrap gap="xxs" justify="space-between">
-          <Text variant="label" color="onHero">
-            {t('transfers:method.title')}
-          </Text>
-          {destination === null && (
+      {debt && <Button compact label={t('payIn.open')} onPress={onPayIn} />}
+      {canTransfer && <Button compact {...transfer} />}
+      <View>
+        <DashedRule />
+        {!canTransfer && <CardLink aria-label={transfer.label} {...transfer} />}
+        <CardLink label={t('transfers:method.title')} onPress={onMethod}>
+          {quote?.destination === null && (
             <Text variant="label" color="accent">
               {t('addMethod')}
             </Text>
           )}
-          {destination && (
+          {quote?.destination && (
             <Text ltr variant="small" color="onHeroQuiet">
-              {destination.masked}
+              {quote.destination.masked}
             </Text>
           )}
-        </Row>
-        <Icon name="chevron-forward" size={18} color="onHeroQuiet" />
-      </Touchable>
+        </CardLink>
+      </View>
     </Card>
   );
 }
 
-const useStyles = makeStyles(({ colors, size, space }) => ({
-  card: { padding: space.xl, backgroundColor: colors.hero },
-  words: { flex: 1 },
-  method: {
-    minHeight: size.target,
-    marginVertical: -10,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-  },
+const useStyles = makeStyles(({ colors, space }) => ({
+  card: { gap: space.md, paddingTop: space.md, paddingBottom: space.xxs, backgroundColor: colors.hero },
+  link: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: space.sm },
 }));

@@ -1,29 +1,26 @@
 import { makeStyles } from '../../context/ThemeContext.js';
-import { Card, Icon, Text } from '../ui/index.js';
+import { Icon, Text, Touchable } from '../ui/index.js';
 
-/** Half a row that leads to another screen. */
+/** An icon over its name, in a page's header, that leads to another screen. */
 export function Shortcut({ icon, label, onPress }) {
   const styles = useStyles();
   return (
-    <Card style={styles.card} onPress={onPress}>
-      <Icon name={icon} size={20} color="accentIcon" />
-      <Text variant="label" style={styles.label}>
-        {label}
-      </Text>
-    </Card>
+    <Touchable aria-label={label} style={styles.tile} onPress={onPress}>
+      <Icon name={icon} size={18} color="accentIcon" />
+      <Text variant="caption">{label}</Text>
+    </Touchable>
   );
 }
 
-const useStyles = makeStyles(({ radius, size, space }) => ({
-  card: {
-    flex: 1,
-    minHeight: size.button,
-    flexDirection: 'row',
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+  tile: {
+    minWidth: 64,
+    minHeight: size.target,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.sm,
-    padding: space.sm,
-    borderRadius: radius.button,
+    paddingHorizontal: space.sm,
+    paddingTop: space.xxs,
+    borderRadius: radius.panel,
+    backgroundColor: colors.fill,
   },
-  label: { flexShrink: 1 },
 }));

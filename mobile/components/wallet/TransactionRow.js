@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useFormat } from '../../context/FormatContext.js';
 import { makeStyles } from '../../context/ThemeContext.js';
 import { Column, IconTile, Money, Row, Text, Touchable } from '../ui/index.js';
-import { TYPE_LOOKS, kindOf } from './rowKinds.js';
+import { kindOf, lookOf } from './rowKinds.js';
 
 export const TransactionRow = memo(function TransactionRow({ row, isFirst, isLast, onOpen }) {
   const { t } = useTranslation('wallet');
@@ -13,7 +13,7 @@ export const TransactionRow = memo(function TransactionRow({ row, isFirst, isLas
   return (
     <View style={[styles.slice, isFirst && styles.top, isLast && styles.foot]}>
       <Touchable style={[styles.row, !isFirst && styles.divided]} onPress={() => onOpen(row)}>
-        <IconTile size={40} {...TYPE_LOOKS[row.type]} />
+        <IconTile size={40} {...lookOf(row)} />
         <Column grow gap="xxs">
           <Row gap="sm">
             <Text variant="label" style={styles.title}>
@@ -22,7 +22,7 @@ export const TransactionRow = memo(function TransactionRow({ row, isFirst, isLas
             <Money signed variant="strong" egp={row.amountEgp} />
           </Row>
           <Text variant="caption" color="quiet" numberOfLines={1}>
-            {[format.time(row.createdAt), row.storeName].filter(Boolean).join(' · ')}
+            {[format.time(row.createdAt), row.note ?? row.storeName].filter(Boolean).join(' · ')}
           </Text>
         </Column>
       </Touchable>

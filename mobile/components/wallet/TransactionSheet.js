@@ -7,7 +7,7 @@ import { TripCash } from '../trips/TripCash.js';
 import { TripSum } from '../trips/TripSum.js';
 import { Button, Inset, Money, QueryView, Sheet, Text, ValueRow } from '../ui/index.js';
 import { QuestionLink } from './QuestionLink.js';
-import { TYPE_LOOKS, kindOf, sourceOf } from './rowKinds.js';
+import { kindOf, lookOf, sourceOf } from './rowKinds.js';
 
 /** One ledger row: why it is there, and the figures behind it. */
 export function TransactionSheet({ row, today, onOpenSource, onQuestion, onClose }) {
@@ -23,7 +23,7 @@ export function TransactionSheet({ row, today, onOpenSource, onQuestion, onClose
 
   return (
     <Sheet
-      {...TYPE_LOOKS[row.type]}
+      {...lookOf(row)}
       title={t(`rows.${kindOf(row)}.title`)}
       hint={format.dateTime(row.createdAt, today)}
       footer={footer}
@@ -31,6 +31,11 @@ export function TransactionSheet({ row, today, onOpenSource, onQuestion, onClose
     >
       <Money signed variant="display" egp={row.amountEgp} />
       <Text>{t(`rows.${kindOf(row)}.why`)}</Text>
+      {Boolean(row.note) && (
+        <Inset title={t('note')}>
+          <Text>{row.note}</Text>
+        </Inset>
+      )}
       {Boolean(row.receipt) && (
         <Inset>
           <ValueRow ltr label={t('receipt')} value={row.receipt} />

@@ -1,4 +1,6 @@
 import { cashStanding } from '@sekka/core/rules/payouts.js';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../context/FormatContext.js';
 import { useApiQuery } from '../useApiQuery.js';
 import { useConfig } from '../useAppData.js';
 import { usePagedQuery } from '../usePagedQuery.js';
@@ -8,11 +10,16 @@ export const useWallet = () => useApiQuery('getWallet');
 
 export const useTransactions = (type) => usePagedQuery('listTransactions', { query: { type } });
 
-/** Null until the wallet has been read. */
-export function useCashStanding() {
+/** What the captain owes, how near the cash limit that is, and a `text` that says so. Null where no debt is known. */
+export function useDebt() {
+  const { t } = useTranslation('wallet');
+  const format = useFormat();
   const { data } = useWallet();
   const { cashLimitEgp } = useConfig();
-  return data ? { ...cashStanding({ ...data, cashLimitEgp }), cashLimitEgp } : null;
+  if (!(data?.balanceEgp < 0)) return null;
+  const debt = cashStanding({ ...data, cashLimitEgp });
+  const text = t(debt.level === 'reached' ? 'limit.noRoom' : 'limit.room', { limit: format.money(cashLimitEgp) });
+  return { ...debt, text };
 }
 
 /** Undefined where all that is saved is another day's figure. */

@@ -19,6 +19,10 @@ export const transfers = {
     text: 'The whole amount went back to your wallet.',
     withFee: 'The amount and the fee went back to your wallet.',
     reason: 'Reason: {{failureReason}}',
+    sameAccount: 'The last transfer to {{account}} came back. Check that account before the next one.',
+    noAccount: '{{account}} cannot take money. Your pay waits here until you add another account.',
+    change: 'Change it',
+    calledOff: 'We stopped this transfer, because it included a deposit that was recorded by mistake. You paid no fee.',
     fix: 'Check payout method',
   },
   nextDay: {

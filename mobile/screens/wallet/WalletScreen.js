@@ -1,11 +1,12 @@
 import { TRANSACTION_TYPES } from '@sekka/core/contract/enums.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FailureBanner } from '../../components/transfers/FailureBanner.js';
 import { NextDaySheet } from '../../components/transfers/NextDaySheet.js';
 import { PendingBanner } from '../../components/transfers/PendingBanner.js';
 import { Chips, Column, EmptyState, Header, QueryView, Row, Screen } from '../../components/ui/index.js';
 import { BalanceCard } from '../../components/wallet/BalanceCard.js';
-import { CashLimitCard } from '../../components/wallet/CashLimit.js';
+import { PayInNews } from '../../components/wallet/PayInNews.js';
 import { Shortcut } from '../../components/wallet/Shortcut.js';
 import { TransactionList } from '../../components/wallet/TransactionList.js';
 import { TransactionSheet } from '../../components/wallet/TransactionSheet.js';
@@ -24,7 +25,6 @@ export function WalletScreen({ navigation }) {
   const wallet = useWallet();
   const quote = useTransferQuote();
   const transactions = useTransactions(type);
-  const header = <Header title={t('title')} subtitle={t('subtitle')} />;
 
   function closeSheets() {
     setOpenRow(null);
@@ -41,6 +41,14 @@ export function WalletScreen({ navigation }) {
     openLink(link);
   }
 
+  const shortcuts = (
+    <Row gap="sm">
+      <Shortcut icon="stats-chart" label={t('trips')} onPress={goTo('Trips')} />
+      <Shortcut icon="paper-plane" label={t('transfers:title')} onPress={goTo('Transfers')} />
+    </Row>
+  );
+  const header = <Header title={t('title')} trailing={shortcuts} />;
+
   if (!wallet.data) {
     return (
       <Screen inTabs header={header}>
@@ -51,22 +59,20 @@ export function WalletScreen({ navigation }) {
 
   const filters = [{ label: t('all') }, ...TRANSACTION_TYPES.map((value) => ({ value, label: t(`types.${value}`) }))];
   const summary = (
-    <Column gap="gap">
+    <Column gap="sm">
       <BalanceCard
         wallet={wallet.data}
-        destination={quote.data?.destination}
+        quote={quote.data}
         today={today}
         onTransfer={() => setIsAsking(true)}
         onMethod={goTo('PayoutMethod')}
+        onPayIn={goTo('PayIn')}
       />
-      <CashLimitCard />
+      <PayInNews />
+      <FailureBanner quote={quote.data} onFix={goTo('PayoutMethod')} />
       {quote.data?.pending.map((transfer) => (
         <PendingBanner key={transfer.id} transfer={transfer} today={today} />
       ))}
-      <Row gap="gap" align="stretch">
-        <Shortcut icon="stats-chart" label={t('trips')} onPress={goTo('Trips')} />
-        <Shortcut icon="paper-plane" label={t('transfers:title')} onPress={goTo('Transfers')} />
-      </Row>
       <Chips label={t('filter')} options={filters} value={type} onChange={setType} bleed="lg" />
     </Column>
   );

@@ -12,6 +12,7 @@ const QUOTE = {
   weeklyOn: '2020-01-05',
   destination: { kind: 'instapay', bankName: null, masked: 'ahm••••@instapay' },
   pending: [],
+  lastFailure: null,
   refusal: null,
 };
 const TRANSFER = {
@@ -22,6 +23,7 @@ const TRANSFER = {
   status: 'requested',
   reference: null,
   failureReason: null,
+  calledOff: false,
   requestedAt: '2020-01-01T10:00:00Z',
   settledAt: null,
 };

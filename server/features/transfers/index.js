@@ -23,6 +23,7 @@ export function create(services) {
   const batches = createBatches(services, service);
   const results = createResults(services, service);
   return {
+    service: { keepBack: service.keepBack, payoutAccounts: methods.accounts },
     routes: {
       getPayoutMethod: ({ caller }) => methods.get(caller.id),
       setPayoutMethod: ({ caller, body }) => methods.set(caller.id, body),

@@ -37,14 +37,34 @@ const TEXTS = {
       body: `We could not pay ${masked}, so ${en.money(withFee)} is back in your wallet. Check your payout method.`,
     },
   }),
+  accountUnusable: ({ withFee, masked }) => ({
+    ar: {
+      title: 'ضيف طريقة قبض تانية',
+      body: `البنك بيقول إن ${ar.ltr(masked)} مش بيستقبل فلوس، فمش هنحوّل عليه تاني. ${ar.money(withFee)} رجعوا محفظتك.`,
+    },
+    en: {
+      title: 'Add another payout method',
+      body: `The bank says that ${masked} cannot take money, so we will not send to it again. ${en.money(withFee)} is back in your wallet.`,
+    },
+  }),
+  calledOff: ({ amount }) => ({
+    ar: {
+      title: 'وقّفنا التحويل',
+      body: `تحويل الـ ${ar.money(amount)} كان فيه توريد اتسجّل بالغلط. مخدناش منك رسوم عليه.`,
+    },
+    en: {
+      title: 'We stopped your transfer',
+      body: `The transfer of ${en.money(amount)} included a deposit that was recorded by mistake. You pay no fee for it.`,
+    },
+  }),
 };
 
-/** Tells the captain of the status that a transfer has just reached. */
-export const noticeOf = ({ id, captainId, status, amountPiastres, feePiastres, account, arrivesOn }) => ({
+/** Tells the captain what has just happened to a transfer. `news` names one of the texts above. */
+export const noticeOf = ({ id, captainId, amountPiastres, feePiastres, account, arrivesOn }, news) => ({
   captainId,
   kind: 'wallet',
   link: { to: 'transfer', id },
-  text: TEXTS[status]({
+  text: TEXTS[news]({
     arrivesOn,
     amount: toEgp(amountPiastres),
     withFee: toEgp(amountPiastres + feePiastres),

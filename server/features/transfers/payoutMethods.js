@@ -6,6 +6,9 @@ import { methodQueries } from './queries.js';
 export function createPayoutMethods({ db, captains, notifications, wallet }) {
   const methods = methodQueries(db);
   return {
+    /** A subquery of `captainId` and `account`. */
+    accounts: methods.accounts,
+
     async get(captainId) {
       const method = await methods.find(captainId);
       return method ? presentMethod(method) : null;

@@ -3,8 +3,15 @@ import { page } from '../../db/paging.js';
 
 export const methodQueries = (db) => ({
   find: (captainId) => db('payoutMethods').where({ captainId }).first(),
+  accounts: () => db('payoutMethods').select('captainId', 'account'),
   save: (method) => db('payoutMethods').insert(method).onConflict('captainId').merge(),
   delete: (captainId) => db('payoutMethods').where({ captainId }).delete(),
+  /** Deletes the methods that still name these transfers' accounts, and gives their captains' ids. */
+  deleteUsedBy: async (transfers) => {
+    const pairs = transfers.map(({ captainId, account }) => [captainId, account]);
+    const deleted = await db('payoutMethods').whereIn(['captainId', 'account'], pairs).delete(['captainId']);
+    return deleted.map(({ captainId }) => captainId);
+  },
   after: (captainId, limit) =>
     db('payoutMethods')
       .modify((query) => captainId && query.where('captainId', '>', captainId))
@@ -20,7 +27,12 @@ export const transferQueries = (db) => ({
 
   list(where, paging, present) {
     const batchNumber = db.raw('(select seq from payout_batches where id = batch_id) as batch_number');
-    return page(db('transfers').where(where).select('*', batchNumber), paging, { present });
+    const failedLastTime = db.raw(`coalesce((
+      select earlier.status = 'failed' from transfers as earlier
+      where earlier.captain_id = transfers.captain_id and earlier.account = transfers.account
+        and earlier.seq < transfers.seq and earlier.settled_at is not null and not earlier.called_off
+      order by earlier.seq desc limit 1), false) as failed_last_time`);
+    return page(db('transfers').where(where).select('*', batchNumber, failedLastTime), paging, { present });
   },
 
   insert: (transfers, now) =>
@@ -45,6 +57,15 @@ export const transferQueries = (db) => ({
        returning transfers.*`,
       [now, JSON.stringify(results)],
     ),
+
+  callOffRequested: (captainId, now) =>
+    db('transfers')
+      .where({ captainId, status: 'requested' })
+      .update({ status: 'failed', calledOff: true, settledAt: now }, '*'),
+
+  /** The latest transfer on which the bank has had its say. */
+  lastSettled: (captainId) =>
+    db('transfers').where({ captainId, calledOff: false }).whereNotNull('settledAt').orderBy('seq', 'desc').first(),
 
   erasePersonal: (captainId) =>
     db('transfers').where({ captainId }).update({ account: null, bankName: null, failureReason: null }),

@@ -2,11 +2,12 @@ import { id as uuid } from '@sekka/core/contract/fields.js';
 import { errorMessage } from '@sekka/core/contract/index.js';
 import { LIMITS } from '@sekka/core/rules/limits.js';
 import { sumOf, toEgp } from '@sekka/core/rules/money.js';
+import { blamesAccount } from '@sekka/core/rules/payoutAccounts.js';
 import { Refusal, found } from '../../kernel/refusal.js';
 import { reversalsOf } from './ledgerRows.js';
 import { noticeOf } from './messages.js';
 import { presentTransfer } from './present.js';
-import { transferQueries } from './queries.js';
+import { methodQueries, transferQueries } from './queries.js';
 import { readResultsFile } from './resultsFile.js';
 import { reviewResults } from './reviewResults.js';
 
@@ -34,6 +35,7 @@ function reportOn(reviewed, language) {
 
 /** What the bank made of each transfer, told one at a time or by file. */
 export function createResults({ db, clock, alerts, notifications, wallet }, transfers) {
+  const methods = methodQueries(db);
   const queries = transferQueries(db);
 
   /** Finance changes transfers one request at a time, so what a request read is still so when it writes. */
@@ -42,7 +44,11 @@ export function createResults({ db, clock, alerts, notifications, wallet }, tran
   async function record(results) {
     const settled = await queries.settle(results, clock.now());
     const failed = settled.filter(({ status }) => status === 'failed');
-    await notifications.send(settled.map(noticeOf));
+    // Nothing more is sent to an account that cannot take it. The money waits in the wallet for a new method.
+    const withoutMethod = await methods.deleteUsedBy(failed.filter((each) => blamesAccount(each.failureReason)));
+    const newsOf = ({ status, captainId }) =>
+      status === 'failed' && withoutMethod.includes(captainId) ? 'accountUnusable' : status;
+    await notifications.send(settled.map((transfer) => noticeOf(transfer, newsOf(transfer))));
     await wallet.post(failed.flatMap(reversalsOf));
     wallet.announce(settled.filter(({ status }) => status === 'paid'));
     transfers.tellFinance();

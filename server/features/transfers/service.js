@@ -2,7 +2,7 @@ import { inEgp, toEgp, toPiastres } from '@sekka/core/rules/money.js';
 import { shiftDate } from '@sekka/core/rules/time.js';
 import { cairo } from '../../kernel/cairo.js';
 import { Refusal, found } from '../../kernel/refusal.js';
-import { debitsOf } from './ledgerRows.js';
+import { debitsOf, reversalsOf } from './ledgerRows.js';
 import { noticeOf } from './messages.js';
 import { presentDestination, presentTransfer } from './present.js';
 import { methodQueries, transferQueries } from './queries.js';
@@ -23,7 +23,7 @@ export function createTransferService({ db, clock, events, hub, settings, captai
     const rows = drafts.map(({ method, ...draft }) => ({ ...method, methodKind: method.kind, ...draft }));
     const opened = await queries.insert(rows, clock.now());
     await wallet.post(opened.flatMap(debitsOf));
-    await notifications.send(opened.map(noticeOf));
+    await notifications.send(opened.map((transfer) => noticeOf(transfer, 'requested')));
     tellFinance();
     return opened;
   }
@@ -69,7 +69,20 @@ export function createTransferService({ db, clock, events, hub, settings, captai
     async quote(captainId) {
       const { method, pending, ...terms } = await nextDayTerms(captainId, await wallet.balanceOf(captainId));
       const destination = method ? presentDestination(method) : null;
-      return { ...inEgp(terms), destination, pending: pending.map(presentTransfer) };
+      const last = await queries.lastSettled(captainId);
+      const stillMatters = last?.status === 'failed' && (!method || method.account === last.account);
+      const lastFailure = stillMatters ? presentTransfer(last) : null;
+      return { ...inEgp(terms), destination, lastFailure, pending: pending.map(presentTransfer) };
+    },
+
+    /** Before an amount is taken back: if the wallet no longer holds it, stops the transfers that are in no batch yet. */
+    async keepBack(captainId, amountPiastres) {
+      await db.lock('payouts');
+      if ((await wallet.lockBalance(captainId)) >= amountPiastres) return;
+      const stopped = await queries.callOffRequested(captainId, clock.now());
+      await wallet.post(stopped.flatMap(reversalsOf));
+      await notifications.send(stopped.map((transfer) => noticeOf(transfer, 'calledOff')));
+      tellFinance();
     },
 
     /** `quoted` holds the figures that the captain agreed to. */

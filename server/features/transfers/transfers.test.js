@@ -116,3 +116,20 @@ test('erasing waits for a pending transfer, then leaves no account number behind
   assert.deepEqual([kept.amountEgp, kept.destination], [75, { kind: 'bank', bankName: null, masked: null }]);
   assert.deepEqual(await server.db('payoutMethods').where({ captainId: captain.id }), []);
 });
+
+test('nothing more goes to an account that the bank calls closed, and any other failure leaves a warning', async () => {
+  const [closed, unlucky] = [await captainWith(server, 500), await captainWith(server, 500)];
+  await recordResult(server, await closed.api.requestTransfer(), { status: 'failed', reason: 'Account closed' });
+  await recordResult(server, await unlucky.api.requestTransfer(), { status: 'failed', reason: 'Bank closed today' });
+  await server.advance(8 * 24 * 3600);
+
+  assert.deepEqual([await balanceOf(closed), await closed.api.getPayoutMethod()], [500, null]);
+  assert.equal((await closed.api.getTransferQuote()).lastFailure.failureReason, 'Account closed');
+  const [retried] = (await server.ops.opsListTransfers({ query: { captainId: unlucky.id } })).items;
+  assert.deepEqual([retried.kind, retried.failedLastTime], ['weekly', true]);
+  assert.ok((await unlucky.api.getTransferQuote()).lastFailure);
+
+  await closed.api.setPayoutMethod({ body: { kind: 'bank', iban: IBAN } });
+  await recordResult(server, retried, { status: 'paid' });
+  for (const captain of [closed, unlucky]) assert.equal((await captain.api.getTransferQuote()).lastFailure, null);
+});

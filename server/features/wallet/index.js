@@ -1,7 +1,7 @@
 import { createLedger } from './ledger.js';
 import { createWalletService } from './service.js';
 
-export const needs = ['db', 'clock', 'bus', 'hub', 'captains', 'settings'];
+export const needs = ['db', 'clock', 'bus', 'events', 'hub', 'captains', 'settings'];
 
 export function create(services) {
   const { captains } = services;
@@ -14,7 +14,6 @@ export function create(services) {
       listTransactions: ({ caller, query }) => ledger.list(caller.id, query),
       opsGetWallet: async ({ params }) => service.summary((await captains.get(params.id)).id),
       opsListTransactions: async ({ params, query }) => ledger.list((await captains.get(params.id)).id, query),
-      opsRecordDeposit: ({ params, body }) => service.recordDeposit(params.id, body),
     },
   };
 }

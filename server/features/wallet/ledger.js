@@ -2,7 +2,7 @@ import { inEgp } from '@sekka/core/rules/money.js';
 import { found } from '../../kernel/refusal.js';
 import { ledgerQueries } from './queries.js';
 
-export function createLedger({ db, clock, bus, hub }) {
+export function createLedger({ db, clock, bus, events, hub }) {
   const queries = ledgerQueries(db);
 
   /** Sends a `wallet` frame to the captain of each of these records. One message serves a whole payout run. */
@@ -13,8 +13,13 @@ export function createLedger({ db, clock, bus, hub }) {
     for (const id of captainIds.filter(hub.local.hasCaptain)) hub.local.toCaptain(id, 'wallet', {});
   });
 
+  events.on('captain.erasing', ({ captain }) => queries.eraseNotes(captain.id));
+
   return {
     announce,
+
+    /** The stored row with these values, if there is one. */
+    findRow: queries.find,
 
     /** In piastres. */
     balanceOf: queries.balanceOf,
@@ -27,6 +32,9 @@ export function createLedger({ db, clock, bus, hub }) {
 
     /** A subquery of `captainId` and `balancePiastres` for another feature to join. An empty wallet has no row. */
     view: queries.balances,
+
+    /** A subquery of each deposit's `id`, `captainId`, `amountPiastres` and `createdAt`. */
+    depositsView: queries.deposits,
 
     /** The `type`, `amountPiastres` and `createdAt` of the rows in `[from, to)` that count as earnings. */
     earnedBetween: queries.earnedBetween,

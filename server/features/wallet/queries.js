@@ -17,7 +17,13 @@ export const ledgerQueries = (db) => ({
       [now, JSON.stringify(rows)],
     ),
   find: (where) => db('walletTransactions').where(where).first(),
-  list: (where, paging, present) => page(db('walletTransactions').where(where), paging, { present }),
+  list(where, paging, present) {
+    const reversed = db.raw(`reason is not distinct from 'deposit' and (
+      select count(*) > 0 from wallet_transactions as reversal
+      where reversal.source_key = 'deposit_reversal:' || wallet_transactions.id) as reversed`);
+    return page(db('walletTransactions').where(where).select('*', reversed), paging, { present });
+  },
+  eraseNotes: (captainId) => db('walletTransactions').where({ captainId }).whereNotNull('note').update({ note: null }),
 
   earnedBetween: (captainId, [from, to]) =>
     db('walletTransactions')
@@ -26,6 +32,11 @@ export const ledgerQueries = (db) => ({
       .where('createdAt', '>=', from)
       .where('createdAt', '<', to)
       .select('type', 'amountPiastres', 'createdAt'),
+
+  deposits: () =>
+    db('walletTransactions')
+      .where({ type: 'cash_adjust', reason: 'deposit' })
+      .select('id', 'captainId', 'amountPiastres', 'createdAt'),
 
   balances: () => db('wallets'),
   balanceOf: (captainId) => balanceIn(db('wallets').where({ captainId })),
