@@ -35,8 +35,8 @@ test('a day of 20 orders on a hostile phone loses no offer, no step and no photo
     server.socket.drop();
     await android.lock(20_000);
     const offer = anOffer();
-    const accepted = () => server.setOrder(anOrder({ id: offer.orderId }));
-    server.on('answerOffer', () => ({ ...offer, response: 'accepted', order: accepted() }));
+    server.order = anOrder({ id: offer.orderId });
+    server.on('answerOffer', () => ({ ...offer, response: 'accepted', order: server.setOrder({}) }));
     await happen(() => server.socket.push('offer', offer));
     expect(phone.notifications.get(offer.id)).toMatchObject({ offer: true });
     await android.open();
