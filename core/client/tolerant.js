@@ -5,6 +5,9 @@ const UNKNOWN = 'unknown-';
 /** Whether this is an enum value that the server knows and this build does not. */
 export const isUnknown = (value) => typeof value === 'string' && value.startsWith(UNKNOWN);
 
+/** An enum value as the server spelt it, for sending it back. */
+export const asSent = (value) => (isUnknown(value) ? value.slice(UNKNOWN.length) : value);
+
 const withParts = (schema, parts) => schema.clone({ ...schema.def, ...parts });
 const withInnerType = (schema) => withParts(schema, { innerType: tolerant(schema.def.innerType) });
 

@@ -11,6 +11,9 @@ const never = () => new Promise(() => {});
 /** The whole app on an Android phone that sleeps, destroys activities and kills processes when a test tells it to. */
 export async function startHostilePhone(server) {
   const phone = signInOn(createFakePhone({ platform: 'android' }), server);
+  const { keep } = phone.adapters.files;
+  // A copy of a kept photo holds the same picture.
+  phone.adapters.files.keep = (uri) => keep(phone.files.get(uri.split('/').at(-1)) ?? uri);
   const timerNow = performance.now.bind(performance);
   let awakeWhileLockedMs = 0;
   let running, view;

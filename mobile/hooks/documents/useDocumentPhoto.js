@@ -1,3 +1,4 @@
+import { asSent } from '@sekka/core/client/tolerant.js';
 import { notifyManager, useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
@@ -23,7 +24,7 @@ export function useDocumentPhoto(kind) {
   async function send({ name, controller: { signal } }) {
     setProgress(0);
     const body = await api.uploadPhoto({ file: name, idempotencyKey: name, onProgress: setProgress, signal });
-    const saved = await api.putDocument({ params: { kind }, body });
+    const saved = await api.putDocument({ params: { kind: asSent(kind) }, body });
     const withSaved = (list) => ({ ...list, items: list.items.map((item) => (item.kind === kind ? saved : item)) });
     await queries.client.cancelQueries({ queryKey: ['listDocuments'] });
     queries.client.setQueriesData({ queryKey: ['listDocuments'] }, withSaved);
