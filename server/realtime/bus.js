@@ -24,8 +24,8 @@ export function createBus({ db, logger }) {
   let lingering = null;
   let stopped = false;
 
-  function deliver([topic, message]) {
-    for (const subscriber of subscribers.get(topic) ?? []) db.afterCommit(() => subscriber(message));
+  function deliver([topic, message, local]) {
+    for (const subscriber of subscribers.get(topic) ?? []) db.afterCommit(() => subscriber(message, local));
   }
 
   // One transaction's notifications arrive together and in order, so pieces of two batches never mix.
@@ -39,14 +39,15 @@ export function createBus({ db, logger }) {
     JSON.parse(batch).forEach(deliver);
   }
 
+  const sendPieces = db.prepare((pieces) =>
+    db.raw('select pg_notify(?, piece) from unnest(?::text[]) piece', [CHANNEL, pieces]),
+  );
+
   function notify(batch) {
     const text = Buffer.from(JSON.stringify(batch)).toString('base64');
     const count = Math.ceil(text.length / PIECE_LENGTH);
     const piece = (_, at) => `${origin} ${count - at - 1} ${text.slice(at * PIECE_LENGTH, (at + 1) * PIECE_LENGTH)}`;
-    return db.raw('select pg_notify(?, piece) from unnest(?::text[]) piece', [
-      CHANNEL,
-      Array.from({ length: count }, piece),
-    ]);
+    return sendPieces(Array.from({ length: count }, piece));
   }
 
   async function send(...entries) {
@@ -81,10 +82,19 @@ export function createBus({ db, logger }) {
         return send([topic, message]);
       }),
 
-    /** For the many messages of each order that another process can hear a moment later, with the next batch. */
-    publishSoon: (topic, message) =>
+    /** For a rare message that must not be late or lost: PostgreSQL sends it as part of the commit. */
+    async publishWithCommit(topic, message) {
+      await notify([[topic, message]]);
+      deliver([topic, message]);
+    },
+
+    /**
+     * For the many messages of each order that another process can hear a moment later, with the next batch. Only this
+     * process's subscribers get `local`, as their second argument.
+     */
+    publishSoon: (topic, message, local) =>
       db.afterCommit(() => {
-        deliver([topic, message]);
+        deliver([topic, message, local]);
         outgoing.push([topic, message]);
         lingering ??= setTimeout(db.afterCommit, LINGER_MS, send);
       }),

@@ -3,6 +3,7 @@ import { Refusal } from '../../kernel/refusal.js';
 import { fingerprint, randomToken } from '../../kernel/secrets.js';
 import { RESYNC } from '../../realtime/bus.js';
 import { endSignIn } from '../../realtime/hub.js';
+import { rememberUntilRevoked } from '../../realtime/untilRevoked.js';
 import { sessionQueries } from './queries.js';
 
 function live(session) {
@@ -13,6 +14,7 @@ function live(session) {
 /** A captain has one sign-in at a time: the newest. */
 export function createSessions({ db, clock, bus, hub, secrets, settings, captains }) {
   const queries = sessionQueries(db);
+  const liveSessionOf = rememberUntilRevoked(bus, 'session.ended');
   const refreshLifetime = () => settings.current().refreshTokenDays * DAY;
 
   async function issueTokens(session, parentHash) {
@@ -22,6 +24,12 @@ export function createSessions({ db, clock, bus, hub, secrets, settings, captain
     const caller = { kind: 'captain', id: session.captainId, session: session.id };
     const accessToken = await secrets.signToken(caller, settings.current().accessTokenMinutes * MINUTE);
     return { accessToken, refreshToken };
+  }
+
+  async function endSession(where, reason) {
+    const ended = await queries.end(where, { endedAt: clock.now(), endedAs: reason });
+    if (ended) await liveSessionOf.revoke(where.captainId);
+    return ended;
   }
 
   bus.subscribe(RESYNC, async () => {
@@ -37,7 +45,7 @@ export function createSessions({ db, clock, bus, hub, secrets, settings, captain
     open: (captainId) =>
       captains.withLock(captainId, async () => {
         const reason = 'signed_in_elsewhere';
-        const replaced = await queries.end({ captainId }, { endedAt: clock.now(), endedAs: reason });
+        const replaced = await endSession({ captainId }, reason);
         const session = await queries.insert({ captainId, createdAt: clock.now() });
         if (replaced) hub.signOut({ kind: 'captain', id: captainId, keepSession: session.id, reason });
         return issueTokens(session, null);
@@ -45,7 +53,7 @@ export function createSessions({ db, clock, bus, hub, secrets, settings, captain
 
     /** Ends the running sign-in that matches `{ captainId, id? }`, and gives whether there was one. */
     async end(where, reason) {
-      const ended = await queries.end(where, { endedAt: clock.now(), endedAs: reason });
+      const ended = await db.transaction(() => endSession(where, reason));
       if (ended) hub.signOut({ kind: 'captain', id: where.captainId, reason });
       return ended > 0;
     },
@@ -63,7 +71,8 @@ export function createSessions({ db, clock, bus, hub, secrets, settings, captain
 
     async authenticate(token) {
       const caller = await secrets.readToken(token, 'captain');
-      live(await queries.find(caller.session));
+      if (liveSessionOf.known(caller.id) === caller.session) return caller;
+      await liveSessionOf.learn(caller.id, async () => live(await queries.find(caller.session)).id);
       return caller;
     },
 

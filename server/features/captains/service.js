@@ -13,8 +13,11 @@ export function createCaptainService({ db, clock, bus }) {
   const queries = captainQueries(db);
   const search = wordSearch(db, 'captainSearch');
 
-  /** Has the captain's phone sent a fresh `status` frame after the commit. */
-  const announce = (id) => bus.publishSoon('captain.changed', id);
+  /**
+   * Has the captain's phone sent a fresh `status` frame after the commit. A change that touched only the captain and the
+   * order in their hands can spare that a read by giving `{ captain, order, loadedAt }`, with `performance.now()`'s time.
+   */
+  const announce = (id, inHand) => bus.publishSoon('captain.changed', id, inHand);
 
   const index = (captain) => search.index(captain, searchWords(captain));
 

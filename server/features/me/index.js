@@ -1,5 +1,6 @@
 import { createProfile } from './profile.js';
 import { createState } from './state.js';
+import { sendStatusFrames } from './statusFrames.js';
 
 export const needs = ['clock', 'events', 'bus', 'hub', 'areas', 'breaks', 'captains', 'dispatch', 'orders', 'presence'];
 export const emits = ['applicant.chose_vehicle', 'applicant.renamed', 'captain.area_changing'];
@@ -8,6 +9,7 @@ export function create(services) {
   const { captains, presence } = services;
   const { present, read } = createState(services);
   const profile = createProfile(services);
+  sendStatusFrames(services, read);
   return {
     service: { present, read },
     routes: {

@@ -10,12 +10,14 @@ const RESERVE = `
 
 export const photoQueries = (db) => ({
   find: (where) => db('photos').where(where).first(),
-  claim: (where, { usedFor, deleteAfter }) =>
-    db('photos')
-      .where(where)
-      .whereRaw('(used_for is null or used_for = ?)', [usedFor])
-      .update({ usedFor, deleteAfter })
-      .prepared(),
+  claim: db.prepareWrite(
+    (where, { usedFor, deleteAfter }) =>
+      db('photos')
+        .where(where)
+        .whereRaw('(used_for is null or used_for = ?)', [usedFor])
+        .update({ usedFor, deleteAfter }),
+    { expectsRow: true },
+  ),
   /** Adds the photo's row, and gives 0 if the captain has used up the quota `since` then. */
   reserve: db.prepare((photo) => db.raw(RESERVE, photo)),
   knownKeys: (keys) => db('photos').whereIn('key', keys).pluck('key'),

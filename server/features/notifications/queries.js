@@ -1,19 +1,28 @@
 import { countForBadge, feedPage, feedSummary } from '../../db/feeds.js';
 import { deleteBefore } from '../../db/retention.js';
 
-export function notificationQueries(db) {
+export function notificationQueries(db, captains) {
   const unread = (captainId) => db('notifications').where({ captainId }).whereRaw('not read');
   return {
     list: (captainId, paging, present) => feedPage(db('notifications').where({ captainId }), paging, { present }),
 
-    insert: (notices, now) =>
-      db.prepared(
-        `insert into notifications (captain_id, kind, text, link, created_at)
-         select "captainId", kind, text, link, ?
-         from jsonb_to_recordset(?::jsonb) as notice ("captainId" uuid, kind text, text jsonb, link jsonb)
-         returning *`,
-        [now, JSON.stringify(notices)],
+    /** Takes the notices as JSON, and leaves out those for an account that has been deleted. */
+    insert: db.prepareWrite((notices, now) =>
+      db.raw(
+        `insert into notifications (id, captain_id, kind, text, link, created_at)
+         select id, "captainId", kind, text, link, :now
+         from jsonb_to_recordset(:notices) as notice (id uuid, "captainId" uuid, kind text, text jsonb, link jsonb)
+         where (select erased_at is null from :captains c where c.id = "captainId")`,
+        { notices, now, captains: captains.view() },
       ),
+    ),
+
+    withLanguage: db.prepare((ids) =>
+      db('notifications')
+        .select('*', db.raw('(select language from ? c where c.id = captain_id)', [captains.view()]))
+        .whereRaw('id = any(?)', [ids])
+        .orderBy('seq'),
+    ),
 
     markRead: (captainId, ids) =>
       unread(captainId)

@@ -1,10 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { DAY } from '@sekka/core/rules/time.js';
 import { notificationQueries } from './queries.js';
 
 const inLanguage = (row, language) => ({ ...row, ...row.text[language] });
 
 export function createNotificationService({ db, clock, events, hub, settings, captains }) {
-  const queries = notificationQueries(db);
+  const queries = notificationQueries(db, captains);
 
   events.on('captain.erasing', ({ captain }) => queries.deleteAll(captain.id));
 
@@ -14,14 +15,13 @@ export function createNotificationService({ db, clock, events, hub, settings, ca
      * A notice is `{ captainId, kind, text: { ar: { title, body }, en }, link?: { to, id? } }`.
      */
     async send(oneOrMany) {
-      const notices = [oneOrMany].flat();
+      const notices = [oneOrMany].flat().map((notice) => ({ ...notice, id: randomUUID() }));
       if (!notices.length) return;
-      const ids = notices.map(({ captainId }) => captainId);
-      const readers = await captains.byIds(ids, ['language', 'erasedAt']);
-      const readable = notices.filter(({ captainId }) => !readers.get(captainId).erasedAt);
-      for (const row of await queries.insert(readable, clock.now())) {
-        hub.toCaptain(row.captainId, 'notification', inLanguage(row, readers.get(row.captainId).language));
-      }
+      await queries.insert(JSON.stringify(notices), clock.now());
+      db.afterCommit(async () => {
+        const stored = await queries.withLanguage(notices.map(({ id }) => id));
+        for (const row of stored) hub.toCaptain(row.captainId, 'notification', inLanguage(row, row.language));
+      });
     },
 
     summaryView: queries.summaryView,

@@ -39,18 +39,22 @@ export function createCaptainEffects({ db, clock, events, hub, captains, notific
     else await events.emit('order.reviewed', { orderId: seen.id, captainId: seen.captainId, cause: 'late_step' });
   }
 
-  /** A captain is on a delivery for as long as any order is in their hands. One who had stopped work stops again after. */
+  /**
+   * A captain is on a delivery for as long as any order is in their hands, and one who had stopped work stops again
+   * afterwards. Gives the captain's row.
+   */
   async function followAvailability({ wasSeen, seen }, { captain, openOrderId, strayOrderId }) {
-    if (isActive(seen) === Boolean(wasSeen && isActive(wasSeen))) return;
+    if (isActive(seen) === Boolean(wasSeen && isActive(wasSeen))) return captain;
     const orderId = openOrderId ?? (isActive(seen) ? seen.id : strayOrderId);
     if (!orderId) return presence.finishDelivery(captain);
     const wasOffline = captain.availability === 'offline';
-    await presence.startDelivery(wasOffline ? await presence.move(captain, 'on_delivery') : captain, orderId);
+    const working = wasOffline ? await presence.move(captain, 'on_delivery') : captain;
+    const started = await presence.startDelivery(working, orderId);
     const meantToStop = wasOffline || (captain.availability === 'on_delivery' && captain.offlineAfterOrder);
-    if (meantToStop) await captains.update(captain.id, { offlineAfterOrder: true });
+    return meantToStop ? captains.update(captain.id, { offlineAfterOrder: true }) : started;
   }
 
-  async function follow(outcome, party, event) {
+  async function follow(outcome, { parties, loadedAt }, event) {
     const { wasSeen, seen, news, rows } = outcome;
     const { captainId } = seen;
     const ownEvent = event?.captainId === captainId ? event : undefined;
@@ -66,8 +70,10 @@ export function createCaptainEffects({ db, clock, events, hub, captains, notific
     else if (hasFinished) await notify(captainId, seen, messages.finished(seen, cash));
     else if (rows.length) await notify(captainId, seen, messages.paidForWaiting(seen, rows));
 
-    await followAvailability(outcome, party);
-    captains.announce(captainId);
+    const party = parties.get(captainId);
+    const captain = await followAvailability(outcome, party);
+    const hasOtherWork = party.openOrderId || party.strayOrderId;
+    captains.announce(captainId, !hasOtherWork && { captain, order: outcome.answer, loadedAt });
   }
 
   return { follow, notify, pay };

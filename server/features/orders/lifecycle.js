@@ -72,6 +72,7 @@ export function createLifecycle(services) {
       Object.assign(order, { statusAt: now, stuckAt: null });
     }
     const outcomes = followed.trips.map((trip) => outcomeOf(before, order, trip, event));
+    for (const outcome of outcomes) outcome.answer = forCaptain(outcome.seen);
     const after = { order, trips: outcomes.map(({ trip }) => trip) };
     return { ...after, order: rowOf(after), outcomes };
   }
@@ -89,9 +90,7 @@ export function createLifecycle(services) {
   async function apply(before, facts, now) {
     const after = decide(before, { order: before.order, trips: before.trips, ...facts }, now);
     await store.save(before, after);
-    for (const outcome of after.outcomes) {
-      await forCaptains.follow(outcome, before.parties.get(outcome.trip.captainId), facts.event);
-    }
+    for (const outcome of after.outcomes) await forCaptains.follow(outcome, before, facts.event);
     await recordChange(before, after, facts.event);
     await forStaff.follow(before, after, facts);
     return after;
@@ -118,7 +117,8 @@ export function createLifecycle(services) {
       const facts = await move({ ...before, trip: found(tripOf(before, captainId)) }, body, now);
       return facts?.trip ? { ...facts, trips: withTrip(before.trips, facts.trip) } : facts;
     });
-    return forCaptain(asSeenOn(after.order, tripOf(after, captainId)));
+    const outcome = after.outcomes?.find(({ trip }) => trip.captainId === captainId);
+    return outcome?.answer ?? forCaptain(asSeenOn(after.order, tripOf(after, captainId)));
   };
 
   /** Gives a searching order to a captain. Both rows are locked. Gives the order as the captain sees it. */
@@ -132,8 +132,8 @@ export function createLifecycle(services) {
       trips: [{ ...NO_TRIP, ...terms, captainId, acceptedAt: now, shiftBookingId: bookingIdAt(captain, now) }],
       event: { status: 'accepted', actor: 'captain', captainId },
     };
-    const before = { order, trips: [], parties: new Map([[captainId, { captain }]]) };
-    return forCaptain((await apply(before, facts, now)).outcomes[0].seen);
+    const before = { order, trips: [], parties: new Map([[captainId, { captain }]]), loadedAt: performance.now() };
+    return (await apply(before, facts, now)).outcomes[0].answer;
   }
 
   /** Changes fields of a locked order that have no bearing on its course. */

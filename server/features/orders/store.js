@@ -78,12 +78,14 @@ export function createStore({ db, captains, presence }) {
    * it can, it takes no locks and leaves it to `save` to notice that a row has changed meanwhile.
    */
   async function load(id) {
+    const loadedAt = performance.now();
     const unlocked = await db.readAhead(() => read(id));
     const rows = unlocked ?? (await lock(id).then(() => read(id)));
     const { version, formerTrip: _trip, captain: _captain, position: _at, otherWork: _work, ...order } = found(rows[0]);
     const taken = rows.filter(({ captain }) => captain);
     return {
       order,
+      loadedAt,
       version: unlocked && version,
       trips: taken.map(({ formerTrip }) => (formerTrip ? asFormerTrip(formerTrip) : tripIn(order))),
       parties: new Map(

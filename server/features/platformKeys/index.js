@@ -1,11 +1,13 @@
 import { Refusal, found } from '../../kernel/refusal.js';
 import { fingerprint, randomToken } from '../../kernel/secrets.js';
+import { rememberUntilRevoked } from '../../realtime/untilRevoked.js';
 import { platformKeyQueries } from './queries.js';
 
-export const needs = ['db', 'clock'];
+export const needs = ['db', 'clock', 'bus'];
 
-export function create({ db, clock }) {
+export function create({ db, clock, bus }) {
   const queries = platformKeyQueries(db);
+  const callers = rememberUntilRevoked(bus, 'platform_key.revoked');
 
   /** The key is in this answer alone; only its hash is stored. */
   async function create(name, key = `sekka_${randomToken()}`) {
@@ -13,10 +15,21 @@ export function create({ db, clock }) {
     return { ...(await queries.insert(row)), key };
   }
 
-  async function authenticate(key) {
-    const live = await queries.findLive(fingerprint(key));
+  async function callerOf(keyHash) {
+    const live = await queries.findLive(keyHash);
     if (!live) throw new Refusal('unauthorized');
     return { kind: 'platform', id: live.id };
+  }
+
+  function authenticate(key) {
+    const keyHash = fingerprint(key);
+    return callers.known(keyHash) ?? callers.learn(keyHash, () => callerOf(keyHash));
+  }
+
+  async function revoke(id) {
+    const revoked = found(await queries.revoke(id, clock.now()));
+    await callers.revoke(revoked.keyHash);
+    return revoked;
   }
 
   return {
@@ -25,7 +38,7 @@ export function create({ db, clock }) {
     routes: {
       opsListPlatformKeys: ({ query }) => queries.list(query),
       opsCreatePlatformKey: ({ body }) => create(body.name),
-      opsRevokePlatformKey: async ({ params }) => found(await queries.revoke(params.id, clock.now())),
+      opsRevokePlatformKey: ({ params }) => revoke(params.id),
     },
   };
 }

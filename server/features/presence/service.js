@@ -61,7 +61,6 @@ export function createPresenceService({
     };
     await deliveries.setAvailability(before.id, changes);
     await deliveries.setOrder(before.id, orderId);
-    captains.announce(before.id);
     return tellOfChange(before, { ...before, ...changes });
   }
 
@@ -96,7 +95,10 @@ export function createPresenceService({
         ? captains.update(captain.id, { offlineAfterOrder: true })
         : move(captain, 'offline'),
 
-    /** The captain's positions are kept as the order's trail from here on. Like `move`, these give the new row. */
+    /**
+     * The captain's positions are kept as the order's trail from here on. Like `move`, these two give the new row. The
+     * caller announces it together with the order.
+     */
     async startDelivery(captain, orderId) {
       await deliveries.beginTrail(captain.id, orderId);
       return changeDelivery(captain, orderId);

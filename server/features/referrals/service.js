@@ -44,8 +44,8 @@ export function createReferralService({ db, clock, events, secrets, settings, ca
     });
   });
 
-  events.on('order.status_changed', async ({ order }) => {
-    if (order.status !== 'delivered') return;
+  events.on('order.status_changed', async ({ order, captain }) => {
+    if (order.status !== 'delivered' || !captain.invitedBy) return;
     const referral = await queries.pendingFor(order.captainId);
     if (referral) await captains.withLock(referral.inviterId, () => reward(referral));
   });

@@ -1,0 +1,63 @@
+import { inEgp } from '@sekka/core/rules/money.js';
+import { isActive } from '@sekka/core/rules/orderSteps.js';
+import { cairo } from '../../kernel/cairo.js';
+import { RESYNC } from '../../realtime/bus.js';
+
+/** Sends a `status` frame after each change to a captain. The process that holds their socket does it. */
+export function sendStatusFrames({ clock, bus, hub }, read) {
+  const reading = new Map();
+  // For each captain on a delivery, the last `state` sent, and when this process `heardAt` last of a change to them.
+  const lastSent = new Map();
+
+  function send(captainId, state, heardAt) {
+    if (state.order) lastSent.set(captainId, { state, heardAt });
+    if (!state.captain.erasedAt) hub.local.toCaptain(captainId, 'status', state);
+  }
+
+  function overtake(captainId) {
+    if (reading.has(captainId)) reading.get(captainId).isOvertaken = true;
+  }
+
+  /** One read at a time. A read that a change or an offer overtook is made again, or it could wipe that from the screen. */
+  async function readAndSend(captainId) {
+    const attempt = {};
+    reading.set(captainId, attempt);
+    try {
+      // One commit may bring several changes.
+      await new Promise(setImmediate);
+      let state;
+      do {
+        Object.assign(attempt, { isOvertaken: false, startedAt: performance.now() });
+        state = await read(captainId);
+      } while (attempt.isOvertaken);
+      send(captainId, state, attempt.startedAt);
+    } finally {
+      reading.delete(captainId);
+    }
+  }
+
+  /**
+   * The last state with what a change to its order already had in hand, or null if the state has to be read: another
+   * change was heard of since that one loaded its rows, the order has become news, or a new day's break has begun.
+   */
+  function patched({ state, heardAt }, { loadedAt, captain, order }) {
+    const at = clock.now();
+    const isEnough = state.order.id === order.id && (isActive(order) || !order.news);
+    if (!isEnough || heardAt > loadedAt || cairo.dateOf(at) !== cairo.dateOf(state.at)) return null;
+    return { ...state, at, captain: { ...state.captain, ...inEgp(captain) }, order: isActive(order) ? order : null };
+  }
+
+  bus.subscribe(RESYNC, () => lastSent.clear());
+  bus.subscribe('offer.sent', (captainId) => {
+    lastSent.delete(captainId);
+    overtake(captainId);
+  });
+  bus.subscribe('captain.changed', (captainId, inHand) => {
+    const last = lastSent.get(captainId);
+    lastSent.delete(captainId);
+    if (reading.has(captainId)) return overtake(captainId);
+    if (!hub.local.hasCaptain(captainId)) return undefined;
+    const state = last && inHand && patched(last, inHand);
+    return state ? send(captainId, state, performance.now()) : readAndSend(captainId);
+  });
+}
