@@ -8,3 +8,10 @@ export function kmBetween(a, b) {
   const chord = northward + Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * eastward;
   return EARTH_DIAMETER_KM * Math.asin(Math.sqrt(chord));
 }
+
+/** `[west, south, east, north]` of a box that holds every point within `km` of a place. */
+export function boxAround({ lat, lng }, km) {
+  const northward = (2 * km) / EARTH_DIAMETER_KM / RADIANS;
+  const eastward = northward / Math.cos(Math.min(89, Math.abs(lat) + northward) * RADIANS);
+  return [lng - eastward, lat - northward, lng + eastward, lat + northward];
+}

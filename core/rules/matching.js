@@ -1,49 +1,91 @@
-import { kmBetween } from './geo.js';
-import { toPiastres } from './money.js';
-import { storeOf } from './orderSteps.js';
+import { VEHICLE_TYPES } from '../contract/enums.js';
+import { whyUnsuited } from './candidates.js';
+import { cheapestPairs } from './cheapestPairs.js';
 import { MINUTE } from './time.js';
+import { reachKm, rideMinutes } from './travel.js';
 
-export const canCarry = (vehicleType, { weightKg, distanceKm }, settings) =>
-  weightKg <= settings[`${vehicleType}MaxKg`] && (vehicleType !== 'bicycle' || distanceKm <= settings.bicycleMaxKm);
+/** A captain should reach the store this long before the order is ready, to park, walk in and pay. */
+const ARRIVE_EARLY_MINUTES = 2.5;
+/** A captain who will be free within this time counts when offers are timed. */
+const FINISHING_MINUTES = 12;
+/** No order waits for a captain who will be free later than this after it is ready. */
+const LONGEST_HOLD_MINUTES = 5;
+/** What each minute until an order could be picked up adds to a pair's cost, in kilometres. */
+const KM_PER_MINUTE_TO_PICKUP = 0.4;
 
-export const isAtCashLimit = (balancePiastres, { cashLimitEgp }) => balancePiastres <= -toPiastres(cashLimitEgp);
+/** How long before an order is ready it is offered to a captain who is `km` from its store. */
+const noticeMinutes = (km, vehicleType, settings) =>
+  settings.offerSeconds / 60 + rideMinutes(km, vehicleType, settings) + ARRIVE_EARLY_MINUTES;
 
-const addsCashDebt = (order) => order.cashToCollectPiastres > order.cashToStorePiastres;
+/** An order that will be ready later than this cannot be due for any captain yet. */
+export const longestNoticeMinutes = (settings) =>
+  Math.max(...VEHICLE_TYPES.map((vehicle) => noticeMinutes(reachKm(vehicle, settings), vehicle, settings)));
 
-const mayTake = (captain, order, settings) =>
-  canCarry(captain.vehicleType, order, settings) &&
-  !(addsCashDebt(order) && isAtCashLimit(captain.balancePiastres, settings)) &&
-  !order.passedBy.includes(captain.id);
+export const longestReachKm = (settings) => Math.max(...VEHICLE_TYPES.map((vehicle) => reachKm(vehicle, settings)));
+
+const isFree = (captain) => !captain.freeAt;
+const isTimed = (pickup) => pickup.readyIn !== null;
+
+/** The pickups or captains that are in none of the pairs. */
+function leftOver(members, pairs) {
+  const paired = new Set(pairs.flatMap(({ pickup, captain }) => [pickup, captain]));
+  return members.filter((member) => !paired.has(member));
+}
 
 /**
- * Pairs waiting orders with free captains, each at most once: checked-in captains before the rest, and the cheapest
- * pair first, where cost is the distance to the store less a credit for each minute that the order has waited.
+ * Decides which offers go out now, and gives them as `[{ order, captain, km }]`.
  *
- * - an order: storeLat, storeLng, weightKg, distanceKm, cashToStorePiastres, cashToCollectPiastres, createdAt, and
- *   `passedBy`, the ids of captains who are not to be asked
- * - a captain: id, lat, lng, vehicleType, balancePiastres, checkedIn
+ * Checked-in captains are paired before the rest, and the cheapest pair first. A pair costs its distance, less a credit
+ * for the minutes that the order has waited. An order with no `readyAt` goes to a free captain at once. One with a
+ * `readyAt` also counts the minutes until it could be picked up, and may be paired with a captain who is about to
+ * finish. Its offer goes out only when that captain is free and has to leave.
  *
- * Gives `[{ order, captain, km }]`.
+ * - An order has storeLat, storeLng, createdAt, readyAt, and what `whyUnsuited` needs.
+ * - A captain has lat, lng and what `whyUnsuited` needs. One who is on a delivery also has `freeAt`, and is placed
+ *   where that delivery ends.
  */
 export function matchOrders({ orders, captains, settings, now }) {
-  const pairs = [];
-  for (const order of orders) {
-    const store = storeOf(order);
-    const credit = (settings.kmPerMinuteWaited * (now - order.createdAt)) / MINUTE;
-    for (const captain of captains) {
-      if (!mayTake(captain, order, settings)) continue;
-      const km = kmBetween(captain, store);
-      pairs.push({ order, captain, km, rank: captain.checkedIn ? 0 : 1, cost: km - credit });
-    }
-  }
-  pairs.sort((a, b) => a.rank - b.rank || a.cost - b.cost);
+  const minutesUntil = (time) => (time - now) / MINUTE;
+  const freeIn = (captain) => (isFree(captain) ? 0 : minutesUntil(captain.freeAt));
 
-  const taken = new Set();
-  const matches = [];
-  for (const { order, captain, km } of pairs) {
-    if (taken.has(order) || taken.has(captain)) continue;
-    taken.add(order).add(captain);
-    matches.push({ order, captain, km });
+  function pickupOf(order) {
+    const readyIn = order.readyAt ? minutesUntil(order.readyAt) : null;
+    const waited = Math.max(0, -minutesUntil(Math.max(order.createdAt, order.readyAt ?? 0)));
+    const leastCost = KM_PER_MINUTE_TO_PICKUP * Math.max(0, readyIn ?? 0) - settings.kmPerMinuteWaited * waited;
+    return { order, lat: order.storeLat, lng: order.storeLng, readyIn, leastCost };
   }
-  return matches;
+
+  function costOf(pickup, captain, km) {
+    const { order, readyIn, leastCost } = pickup;
+    const mayWaitForCaptain = isTimed(pickup) && freeIn(captain) <= readyIn + LONGEST_HOLD_MINUTES;
+    if (!(isFree(captain) || mayWaitForCaptain) || whyUnsuited(captain, order, km, settings)) return Infinity;
+    if (!isTimed(pickup)) return km + leastCost;
+    // Every vehicle is costed at one speed, so that the nearest free captain is always the cheapest.
+    const minutesLate = freeIn(captain) + noticeMinutes(km, 'motorbike', settings) - Math.max(0, readyIn);
+    return km + leastCost + KM_PER_MINUTE_TO_PICKUP * Math.max(0, minutesLate);
+  }
+
+  const pairUp = (pickups, among) => cheapestPairs(pickups, among, { costOf, reachKm: longestReachKm(settings) });
+
+  /** A busy captain's shift puts them first only where the order would otherwise go to a free checked-in captain. */
+  function checkedInFirst(pickups, among) {
+    const checkedIn = among.filter((captain) => captain.checkedIn);
+    const first = pairUp(pickups, checkedIn);
+    const spare = leftOver(checkedIn, first).filter(isFree);
+    const kept = first.filter(({ pickup, captain }) => isFree(captain) || pairUp([pickup], spare).length);
+    return [...kept, ...pairUp(leftOver(pickups, kept), leftOver(among, kept))];
+  }
+
+  const mustLeave = ({ pickup, captain, km }) =>
+    isTimed(pickup) && isFree(captain) && pickup.readyIn <= noticeMinutes(km, captain.vehicleType, settings);
+
+  const horizon = longestNoticeMinutes(settings);
+  const pickups = orders.map(pickupOf).filter((pickup) => !isTimed(pickup) || pickup.readyIn <= horizon);
+  const soonFree = captains.filter((captain) => freeIn(captain) <= FINISHING_MINUTES);
+  const timed = pickups.some(isTimed) ? checkedInFirst(pickups, soonFree).filter(mustLeave) : [];
+
+  // A captain who is only pencilled in for a later order is still free for one that is wanted now.
+  const untimed = pickups.filter((pickup) => !isTimed(pickup));
+  const atOnce = checkedInFirst(untimed, leftOver(captains, timed).filter(isFree));
+  return [...timed, ...atOnce].map(({ pickup, captain, km }) => ({ order: pickup.order, captain, km }));
 }

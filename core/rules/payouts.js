@@ -1,4 +1,4 @@
-import { isAtCashLimit } from './matching.js';
+import { isAtCashLimit } from './candidates.js';
 import { toEgp, toPiastres } from './money.js';
 import { shiftDate, weekdayOf } from './time.js';
 
