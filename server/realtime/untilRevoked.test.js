@@ -55,7 +55,7 @@ test('a process that missed a sign-out while it was not listening still refuses 
      where datname = current_database() and application_name = 'sekka-listener'`,
   );
   await captain.api.signOut();
-  await assert.rejects(there.getMe(), { status: 401 });
+  await assert.rejects(there(), { status: 401 });
   await eventually(() => assert.ok(other.services.bus.isListening()));
-  await assert.rejects(there.getMe(), { status: 401 });
+  await assert.rejects(there(), { status: 401 });
 });

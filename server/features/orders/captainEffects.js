@@ -12,7 +12,7 @@ export function createCaptainEffects({ db, clock, events, hub, captains, notific
 
   /** The rows of one `occasion` are posted once. */
   const pay = (captainId, { id: orderId, storeName }, rows, occasion) =>
-    wallet.post(
+    wallet.postWithCommit(
       rows.map((row) => ({
         ...row,
         captainId,

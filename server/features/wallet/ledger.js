@@ -46,9 +46,16 @@ export function createLedger({ db, clock, bus, events, hub }) {
      */
     async post(rows) {
       const moving = rows.filter(({ amountPiastres }) => amountPiastres !== 0);
-      const written = moving.length ? await queries.insert(moving, clock.now()) : [];
+      const written = moving.length ? await queries.insert(clock.now(), JSON.stringify(moving)) : [];
       announce(written);
       return written;
+    },
+
+    /** `post` for rows that are not zero, where the caller needs no answer. They go out with the transaction's other writes. */
+    async postWithCommit(rows) {
+      if (!rows.length) return;
+      await queries.insertWithCommit(clock.now(), JSON.stringify(rows));
+      announce(rows);
     },
 
     /** These two give rows as the API does. */

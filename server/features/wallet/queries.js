@@ -3,19 +3,19 @@ import { page } from '../../db/paging.js';
 
 const balanceIn = async (query) => (await query.first())?.balancePiastres ?? 0;
 
+const INSERT = `
+  insert into wallet_transactions (captain_id, type, amount_piastres, source_key, reason, receipt, note,
+    store_name, order_id, booking_id, transfer_id, referral_id, created_at)
+  select posted.*, ?
+  from jsonb_to_recordset(?::jsonb) as posted
+    ("captainId" uuid, type text, "amountPiastres" bigint, "sourceKey" text, reason text, receipt text,
+     note text, "storeName" text, "orderId" uuid, "bookingId" uuid, "transferId" uuid, "referralId" uuid)
+  on conflict (source_key) do nothing`;
+
 export const ledgerQueries = (db) => ({
-  insert: (rows, now) =>
-    db.prepared(
-      `insert into wallet_transactions (captain_id, type, amount_piastres, source_key, reason, receipt, note,
-         store_name, order_id, booking_id, transfer_id, referral_id, created_at)
-       select posted.*, ?
-       from jsonb_to_recordset(?::jsonb) as posted
-         ("captainId" uuid, type text, "amountPiastres" bigint, "sourceKey" text, reason text, receipt text,
-          note text, "storeName" text, "orderId" uuid, "bookingId" uuid, "transferId" uuid, "referralId" uuid)
-       on conflict (source_key) do nothing
-       returning *`,
-      [now, JSON.stringify(rows)],
-    ),
+  /** These two take the rows as JSON. */
+  insert: db.prepare((now, rows) => db.raw(`${INSERT} returning *`, [now, rows])),
+  insertWithCommit: db.prepareWrite((now, rows) => db.raw(INSERT, [now, rows])),
   find: (where) => db('walletTransactions').where(where).first(),
   list(where, paging, present) {
     const reversed = db.raw(`reason is not distinct from 'deposit' and (
