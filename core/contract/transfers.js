@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { parseIban, parseInstapay } from '../rules/payoutAccounts.js';
-import { byId, egp, id, instant, mobile, optionalText, pageOf, pageQuery, typed } from './fields.js';
+import { byId, dateInput, egp, id, instant, mobile, optionalText, pageOf, pageQuery, typed } from './fields.js';
 
 export const PAYOUT_KINDS = ['instapay', 'mobile_wallet', 'bank'];
 export const PENDING_TRANSFER_STATUSES = ['requested', 'processing'];
@@ -37,7 +37,7 @@ export const Transfer = z.object({
   kind: z.enum(['weekly', 'next_day']),
   status: z.enum(TRANSFER_STATUSES),
   destination: Destination,
-  arrivesOn: z.iso.date(),
+  arrivesOn: dateInput,
   reference: z.string().nullable(),
   failureReason: z.string().nullable(),
   /** It failed because we stopped it, when a deposit in it was reversed. */
@@ -50,7 +50,7 @@ const TransferQuote = z.object({
   balanceEgp: egp,
   feeEgp: egp,
   amountEgp: egp,
-  arrivesOn: z.iso.date(),
+  arrivesOn: dateInput,
   /** When the free weekly transfer would arrive. */
   weeklyOn: z.iso.date(),
   destination: Destination.nullable(),

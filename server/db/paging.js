@@ -2,9 +2,9 @@ import { Refusal } from '../kernel/refusal.js';
 
 const isDataException = (error) => error.code?.startsWith('22');
 
-const writeCursor = (values) => Buffer.from(JSON.stringify(values)).toString('base64url');
+export const writeCursor = (values) => Buffer.from(JSON.stringify(values)).toString('base64url');
 
-function readCursor(cursor, length) {
+export function readCursor(cursor, length) {
   try {
     const values = JSON.parse(Buffer.from(cursor, 'base64url'));
     if (values.length === length && values.every((value) => ['string', 'number'].includes(typeof value))) return values;

@@ -1,5 +1,15 @@
 const SAMPLE = { rows: 1000, commonFrom: 30 };
 
+const ARTICLE = /^(ال|al|el)(?=.{3})/;
+
+/** A tsquery for a word with or without its article, since a store is both الشرقاوي and شرقاوي to those who ask for it. */
+export function withAnyArticle(word) {
+  if (!/^\p{L}{3,}$/u.test(word)) return word;
+  const bare = word.replace(ARTICLE, '');
+  const articles = /^[a-z]/.test(word) ? ['al', 'el'] : ['ال'];
+  return `(${[bare, ...articles.map((article) => article + bare)].join(' | ')})`;
+}
+
 /** Finds records by the beginnings of their words, which `table` holds beside each record's `seq`. */
 export function wordSearch(db, table) {
   const holding = (query, tsquery) => query.whereRaw('words @@ ?::tsquery', [tsquery]);

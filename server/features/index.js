@@ -33,6 +33,7 @@ export * as support from './support/index.js';
 export * as system from './system/index.js';
 export * as terms from './terms/index.js';
 export * as textMessages from './textMessages/index.js';
+export * as tracking from './tracking/index.js';
 export * as training from './training/index.js';
 export * as transfers from './transfers/index.js';
 export * as uptime from './uptime/index.js';

@@ -24,6 +24,8 @@ test('only these routes are open to all', () => {
       '/ops/sign-in',
       '/readyz',
       '/terms',
+      '/track/:token',
+      '/track/fonts/:script',
       '/training/posters/:fileKey',
       '/training/videos/:fileKey',
     ],
@@ -52,7 +54,7 @@ test('no other route answers without the right kind of token', async () => {
 const ADMINS_OWN = /^\/ops\/(staff|audit|platform-keys|areas|terms|training|lessons|questions)/;
 const NOT_ITS_OWN = {
   support: /payout|deposits|pay-ins|adjustments|\/result$/,
-  finance: /^\/ops\/(applications|media|orders|board|shifts\/week)|messages|approve|suspend|erase/,
+  finance: /^\/ops\/(applications|media|orders\/:id\/|board|shifts\/week)|messages|approve|suspend|erase/,
 };
 
 for (const [role, others] of Object.entries(NOT_ITS_OWN)) {

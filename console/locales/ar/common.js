@@ -99,5 +99,6 @@ export const common = {
     delivered: 'اتسلّم',
     returned: 'رجع للمحل',
     cancelled: 'اتلغى',
+    lost: 'محدش أخده',
   },
 };

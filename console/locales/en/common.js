@@ -95,5 +95,6 @@ export const common = {
     delivered: 'Delivered',
     returned: 'Returned',
     cancelled: 'Cancelled',
+    lost: 'Found no captain',
   },
 };

@@ -114,6 +114,10 @@ export const settings = {
     accessTokenMinutes: { label: 'Renew a sign-in every', hint: 'The app does this unnoticed.' },
     refreshTokenDays: { label: 'Sign out when unused for', hint: 'Then the captain needs a new code.' },
     trailDays: { label: 'Keep trails for', hint: 'The path of each delivery.' },
+    customerDays: {
+      label: "Keep customers' details for",
+      hint: 'From when the order closes. Then the name, phone and address are erased for good.',
+    },
     photoDays: { label: 'Keep delivery photos for', hint: 'Documents stay until the account is deleted.' },
     notificationDays: { label: 'Keep notifications for', hint: 'Trips and wallet rows always stay.' },
   },

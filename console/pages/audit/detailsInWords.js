@@ -5,6 +5,7 @@ const ENUMS = {
   role: 'role',
   part: 'system:names',
   vehicleType: 'vehicle',
+  changed: 'orders:fields',
   stage: 'orders:timeline.steps',
   kind: 'applications:kinds',
   document: 'applications:kinds',

@@ -1,59 +1,19 @@
-import { ActionIcon, Button, Grid, Group, SimpleGrid, Stack, TextInput } from '@mantine/core';
-import { kmBetween } from '@sekka/core/rules/geo.js';
+import { Button, Grid, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoAdd, IoTrashOutline } from 'react-icons/io5';
 import { Navigate, useLocation } from 'react-router';
-import { AmountField, Form, LeaveGuard, NumberField, PageHeader, Panel } from '../../components/index.js';
+import { Form, LeaveGuard, PageHeader, Panel, toast } from '../../components/index.js';
 import { useApiForm } from '../../hooks/index.js';
-import { PinPicker, pinsOf } from './PinPicker.jsx';
-
-const NO_ITEM = { name: '', qty: 1 };
+import { bodyOf, NO_ITEM, OrderFields, pinErrors, useFields } from './OrderFields.jsx';
+import { PinPicker } from './PinPicker.jsx';
 
 // prettier-ignore
 const BLANK = {
   store: null, storeName: '', storeAddress: '', storePhone: '', externalId: '',
-  drop: null, dropAddress: '', dropNote: '', customerPhone: '',
+  drop: null, dropAddress: '', dropNote: '', customerPhone: '', customerName: '', deliveryCode: '',
   earningEgp: null, cashToStoreEgp: 0, cashToCollectEgp: 0, distanceKm: null, weightKg: 1, items: [NO_ITEM],
+  readyAt: null, deliverBy: null,
 };
-
-function straightKm(values) {
-  const { store, drop } = pinsOf(values);
-  return store && drop ? Number(kmBetween(store, drop).toFixed(1)) : 0;
-}
-
-function toBody(values) {
-  const { store, drop, items, distanceKm, ...rest } = values;
-  return {
-    ...rest,
-    storeLat: store?.lat,
-    storeLng: store?.lng,
-    dropLat: drop?.lat,
-    dropLng: drop?.lng,
-    distanceKm: distanceKm ?? straightKm(values),
-    items: items.slice(0, items.findLastIndex(({ name }) => name.trim()) + 1),
-  };
-}
-
-function Items({ form }) {
-  const { t } = useTranslation('orders');
-  return (
-    <>
-      {form.values.items.map((_, index) => (
-        <Group key={index} gap="xs" align="flex-start" wrap="nowrap">
-          <TextInput flex={1} label={t('create.item')} {...form.getInputProps(`items.${index}.name`)} />
-          <NumberField w={90} label={t('create.quantity')} {...form.getInputProps(`items.${index}.qty`)} />
-          <ActionIcon mt={30} aria-label={t('remove')} onClick={() => form.removeListItem('items', index)}>
-            <IoTrashOutline size={18} />
-          </ActionIcon>
-        </Group>
-      ))}
-      <Button variant="light" leftSection={<IoAdd size={18} />} onClick={() => form.insertListItem('items', NO_ITEM)}>
-        {t('create.addItem')}
-      </Button>
-    </>
-  );
-}
 
 export function NewOrder() {
   const { t } = useTranslation('orders');
@@ -61,15 +21,17 @@ export function NewOrder() {
   const [created, setCreated] = useState(null);
   const form = useApiForm('opsCreateOrder', {
     initialValues: BLANK,
-    toBody,
-    validate: ({ store, drop }) => ({ store: !store && t('create.pinMissing'), drop: !drop && t('create.pinMissing') }),
+    toBody: bodyOf,
+    validate: (values) => pinErrors(values, t),
     done: t('create.done'),
-    onDone: setCreated,
+    onDone(order, { body }) {
+      if (body.storePhone.trim() && !order.storePhone) toast(t('create.phoneLeftOut'), 'warning');
+      setCreated(order);
+    },
   });
+  const { field, optional } = useFields(form);
   if (created) return <Navigate to={`/orders/${created.id}`} state={state} replace />;
 
-  const field = (name) => ({ label: t(`fields.${name}`), autoComplete: 'off', ...form.getInputProps(name) });
-  const optional = (name) => ({ ...field(name), placeholder: t('optional') });
   const submit = (
     <Button type="submit" size="lg" fz="md" ms="auto" loading={form.busy}>
       {t('create.submit')}
@@ -94,30 +56,7 @@ export function NewOrder() {
                 <TextInput type="tel" {...optional('storePhone')} />
               </SimpleGrid>
             </Panel>
-            <Panel title={t('customer')}>
-              <TextInput {...field('dropAddress')} />
-              <SimpleGrid cols={2}>
-                <TextInput type="tel" {...field('customerPhone')} />
-                <TextInput {...optional('dropNote')} />
-              </SimpleGrid>
-            </Panel>
-            <Panel title={t('money')}>
-              <SimpleGrid cols={2}>
-                <AmountField {...field('cashToStoreEgp')} />
-                <AmountField {...field('cashToCollectEgp')} />
-                <AmountField {...field('earningEgp')} description={t('create.beforeCommission')} />
-                <NumberField
-                  {...field('distanceKm')}
-                  unit={t('units.km')}
-                  placeholder={String(straightKm(form.values))}
-                  description={t('create.straightLine')}
-                />
-              </SimpleGrid>
-            </Panel>
-            <Panel title={t('items')}>
-              <Items form={form} />
-              <NumberField {...field('weightKg')} unit={t('units.kg')} />
-            </Panel>
+            <OrderFields form={form} />
           </Stack>
         </Grid.Col>
       </Grid>

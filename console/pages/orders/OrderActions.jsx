@@ -3,12 +3,13 @@ import { isBeforePickup, isBoundForCustomer } from '@sekka/core/rules/orderSteps
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormDialog } from '../../components/index.js';
-import { SettleDialog, unsettledCaptains } from './SettleDialog.jsx';
+import { useOpen, useStaff } from '../../hooks/index.js';
+import { SettleDialog, tripsToSettle } from './SettleDialog.jsx';
 
 const ACTIONS = {
   release: { route: 'opsReleaseOrder', suits: isBeforePickup },
   return: { route: 'opsReturnOrder', suits: isBoundForCustomer },
-  settle: { suits: (order) => unsettledCaptains(order).length > 0, Dialog: SettleDialog },
+  settle: { route: 'opsSettleOrder', suits: (order) => tripsToSettle(order).length > 0, Dialog: SettleDialog },
   cancel: { route: 'opsCancelOrder', suits: ({ closedAt, cancelledAt }) => !closedAt && !cancelledAt, tone: 'danger' },
 };
 
@@ -27,7 +28,13 @@ function ReasonDialog({ action, order, onClose }) {
       initialValues={{ reason: '' }}
       onClose={onClose}
     >
-      {(form) => <Textarea label={t('reason')} description={t('optional')} {...form.getInputProps('reason')} />}
+      {(form) => (
+        <Textarea
+          label={t('reason')}
+          description={t(action === 'cancel' ? 'act.cancel.whoReads' : 'act.staffOnly')}
+          {...form.getInputProps('reason')}
+        />
+      )}
     </FormDialog>
   );
 }
@@ -36,11 +43,18 @@ function ReasonDialog({ action, order, onClose }) {
 export function OrderActions({ order }) {
   const { t } = useTranslation('orders');
   const [action, setAction] = useState(null);
+  const { can } = useStaff();
+  const open = useOpen();
   const Dialog = ACTIONS[action]?.Dialog ?? ReasonDialog;
   return (
     <>
+      {!order.closedAt && can('opsChangeOrder') && (
+        <Button variant="default" onClick={() => open(`/orders/${order.id}/change`)}>
+          {t('change.title')}
+        </Button>
+      )}
       {Object.entries(ACTIONS)
-        .filter(([, { suits }]) => suits(order))
+        .filter(([, { route, suits }]) => can(route) && suits(order))
         .map(([name, { tone }]) => (
           <Button key={name} variant={tone ? 'outline' : 'default'} color={tone} onClick={() => setAction(name)}>
             {t(`act.${name}.title`)}

@@ -1,12 +1,19 @@
+import { NO_CAPTAIN_FOUND } from '@sekka/core/format/reasons.js';
 import { useTranslation } from 'react-i18next';
 import { StatusBadge } from '../../components/index.js';
 
 /** An order's status, and whatever about it needs a look. */
-export function OrderBadges({ order: { status, stuckAt, emergency, flags } }) {
+export function OrderBadges({ order }) {
+  const { status, cancelReason, notReadyAt, returnDue, stuckAt, emergency, flags } = order;
+  const isLost = status === 'cancelled' && cancelReason === NO_CAPTAIN_FOUND;
   const { t } = useTranslation('orders');
   return (
     <>
-      <StatusBadge kind="orderStatus" value={status} />
+      <StatusBadge kind="orderStatus" value={status}>
+        {isLost ? t('orderStatus.lost') : null}
+      </StatusBadge>
+      {status === 'at_store' && notReadyAt && <StatusBadge tone="warning">{t('flags.notReady')}</StatusBadge>}
+      {returnDue && <StatusBadge tone="warning">{t('flags.returnDue')}</StatusBadge>}
       {emergency && <StatusBadge tone="danger">{t('flags.emergency')}</StatusBadge>}
       {stuckAt && <StatusBadge tone="danger">{t('flags.stuck')}</StatusBadge>}
       {flags.map((flag) => (

@@ -1,25 +1,104 @@
-import { Button, Group } from '@mantine/core';
+import { Button, Group, NativeSelect } from '@mantine/core';
 import { ORDER_STATUSES } from '@sekka/core/contract/enums.js';
+import { dateInput } from '@sekka/core/contract/fields.js';
+import { ORDER_FLAGS, ORDER_OUTCOMES } from '@sekka/core/contract/ops/orders.js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoAdd } from 'react-icons/io5';
+import { IoAdd, IoSearch } from 'react-icons/io5';
 import { Link } from 'react-router';
-import { PageHeader, Panel } from '../../components/index.js';
+import { DateField, FilterSelect, PageHeader, Panel } from '../../components/index.js';
 import { useListFilters } from '../../components/useListFilters.jsx';
+import { useStaff, useUrlParam } from '../../hooks/index.js';
 import { OrderTable } from './OrderTable.jsx';
+
+const isDate = (value) => dateInput.safeParse(value).success;
+
+/** While its text is not a date, it filters nothing, and says so once the focus has left it. */
+function DateFilter({ value, onChange, error, ...props }) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState(null);
+  const [hasFocus, setFocus] = useState(false);
+  function change(next) {
+    setTyped(next);
+    onChange(isDate(next) ? next : null);
+  }
+  function leave() {
+    setFocus(false);
+    if (isDate(typed)) setTyped(null);
+  }
+  return (
+    <DateField
+      w={170}
+      echo={null}
+      value={typed ?? value}
+      error={typed && !isDate(typed) && !hasFocus ? t('form.date.problem') : error}
+      onChange={change}
+      onFocus={() => setFocus(true)}
+      onBlur={leave}
+      {...props}
+    />
+  );
+}
 
 export function OrderList() {
   const { t } = useTranslation('orders');
-  const { search, status, areaId, controls, noMatch } = useListFilters(t('search'), 'orderStatus', ORDER_STATUSES);
+  const { search, status, areaId, controls } = useListFilters(t('search'), 'orderStatus', [...ORDER_STATUSES, 'lost']);
+  const [flag, setFlag] = useUrlParam('flag');
+  const [from, setFrom] = useUrlParam('from');
+  const [to, setTo] = useUrlParam('to');
+  const [dated, setDated] = useUrlParam('dated', 'posted');
+
+  const filters = {
+    q: search,
+    areaId,
+    flag,
+    from,
+    to,
+    [ORDER_OUTCOMES.includes(status) ? 'outcome' : 'status']: status,
+  };
+  const noMatch = Object.values(filters).some(Boolean) && {
+    icon: IoSearch,
+    title: t('noMatch.title'),
+    text: t('noMatch.text'),
+  };
+
   return (
     <>
       <PageHeader title={t('title')} subtitle={t('subtitle')}>
-        <Button component={Link} to="/orders/new" leftSection={<IoAdd size={20} />}>
-          {t('create.title')}
-        </Button>
+        {useStaff().can('opsCreateOrder') && (
+          <Button component={Link} to="/orders/new" leftSection={<IoAdd size={20} />}>
+            {t('create.title')}
+          </Button>
+        )}
       </PageHeader>
       <Panel>
-        <Group gap="xs">{controls}</Group>
-        <OrderTable query={{ q: search, status, areaId }} empty={noMatch} />
+        <Group gap="xs">
+          {controls}
+          <FilterSelect
+            label={t('filters.flag')}
+            all={t('filters.flaggedOrNot')}
+            values={['any', ...ORDER_FLAGS]}
+            wordsOf={(each) => t(`flags.${each}`)}
+            value={flag}
+            onChange={setFlag}
+          />
+        </Group>
+        <Group gap="xs" align="flex-start">
+          <DateFilter label={t('filters.from')} value={from} onChange={setFrom} />
+          <DateFilter
+            label={t('filters.to')}
+            value={to}
+            onChange={setTo}
+            error={from && to && to < from && t('filters.endsFirst')}
+          />
+          <NativeSelect
+            label={t('filters.dated')}
+            data={['posted', 'closed'].map((value) => ({ value, label: t(`filters.${value}`) }))}
+            value={dated}
+            onChange={({ target }) => setDated(target.value)}
+          />
+        </Group>
+        <OrderTable query={{ ...filters, dated }} empty={noMatch} />
       </Panel>
     </>
   );

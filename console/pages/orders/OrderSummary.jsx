@@ -7,23 +7,28 @@ import { OrderActions } from './OrderActions.jsx';
 import { OrderBadges } from './OrderBadges.jsx';
 import { useOrder } from './useOrder.js';
 
-const Lines = ({ text, phone }) => (
+const Lines = ({ text, name, phone }) => (
   <Stack gap={0} c="dimmed" align="flex-start">
     <UserText>{text}</UserText>
+    <UserText>{name}</UserText>
     {phone && <Phone number={phone} />}
   </Stack>
 );
 
-export const OrderRoute = ({ order }) => (
-  <Timeline active={1} bulletSize={30} lineWidth={2} styles={{ itemTitle: { fontWeight: 700, lineHeight: 1.6 } }}>
-    <Timeline.Item bullet={<IoStorefront />} lineVariant="dashed" title={<UserText>{order.storeName}</UserText>}>
-      <Lines text={order.storeAddress} phone={order.storePhone} />
-    </Timeline.Item>
-    <Timeline.Item bullet={<IoHome />} title={<UserText>{order.dropAddress}</UserText>}>
-      <Lines text={order.dropNote} phone={order.customerPhone} />
-    </Timeline.Item>
-  </Timeline>
-);
+export function OrderRoute({ order }) {
+  const { t } = useTranslation('orders');
+  const address = order.customerErasedAt ? t('customerErased') : order.dropAddress;
+  return (
+    <Timeline active={1} bulletSize={30} lineWidth={2} styles={{ itemTitle: { fontWeight: 700, lineHeight: 1.6 } }}>
+      <Timeline.Item bullet={<IoStorefront />} lineVariant="dashed" title={<UserText>{order.storeName}</UserText>}>
+        <Lines text={order.storeAddress} phone={order.storePhone} />
+      </Timeline.Item>
+      <Timeline.Item bullet={<IoHome />} title={<UserText>{address}</UserText>}>
+        <Lines text={order.dropNote} name={order.customerName} phone={order.customerPhone} />
+      </Timeline.Item>
+    </Timeline>
+  );
+}
 
 export function OrderMoney({ order, fields }) {
   const { t } = useTranslation('orders');

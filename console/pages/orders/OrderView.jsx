@@ -1,56 +1,46 @@
-import { Alert, Grid, Group, Stack, Text } from '@mantine/core';
-import { dropOf, storeOf } from '@sekka/core/rules/orderSteps.js';
+import { Alert, Anchor, Grid, Group, Stack, Text } from '@mantine/core';
+import { DAY } from '@sekka/core/rules/time.js';
 import { useTranslation } from 'react-i18next';
-import { IoNavigate, IoTime } from 'react-icons/io5';
+import { IoTime } from 'react-icons/io5';
 import { useParams } from 'react-router';
-import {
-  Ago,
-  CaptainLink,
-  Fact,
-  Facts,
-  PageHeader,
-  Panel,
-  Phone,
-  QueryView,
-  UserText,
-} from '../../components/index.js';
-import { Line, Outline, Pin } from '../../components/map/Layers.jsx';
-import { OutlineMap } from '../../components/map/OutlineMap.jsx';
-import { useAreas, useAreaShape, useFormat } from '../../hooks/index.js';
+import { CaptainLink, Fact, Facts, PageHeader, Panel, QueryView, UserText, When } from '../../components/index.js';
+import { useAreas, useFormat } from '../../hooks/index.js';
+import { serverNow } from '../../services/api.js';
 import { CashDecision } from '../cash/CashDecision.jsx';
 import { OrderActions } from './OrderActions.jsx';
 import { OrderBadges } from './OrderBadges.jsx';
+import { hasEvidence, OrderEvidence } from './OrderEvidence.jsx';
 import { CASH_FIELDS, OrderMoney, OrderRoute } from './OrderSummary.jsx';
 import { OrderTimeline } from './OrderTimeline.jsx';
-import { RoutePins } from './RoutePins.jsx';
+import { OrderTrail } from './OrderTrail.jsx';
+import { OrderTrips } from './OrderTrips.jsx';
+import { TooHeavyWarning } from './TooHeavyWarning.jsx';
 import { useOrder } from './useOrder.js';
 
-function TrailMap({ order }) {
+function RoutePanel({ order }) {
   const { t } = useTranslation('orders');
-  const shape = useAreaShape(order.areaId);
-  const { trail, captainPosition, captainName } = order;
-  const [store, drop] = [storeOf(order), dropOf(order)];
+  const { reason } = useFormat();
+  const { cancelReason, closedAt, trackingUrl } = order;
+  const isTracked = trackingUrl && !(closedAt && serverNow() - Date.parse(closedAt) >= DAY);
   return (
-    <OutlineMap label={t('trail')} points={[store, drop, ...trail, captainPosition].filter(Boolean)} height={300}>
-      <Outline shape={shape} />
-      <Line through={trail} />
-      <RoutePins store={store} drop={drop} />
-      {captainPosition && <Pin at={captainPosition} icon={IoNavigate} color="info" name={captainName} pulse />}
-    </OutlineMap>
-  );
-}
-
-function CaptainPanel({ order: { captain, captainPosition } }) {
-  const { t } = useTranslation('orders');
-  return (
-    <Panel title={t('captain')} gap={4}>
+    <Panel>
+      <OrderRoute order={order} />
       <Facts>
-        <Fact label={t('name')}>
-          <CaptainLink id={captain.id} name={captain.name} />
+        {['readyAt', 'deliverBy', 'etaAt'].map((name) => (
+          <Fact key={name} label={t(`fields.${name}`)}>
+            {order[name] && <When at={order[name]} />}
+          </Fact>
+        ))}
+        <Fact label={t('whyCancelled')}>{cancelReason && <UserText>{reason(cancelReason)}</UserText>}</Fact>
+        <Fact label={t('tracking.label')}>
+          {isTracked && (
+            <Anchor inherit href={trackingUrl} target="_blank">
+              {t('tracking.open')}
+            </Anchor>
+          )}
         </Fact>
-        <Fact label={t('phone')}>{captain.phone && <Phone number={captain.phone} />}</Fact>
-        <Fact label={t('lastSeen')}>{captainPosition && <Ago at={captainPosition.seenAt} />}</Fact>
       </Facts>
+      {!hasEvidence(order) && <OrderTrail order={order} />}
     </Panel>
   );
 }
@@ -73,7 +63,7 @@ function OffersPanel({ offers }) {
 
 function Order({ order }) {
   const { t } = useTranslation('orders');
-  const { km, kg, number, ltr } = useFormat();
+  const { km, kg, quantity, ltr } = useFormat();
   const subtitle = (
     <Group gap={6} mt={4}>
       <OrderBadges order={order} />
@@ -86,31 +76,32 @@ function Order({ order }) {
       <PageHeader title={<UserText>{order.externalId}</UserText>} subtitle={subtitle} back="/orders">
         <OrderActions order={order} />
       </PageHeader>
-      {order.underReview && <Alert color="warning" icon={<IoTime size={20} />} title={t('underReview')} />}
+      {order.trips.some(({ underReview }) => underReview) && (
+        <Alert color="warning" icon={<IoTime size={20} />} title={t('underReview')} />
+      )}
+      {order.status === 'offered' && <TooHeavyWarning order={order} />}
       <Grid gap="lg">
         <Grid.Col span={{ base: 12, md: 7 }}>
           <Stack gap="lg">
-            <Panel>
-              <TrailMap order={order} />
-              <OrderRoute order={order} />
-            </Panel>
+            <RoutePanel order={order} />
+            {hasEvidence(order) && <OrderEvidence order={order} />}
             <Panel title={t('timeline.title')}>
-              <OrderTimeline entries={order.timeline} />
+              <OrderTimeline events={order.timeline} />
             </Panel>
           </Stack>
         </Grid.Col>
         <Grid.Col span={{ base: 12, md: 5 }}>
           <Stack gap="lg">
-            {order.captain && <CaptainPanel order={order} />}
+            <OrderTrips order={order} />
             <Panel title={t('money')} gap={4}>
-              <OrderMoney order={order} fields={['earningEgp', 'commissionEgp', 'paidEgp', ...CASH_FIELDS]} />
+              <OrderMoney order={order} fields={['earningEgp', 'commissionEgp', ...CASH_FIELDS]} />
               {order.cashDifference && <CashDecision difference={order.cashDifference} />}
             </Panel>
             <Panel title={t('items')} hint={kg(order.weightKg)} gap={4}>
               <Facts>
                 {order.items.map(({ name, qty }, index) => (
                   <Fact key={index} label={<UserText>{name}</UserText>}>
-                    {ltr(`× ${number(qty)}`)}
+                    {ltr(`× ${quantity(qty)}`)}
                   </Fact>
                 ))}
               </Facts>

@@ -1,4 +1,5 @@
 import { Route, Routes } from 'react-router';
+import { ChangeOrder } from './ChangeOrder.jsx';
 import { NewOrder } from './NewOrder.jsx';
 import { OrderList } from './OrderList.jsx';
 import { OrderView } from './OrderView.jsx';
@@ -8,5 +9,6 @@ export const Page = () => (
     <Route index element={<OrderList />} />
     <Route path="new" element={<NewOrder />} />
     <Route path=":id" element={<OrderView />} />
+    <Route path=":id/change" element={<ChangeOrder />} />
   </Routes>
 );

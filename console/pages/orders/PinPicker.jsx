@@ -14,11 +14,13 @@ const placed = (pin) => (pin?.lat ? pin : null);
 /** The form's two pins, each null until it can be drawn. */
 export const pinsOf = ({ store, drop }) => ({ store: placed(store), drop: placed(drop) });
 
-export function PinPicker({ form }) {
+/** With `fixedAreaId` the order exists already, so only the customer's pin can move. */
+export function PinPicker({ form, fixedAreaId }) {
   const { t } = useTranslation('orders');
   const [areaId, setAreaId] = useUrlParam('area', useAreas().areas.find(({ open }) => open)?.id);
-  const shape = useAreaShape(areaId);
-  const [placing, setPlacing] = useState('store');
+  const shape = useAreaShape(fixedAreaId ?? areaId);
+  const movable = fixedAreaId ? ['drop'] : ['store', 'drop'];
+  const [placing, setPlacing] = useState(movable[0]);
   const pins = pinsOf(form.values);
 
   function pick(place) {
@@ -32,19 +34,21 @@ export function PinPicker({ form }) {
   }
 
   return (
-    <Panel title={t('create.pins')} hint={t('create.pinsHint')} pos="sticky" top={16}>
-      <SimpleGrid cols={{ base: 1, xs: 2 }}>
-        <AreaSelect openOnly allowDeselect={false} value={areaId} onChange={setAreaId} />
-        <SegmentedControl
-          aria-label={t('create.placing')}
-          value={placing}
-          onChange={setPlacing}
-          data={[
-            { value: 'store', label: t('store') },
-            { value: 'drop', label: t('customer') },
-          ]}
-        />
-      </SimpleGrid>
+    <Panel title={t('create.pins')} hint={t(fixedAreaId ? 'change.pinHint' : 'create.pinsHint')} pos="sticky" top={16}>
+      {!fixedAreaId && (
+        <SimpleGrid cols={{ base: 1, xs: 2 }}>
+          <AreaSelect openOnly allowDeselect={false} value={areaId} onChange={setAreaId} />
+          <SegmentedControl
+            aria-label={t('create.placing')}
+            value={placing}
+            onChange={setPlacing}
+            data={[
+              { value: 'store', label: t('store') },
+              { value: 'drop', label: t('customer') },
+            ]}
+          />
+        </SimpleGrid>
+      )}
       <OutlineMap
         label={t('create.pins')}
         shapes={[shape]}
@@ -55,8 +59,8 @@ export function PinPicker({ form }) {
         <Outline shape={shape} />
         <RoutePins {...pins} />
       </OutlineMap>
-      <SimpleGrid cols={{ base: 1, xs: 2 }}>
-        {Object.keys(pins).map((pin) => (
+      <SimpleGrid cols={{ base: 1, xs: movable.length }}>
+        {movable.map((pin) => (
           <TypedField
             key={pin}
             label={t(`create.${pin}Pin`)}
@@ -65,6 +69,7 @@ export function PinPicker({ form }) {
             read={read}
             write={writePlace}
             {...form.getInputProps(pin)}
+            error={form.errors[pin] ?? form.errors[`${pin}Lat`]}
           />
         ))}
       </SimpleGrid>

@@ -68,6 +68,7 @@ export const GROUPS = {
     refreshTokenDays: 'days',
     trailDays: 'days',
     photoDays: 'days',
+    customerDays: 'days',
     notificationDays: 'days',
   },
 };

@@ -4,7 +4,7 @@ import { ORDER_STATUSES } from '../enums.js';
 import { byId, egp, egpInput, id, instant, optionalText, pageOf, pageQuery } from '../fields.js';
 import { Offer } from '../offers.js';
 import { Order, SETTLEMENT_STAGES } from '../orders.js';
-import { NewOrder, PlatformOrder, Position, withReason } from './platformOrders.js';
+import { NewOrder, orderFilters, OrderProgress, PlatformOrder, Position, withReason } from './platformOrders.js';
 
 /** Each flag has an entry in the order's `flagDetails`, with the fields named here. Older orders have none. */
 export const ORDER_FLAGS = [
@@ -20,10 +20,16 @@ export const ORDER_FLAGS = [
   'wait_unconfirmed', // minutes
 ];
 
+/** How an order ended. A `lost` one found no captain, and is not counted among the `cancelled`. */
+export const ORDER_OUTCOMES = ['delivered', 'returned', 'cancelled', 'lost'];
+
 const status = z.enum(ORDER_STATUSES);
 const captainName = z.string().nullable();
 
 export const OpsOrder = PlatformOrder.extend({
+  /** This and `customerPhone` are null for finance. */
+  trackingUrl: z.string().nullable(),
+  customerErasedAt: instant.nullable(),
   captainName,
   statusAt: instant,
   /** Since when nobody has taken the order in time, or its captain has been silent for too long. */
@@ -34,13 +40,27 @@ export const OpsOrder = PlatformOrder.extend({
   goodsElsewhere: z.boolean(),
 });
 
+const changedValues = z.record(z.string(), z.unknown());
+
 export const TimelineEntry = z.object({
   id: z.int(),
   /**
    * A release or a hand-back is the status `offered` with the captain who lost the order. Its kind is `released` where
    * the order went straight back to an earlier captain.
    */
-  kind: z.enum(['status', 'call', 'late_step', 'settled', 'released', 'not_ready', 'wait_paid', 'wait_refused']),
+  kind: z.enum([
+    'status',
+    'call',
+    'late_step',
+    'settled',
+    'released',
+    'not_ready',
+    'wait_paid',
+    'wait_refused',
+    'changed',
+  ]),
+  /** With `changed`: the old and the new values. `hasCode` stands in for the delivery code. */
+  change: z.object({ from: changedValues, to: changedValues }).nullable(),
   sequence: z.int().nullable(),
   status: status.nullable(),
   actor: z.enum(['platform', 'staff', 'captain', 'system']),
@@ -100,15 +120,27 @@ export const Trip = Order.pick({
 });
 
 export const OrderDetail = OpsOrder.extend({
+  ...OrderProgress.shape,
+  hasCode: z.boolean(),
   captain: Captain.pick({ id: true, name: true, vehicleType: true })
     .extend({ phone: z.string().nullable() })
     .nullable(),
-  captainPosition: Position.nullable(),
   cashDifference: CashDifference.nullable(),
   timeline: z.array(TimelineEntry),
   trips: z.array(Trip),
   offers: z.array(Offer.omit({ order: true }).extend({ captainName, missed: z.boolean() })),
-  trail: z.array(Position),
+  trail: z.array(Position.extend({ captainId: id, mocked: z.boolean() })),
+});
+
+const filters = z.object({
+  ...orderFilters,
+  q: optionalText(100),
+  areaId: id,
+  captainId: id,
+  outcome: z.enum(ORDER_OUTCOMES),
+  flag: z.enum(['any', ...ORDER_FLAGS]),
+  /** Which of an order's times `from` and `to` apply to. It is `posted` unless given. */
+  dated: z.enum(['posted', 'closed']),
 });
 
 const support = { auth: 'staff', roles: ['support'] };
@@ -135,15 +167,15 @@ const cashDecision = (name, summary) => ({
 
 export const routes = {
   opsListOrders: {
-    ...support,
+    ...cashiers,
     method: 'get',
     path: '/ops/orders',
-    summary: "Orders, newest first. `q` is an order's number or id, a store's name or a customer's phone",
-    query: pageQuery.extend(z.object({ q: optionalText(100), status, areaId: id, captainId: id }).partial().shape),
+    summary: "Orders, newest first. `q` is an order's number or id, a store's name, or a customer's name or phone",
+    query: pageQuery.extend(filters.partial().shape),
     response: pageOf(OpsOrder),
   },
   opsGetOrder: {
-    ...support,
+    ...cashiers,
     method: 'get',
     path: '/ops/orders/:id',
     summary: 'An order with its timeline, offers, photos and trail',

@@ -1,8 +1,10 @@
 import * as z from 'zod';
 import { parseDeliveryCode } from '../../rules/deliveryCode.js';
 import { LIMITS } from '../../rules/limits.js';
+import { ORDER_STATUSES, VEHICLE_TYPES } from '../enums.js';
 import {
   byId,
+  dateInput,
   egpInput,
   id,
   instant,
@@ -11,6 +13,8 @@ import {
   longitude,
   note,
   optionalText,
+  pageOf,
+  pageQuery,
   phoneText,
   text,
   typed,
@@ -59,7 +63,24 @@ export const PlatformOrder = SharedOrder.extend({
   areaId: id,
   /** 1 when the order is created, and one more with each status. */
   sequence: z.int(),
+  /** The customer's page for this order. Whoever has the link can open it, until a day after the order closes. */
+  trackingUrl: z.string(),
 });
+
+/** Each of these is null unless a captain has the order in hand. */
+export const OrderProgress = z.object({
+  captain: z
+    .object({ firstName: z.string().nullable(), phone: z.string().nullable(), vehicleType: z.enum(VEHICLE_TYPES) })
+    .nullable(),
+  captainPosition: Position.nullable(),
+  /** When the captain should reach the customer. It is also null on the way back to the store. */
+  etaAt: instant.nullable(),
+});
+
+const dateOrTime = z.union([dateInput, instantInput], 'invalid_date');
+
+/** `from` and `to` are Cairo dates or exact times, and both ends are included. */
+export const orderFilters = { status: z.enum(ORDER_STATUSES), from: dateOrTime, to: dateOrTime };
 
 export const withReason = z.object({ reason: orNone(note) });
 
@@ -73,13 +94,29 @@ export const routes = {
     body: NewOrder,
     response: PlatformOrder,
   },
+  platformListOrders: {
+    method: 'get',
+    path: '/platform/orders',
+    auth: 'platform',
+    summary: 'Orders, newest first. `from` and `to` bound when they were posted: Cairo dates or times, both included',
+    query: pageQuery.extend(z.object({ externalId: text(100), ...orderFilters }).partial().shape),
+    response: pageOf(PlatformOrder),
+  },
   platformGetOrder: {
     method: 'get',
     path: '/platform/orders/:id',
     auth: 'platform',
-    summary: "An order, with its captain's position while it is active",
+    summary: 'An order and, while it is active, its captain, their position and the estimated arrival',
     params: byId,
-    response: PlatformOrder.extend({ captainPosition: Position.nullable() }),
+    response: PlatformOrder.extend(OrderProgress.shape),
+  },
+  platformGetOrderPhoto: {
+    method: 'get',
+    path: '/platform/orders/:id/photos/:kind',
+    auth: 'platform',
+    summary: "The captain's photo of the pickup, the drop-off or the return, for as long as photos are kept",
+    params: byId.extend({ kind: z.enum(['pickup', 'drop', 'return']) }),
+    produces: 'image/jpeg',
   },
   platformCancelOrder: {
     method: 'post',

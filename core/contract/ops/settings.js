@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { parseInstapay } from '../../rules/payoutAccounts.js';
 import { parseMobile, tidy } from '../../rules/typing.js';
 import { STAFF_ROLES } from '../enums.js';
-import { egpInput, text } from '../fields.js';
+import { egpInput, instantText, text } from '../fields.js';
 
 const version = z
   .string()
@@ -30,13 +30,7 @@ const SETTINGS = {
   iosStoreUrl: [address, null],
   privacyEmail: [z.email().max(200).nullable(), null],
   maintenance: [z.boolean(), false],
-  maintenanceUntil: [
-    z.iso
-      .datetime({ offset: true, abort: true })
-      .overwrite((value) => new Date(value).toISOString())
-      .nullable(),
-    null,
-  ],
+  maintenanceUntil: [instantText.nullable(), null],
 
   commissionPct: [percent, 0],
   nextDayFeeEgp: [egpInput, 5],
@@ -94,6 +88,8 @@ const SETTINGS = {
   refreshTokenDays: [count(1, 365), 60],
   trailDays: [count(1, 365), 30],
   photoDays: [count(1, 3650), 90],
+  // Answers that are remembered for an Idempotency-Key hold a customer's details for 7 days.
+  customerDays: [count(7, 3650), 90],
   notificationDays: [count(1, 3650), 180],
 
   alertEmails: [z.array(z.email()).max(20), []],

@@ -72,5 +72,5 @@ test('support creates and cancels an order by hand and hears of both; finance ma
     const frame = await socket.next('order_changed', ({ id }) => id === order.id);
     assert.deepEqual(frame, { id: order.id, areaId: order.areaId, status });
   }
-  await assert.rejects((await server.newStaff('finance')).opsGetOrder({ params: order }), { status: 403 });
+  await assert.rejects((await server.newStaff('finance')).opsCancelOrder({ params: order }), { status: 403 });
 });

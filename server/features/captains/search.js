@@ -1,4 +1,5 @@
 import { compact, wordsOf } from '@sekka/core/rules/typing.js';
+import { withAnyArticle } from '../../db/wordSearch.js';
 
 const endingsOf = (digits) => Array.from(digits.slice(2), (_, start) => digits.slice(start));
 const phoneWords = (phone) => [phone.slice(1), ...endingsOf(phone.slice(2))];
@@ -18,6 +19,8 @@ export function searchQuery(typed) {
   const digits = /^(?:\+|00)?(\d+)$/.exec(compact(typed).replaceAll('.', ''))?.[1];
   if (digits) return digits.replace(/^200(?=1\d{3})/, '20');
   const words = wordsOf(typed);
-  const spellings = words.map((word, at) => [word, ...(at > 0 ? [words[at - 1] + word] : [])].join(' | '));
+  const spellings = words.map((word, at) =>
+    [withAnyArticle(word), ...(at > 0 ? [words[at - 1] + word] : [])].join(' | '),
+  );
   return spellings.map((either) => `(${either})`).join(' & ');
 }

@@ -6,7 +6,7 @@ import { Refusal } from '../../kernel/refusal.js';
 import { fingerprint } from '../../kernel/secrets.js';
 import { checkDrop, checkTimes, swapped } from './plausibility.js';
 import { orderQueries } from './queries.js';
-import { searchWordsOf } from './search.js';
+import { createInsertion } from './search.js';
 
 /** Orders from before these four fields existed were hashed without them, so they count only where they are set. */
 function hashOf({ customerName, readyAt, deliverBy, deliveryCode, ...fields }) {
@@ -16,6 +16,7 @@ function hashOf({ customerName, readyAt, deliverBy, deliveryCode, ...fields }) {
 
 export function createIntake({ db, clock, settings, areas }, lifecycle) {
   const queries = orderQueries(db);
+  const insertRow = createInsertion(db);
 
   async function unusedNumber() {
     const externalId = `OPS-${randomInt(10 ** 7, 10 ** 8)}`;
@@ -35,7 +36,7 @@ export function createIntake({ db, clock, settings, areas }, lifecycle) {
     );
   }
 
-  /** Gives nothing if a simultaneous request got there first. */
+  /** Gives nothing if an order has that number already. */
   async function insert(body, requestHash, actor) {
     const now = clock.now();
     const areaId = await areaOf(storeOf(body));
@@ -52,9 +53,8 @@ export function createIntake({ db, clock, settings, areas }, lifecycle) {
       createdAt: now,
     };
     return db.transaction(async () => {
-      const order = await queries.insert(row);
+      const order = await insertRow(row);
       if (!order) return null;
-      await queries.index(order, searchWordsOf(order));
       await lifecycle.publish(order, null, { actor });
       return order;
     });
@@ -73,11 +73,13 @@ export function createIntake({ db, clock, settings, areas }, lifecycle) {
       customerPhone: dialable(fields.customerPhone, 'customerPhone'),
     };
     const requestHash = hashOf(body);
-    const earlier = await queries.find({ externalId });
-    const created = !earlier && (await insert(body, requestHash, actor));
-    if (created) return created;
+    const outcome = await insert(body, requestHash, actor).catch((error) =>
+      error instanceof Refusal ? error : Promise.reject(error),
+    );
+    if (outcome?.id) return outcome;
+    const first = await queries.find({ externalId });
+    if (!first) throw outcome;
 
-    const first = earlier ?? (await queries.find({ externalId }));
     const blame = { fields: ['externalId'] };
     if (actor === 'staff') throw new Refusal(first.cancelledAt ? 'order_was_cancelled' : 'order_exists', {}, blame);
     if (first.requestHash !== requestHash) throw new Refusal('external_id_taken', {}, blame);

@@ -1,33 +1,16 @@
-import { CLOSED_ORDER_STATUSES } from '@sekka/core/contract/enums.js';
 import { page } from '../../db/paging.js';
-import { wordSearch } from '../../db/wordSearch.js';
 
 export function orderQueries(db) {
-  const search = wordSearch(db, 'orderSearch');
   const open = () => db('orders').whereNull('closedAt');
   const searching = () => open().whereNull('captainId').whereRaw('not goods_elsewhere');
   const active = () => open().whereNotNull('captainId');
 
-  async function list({ status, id, words, areaId, captainId }, paging, present) {
-    const query = db('orders');
-    if (CLOSED_ORDER_STATUSES.includes(status)) query.where({ outcome: status });
-    else if (status) query.where({ status, closedAt: null });
-    if (areaId) query.where({ areaId });
-    if (captainId) query.where({ captainId });
-    if (id) query.where((either) => either.where({ id }).orWhere({ externalId: id }));
-    else if (words !== undefined) query.where(await search.condition('orders.seq', words));
-    return page(query, paging, { by: captainId ? ['acceptedAt', 'seq'] : ['seq'], present });
-  }
-
   return {
     open,
     searching,
-    list,
-    index: search.index,
     all: () => db('orders'),
     find: db.prepare((where) => db('orders').where(where).first()),
     many: db.prepare((ids) => db('orders').whereRaw('id = any(?)', [ids])),
-    insert: async (order) => (await db('orders').insert(order, '*').onConflict('externalId').ignore().prepared())[0],
     update: async (id, changes) => (await db('orders').where({ id }).update(changes, '*').prepared())[0],
 
     /** Searches that have run out, and those that are late and not yet marked as stuck. */

@@ -8,7 +8,7 @@ import { createInterventions } from './interventions.js';
 import { createLifecycle } from './lifecycle.js';
 import { asOffered, inFull } from './present.js';
 import { eventQueries, orderQueries } from './queries.js';
-import { searchFor } from './search.js';
+import { createRevising } from './revise.js';
 import { settle } from './settlement.js';
 import { createSteps } from './steps.js';
 import { createTrips } from './trips.js';
@@ -34,6 +34,7 @@ export function createOrderService(services) {
     cashDifferences: createCashDifferences(services, lifecycle),
     deadlines: createDeadlines(services, lifecycle, interventions),
     create: createIntake(services, lifecycle),
+    revise: createRevising(services, lifecycle),
     lock: lifecycle.lock,
     assign: lifecycle.assign,
 
@@ -50,7 +51,6 @@ export function createOrderService(services) {
 
     get: async (id) => found(await queries.find({ id })),
     byIds: async (ids) => new Map((await queries.many(ids)).map((order) => [order.id, order])),
-    search: ({ q, cursor, limit, ...filters }) => queries.list({ ...filters, ...searchFor(q) }, { cursor, limit }),
     timeline: (orderId) => timeline.list({ orderId }),
     captainPosition: async (order) => (isActive(order) && (await presence.positions.latest(order.captainId))) || null,
   };

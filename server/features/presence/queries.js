@@ -65,6 +65,7 @@ export const positionQueries = (db) => ({
 export const trailQueries = (db) => ({
   of: (orderId) => db('trailPoints').where({ orderId }).orderBy('seenAt'),
 
+  eraseOf: (orderIds) => db('trailPoints').whereIn('orderId', orderIds).delete(),
   erase: (captainId, orderIds) => db('trailPoints').where({ captainId }).whereIn('orderId', orderIds).delete(),
   deleteBefore: (time) => deleteBefore(db, 'trailPoints', 'seenAt', time),
 });

@@ -111,6 +111,7 @@ export function createPresenceService({
 
     trailOf: trail.of,
     eraseTrails: trail.erase,
+    eraseTrailsOf: trail.eraseOf,
     deleteOldTrails: (now) => trail.deleteBefore(new Date(now - settings.current().trailDays * DAY)),
 
     /** For each `{ captainId, from, to }`, the milliseconds not spent offline. `to` must not be in the future. */

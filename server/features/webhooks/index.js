@@ -1,30 +1,19 @@
-import { PlatformOrder } from '@sekka/core/contract/ops/platformOrders.js';
+import { queueOrderCalls } from './payloads.js';
 import { createSender } from './send.js';
 
 const AT_ONCE = 200;
 
-// The platform has the customer's details already, and a waiting job should not hold a second copy.
-const Told = PlatformOrder.pick({
-  id: true,
-  externalId: true,
-  status: true,
-  captainId: true,
-  cashConfirmedEgp: true,
-  cancelReason: true,
-});
+export const needs = ['clock', 'events', 'jobs', 'options', 'vitals', 'orders', 'tracking'];
 
-export const needs = ['events', 'jobs', 'options', 'vitals', 'orders'];
-
-/** Tells the delivery platform of each order status, as a Standard Webhooks call. */
-export function create({ events, jobs, options: { webhook }, vitals, orders }) {
+/** Tells the delivery platform what happens to each order, in Standard Webhooks calls. */
+export function create(services) {
+  const {
+    options: { webhook },
+    vitals,
+  } = services;
   if (!webhook) return {};
   const send = vitals.watch('webhooks', createSender(webhook));
-
-  events.on('order.status_changed', ({ order, from, sequence }) => {
-    const data = { sequence, previousStatus: from ?? null, order: Told.parse(orders.present.inFull(order)) };
-    const body = JSON.stringify({ type: `order.${order.status}`, timestamp: order.statusAt, data });
-    return jobs.enqueue('webhook', { id: `${order.id}_${sequence}`, body });
-  });
+  queueOrderCalls(services);
 
   return { service: { send }, queues: { webhook: { run: send, concurrency: AT_ONCE } } };
 }
