@@ -1,3 +1,4 @@
+import { TOKEN_KEY } from '@sekka/console/services/storageKeys.js';
 import { openDelivery } from '../browser/delivering.js';
 import { expect, test } from '../browser/fixtures.js';
 import { photoNumber } from '../browser/photoNumber.js';
@@ -113,4 +114,39 @@ test('with no signal an emergency still calls, and says that the alert is sent o
   await app.button('emergency:write').click();
   await expect(app.text('support:category.emergency')).toBeVisible();
   await expect(app.page.getByRole('dialog')).toHaveCount(0);
+});
+
+test("a second emergency rings again, resolving asks if the captain is safe, and a draft is its agent's own", async ({
+  server,
+  openConsole,
+}) => {
+  const captain = await server.newCaptain();
+  const raise = (body) => captain.api.raiseEmergency({ body });
+  const tenMinutesAgo = new Date(server.now() - 600_000).toISOString();
+  const first = await raise({ position: { lat: 30.05, lng: 31.33 }, positionAt: tenMinutesAgo });
+  for (let others = 0; others < 6; others++) await captain.api.createReport({ body: { category: 'item_missing' } });
+  const desk = await openConsole({
+    as: 'support',
+    language: 'en',
+    path: `support?ticket=${first.id}`,
+    viewport: { width: 1100, height: 800 },
+  });
+  await expect(desk.shown(/The position is from 10\smin/)).toBeVisible();
+  await expect(desk.text('support:queue.resolved')).toBeInViewport({ ratio: 1 });
+  await desk.button('alerts:silence').click();
+  await raise({ position: { lat: 30.06, lng: 31.34 } });
+  await expect(desk.button('alerts:silence')).toBeVisible();
+
+  await desk.button('support:resolve.action').click();
+  await desk.dialog('alerts:safe.title').button('confirm').click();
+  await expect(desk.button('support:resolve.action')).toBeHidden();
+  await expect(desk.link('alerts:respond')).toBeVisible();
+
+  await desk.field('support:reply').fill('Half an answer');
+  await desk.page.reload();
+  await expect(desk.field('support:reply')).toHaveValue('Half an answer');
+  const colleague = await (await server.newStaff('support')).token();
+  await desk.page.evaluate((signIn) => localStorage.setItem(...signIn), [TOKEN_KEY, colleague]);
+  await desk.page.reload();
+  await expect(desk.field('support:reply')).toHaveValue('');
 });

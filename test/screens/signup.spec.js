@@ -1,3 +1,4 @@
+import { becomePhone } from '../browser/openApp.js';
 import {
   agreeToTerms,
   areaRow,
@@ -60,8 +61,19 @@ walk((language) => {
     await expect(app.text('documents:review.title')).toBeVisible();
     await shot('under-review');
     await server.ops.opsReviewDocument({ params: { id: captain.id, kind: 'id_front' }, body: { status: 'approved' } });
-    await rejectDocument(server, captain.id, 'id_back', reason);
-    await expectDocument(app, 'id_back', 'rejected');
+    await rejectDocument(server, captain.id, 'vehicle_licence', reason);
+    await expectDocument(app, 'vehicle_licence', 'rejected');
     await shot('rejected');
+
+    await becomePhone(app.page, 'compact');
+    const expectReasonInView = () => expect(app.shown(reason).last()).toBeInViewport({ ratio: 1 });
+    await expectReasonInView();
+    await tileOf(app, 'vehicle_licence').click();
+    await expect(app.page.getByRole('dialog').getByText(reason)).toBeInViewport({ ratio: 1 });
+    await shot('retake-preview');
+    await app.button('documents:use').click();
+    await expectDocument(app, 'vehicle_licence', 'uploaded');
+    await expectReasonInView();
+    await shot('retaken');
   });
 });

@@ -10,6 +10,7 @@ walk(() => {
 
     await app.button('training:watch', { number: 1 }).click();
     await expect(app.button('training:nextLesson')).toBeVisible();
+    await expect(app.page.locator('video')).toBeInViewport({ ratio: 1 });
     await shot('lesson');
     await app.button('back').click();
 
@@ -21,7 +22,8 @@ walk(() => {
     await expect(app.text('training:missed', { count: 4 })).toBeVisible();
     await shot('not-passed');
 
-    await app.button('training:notYet.action').click();
+    await app.page.getByRole('button', { name: app.t('training:missed', { count: 4 }) }).click();
+    await app.button('training:quiz.start').click();
     await answerQuiz(app, server, { right: 10 });
     await expect(app.text('training:passed.title')).toBeVisible();
     await shot('passed');

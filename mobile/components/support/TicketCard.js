@@ -1,11 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
+import { useServices } from '../../context/ServicesContext.js';
 import { makeStyles } from '../../context/ThemeContext.js';
+import { useSave } from '../../hooks/outbox/useSave.js';
+import { useHasNetwork } from '../../hooks/useAppData.js';
 import { EntryBanner } from '../outbox/EntryBanner.js';
 import { EntryPill } from '../outbox/EntryPill.js';
-import { CardHeading, Column, Hint, Icon, Pill, Row, Text } from '../ui/index.js';
+import { CardHeading, Column, Hint, Icon, Pill, Row, Text, TextLink } from '../ui/index.js';
 import { CATEGORY_LOOKS } from './categories.js';
 import { Subject } from './Subject.js';
+
+/** Messages wait behind their report, so a photo that will not upload must not cut the captain off from support. */
+function WithoutPhotoLink({ entry: { id, state, photo } }) {
+  const { t } = useTranslation('support');
+  const { outbox } = useServices();
+  const save = useSave();
+  const isPhotoStuck = useHasNetwork() && state === 'waiting' && photo && !photo.fileKey;
+  return isPhotoStuck ? (
+    <TextLink icon="send" label={t('ticket.withoutPhoto')} onPress={() => save(outbox.dropPhoto(id))} />
+  ) : null;
+}
 
 /** A ticket where it was opened in the thread. With an `entry` it is still in the outbox. */
 export function TicketCard({ row: { ticket, entry, isResolved, createdAt } }) {
@@ -37,6 +51,7 @@ export function TicketCard({ row: { ticket, entry, isResolved, createdAt } }) {
         )}
       </Row>
       {entry?.refusal ? <EntryBanner entry={entry} title={title} /> : <Hint>{entry && t('outbox:kept')}</Hint>}
+      {entry && <WithoutPhotoLink entry={entry} />}
     </Column>
   );
 }

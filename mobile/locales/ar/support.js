@@ -32,6 +32,7 @@ export const support = {
     expected: 'المفروض',
     confirmed: 'اللي انت أكّدته',
     photo: 'معاه صورة',
+    withoutPhoto: 'ابعته من غير الصورة',
     open: 'عند الدعم',
     resolved: 'اتحلّ',
   },

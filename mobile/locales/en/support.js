@@ -32,6 +32,7 @@ export const support = {
     expected: 'Expected',
     confirmed: 'You confirmed',
     photo: 'Photo attached',
+    withoutPhoto: 'Send it without the photo',
     open: 'With support',
     resolved: 'Resolved',
   },

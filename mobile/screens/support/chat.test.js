@@ -134,3 +134,16 @@ test('messages written after a report with a photo wait for it, and name it as t
     ['Two', clientId],
   ]);
 });
+
+test('a report whose photo will not upload can go without it, and its message follows', async () => {
+  const { server, services, phone, messages } = await openChat();
+  server.on('uploadPhoto', () => Promise.reject(refusal('unavailable')));
+  server.on('createReport', aTicket());
+  await happen(() =>
+    services.tickets.report({ category: 'store_closed' }, { about: {}, photoUri: 'file:///shut.jpg' }),
+  );
+  await write('Hello?');
+  await tap('Send it without the photo');
+  expect(server.callsTo('createReport').map(({ body }) => body.photoKey)).toEqual([undefined]);
+  expect([messages.length, phone.files.size]).toEqual([1, 0]);
+});

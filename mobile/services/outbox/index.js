@@ -97,6 +97,15 @@ export function createOutbox({ adapters, api, clock, connectivity, i18n, lifecyc
       if (retaken) await removePhoto(entry.photo);
     },
 
+    /** Sends a request without its optional photo, unless that has been uploaded meanwhile. */
+    async dropPhoto(id) {
+      const { photo } = queue.entries().find((queued) => queued.id === id) ?? {};
+      if (!photo || photo.fileKey) return;
+      await change(queue, changing(id, { photo: null }));
+      sendNow();
+      await removePhoto(photo);
+    },
+
     /** Gives entries up, with their photos. Only the captain's own choice leads here. */
     async discard(...ids) {
       const photos = queue.entries().map((entry) => ids.includes(entry.id) && entry.photo);
