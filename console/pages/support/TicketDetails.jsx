@@ -18,6 +18,7 @@ import {
 } from '../../components/index.js';
 import { useApiMutation, useFormat, useNow, useStaff } from '../../hooks/index.js';
 import { LastPosition } from '../alerts/LastPosition.jsx';
+import { CorrectionButton } from '../money/CorrectionButton.jsx';
 import { OrderSummary } from '../orders/OrderSummary.jsx';
 
 function ShiftLink({ shift: { id, areaId, start, end } }) {
@@ -72,7 +73,8 @@ function ResolveButton({ id, isUrgent }) {
 export function TicketDetails({ ticket }) {
   const { t } = useTranslation('support');
   const { can } = useStaff();
-  const { id, number, category, captainId, captainName, note, photoKey, orderId, position, positionAt } = ticket;
+  const { id, number, category, captainId, captainName, note, photoKey, orderId, bookingId, position, positionAt } =
+    ticket;
   const isOpen = ticket.ticketStatus === 'open';
   const isUrgent = URGENT_CATEGORIES.includes(category);
   const place = position ? (
@@ -93,6 +95,7 @@ export function TicketDetails({ ticket }) {
         <TicketFacts ticket={ticket} />
         {isUrgent && isOpen && place}
         {photoKey && can('opsGetPhoto') && <PrivatePhoto fileKey={photoKey} label={t('ticketPhoto')} height={140} />}
+        <CorrectionButton captainId={captainId} orderId={orderId ?? undefined} bookingId={bookingId ?? undefined} />
         {!isOpen && <StatusBadge tone="success">{t('resolve.done')}</StatusBadge>}
         {isOpen && can('opsResolveTicket') && <ResolveButton id={id} isUrgent={isUrgent} />}
       </Panel>

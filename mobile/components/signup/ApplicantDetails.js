@@ -19,6 +19,12 @@ export function ApplicantDetails({ captain }) {
           onPress={() => navigation.navigate('Profile')}
         />
       )}
+      <MenuRow
+        icon="card"
+        label={t('transfers:method.title')}
+        hint={t('payoutHint')}
+        onPress={() => navigation.navigate('PayoutMethod')}
+      />
     </>
   );
 }

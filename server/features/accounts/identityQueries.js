@@ -1,6 +1,6 @@
 const MOST_MATCHES = 20;
 
-export function identityQueries({ db, captains, documents }) {
+export function identityQueries({ db, captains, documents, transfers }) {
   const numbers = () => db('nationalIds');
 
   /** The captains who have any of `values` in `column` of `source`. */
@@ -16,8 +16,14 @@ export function identityQueries({ db, captains, documents }) {
 
     matches({ id: captainId }) {
       const own = (source, column) => db(source().as('own')).where({ captainId }).select(column);
+      const phones = () => db(captains.view().as('c')).select('id as captainId', 'phone');
+      const ownAccounts = () => own(transfers.payoutAccounts, 'account');
       const found = sharing(numbers, 'numberHash', own(numbers, 'numberHash'), 'national_id').union([
         sharing(documents.plates, 'plate', own(documents.plates, 'plate'), 'plate'),
+        sharing(transfers.payoutAccounts, 'account', ownAccounts(), 'payout_account'),
+        // A mobile wallet is a phone number, so one captain's wallet may be the number that another signs in with.
+        sharing(transfers.payoutAccounts, 'account', db.raw('select ?::text', [phone]), 'payout_account'),
+        sharing(phones, 'phone', ownAccounts(), 'payout_account'),
       ]);
       const byCaptain = db(found.as('found'))
         .whereNot({ captainId })
