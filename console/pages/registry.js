@@ -3,7 +3,7 @@ import * as icons from 'react-icons/io5';
 /**
  * One line a page. `name` is its path and its locale namespace, whose `title` the navigation shows. It is offered to
  * the roles that may call the route it `needs`. Its module exports `Page`. `waiting` is a list whose length shows beside
- * the title: `[route, query, frames that change it]`.
+ * the title: `[route, query, frames that change it]`. `alsoWaiting` is a second one, counted with it.
  */
 // prettier-ignore
 export const registry = [
@@ -16,7 +16,7 @@ export const registry = [
   { name: 'orders', group: 'live', rank: 4, icon: icons.IoCubeOutline, needs: 'opsListOrders', load: () => import('./orders/OrdersPage.jsx') },
   { name: 'cash', group: 'money', rank: 2, icon: icons.IoCashOutline, needs: 'opsListCashDifferences', waiting: ['opsListCashDifferences', { status: 'open' }, ['ticket']], load: () => import('./cash/CashPage.jsx') },
   { name: 'receipts', group: 'money', rank: 3, icon: icons.IoReceiptOutline, needs: 'opsListPayIns', waiting: ['opsListPayIns', {}, ['pay_in']], load: () => import('./money/ReceiptsPage.jsx') },
-  { name: 'applications', group: 'fleet', rank: 1, icon: icons.IoIdCardOutline, needs: 'opsListApplications', waiting: ['opsListApplications', {}, ['application']], load: () => import('./applications/ApplicationsPage.jsx') },
+  { name: 'applications', group: 'fleet', rank: 1, icon: icons.IoIdCardOutline, needs: 'opsListApplications', waiting: ['opsListApplications', {}, ['application']], alsoWaiting: ['opsListRetakes', {}, ['application']], load: () => import('./applications/ApplicationsPage.jsx') },
   { name: 'captains', group: 'fleet', rank: 2, icon: icons.IoPeopleOutline, needs: 'opsListCaptains', load: () => import('./captains/CaptainsPage.jsx') },
   { name: 'areas', group: 'fleet', rank: 4, icon: icons.IoMapOutline, needs: 'opsCreateArea', load: () => import('./areas/AreasPage.jsx') },
   { name: 'settings', group: 'admin', rank: 1, icon: icons.IoOptionsOutline, needs: 'opsUpdateSettings', load: () => import('./settings/SettingsPage.jsx') },

@@ -8,14 +8,19 @@ import classes from './shell.module.css';
 
 const MOST_COUNTED = 20;
 
-function Waiting({ list: [route, query, refreshOn] }) {
-  const { data } = useApiQuery(route, { query: { ...query, limit: MOST_COUNTED } }, { refreshOn });
-  if (!data?.items.length) return null;
+function useWaiting([route, query, refreshOn] = []) {
+  return useApiQuery(route, { query: { ...query, limit: MOST_COUNTED } }, { refreshOn, enabled: Boolean(route) }).data;
+}
+
+function Waiting({ list, secondList }) {
+  const lists = [useWaiting(list), useWaiting(secondList)].filter(Boolean);
+  const count = lists.flatMap(({ items }) => items).length;
+  if (!count) return null;
   return (
     <Badge ms="auto" px={7} className={classes.waiting}>
       <bdi dir="ltr">
-        {data.items.length}
-        {data.nextCursor && '+'}
+        {count}
+        {lists.some(({ nextCursor }) => nextCursor) && '+'}
       </bdi>
     </Badge>
   );
@@ -33,11 +38,11 @@ export function Navigation({ onNavigate }) {
         .map(([group, members]) => (
           <div key={group}>
             <div className={classes.group}>{t(`groups.${group}`)}</div>
-            {members.map(({ name, icon: Icon, waiting }) => (
+            {members.map(({ name, icon: Icon, waiting, alsoWaiting }) => (
               <NavLink key={name} to={`/${name}`} className={classes.link} onClick={onNavigate}>
                 <Icon size={18} />
                 <span>{t(`${name}:title`)}</span>
-                {waiting && <Waiting list={waiting} />}
+                {waiting && <Waiting list={waiting} secondList={alsoWaiting} />}
               </NavLink>
             ))}
           </div>

@@ -9,8 +9,8 @@ import { useOnLeave } from '../../hooks/useOnLeave.js';
 import { Card, EmptyState } from '../ui/index.js';
 
 const SAVE_EVERY_SECONDS = 5;
-// The page's padding above the video, and as much again under it.
-const ROOM_AROUND = 32;
+// The page's padding, and a glimpse of what is under the video.
+const ROOM_AROUND = 68;
 
 /**
  * Plays a lesson from where it was left, and keeps the place. Trying again starts a new player. The captions are at the

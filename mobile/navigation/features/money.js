@@ -5,6 +5,7 @@ import { TripScreen } from '../../screens/trips/TripScreen.js';
 import { TripsScreen } from '../../screens/trips/TripsScreen.js';
 import { PayInScreen } from '../../screens/wallet/PayInScreen.js';
 import { WalletScreen } from '../../screens/wallet/WalletScreen.js';
+import { WORKING } from '../stages.js';
 
 export { PayInResumer as Overlay } from '../../components/wallet/PayInResumer.js';
 
@@ -13,7 +14,7 @@ export const tabs = { Wallet: WalletScreen };
 export const screens = {
   Invite: { component: InviteScreen },
   PayIn: { component: PayInScreen },
-  PayoutMethod: { component: PayoutMethodScreen },
+  PayoutMethod: { component: PayoutMethodScreen, stages: ['documents', ...WORKING] },
   Transfers: { component: TransfersScreen },
   Trip: { component: TripScreen },
   Trips: { component: TripsScreen },

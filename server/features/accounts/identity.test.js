@@ -76,6 +76,7 @@ test('what cannot be so is refused, and a new photo of the ID clears what was re
 test('a moved account keeps its money, and the old number opens an empty one and is paid nothing', async () => {
   const captain = await (await captainWith(server, 300)).goOnline();
   await payTo(captain, { kind: 'mobile_wallet', handle: captain.phone });
+  await captain.api.requestTransfer();
   const { phone, availability } = await move(captain, '٠١٢٠٠٠٠٠٠٧٧');
   assert.deepEqual([phone, availability], ['+201200000077', 'offline']);
   assert.deepEqual(await captain.socket.closed, { code: 4001, reason: 'account_moved' });

@@ -18,6 +18,14 @@ export function methodChanged({ account }) {
   };
 }
 
+export const methodOnOldNumber = {
+  ar: { title: 'راجع طريقة القبض', body: 'مش هنحوّل على رقمك القديم تاني. فلوسك في محفظتك لحد ما تختار طريقة غيره.' },
+  en: {
+    title: 'Check your payout method',
+    body: 'We no longer pay your old number. Your money waits in your wallet until you choose another way.',
+  },
+};
+
 const TEXTS = {
   requested: ({ amount, arrivesOn }) => ({
     ar: { title: 'فلوسك في الطريق', body: `${ar.money(amount)} هتوصلك ${ar.day(arrivesOn)}.` },

@@ -6,7 +6,7 @@ import { methodQueries } from './queries.js';
 export function createPayoutMethods({ db, captains, notifications, wallet }) {
   const methods = methodQueries(db);
   return {
-    /** A subquery of `captainId` and `account`. */
+    /** A subquery of `captainId` and `account`: where each captain is paid now, and was paid before. */
     accounts: methods.accounts,
 
     async get(captainId) {

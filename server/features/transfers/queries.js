@@ -3,7 +3,8 @@ import { page } from '../../db/paging.js';
 
 export const methodQueries = (db) => ({
   find: (captainId) => db('payoutMethods').where({ captainId }).first(),
-  accounts: () => db('payoutMethods').select('captainId', 'account'),
+  accounts: () =>
+    db('payoutMethods').select('captainId', 'account').unionAll(db('transfers').select('captainId', 'account')),
   save: (method) => db('payoutMethods').insert(method).onConflict('captainId').merge(),
   delete: (captainId) => db('payoutMethods').where({ captainId }).delete(),
   /** Deletes the methods that still name these transfers' accounts, and gives their captains' ids. */
@@ -58,9 +59,9 @@ export const transferQueries = (db) => ({
       [now, JSON.stringify(results)],
     ),
 
-  callOffRequested: (captainId, now) =>
+  callOffRequested: (where, now) =>
     db('transfers')
-      .where({ captainId, status: 'requested' })
+      .where({ ...where, status: 'requested' })
       .update({ status: 'failed', calledOff: true, settledAt: now }, '*'),
 
   /** The latest transfer on which the bank has had its say. */

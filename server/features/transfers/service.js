@@ -3,7 +3,7 @@ import { shiftDate } from '@sekka/core/rules/time.js';
 import { cairo } from '../../kernel/cairo.js';
 import { Refusal, found } from '../../kernel/refusal.js';
 import { debitsOf, reversalsOf } from './ledgerRows.js';
-import { noticeOf } from './messages.js';
+import { methodOnOldNumber, noticeOf } from './messages.js';
 import { presentDestination, presentTransfer } from './present.js';
 import { methodQueries, transferQueries } from './queries.js';
 
@@ -43,6 +43,23 @@ export function createTransferService({ db, clock, events, hub, settings, captai
     return { ...terms, refusal: refusalOf(terms) };
   }
 
+  /** Stops the matching transfers that are in no batch yet, and puts them back in the wallet. */
+  async function callOff(where) {
+    const stopped = await queries.callOffRequested(where, clock.now());
+    await wallet.post(stopped.flatMap(reversalsOf));
+    tellFinance();
+    return stopped;
+  }
+
+  // A lost number goes to a stranger, and so would anything paid to a wallet on it.
+  events.on('captain.phone_changed', async ({ captain: { id: captainId }, from: account }) => {
+    await db.lock('payouts');
+    const stopped = await callOff({ captainId, account });
+    const removed = await methods.deleteUsedBy([{ captainId, account }]);
+    if (!stopped.length && !removed.length) return;
+    await notifications.send({ captainId, kind: 'wallet', text: methodOnOldNumber, link: { to: 'payout_method' } });
+  });
+
   events.on('captain.erasure_checking', async ({ captain }) => {
     // Held to the end of the erasure, so that no transfer opens or fails beside it.
     await wallet.lockBalance(captain.id);
@@ -79,10 +96,8 @@ export function createTransferService({ db, clock, events, hub, settings, captai
     async keepBack(captainId, amountPiastres) {
       await db.lock('payouts');
       if ((await wallet.lockBalance(captainId)) >= amountPiastres) return;
-      const stopped = await queries.callOffRequested(captainId, clock.now());
-      await wallet.post(stopped.flatMap(reversalsOf));
+      const stopped = await callOff({ captainId });
       await notifications.send(stopped.map((transfer) => noticeOf(transfer, 'calledOff')));
-      tellFinance();
     },
 
     /** `quoted` holds the figures that the captain agreed to. */
