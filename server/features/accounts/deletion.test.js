@@ -25,6 +25,7 @@ const personalWrites = ({ api }) => [
 
 test("no table keeps a deleted captain's name, phone or IBAN", async () => {
   const captain = await workingCaptain(server);
+  await ops.opsUpdateCaptain({ params: captain, body: { name: NAME } });
   const personal = [NAME, IBAN, captain.phone.slice(3)].join('|');
   for (const write of personalWrites(captain)) await write();
   await stepTo(captain, await acceptedOrder(server, captain), 'delivered', { cashEgp: 240, note: NAME });

@@ -14,7 +14,7 @@ export function identityQueries({ db, captains, documents, transfers }) {
     saveNumber: (row) => numbers().insert(row).onConflict('captainId').merge(),
     deleteNumber: (captainId) => numbers().where({ captainId }).delete(),
 
-    matches({ id: captainId }) {
+    matches({ id: captainId, phone }) {
       const own = (source, column) => db(source().as('own')).where({ captainId }).select(column);
       const phones = () => db(captains.view().as('c')).select('id as captainId', 'phone');
       const ownAccounts = () => own(transfers.payoutAccounts, 'account');
