@@ -8,6 +8,7 @@ export * as captains from './ops/captains.js';
 export * as corrections from './ops/corrections.js';
 export * as deposits from './ops/deposits.js';
 export * as health from './ops/health.js';
+export * as legal from './ops/legal.js';
 export * as media from './ops/media.js';
 export * as orderChanges from './ops/orderChanges.js';
 export * as orders from './ops/orders.js';

@@ -17,6 +17,7 @@ export * as earnings from './earnings/index.js';
 export * as emergencies from './emergencies/index.js';
 export * as health from './health/index.js';
 export * as idempotency from './idempotency/index.js';
+export * as legal from './legal/index.js';
 export * as me from './me/index.js';
 export * as media from './media/index.js';
 export * as notifications from './notifications/index.js';

@@ -20,6 +20,7 @@ test('only these routes are open to all', () => {
   assert.deepEqual(pathsOf(routesWhere(({ auth }) => auth === 'open')), [
     ...['/areas', '/areas/:id', '/auth/otp', '/auth/refresh', '/auth/verify', '/config', '/governorates', '/healthz'],
     ...[
+      '/legal/:page',
       '/openapi.json',
       '/ops/sign-in',
       '/readyz',

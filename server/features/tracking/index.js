@@ -1,9 +1,10 @@
 import { isActive } from '@sekka/core/rules/orderSteps.js';
 import { expectedTimes } from '@sekka/core/rules/orderTimes.js';
 import { DAY } from '@sekka/core/rules/time.js';
+import { fontFile } from '../../pages/definePage.js';
 import { firstNameOf } from './firstName.js';
 import { createLinks } from './links.js';
-import { fontFile, renderPage } from './page.js';
+import { renderPage } from './page.js';
 import { viewOf } from './view.js';
 
 export const needs = ['clock', 'options', 'secrets', 'captains', 'orders', 'settings'];

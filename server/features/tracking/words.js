@@ -1,7 +1,5 @@
 const ar = {
-  brand: 'سِكّة',
   pageTitle: 'تابع طلبك',
-  otherLanguage: { code: 'en', name: 'English' },
   arrivesIn: 'هيوصلك في حوالي',
   atTime: (time) => `الساعة ${time}`,
   updated: (time) => `آخر تحديث ${time}`,
@@ -33,9 +31,7 @@ const ar = {
 };
 
 const en = {
-  brand: 'Sekka',
   pageTitle: 'Follow your order',
-  otherLanguage: { code: 'ar', name: 'العربية' },
   arrivesIn: 'With you in about',
   atTime: (time) => `at ${time}`,
   updated: (time) => `Updated at ${time}`,
