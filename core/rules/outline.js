@@ -25,3 +25,25 @@ export function kmOutside(polygon, { lat, lng }) {
   }
   return isInside ? 0 : Math.sqrt(leastSquare) * KM_A_DEGREE;
 }
+
+const STEPS_ACROSS = 80;
+
+/** The outline without the corners that are too close together to matter on a phone, rounded to about 10 m. */
+export function thinOutline(polygon) {
+  const corners = ringsOf(polygon).flat();
+  function spanOf(axis) {
+    const values = corners.map((corner) => corner[axis]);
+    return values.reduce((a, b) => Math.max(a, b)) - values.reduce((a, b) => Math.min(a, b));
+  }
+  const step = Math.max(spanOf(0), spanOf(1)) / STEPS_ACROSS;
+
+  function thinRing(ring) {
+    const kept = [ring[0]];
+    for (const [lng, lat] of ring.slice(1, -1)) {
+      if (Math.hypot(lng - kept.at(-1)[0], lat - kept.at(-1)[1]) >= step) kept.push([lng, lat]);
+    }
+    return [...kept, ring[0]].map((corner) => corner.slice(0, 2).map((degrees) => Number(degrees.toFixed(4))));
+  }
+  const parts = polygon.type === 'Polygon' ? [polygon.coordinates] : polygon.coordinates;
+  return { type: 'MultiPolygon', coordinates: parts.map((rings) => rings.map(thinRing)) };
+}

@@ -1,1 +1,1 @@
-export const VEHICLE_ICONS = { motorbike: 'speedometer', bicycle: 'bicycle', car: 'car' };
+export const VEHICLE_ICONS = { motorbike: 'motorbike', bicycle: 'bicycle', car: 'car' };

@@ -5,7 +5,7 @@ import { makeStyles } from '../../context/ThemeContext.js';
 import { EmptyState, SectionTitle } from '../ui/index.js';
 import { AreaRow } from './AreaRow.js';
 
-export function AreaList({ rows, demand, header, selectedId, pendingId, onChoose }) {
+export function AreaList({ rows, demand, shortages, header, selectedId, pendingId, onChoose }) {
   const { t } = useTranslation('areas');
   const format = useFormat();
   const styles = useStyles();
@@ -14,7 +14,8 @@ export function AreaList({ rows, demand, header, selectedId, pendingId, onChoose
     if (type === 'heading') {
       return <SectionTitle title={place ? format.localized(place) : t('unserved')} style={styles.heading} />;
     }
-    const state = { demand: demand?.[place.id], selected: place.id === selectedId, isPending: place.id === pendingId };
+    const shortage = shortages.find(({ areaId }) => areaId === place.id);
+    const state = { demand: demand?.[place.id], shortage, selected: place.id === selectedId, isPending: place.id === pendingId };
     return <AreaRow place={place} {...state} style={styles.row} onPress={() => onChoose(place)} />;
   }
 

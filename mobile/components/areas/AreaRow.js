@@ -6,7 +6,7 @@ import { DemandPill } from '../shifts/ShiftPills.js';
 import { ChoiceRow, Pill } from '../ui/index.js';
 
 /** An area, or a governorate that has none yet. Only an open area can be chosen. */
-export function AreaRow({ place, demand, isPending, ...props }) {
+export function AreaRow({ place, demand, shortage, isPending, ...props }) {
   const { t } = useTranslation('areas');
   const { colors } = useTheme();
   const label = useFormat().localized(place);
@@ -15,5 +15,7 @@ export function AreaRow({ place, demand, isPending, ...props }) {
     return <ChoiceRow disabled label={label} trailing={<Pill icon="time-outline" label={t('soon')} />} {...props} />;
   }
   const spinner = isPending && <ActivityIndicator aria-label={t('loading')} color={colors.accentIcon} />;
-  return <ChoiceRow label={label} trailing={spinner || <DemandPill level={demand?.level} />} {...props} />;
+  const pill = shortage ? <Pill pulse tone="success" label={t('short.now')} /> : <DemandPill level={demand?.level} />;
+  const hint = shortage && t('short.waiting', { count: shortage.waitingOrders });
+  return <ChoiceRow label={label} hint={hint} trailing={spinner || pill} {...props} />;
 }

@@ -14,8 +14,11 @@ export function BreakCard({ hasNetwork }) {
   const format = useFormat();
   const toast = useToast();
   const current = useLive((live) => live.break);
+  // A break is charged to the day on which it began, so one that ends after midnight gives nothing back to today.
+  const { dateOf } = format.calendar;
+  const minutesReturned = (ended) => (dateOf(ended.startedAt) === dateOf(ended.endedAt) ? ended.plannedMin - minutesCharged(ended) : 0);
   const end = useApiMutation('endBreak', {
-    onSuccess: (ended) => toast(t('break.returned', { count: ended.plannedMin - minutesCharged(ended) })),
+    onSuccess: (ended) => toast(t('break.returned', { count: minutesReturned(ended) })),
     onError: (error) => toast(error.message, { tone: 'danger' }),
   });
 
@@ -28,7 +31,7 @@ export function BreakCard({ hasNetwork }) {
 
   return (
     <WorkCardFrame
-      centre={<BreakDial endsAt={current.endsAt} plannedMin={current.plannedMin} />}
+      figure={<BreakDial endsAt={current.endsAt} plannedMin={current.plannedMin} />}
       title={t('break.running')}
       text={t('break.backAt', { time: format.time(current.endsAt) })}
       actions={hasNetwork && actions}

@@ -6,8 +6,8 @@ import { makeStyles, useTheme } from '../../context/ThemeContext.js';
 import { useCountdown } from '../../hooks/useCountdown.js';
 import { Icon, Text } from '../ui/index.js';
 
-const SIZE = 140;
-const RING = { cx: SIZE / 2, cy: SIZE / 2, r: SIZE / 2 - 9, strokeWidth: 7, fill: 'none' };
+const SIZE = 104;
+const RING = { cx: SIZE / 2, cy: SIZE / 2, r: SIZE / 2 - 4, strokeWidth: 7, fill: 'none' };
 const AROUND = 2 * Math.PI * RING.r;
 
 export function BreakDial({ endsAt, plannedMin }) {
@@ -27,23 +27,20 @@ export function BreakDial({ endsAt, plannedMin }) {
         />
       </Svg>
       <Icon name="cafe" size={20} color="info" />
-      <Text role="timer" tabular variant="title" allowFontScaling={false}>
+      <Text role="timer" tabular variant="heading" allowFontScaling={false}>
         {format.countdown(leftMs)}
       </Text>
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors, shadow, space }) => ({
+const useStyles = makeStyles(({ space }) => ({
   dial: {
     width: SIZE,
     height: SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     paddingBottom: space.sm,
-    borderRadius: SIZE / 2,
-    backgroundColor: colors.card,
-    boxShadow: shadow.card,
   },
   fromTheTop: { transform: [{ rotate: '-90deg' }] },
 }));

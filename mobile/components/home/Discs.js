@@ -1,9 +1,6 @@
 import { ActivityIndicator, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { makeStyles, useTheme } from '../../context/ThemeContext.js';
-import { Icon, Touchable, useMotion } from '../ui/index.js';
-
-/** What stands in the middle of Home's main card. */
+import { Icon, Touchable } from '../ui/index.js';
 
 const circle = (size) => ({
   width: size,
@@ -42,50 +39,18 @@ export function GoOnlineDisc({ label, busy, disabled, onPress }) {
   );
 }
 
-export function RestingDisc({ icon, color }) {
+export function RestingDisc({ icon }) {
   return (
     <View style={useStyles().resting}>
-      <Icon name={icon} size={34} color={color} />
+      <Icon name={icon} size={34} color="outline" />
     </View>
   );
 }
 
-/** The captain on the map, with the search going out from them. */
-export function Beacon() {
-  const { motion } = useTheme();
-  const styles = useStyles();
-  const pulse = useMotion('pulse');
-  return (
-    <View style={styles.range}>
-      {pulse &&
-        [0, motion.pulse].map((animationDelay) => (
-          <Animated.View
-            key={animationDelay}
-            style={[styles.ripple, pulse, { animationDelay, animationDuration: 2 * motion.pulse }]}
-          />
-        ))}
-      <View style={styles.nearRange}>
-        <View style={styles.beacon}>
-          <Icon name="navigate" size={24} color="onAccent" />
-        </View>
-      </View>
-    </View>
-  );
-}
-
-const useStyles = makeStyles(({ colors, lift }) => ({
-  outerHalo: { ...circle(144), backgroundColor: `${colors.accent}1A` },
-  innerHalo: { ...circle(112), backgroundColor: `${colors.accent}2E` },
+const useStyles = makeStyles(({ colors }) => ({
+  outerHalo: { ...circle(112), backgroundColor: `${colors.accent}1A` },
+  innerHalo: { ...circle(96), backgroundColor: `${colors.accent}2E` },
   noHalo: { backgroundColor: 'transparent' },
   glowing: { ...circle(80), backgroundColor: colors.accent, boxShadow: `0 6px 26px ${colors.accent}99` },
-  resting: { ...circle(80), ...lift, backgroundColor: colors.card },
-  range: { ...circle(156), borderWidth: 1, borderColor: `${colors.accent}40` },
-  nearRange: {
-    ...circle(104),
-    borderWidth: 1,
-    borderColor: `${colors.accent}73`,
-    backgroundColor: `${colors.accent}1F`,
-  },
-  ripple: { ...circle(72), position: 'absolute', opacity: 0, backgroundColor: colors.accent },
-  beacon: { ...circle(52), borderWidth: 3, borderColor: colors.onHero, backgroundColor: colors.accent },
+  resting: { ...circle(80), backgroundColor: colors.fill },
 }));

@@ -1,44 +1,41 @@
 import { breakMinutesLeft } from '@sekka/core/rules/breaks.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { useServices } from '../../context/ServicesContext.js';
-import { useHasOrder, useLive } from '../../hooks/useAppData.js';
-import { Button } from '../ui/index.js';
+import { useFormat } from '../../context/FormatContext.js';
+import { useOwnArea } from '../../hooks/areas/useOwnArea.js';
+import { useObstacle } from '../../hooks/home/useObstacle.js';
+import { useIsOnShift } from '../../hooks/shifts/useBookings.js';
+import { useConfig, useLive } from '../../hooks/useAppData.js';
+import { Button, IconTile } from '../ui/index.js';
+import { AreaPlan } from './AreaPlan.js';
 import { BreakSheet } from './BreakSheet.js';
-import { Beacon, RestingDisc } from './Discs.js';
 import { GoOfflineButton } from './GoOfflineButton.js';
 import { WorkCardFrame } from './WorkCardFrame.js';
 
-const OBSTACLE_ICONS = {
-  noNetwork: 'cloud-offline',
-  noPosition: 'location-outline',
-  connecting: 'sync',
-  uploading: 'cloud-upload',
-};
-
-/** The card says that it is looking for orders only while an offer could really arrive. */
-function useObstacle(hasNetwork) {
-  const { location, realtime } = useServices();
-  const isConnected = useStore(realtime.store, (state) => state.connected);
-  const isUnseen = useStore(location.store, ({ problem }) => problem !== null && problem !== 'approximate');
-  const hasUnsentOrder = useHasOrder();
-  if (!hasNetwork) return 'noNetwork';
-  if (hasUnsentOrder) return 'uploading';
-  if (isUnseen) return 'noPosition';
-  return isConnected ? null : 'connecting';
+function useLookingText({ maxFrontEgp }) {
+  const { t } = useTranslation('home');
+  const format = useFormat();
+  const { shiftMinFrontEgp } = useConfig();
+  const leastEgp = useIsOnShift() ? shiftMinFrontEgp : 0;
+  if (maxFrontEgp == null) return t('online.looking.text');
+  const egp = Math.max(maxFrontEgp, leastEgp);
+  return t(egp ? 'online.looking.upTo' : 'online.looking.prepaid', { amount: format.money(egp) });
 }
 
+/** It says that it is looking for orders only while an offer could really arrive. */
 export function OnlineCard({ captain, hasNetwork }) {
   const { t } = useTranslation('home');
-  const obstacle = useObstacle(hasNetwork);
+  const area = useOwnArea();
+  const obstacle = useObstacle(captain, area);
+  const lookingText = useLookingText(captain);
   const hasOffer = useLive((live) => live.offer !== null);
   const [isChoosingBreak, setIsChoosingBreak] = useState(false);
   if (hasOffer && isChoosingBreak) setIsChoosingBreak(false);
 
+  const remedy = obstacle?.action && <Button compact {...obstacle.action} />;
   const actions = (
     <>
-      <Button compact grow icon="cafe" label={t('break.open')} onPress={() => setIsChoosingBreak(true)} />
+      <Button compact grow variant={remedy ? 'quiet' : 'accent'} icon="cafe" label={t('break.open')} onPress={() => setIsChoosingBreak(true)} />
       <GoOfflineButton />
     </>
   );
@@ -48,9 +45,10 @@ export function OnlineCard({ captain, hasNetwork }) {
       <WorkCardFrame
         isLive
         status={t('status.online')}
-        centre={obstacle ? <RestingDisc icon={OBSTACLE_ICONS[obstacle]} color="warning" /> : <Beacon />}
-        title={t(`online.${obstacle ?? 'looking'}.title`)}
-        text={t(`online.${obstacle ?? 'looking'}.text`)}
+        figure={obstacle ? <IconTile round tone="warning" icon={obstacle.icon} /> : area && <AreaPlan polygon={area.polygon} />}
+        title={obstacle?.title ?? t('online.looking.title')}
+        text={obstacle?.text ?? lookingText}
+        remedy={remedy}
         actions={hasNetwork && actions}
       />
       {isChoosingBreak && (

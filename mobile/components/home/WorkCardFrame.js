@@ -1,70 +1,46 @@
 import { palettes } from '@sekka/core/design/tokens.js';
-import { View } from 'react-native';
-import { makeStyles, useTheme } from '../../context/ThemeContext.js';
-import { Streets } from '../shell/Streets.js';
-import { Column, Dot, Row, Text } from '../ui/index.js';
+import { makeStyles } from '../../context/ThemeContext.js';
+import { Card, Column, Dot, Row, Text } from '../ui/index.js';
 
-/** Home's main card. It turns near-black while the captain is online, which can be told from across the street. */
-export function WorkCardFrame({ isLive, status, centre, title, text, actions }) {
-  const theme = useTheme();
+/**
+ * Home's main card. It turns near-black while the captain is online, which can be told from across the street.
+ * `figure` stands beside the words, and `remedy` is the button that mends what they describe.
+ */
+export function WorkCardFrame({ isLive, status, figure, title, text, remedy, actions }) {
   const styles = useStyles();
-  const colors = isLive ? palettes.dark : theme.colors;
-  const surface = { backgroundColor: colors.card };
-  const ink = isLive ? 'onHero' : 'text';
+  const [ink, quietInk] = isLive ? ['onHero', 'onHeroQuiet'] : ['text', 'quiet'];
   return (
-    <View style={[styles.card, surface, isLive && styles.live]}>
-      <View style={styles.scene}>
-        <Streets colors={colors} isNight={isLive || theme.dark} />
-        {centre}
-        {status && (
-          <Row gap="sm" style={[styles.status, surface]}>
-            <Dot color={isLive ? 'accent' : 'outline'} pulse={isLive} />
-            <Text variant="tag" color={ink} maxFontSizeMultiplier={1.2}>
-              {status}
-            </Text>
-          </Row>
-        )}
-      </View>
-      <Column gap="lg" style={styles.body}>
-        <Column aria-live="polite" gap="xs" style={styles.words}>
-          <Text role="heading" variant="heading" color={ink} align="center">
+    <Card style={[styles.card, isLive && styles.live]}>
+      <Row>
+        <Column grow gap="xxs" aria-live="polite">
+          {status && (
+            <Row gap="sm">
+              <Dot color={isLive ? 'accent' : 'outline'} pulse={isLive} />
+              <Text variant="tag" color={quietInk}>
+                {status}
+              </Text>
+            </Row>
+          )}
+          <Text role="heading" variant={remedy ? 'strong' : 'heading'} color={ink}>
             {title}
           </Text>
-          <Text variant="small" color={isLive ? 'onHeroQuiet' : 'quiet'} align="center">
+          <Text variant="small" color={quietInk}>
             {text}
           </Text>
         </Column>
-        {actions && (
-          <Row gap="sm" align="stretch">
-            {actions}
-          </Row>
-        )}
-      </Column>
-    </View>
+        {figure}
+      </Row>
+      {remedy}
+      {actions && (
+        <Row gap="sm" align="stretch">
+          {actions}
+        </Row>
+      )}
+    </Card>
   );
 }
 
-const useStyles = makeStyles(({ colors, lift, radius, shadow, space }) => ({
-  card: { ...lift, borderRadius: radius.card },
-  live: { borderColor: colors.accent },
-  scene: {
-    height: 188,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
-  status: {
-    position: 'absolute',
-    top: space.md,
-    start: space.md,
-    paddingHorizontal: space.md,
-    paddingVertical: 6,
-    borderRadius: radius.pill,
-    boxShadow: shadow.raised,
-    pointerEvents: 'none',
-  },
-  body: { paddingHorizontal: space.lg, paddingBottom: space.lg },
-  words: { paddingBottom: space.xxs },
+const useStyles = makeStyles(({ colors, space }) => ({
+  card: { gap: space.md },
+  live: { borderColor: colors.accent, backgroundColor: palettes.dark.card },
 }));

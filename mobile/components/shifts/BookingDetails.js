@@ -2,7 +2,7 @@ import { cancelDeadline, checkInOpensAt } from '@sekka/core/rules/shifts.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
 import { useAreaName } from '../../hooks/useAreaName.js';
-import { Banner, Card, DashedRule, ValueRow } from '../ui/index.js';
+import { Banner, Card, DashedRule, Hint, ValueRow } from '../ui/index.js';
 import { GuaranteeProgress } from './GuaranteeProgress.js';
 import { ShiftHeading } from './ShiftHeading.js';
 import { ShiftPay } from './ShiftPay.js';
@@ -19,12 +19,12 @@ export function BookingDetails({ booking }) {
   const areaName = useAreaName(shift.areaId);
   const Pay = PAY_BY_STATUS[status];
   const needed = shift.minAttendancePct ? t('facts.needed', { percent: format.percent(shift.minAttendancePct) }) : '';
+  const allowed = shift.maxPassedOffers == null ? '' : t('facts.allowed', { most: shift.maxPassedOffers });
 
   return (
     <>
       <Card>
-        <ShiftHeading shift={shift} />
-        <BookingPill status={status} />
+        <ShiftHeading shift={shift} pill={<BookingPill status={status} />} />
         {Pay && <DashedRule />}
         {Pay && <Pay shift={shift} booking={booking} />}
       </Card>
@@ -43,11 +43,13 @@ export function BookingDetails({ booking }) {
         {checkedInAt && (
           <>
             <ValueRow icon="log-in" label={t('facts.checkedInAt')} value={format.time(checkedInAt)} />
-            <ValueRow icon="timer" label={t('facts.attendance')} hint={needed} value={format.percent(attendancePct)} />
+            <ValueRow icon="timer" label={t(status === 'completed' ? 'facts.attendance' : 'facts.attendanceSoFar')} hint={needed} value={format.percent(attendancePct)} />
+            <ValueRow icon="close-circle" label={t('facts.passed')} hint={allowed} value={format.number(booking.passedOffers)} />
           </>
         )}
       </Card>
-      {status in NOTE_TONES && <Banner tone={NOTE_TONES[status]} text={t(`note.${status}`)} />}
+      {booking.cutShortAt ? <Banner text={t('note.cutShort')} /> : status in NOTE_TONES && <Banner tone={NOTE_TONES[status]} text={t(`note.${status}`)} />}
+      {Pay && <Hint variant="caption">{t('conditions.explained')}</Hint>}
     </>
   );
 }

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../context/FormatContext.js';
 import { Chips, Dot, Icon } from '../ui/index.js';
 
-/** A tick under a day that the captain has booked, and a dot under one that has shifts. */
+/** A tick beside a day that the captain has booked, and a dot beside one that has shifts. */
 export function DayStrip({ days, today, value, onChange }) {
   const { t } = useTranslation('shifts');
   const format = useFormat();
@@ -17,11 +16,9 @@ export function DayStrip({ days, today, value, onChange }) {
       caption: format.weekdayShort(date),
       label: format.dayOfMonth(date),
       spoken: said.filter(Boolean).join('. '),
-      footer: <View style={styles.mark}>{slots.length > 0 && mark}</View>,
+      mark: slots.length > 0 && mark,
     };
   }
 
   return <Chips bleed="lg" label={t('day')} options={days.map(optionOf)} value={value} onChange={onChange} />;
 }
-
-const styles = StyleSheet.create({ mark: { height: 14, justifyContent: 'center' } });

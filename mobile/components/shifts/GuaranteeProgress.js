@@ -1,43 +1,57 @@
+import { hasConditions, isMendedByATrip } from '@sekka/core/rules/guarantee.js';
 import { hasEnded, hasStarted } from '@sekka/core/rules/shifts.js';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useFormat } from '../../context/FormatContext.js';
 import { useServerTime } from '../../hooks/useCountdown.js';
 import { Column, Hint, Money, ProgressBar, Row, Text } from '../ui/index.js';
+import { Allowances } from './Allowances.js';
+import { ShiftNote } from './ShiftNote.js';
 
-function standingAt({ shift, earnedEgp, topUpEgp }, now) {
+function stageAt({ shift, earnedEgp, guaranteeLoss, cutShortAt }, now) {
   if (!hasStarted(shift, now)) return 'early';
-  if (hasEnded(shift, now)) return 'settling';
-  if (earnedEgp >= shift.guaranteedMinEgp) return 'passed';
-  return topUpEgp ? 'covered' : 'lost';
+  if (hasEnded(shift, now) || cutShortAt) return 'settling';
+  if (earnedEgp >= shift.guaranteedMinEgp) return 'reached';
+  if (!guaranteeLoss) return 'covered';
+  if (isMendedByATrip(guaranteeLoss)) return 'needsATrip';
+  return guaranteeLoss === 'passed_offers' ? 'passedTooMany' : 'lost';
 }
 
-/** A checked-in shift's earnings against its guarantee. */
-export function GuaranteeProgress({ booking }) {
+/** A checked-in shift's earnings against its guarantee, and where the captain stands on its conditions. */
+export function GuaranteeProgress({ booking, trailing }) {
   const { t } = useTranslation('shifts');
   const format = useFormat();
-  const standing = useServerTime((now) => standingAt(booking, now));
-  const { shift, earnedEgp, topUpEgp, bonusEgp, tripsCount } = booking;
+  const stage = useServerTime((now) => stageAt(booking, now));
+  const { shift, earnedEgp, topUpEgp, bonusEgp, tripsCount, absence } = booking;
+  const isLost = ['lost', 'passedTooMany'].includes(stage);
   return (
     <Column gap="sm">
-      <Row wrap gap="xs" align="baseline" justify="space-between">
-        <Money variant="headline" egp={earnedEgp} />
-        <Hint>
-          {t(standing === 'lost' ? 'statement.earned' : 'progress.of', {
-            amount: format.money(shift.guaranteedMinEgp),
-          })}
-        </Hint>
+      <Row wrap gap="xs" justify="space-between">
+        <View>
+          <Money variant="headline" egp={earnedEgp} />
+          <Hint variant="caption">
+            {t(isLost ? 'statement.earned' : 'progress.of', { amount: format.money(shift.guaranteedMinEgp) })}
+          </Hint>
+        </View>
+        {trailing}
       </Row>
-      {standing !== 'lost' && (
+      {!isLost && (
         <ProgressBar
           height={10}
           label={t('progress.label')}
           value={earnedEgp / shift.guaranteedMinEgp}
-          color={standing === 'passed' ? 'success' : 'accent'}
+          color={stage === 'reached' ? 'success' : 'accent'}
         />
       )}
       <Text variant="small">
-        {t(`progress.${standing}`, { amount: format.money(topUpEgp), time: format.time(shift.start) })}
+        {t(`progress.${stage}`, { amount: format.money(topUpEgp), time: format.time(shift.start) })}
       </Text>
+      {hasConditions(shift) && stage !== 'reached' && <Allowances booking={booking} />}
+      {absence && stage !== 'settling' && (
+        <ShiftNote icon="warning" color="warning">
+          {t([`absence.${absence}`, 'absence.other'])}
+        </ShiftNote>
+      )}
       {tripsCount > 0 && (
         <Text variant="label" color="success">
           {t('progress.bonus', { trips: t('trips', { count: tripsCount }), amount: format.money(bonusEgp) })}

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLiveBookings, usePastBookings } from '../../hooks/shifts/useBookings.js';
 import { EmptyState, PagedList } from '../ui/index.js';
-import { ShiftCard } from './ShiftCard.js';
+import { BookingCard } from './ShiftCard.js';
 
 /** Those to come, soonest first, and then the past ones. */
 export function MyBookings({ onOpen, onBrowse }) {
@@ -18,7 +18,7 @@ export function MyBookings({ onOpen, onBrowse }) {
       query={past}
       toRows={toRows}
       onRefresh={() => Promise.all([live.refetch(), past.refetch()])}
-      renderItem={({ item }) => <ShiftCard shift={item.shift} booking={item} onOpen={onOpen} />}
+      renderItem={({ item }) => <BookingCard booking={item} onOpen={onOpen} />}
       empty={<EmptyState icon="calendar" title={t('noBookings.title')} text={t('noBookings.text')} action={browse} />}
     />
   );

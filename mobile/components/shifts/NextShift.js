@@ -1,18 +1,40 @@
 import { useTranslation } from 'react-i18next';
 import { useOpenLink } from '../../context/LinkContext.js';
-import { useLiveBookings } from '../../hooks/shifts/useBookings.js';
+import { useDueBooking, useLiveBookings } from '../../hooks/shifts/useBookings.js';
 import { Card, CardHeading, Icon, SectionTitle } from '../ui/index.js';
-import { ShiftCard } from './ShiftCard.js';
+import { BookingCard } from './ShiftCard.js';
 
-/** Home's card: the shift under way, or the next one booked, or the way to book one. */
+function useHomeBookings() {
+  const openLink = useOpenLink();
+  const all = useLiveBookings().data?.items;
+  const due = useDueBooking();
+  const checkedIn = all?.filter(({ status }) => status === 'checked_in') ?? [];
+  const cardOf = (booking) => (
+    <BookingCard
+      key={booking.id}
+      checkInOnly
+      booking={booking}
+      carriesOn={booking === due && checkedIn.some(({ absence, shift }) => !absence && shift.areaId === due.shift.areaId)}
+      onOpen={({ id }) => openLink({ to: 'booking', id })}
+    />
+  );
+  return { all, present: due ? [due, ...checkedIn] : checkedIn, cardOf };
+}
+
+/** For the top of Home: a check-in that is due, and then the shifts under way. */
+export function PresentShifts() {
+  const { present, cardOf } = useHomeBookings();
+  return present.map(cardOf);
+}
+
+/** For lower on Home, while there are none of those: the next shift booked, or the way to book one. */
 export function NextShift() {
   const { t } = useTranslation('shifts');
   const openLink = useOpenLink();
-  const bookings = useLiveBookings().data?.items;
-  if (!bookings) return null;
+  const { all, present, cardOf } = useHomeBookings();
+  if (!all || present.length) return null;
 
-  const [booking] = bookings;
-  if (!booking) {
+  if (!all.length) {
     const arrow = <Icon name="chevron-forward" color="quiet" />;
     return (
       <Card onPress={() => openLink({ to: 'shifts' })}>
@@ -22,13 +44,8 @@ export function NextShift() {
   }
   return (
     <>
-      <SectionTitle title={t(booking.status === 'checked_in' ? 'current' : 'next')} />
-      <ShiftCard
-        checkInOnly
-        shift={booking.shift}
-        booking={booking}
-        onOpen={({ id }) => openLink({ to: 'booking', id })}
-      />
+      <SectionTitle title={t('next')} />
+      {cardOf(all[0])}
     </>
   );
 }

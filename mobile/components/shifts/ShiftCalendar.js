@@ -2,10 +2,10 @@ import { shiftDemand } from '@sekka/core/rules/demand.js';
 import { weekdayOf } from '@sekka/core/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
-import { EmptyState, QueryView } from '../ui/index.js';
+import { EmptyState, Hint, QueryView } from '../ui/index.js';
 import { BusyHours } from './BusyHours.js';
 import { DayStrip } from './DayStrip.js';
-import { ShiftCard } from './ShiftCard.js';
+import { BookingCard, ShiftCard } from './ShiftCard.js';
 
 export function ShiftCalendar({ query, today, days, day, choose, weekdays, onOpen }) {
   const { t } = useTranslation('shifts');
@@ -13,9 +13,8 @@ export function ShiftCalendar({ query, today, days, day, choose, weekdays, onOpe
   const rates = weekdays[weekdayOf(day.date)];
   const emptiness = days.some(({ slots }) => slots.length) ? 'emptyDay' : 'emptyWeek';
 
-  const cardOf = (slot) => (
-    <ShiftCard key={slot.shift.id} {...slot} demand={shiftDemand(weekdays, slot.shift, calendar)} onOpen={onOpen} />
-  );
+  const cardOf = ({ shift, booking }) =>
+    booking ? <BookingCard key={shift.id} booking={booking} onOpen={onOpen} /> : <ShiftCard key={shift.id} shift={shift} demand={shiftDemand(weekdays, shift, calendar)} />;
 
   return (
     <>
@@ -27,6 +26,7 @@ export function ShiftCalendar({ query, today, days, day, choose, weekdays, onOpe
       >
         {() => day.slots.map(cardOf)}
       </QueryView>
+      {day.slots.length > 0 && <Hint variant="caption">{t('conditions.explained')}</Hint>}
       {rates && <BusyHours date={day.date} rates={rates} />}
     </>
   );

@@ -1,30 +1,58 @@
 import { useTranslation } from 'react-i18next';
-import { Card, DashedRule, IconButton, Row } from '../ui/index.js';
+import { makeStyles } from '../../context/ThemeContext.js';
+import { useLive } from '../../hooks/useAppData.js';
+import { useAreaName } from '../../hooks/useAreaName.js';
+import { Card, DashedRule, IconButton } from '../ui/index.js';
 import { GuaranteeProgress } from './GuaranteeProgress.js';
 import { ShiftButton } from './ShiftButton.js';
 import { ShiftHeading } from './ShiftHeading.js';
+import { ShiftNote } from './ShiftNote.js';
 import { ShiftPay } from './ShiftPay.js';
-import { BookingPill, DemandPill, SpotsPill } from './ShiftPills.js';
+import { BookingPill, SpotsPill } from './ShiftPills.js';
 import { ShiftTotal } from './Statement.js';
 
-/** A shift as it stands for this captain: open, booked, under way or over. `onOpen(booking)` shows a booking whole. */
-export function ShiftCard({ shift, booking, demand, checkInOnly, onOpen }) {
+/** A shift that the captain has not booked. */
+export function ShiftCard({ shift, demand }) {
   const { t } = useTranslation('shifts');
-  const status = booking?.status;
-  const isAhead = !booking || status === 'booked';
-  const details = booking && <IconButton icon="chevron-forward" label={t('details')} onPress={() => onOpen(booking)} />;
   return (
-    <Card>
-      <ShiftHeading shift={shift} trailing={details} />
-      <Row wrap gap="sm">
-        {booking ? <BookingPill status={status} /> : <SpotsPill shift={shift} />}
-        <DemandPill level={demand} />
-      </Row>
-      {(isAhead || status === 'checked_in') && <DashedRule />}
-      {isAhead && <ShiftPay shift={shift} />}
-      {status === 'checked_in' && <GuaranteeProgress booking={booking} />}
+    <Card style={useStyles().card}>
+      <ShiftHeading shift={shift} pill={<SpotsPill shift={shift} />} remark={demand && t(`demand.${demand}`)} />
+      <DashedRule />
+      <ShiftPay shift={shift} trailing={<ShiftButton compact shift={shift} />} />
+    </Card>
+  );
+}
+
+/** A booking that is ahead, under way or over. `onOpen(booking)` shows it whole. */
+export function BookingCard({ booking, carriesOn, checkInOnly, onOpen }) {
+  const { t } = useTranslation('shifts');
+  const { shift, status } = booking;
+  const areaName = useAreaName(shift.areaId);
+  const isElsewhere = useLive((live) => live.captain.areaId !== shift.areaId) && status === 'booked';
+  const pill = <BookingPill status={status} />;
+  const isLive = ['booked', 'checked_in'].includes(status);
+  const details = <IconButton icon="chevron-forward" label={t('details')} onPress={() => onOpen(booking)} />;
+
+  return (
+    <Card style={useStyles().card}>
+      <ShiftHeading shift={shift} pill={!isLive && pill} remark={areaName} trailing={details} />
+      {isLive && <DashedRule />}
+      {status === 'booked' && <ShiftPay shift={shift} trailing={pill} />}
+      {status === 'checked_in' && <GuaranteeProgress booking={booking} trailing={pill} />}
       {status === 'completed' && <ShiftTotal booking={booking} />}
+      {isElsewhere && areaName && (
+        <ShiftNote icon="location" color="warning">
+          {t('elsewhere', { area: areaName })}
+        </ShiftNote>
+      )}
+      {carriesOn && (
+        <ShiftNote icon="repeat" color="success">
+          {t('carriesOn')}
+        </ShiftNote>
+      )}
       <ShiftButton compact shift={shift} booking={booking} checkInOnly={checkInOnly} />
     </Card>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({ card: { gap: space.sm, paddingVertical: space.md } }));

@@ -1,38 +1,47 @@
-import { lossIfJoiningAt } from '@sekka/core/rules/guarantee.js';
+import { hasConditions, lossIfJoiningAt } from '@sekka/core/rules/guarantee.js';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../context/FormatContext.js';
 import { useServerTime } from '../../hooks/useCountdown.js';
-import { Column, Hint, Icon, Money, Row, Text } from '../ui/index.js';
+import { Hint, Money, Row } from '../ui/index.js';
+import { ShiftNote } from './ShiftNote.js';
 
 const STRUCK_OUT = { color: 'quiet', style: { textDecorationLine: 'line-through' } };
 
-/** What a shift promises, and on what condition. */
-export function ShiftPay({ shift }) {
+/** What a shift promises, and on what conditions. */
+export function ShiftPay({ shift, trailing }) {
   const { t } = useTranslation('shifts');
   const format = useFormat();
-  const inReach = useServerTime((now) => lossIfJoiningAt(shift, now) !== 'low_attendance');
+  const loss = useServerTime((now) => lossIfJoiningAt(shift, now));
+  const percent = format.percent(shift.minAttendancePct ?? 0);
+  const conditions = [
+    shift.minAttendancePct > 0 && t('conditions.attend', { percent }),
+    shift.maxPassedOffers != null && t('conditions.pass', { count: shift.maxPassedOffers }),
+  ];
+
   return (
     <>
-      <Row align="flex-start">
-        <Column grow gap="xxs">
-          <Money variant="headline" egp={shift.guaranteedMinEgp} {...(!inReach && STRUCK_OUT)} />
-          <Hint>{t('guarantee')}</Hint>
-        </Column>
-        <Column grow gap="xxs">
-          <Money variant="headline" signed egp={shift.perTripBonusEgp} />
-          <Hint>{t('bonus')}</Hint>
-        </Column>
+      <Row wrap gap="sm">
+        <View style={styles.figure}>
+          <Money egp={shift.guaranteedMinEgp} {...(loss === 'low_attendance' && STRUCK_OUT)} />
+          <Hint variant="caption">{t('guarantee')}</Hint>
+        </View>
+        <View style={styles.figure}>
+          <Money signed egp={shift.perTripBonusEgp} />
+          <Hint variant="caption">{t('bonus')}</Hint>
+        </View>
+        {trailing}
       </Row>
-      {shift.minAttendancePct > 0 && (
-        <Row gap="sm">
-          <Icon name="timer" size={18} color="warning" />
-          <Column grow>
-            <Text variant="small">
-              {t(inReach ? 'needsAttendance' : 'outOfReach', { percent: format.percent(shift.minAttendancePct) })}
-            </Text>
-          </Column>
-        </Row>
+      {hasConditions(shift) && loss !== 'low_attendance' && (
+        <ShiftNote icon="shield-checkmark">{conditions.filter(Boolean).join(' · ')}</ShiftNote>
+      )}
+      {loss && (
+        <ShiftNote icon="timer" color="warning">
+          {t(loss === 'low_attendance' ? 'outOfReach' : 'needsATrip', { percent })}
+        </ShiftNote>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ figure: { flexGrow: 1 } });

@@ -9,8 +9,8 @@ export function ShiftTotal({ booking: { topUpEgp, bonusEgp } }) {
 }
 
 function topUpCause({ shift, guaranteeLoss, earnedEgp }) {
-  if (earnedEgp >= shift.guaranteedMinEgp) return 'passed';
-  return guaranteeLoss ? 'absent' : 'difference';
+  if (earnedEgp >= shift.guaranteedMinEgp) return 'reached';
+  return guaranteeLoss ?? 'difference';
 }
 
 /** How a completed shift's pay was worked out. */
@@ -22,13 +22,13 @@ export function Statement({ booking }) {
   return (
     <>
       <Inset>
-        <ValueRow label={t('guarantee')} egp={shift.guaranteedMinEgp} />
+        <ValueRow label={t('statement.guarantee')} egp={shift.guaranteedMinEgp} />
         <ValueRow label={t('statement.earned')} hint={t('statement.earnedHint')} egp={booking.earnedEgp} />
       </Inset>
       <ValueRow
         signed
         label={t('statement.topUp')}
-        hint={t(`statement.${topUpCause(booking)}`)}
+        hint={t([`statement.cause.${topUpCause(booking)}`, 'statement.cause.other'])}
         egp={booking.topUpEgp}
       />
       <ValueRow

@@ -7,7 +7,7 @@ import { Touchable } from './Touchable.js';
 
 /**
  * A strip of choices that scrolls sideways. Each option is `{ value, label, icon }`. One with a `caption` is a tall
- * chip, as in a strip of days, and may have a `footer` element and a `spoken` name.
+ * chip, as in a strip of days, and may have a `mark` after its label and a `spoken` name.
  * `bleed` is the parent's gutter, which the strip runs under to reach the screen's edges.
  */
 export function Chips({ label, options, value, onChange, bleed = 'xl' }) {
@@ -36,7 +36,7 @@ export function Chips({ label, options, value, onChange, bleed = 'xl' }) {
   );
 }
 
-function Chip({ label, icon, caption, footer, spoken, selected, onPress }) {
+function Chip({ label, icon, caption, mark, spoken, selected, onPress }) {
   const styles = useStyles();
   const ink = selected ? 'onSecond' : 'text';
   return (
@@ -52,13 +52,13 @@ function Chip({ label, icon, caption, footer, spoken, selected, onPress }) {
           {caption}
         </Text>
       )}
-      <Row gap="sm">
+      <Row gap={caption ? 'xs' : 'sm'}>
         {icon && <Icon name={icon} size={18} color={ink} />}
-        <Text variant={caption ? 'heading' : 'label'} color={ink}>
+        <Text variant={caption ? 'strong' : 'label'} color={ink}>
           {label}
         </Text>
+        {mark}
       </Row>
-      {footer}
     </Touchable>
   );
 }
@@ -76,6 +76,6 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     borderColor: colors.track,
     backgroundColor: colors.card,
   },
-  tall: { justifyContent: 'flex-start', paddingHorizontal: 10, paddingVertical: 10, borderRadius: radius.button },
+  tall: { paddingHorizontal: 10, paddingVertical: space.xs, borderRadius: radius.panel },
   selected: { borderColor: colors.second, backgroundColor: colors.second },
 }));

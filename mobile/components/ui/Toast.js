@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../context/ThemeContext.js';
@@ -10,11 +10,15 @@ import { useMotion } from './useMotion.js';
 
 const readingMs = (text) => Math.max(3500, text.length * 80);
 
-/** It drops in at the top, clear of the main button and the keyboard, and lets taps through. */
+/** The height of the tab bar, or of a pinned main button. */
+const FOOT = 80;
+
+/** It appears low on the screen, clear of the title, the main button and the keyboard, and lets taps through. */
 export function Toast({ text, tone, onHide }) {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
-  const drop = useMotion('drop');
+  const insets = useSafeAreaInsets();
+  const bottom = FOOT + insets.bottom + (Keyboard.isVisible() ? Keyboard.metrics().height : 0);
+  const spring = useMotion('spring');
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(text);
@@ -23,8 +27,8 @@ export function Toast({ text, tone, onHide }) {
   }, [text, onHide]);
 
   return (
-    <View role="alert" style={[styles.place, { top }]}>
-      <Animated.View style={[styles.toast, drop]}>
+    <View role="alert" style={[styles.place, { bottom }]}>
+      <Animated.View style={[styles.toast, spring]}>
         <IconTile round size={36} tone={tone} icon={tones[tone].icon} />
         <Text variant="label" color="onSecond" style={styles.text}>
           {text}
@@ -44,7 +48,7 @@ const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
     paddingVertical: space.sm,
     paddingHorizontal: space.sm,
     borderRadius: radius.card,
-    // Its own colour is also that of the dark cards that it drops over.
+    // Its own colour is also that of the dark cards that it appears over.
     borderWidth: 2,
     borderColor: colors.page,
     backgroundColor: colors.second,

@@ -16,7 +16,6 @@ const forever = { animationIterationCount: 'infinite' };
 const animations = {
   fade: animation({ opacity: 0 }, { opacity: 1 }, motion.fade),
   rise: animation(lowered('100%'), lowered('0%'), motion.sheet, easeOut),
-  drop: animation(lowered('-150%'), lowered('0%'), motion.sheet, easeOut),
   spring: animation(scaled(0.88, 1), scaled(1, 1), motion.sheet, overshoot),
   pulse: { ...animation(scaled(1, 0.5), scaled(2.6, 0), motion.pulse), ...forever },
   breathe: {

@@ -1,11 +1,13 @@
 import { lossIfJoiningAt } from '@sekka/core/rules/guarantee.js';
 import { cancelBlocker, cancelDeadline, hasStarted } from '@sekka/core/rules/shifts.js';
 import { SECOND } from '@sekka/core/rules/time.js';
+import { useIsMutating } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDialog, useToast } from '../../context/DialogContext.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { haptics } from '../../utils/haptics.js';
+import { ignore } from '../../utils/ignore.js';
 import { useGoOnline } from '../home/useGoOnline.js';
 import { useApiMutation } from '../useApiMutation.js';
 
@@ -14,6 +16,8 @@ const UNTIL_LOCATED = {
   retry: (failures, { code }) => code === 'check_in_needs_position' && failures < 10,
   retryDelay: 1.5 * SECOND,
 };
+
+const CHECKING_IN = { mutationKey: ['checkIn'] };
 
 function whyFinal(shift, now) {
   if (lossIfJoiningAt(shift, now) === 'low_attendance') return 'bonusOnly';
@@ -39,18 +43,32 @@ function useShiftChange(routeName, words, options) {
   });
 }
 
+/** Checking in, after going online if need be. Every button for it is busy while any one of them is. */
+export function useCheckIn(booking) {
+  const { availability } = useServices();
+  const goOnline = useGoOnline();
+  const checkIn = useShiftChange('checkIn', 'checkIn', { ...UNTIL_LOCATED, ...CHECKING_IN });
+  const isCheckingIn = useIsMutating(CHECKING_IN) > 0;
+  const isOffline = () => availability.store.getState().availability === 'offline';
+
+  // Going online takes Home's button away, so the check-in cannot wait in one of its callbacks.
+  async function onPress() {
+    if (isOffline()) await goOnline.mutateAsync().catch(ignore);
+    if (!isOffline()) checkIn.mutate({ params: { id: booking.id } });
+  }
+
+  return { busy: goOnline.isPending || isCheckingIn, onPress };
+}
+
 /** Booking, cancelling and checking in, each as a button's `{ busy, onPress }`. */
 export function useShiftActions(shift, booking) {
   const { t } = useTranslation('shifts');
-  const { availability, clock } = useServices();
+  const { clock } = useServices();
   const dialog = useDialog();
   const format = useFormat();
   const book = useShiftChange('bookShift', 'book');
   const cancel = useShiftChange('cancelBooking', 'cancelling');
-  const checkIn = useShiftChange('checkIn', 'checkIn', UNTIL_LOCATED);
-  const goOnline = useGoOnline();
-  const request = { params: { id: booking?.id } };
-  const isOffline = () => availability.store.getState().availability === 'offline';
+  const checkIn = useCheckIn(booking);
   const isFinal = () => Boolean(cancelBlocker(shift, clock.now()));
 
   const ask = (words, tone, text = 'text') =>
@@ -71,17 +89,12 @@ export function useShiftActions(shift, booking) {
     if (isFinal()) {
       const text = t('cancelling.tooLate', { time: format.dateTime(cancelDeadline(shift), clock.now()) });
       dialog.alert({ tone: 'warning', icon: 'lock-closed', title: t('cancelling.refused'), text });
-    } else if (await ask('cancelling', 'danger')) cancel.mutate(request);
-  }
-
-  function onCheckIn() {
-    if (!isOffline()) return checkIn.mutate(request);
-    goOnline.mutate(undefined, { onSuccess: () => !isOffline() && checkIn.mutate(request) });
+    } else if (await ask('cancelling', 'danger')) cancel.mutate({ params: { id: booking.id } });
   }
 
   return {
     book: { busy: book.isPending, onPress: onBook },
     cancel: { busy: cancel.isPending, onPress: onCancel },
-    checkIn: { busy: goOnline.isPending || checkIn.isPending, onPress: onCheckIn },
+    checkIn,
   };
 }

@@ -8,6 +8,8 @@ export const home = {
   stillOffline: 'You are still offline',
   offline: {
     ready: { title: 'Tap to go online', text: 'Location is shared only while online.' },
+    shiftDue: { title: 'Start your shift', text: 'One tap takes you online and checks you in.' },
+    areaClosed: { title: '{{area}} is closed', text: 'Choose another area to go online.' },
     untrained: { title: 'One step to your first order', text: 'Pass the training, and this button unlocks.' },
     suspended: { title: 'You cannot go online', text: 'Your wallet and the support chat stay open.' },
     noNetwork: {
@@ -16,11 +18,22 @@ export const home = {
     },
   },
   online: {
-    looking: { title: 'Looking for orders', text: 'We ring as soon as one is near.' },
+    looking: { title: 'Looking for orders', text: 'We ring when one is near.', upTo: 'Only those where you pay the store up to {{amount}}.', prepaid: 'Only those with nothing to pay the store.' },
+    tooFar: { title: 'You are {{distance}} from {{area}}', text: 'Its orders cannot reach you here. Ride closer, or change your area.' },
+    areaClosed: { title: '{{area}} is closed', text: 'No new orders come from it. Choose another area.' },
     uploading: { title: 'Sending your last delivery', text: 'New orders come once it is confirmed.' },
     connecting: { title: 'Connecting', text: 'Orders will reach you again in a moment.' },
     noNetwork: { title: 'Orders cannot reach you', text: 'They start again when your signal is back.' },
     noPosition: { title: 'We cannot see where you are', text: 'Orders need your location.' },
+  },
+  front: {
+    title: 'Cash for stores',
+    none: 'No limit',
+    upTo: 'Up to {{amount}} an order',
+    how: 'We skip orders where you would pay the store more than this.',
+    amount: 'The most you can pay, in EGP',
+    inShift: 'During a shift, orders of up to {{amount}} still come to you.',
+    remove: 'Remove the limit',
   },
   training: { title: 'Finish your training', text: 'Short videos, then a quick quiz.' },
   suspended: { title: 'Your account is suspended', contact: 'Chat with support' },
@@ -46,7 +59,8 @@ export const home = {
   location: {
     gps_off: {
       title: 'Location is switched off',
-      text: 'Switch Location on in your phone’s settings, then try again.',
+      text: 'Orders cannot reach you until it is on.',
+      action: 'Switch it on',
     },
     permission: {
       title: 'Location is no longer allowed',
@@ -55,9 +69,11 @@ export const home = {
     },
     approximate: {
       title: 'Your location is only approximate',
-      text: 'You may get orders that are far away, and miss near ones.',
+      text: 'Orders need your precise location.',
       action: 'Use precise location',
     },
+    weak: { title: 'Your GPS signal is too weak', text: 'Orders need to know where you are. Move out under the open sky.' },
+    mocked: { title: 'Your phone is giving a mock location', text: 'Orders need your real one. Switch off the app that changes it.' },
     unavailable: { title: 'No GPS signal', text: 'Move outdoors, or away from tall buildings.' },
   },
   sharingNotice: { title: 'You are online', body: 'Your location is shared until you go offline.' },

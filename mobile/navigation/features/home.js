@@ -2,4 +2,4 @@ import { HomeScreen } from '../../screens/home/HomeScreen.js';
 
 export const tabs = { Home: HomeScreen };
 
-export const links = { home: () => ({ screen: 'Home' }) };
+export const links = { home: () => ({ screen: 'Home' }), areas: () => ({ screen: 'AreaPicker' }) };

@@ -4,7 +4,7 @@ import { AreaList } from '../../components/areas/AreaList.js';
 import { Field, Header, QueryView, SavedDataNotice, Screen } from '../../components/ui/index.js';
 import { useAreas } from '../../hooks/areas/useAreas.js';
 import { useChangeArea } from '../../hooks/areas/useChangeArea.js';
-import { useDemand } from '../../hooks/shifts/useDemand.js';
+import { useDemand, useShortages } from '../../hooks/shifts/useDemand.js';
 import { useCaptain } from '../../hooks/useAppData.js';
 import { useWayBack } from '../../hooks/useWayBack.js';
 import { areaRows } from '../../utils/areaRows.js';
@@ -17,6 +17,7 @@ export function AreaPickerScreen({ navigation, route }) {
   const goBack = useWayBack();
   const query = useAreas();
   const demand = useDemand();
+  const shortages = useShortages(!forProfile).areas;
   const { change, pendingId } = useChangeArea(goBack);
   const [typed, setTyped] = useState('');
 
@@ -47,6 +48,7 @@ export function AreaPickerScreen({ navigation, route }) {
         <AreaList
           rows={areaRows(query.data, typed)}
           demand={demand}
+          shortages={shortages}
           header={<SavedDataNotice query={query} />}
           selectedId={areaId}
           pendingId={pendingId}

@@ -4,6 +4,8 @@ import { DocumentsBanner } from '../../components/documents/DocumentsBanner.js';
 import { EmergencyButton } from '../../components/emergency/EmergencyButton.js';
 import { BreakCard } from '../../components/home/BreakCard.js';
 import { BreakTile } from '../../components/home/BreakTile.js';
+import { BusierArea } from '../../components/home/BusierArea.js';
+import { FrontLimit } from '../../components/home/FrontLimit.js';
 import { GreetingCapsule } from '../../components/home/GreetingCapsule.js';
 import { LocationProblem } from '../../components/home/LocationProblem.js';
 import { OfflineCard } from '../../components/home/OfflineCard.js';
@@ -13,12 +15,13 @@ import { TrainingBanner } from '../../components/home/TrainingBanner.js';
 import { InboxCapsule } from '../../components/inbox/InboxCapsule.js';
 import { PhoneCheckBanner } from '../../components/phoneCheck/PhoneCheckBanner.js';
 import { PromotionsCarousel } from '../../components/promotions/PromotionsCarousel.js';
-import { NextShift } from '../../components/shifts/NextShift.js';
+import { NextShift, PresentShifts } from '../../components/shifts/NextShift.js';
 import { Banner, Row, Screen } from '../../components/ui/index.js';
 import { CashLimitWarning } from '../../components/wallet/CashLimit.js';
 import { TodayEarningsTile } from '../../components/wallet/TodayEarningsTile.js';
 import { useExitGuard } from '../../hooks/home/useExitGuard.js';
 import { useHomeRefresh } from '../../hooks/home/useHomeRefresh.js';
+import { useDueBooking } from '../../hooks/shifts/useBookings.js';
 import { useAvailability, useCaptain, useHasNetwork } from '../../hooks/useAppData.js';
 
 const WORK_CARDS = { offline: OfflineCard, online: OnlineCard, on_break: BreakCard };
@@ -29,6 +32,7 @@ export function HomeScreen({ navigation }) {
   const availability = useAvailability();
   const hasNetwork = useHasNetwork();
   const refresh = useHomeRefresh();
+  const isShiftDue = Boolean(useDueBooking());
   const WorkCard = WORK_CARDS[availability];
   useExitGuard(['online', 'on_break'].includes(availability));
 
@@ -50,10 +54,13 @@ export function HomeScreen({ navigation }) {
         />
       )}
       {!captain.trainingPassed && <TrainingBanner onPress={() => navigation.navigate('Training')} />}
-      <LocationProblem />
+      {availability !== 'online' && <LocationProblem />}
       <ActiveOrderCard />
       {WorkCard && <WorkCard captain={captain} hasNetwork={hasNetwork} />}
+      {isShiftDue && <PresentShifts />}
       <CashLimitWarning />
+      {!isShiftDue && <PresentShifts />}
+      {['offline', 'online'].includes(availability) && <BusierArea captain={captain} />}
       <PhoneCheckBanner />
       <DocumentsBanner />
       <SavedDataLine />
@@ -62,6 +69,7 @@ export function HomeScreen({ navigation }) {
         <BreakTile captain={captain} />
       </Row>
       <NextShift />
+      <FrontLimit captain={captain} />
       <PromotionsCarousel />
     </Screen>
   );

@@ -3,22 +3,17 @@ import { BookingDetails } from '../../components/shifts/BookingDetails.js';
 import { ShiftButton } from '../../components/shifts/ShiftButton.js';
 import { Header, QueryView, Screen } from '../../components/ui/index.js';
 import { QuestionLink } from '../../components/wallet/QuestionLink.js';
-import { useFormat } from '../../context/FormatContext.js';
 import { useBooking } from '../../hooks/shifts/useBookings.js';
 
 const SETTLED = ['completed', 'no_show'];
 
 export function BookingScreen({ navigation, route }) {
   const { t } = useTranslation('shifts');
-  const format = useFormat();
   const query = useBooking(route.params.id);
   const booking = query.data;
   const title = t(booking?.status === 'completed' ? 'statement.title' : 'details');
 
-  function question() {
-    const note = t('statement.about', { start: format.dateTime(booking.shift.start) });
-    navigation.navigate('ReportProblem', { question: true, note });
-  }
+  const question = () => navigation.navigate('ReportProblem', { question: true, bookingId: booking.id });
 
   return (
     <Screen

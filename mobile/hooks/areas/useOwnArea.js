@@ -1,0 +1,12 @@
+import { DAY, MINUTE } from '@sekka/core/rules/time.js';
+import { useApiQuery } from '../useApiQuery.js';
+import { useLive } from '../useAppData.js';
+
+// A frame says when an area closes, but none says when it opens again.
+const staleTime = ({ state }) => (state.data?.open ? DAY : MINUTE);
+
+/** The captain's area with a light outline, once it is known. */
+export function useOwnArea() {
+  const id = useLive((live) => live.captain.areaId);
+  return useApiQuery('getAreaOutline', { params: { id } }, { staleTime }).data;
+}
