@@ -35,9 +35,9 @@ export const routes = {
     method: 'get',
     path: '/areas/:id',
     auth: 'open',
-    summary: 'One area',
+    summary: 'One area. `thin=true` gives an outline that is light enough to keep on a phone',
     params: byId,
-    query: z.object({ polygons }),
+    query: z.object({ polygons, thin: z.stringbool().default(false) }),
     response: Area,
   },
 };

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { kmBetween } from './geo.js';
-import { kmOutside } from './outline.js';
+import { kmOutside, ringsOf, thinOutline } from './outline.js';
 
 // prettier-ignore
 const ring = (lng, lat, half) => [[-1, -1], [1, -1], [1, -1], [1, 1], [-1, 1], [-1, -1]].map(([x, y]) => [lng + x * half, lat + y * half]);
@@ -33,4 +33,14 @@ test('outside, and in a hole, the distance is to the nearest edge or corner', ()
   ]) {
     assert.ok(Math.abs(kmOutside(area, point) / kmBetween(point, nearest) - 1) < 0.01);
   }
+});
+
+test('a thinned outline keeps few corners and stays within 200 m of a 10 km area', () => {
+  const circle = Array.from({ length: 200_001 }, (_, at) => {
+    const angle = (2 * Math.PI * (at % 200_000)) / 200_000;
+    return [31 + 0.05 * Math.cos(angle), 30 + 0.05 * Math.sin(angle)];
+  });
+  const thin = thinOutline({ type: 'Polygon', coordinates: [circle] });
+  assert.ok(ringsOf(thin).flat().length < 300);
+  for (const [lng, lat] of circle.filter((_, at) => at % 1000 === 0)) assert.ok(kmOutside(thin, { lat, lng }) < 0.2);
 });

@@ -21,6 +21,12 @@ export function bookingBlocker(shift, now) {
 
 export const cancelBlocker = (shift, now) => (ms(now) > cancelDeadline(shift) ? 'cancel_too_late' : null);
 
+/** Operations can call a shift off until check-in opens, or until it ends if nobody has booked it. */
+export function callOffBlocker(shift, now) {
+  if (shift.booked && ms(now) >= checkInOpensAt(shift)) return 'shift_under_way';
+  return hasEnded(shift, now) ? 'shift_over' : null;
+}
+
 export function checkInBlocker(shift, now) {
   if (ms(now) < checkInOpensAt(shift)) return 'check_in_too_early';
   return hasEnded(shift, now) ? 'shift_over' : null;

@@ -5,6 +5,7 @@ export const shifts = {
   weekAfter: 'The week after',
   bookedOf: '{{booked}} of {{capacity}} booked',
   noArea: 'Open an area first',
+  areaClosed: 'This area is closed, so it can have no new shifts. An admin can open it in Areas.',
   noBookings: 'Nobody has booked this shift',
   empty: { title: 'No shifts this week', text: 'Captains can still go online without one.' },
   field: {
@@ -14,6 +15,28 @@ export const shifts = {
     guaranteedMinEgp: 'Guaranteed minimum',
     perTripBonusEgp: 'Bonus per trip',
     minAttendancePct: 'Least attendance',
+    maxPassedOffers: 'Most passed offers',
+    conditions: 'Conditions of the guarantee',
+  },
+  conditions: {
+    none: 'No conditions',
+    noneHint:
+      'Paid to anyone who makes a trip, however late, or who attends a quarter of the shift and passes under 3 offers.',
+    set: 'With conditions',
+    setHint: 'A captain who misses one gets the bonus but not the guarantee. They see both before booking.',
+  },
+  grid: {
+    title: 'Orders against captains',
+    lastWeeks: 'Orders against captains in the last four weeks',
+    key: 'Each hour shows its average orders, over the captains who were online.',
+    cell: 'Orders: {{orders}}. Captains online: {{captains}}.',
+    empty: 'There are no orders in this period yet.',
+    cover: { short: 'Too few captains', tight: 'Tight', enough: 'Enough', spare: 'Captains to spare' },
+  },
+  closing: {
+    calledOff:
+      'Its coming shifts ({{shifts}}) are called off, with their bookings ({{bookings}}), and the captains are asked to choose another area.',
+    paidNow: 'Captains on a shift now ({{onShift}}) are paid as if they had stayed to its end.',
   },
   week: {
     open: 'Publish shifts',
@@ -23,6 +46,21 @@ export const shifts = {
     slot: 'Shift {{number}}',
     addSlot: 'Add a shift to each day',
     submit: 'Publish',
+    copy: 'Copy last week',
+    daily: 'Spots on each day, where they differ. 0 leaves a day out.',
+    suggested: 'Suggested: {{spots}}',
+    useSuggested: 'Use the suggested spots',
+    mostCost: 'Guarantees cost {{amount}} at most',
+    mostCostWhen: 'That is with every spot booked and no orders at all.',
+    bonusCost: 'With every captain kept busy, bonuses come to about {{amount}}.',
+    problem: {
+      mistypedNight: 'This ends the next day, over 12 hours later. For an afternoon hour, type 5 pm or 17:00.',
+      noSpots: 'Give the spots here, or for each day below.',
+      noChoice: 'Choose whether the guarantee has conditions.',
+      noCondition: 'Fill in at least one condition.',
+      nothingNew:
+        'Nothing was published: the area already has shifts at these times, or they have ended or have no spots.',
+    },
     count_one: '1 shift in all',
     count_other: '{{count}} shifts in all',
     published_one: '1 new shift published',
@@ -34,14 +72,29 @@ export const shifts = {
     title: 'Call this shift off?',
     text: 'Its bookings are cancelled and their captains are told.',
     done: 'The shift was called off',
+    several: 'Call off several',
+    severalHint:
+      'Their bookings are cancelled and the captains are told. A booked shift whose check-in has opened is not listed.',
+    tally: 'Shifts ticked: {{shifts}}. Bookings in them: {{bookings}}.',
+    noneTicked: 'Tick at least one shift.',
+    submit: 'Call them off',
+    severalDone: 'The ticked shifts were called off',
   },
   column: {
     checkedInAt: 'Checked in',
     attendancePct: 'Attendance',
+    passedOffers: 'Passed offers',
     tripsCount: 'Trips',
     earnedEgp: 'Trip earnings',
     topUpEgp: 'Top-up',
     bonusEgp: 'Bonus',
+  },
+  absence: { offline: 'Offline', outside: 'Outside the area', mocked: 'Mock location' },
+  loss: {
+    low_attendance: 'None: low attendance',
+    passed_offers: 'None: too many passed',
+    no_trip_low_attendance: 'None: no trip, barely attended',
+    no_trip_passed_offers: 'None: no trip, passed offers',
   },
   booking: { booked: 'Booked', checked_in: 'On shift', completed: 'Paid', cancelled: 'Cancelled', no_show: 'No-show' },
 };

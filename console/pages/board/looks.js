@@ -1,7 +1,8 @@
-import { IoBicycle, IoCar, IoSpeedometer } from 'react-icons/io5';
+import { IoBicycle, IoCar } from 'react-icons/io5';
+import { MotorbikeIcon } from '../../components/MotorbikeIcon.jsx';
 import { TONES } from '../../components/StatusBadge.jsx';
 
-const VEHICLE_ICONS = { motorbike: IoSpeedometer, bicycle: IoBicycle, car: IoCar };
+const VEHICLE_ICONS = { motorbike: MotorbikeIcon, bicycle: IoBicycle, car: IoCar };
 
 /** A captain or an order wears the same icon and tone on the map and in the list beside it. */
 export const captainIcon = ({ vehicleType }) => VEHICLE_ICONS[vehicleType];

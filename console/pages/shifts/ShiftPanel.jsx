@@ -1,4 +1,5 @@
-import { Button } from '@mantine/core';
+import { Button, Text } from '@mantine/core';
+import { hasConditions } from '@sekka/core/rules/guarantee.js';
 import { hasEnded } from '@sekka/core/rules/shifts.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,10 +28,23 @@ function Bookings({ shiftId }) {
   const figure = (accessor, show) => ({
     accessor,
     title: t(`column.${accessor}`),
-    render: (row) => row.checkedInAt && show(row[accessor]),
+    render: (row) => row.checkedInAt && show(row[accessor], row),
   });
   const captainOf = ({ captainId, captainName }) => <CaptainLink id={captainId} name={captainName} />;
-  const statusOf = ({ status }) => <StatusBadge tone={TONES[status]}>{t(`booking.${status}`)}</StatusBadge>;
+  const statusOf = ({ status, absence }) =>
+    absence ? (
+      <StatusBadge tone="warning">{t(`absence.${absence}`)}</StatusBadge>
+    ) : (
+      <StatusBadge tone={TONES[status]}>{t(`booking.${status}`)}</StatusBadge>
+    );
+  const topUpOf = (egp, { guaranteeLoss }) =>
+    guaranteeLoss ? (
+      <Text size="sm" c="danger">
+        {t(`loss.${guaranteeLoss}`)}
+      </Text>
+    ) : (
+      money(egp)
+    );
 
   return (
     <PagedTable
@@ -41,9 +55,10 @@ function Bookings({ shiftId }) {
         { accessor: 'status', title: t('status'), render: statusOf },
         figure('checkedInAt', format.time),
         figure('attendancePct', format.percent),
+        figure('passedOffers', String),
         figure('tripsCount', String),
         figure('earnedEgp', money),
-        figure('topUpEgp', money),
+        figure('topUpEgp', topUpOf),
         figure('bonusEgp', money),
       ]}
     />
@@ -101,6 +116,10 @@ export function ShiftPanel({ shift }) {
         {shift.minAttendancePct > 0 && (
           <Fact label={t('field.minAttendancePct')}>{format.percent(shift.minAttendancePct)}</Fact>
         )}
+        {shift.maxPassedOffers !== null && (
+          <Fact label={t('field.maxPassedOffers')}>{String(shift.maxPassedOffers)}</Fact>
+        )}
+        {!hasConditions(shift) && <Fact label={t('field.conditions')}>{t('conditions.none')}</Fact>}
       </Facts>
       <Bookings shiftId={shift.id} />
     </Panel>

@@ -1,12 +1,14 @@
-import { ActionIcon, Button } from '@mantine/core';
-import { LIMITS } from '@sekka/core/rules/limits.js';
+import { ActionIcon, Alert, Button } from '@mantine/core';
+import { callOffBlocker } from '@sekka/core/rules/shifts.js';
 import { shiftDate } from '@sekka/core/rules/time.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoAdd, IoCalendarOutline, IoChevronBack, IoChevronForward, IoMapOutline } from 'react-icons/io5';
-import { AreaSelect, EmptyState, LoadMore, PageHeader, Panel, QueryView } from '../../components/index.js';
-import { useAreas, useFormat, useNow, usePagedQuery, useStaff, useUrlParam } from '../../hooks/index.js';
+import { AreaSelect, EmptyState, PageHeader, Panel, QueryView } from '../../components/index.js';
+import { useAreas, useFormat, useNow, useStaff, useUrlParam } from '../../hooks/index.js';
+import { CallOffDialog } from './CallOffDialog.jsx';
 import { ShiftPanel } from './ShiftPanel.jsx';
+import { useWeekShifts } from './useWeekShifts.js';
 import { WeekDialog } from './WeekDialog.jsx';
 import { WeekGrid } from './WeekGrid.jsx';
 
@@ -14,10 +16,18 @@ function Week({ areaId, firstDate, onMove }) {
   const { t } = useTranslation('shifts');
   const format = useFormat();
   const [chosenId, choose] = useUrlParam('shift');
-  const [from, to] = format.calendar.rangeOf(firstDate, 7).map((instant) => instant.toISOString());
-  const shifts = usePagedQuery('opsListShifts', { query: { areaId, from, to, limit: LIMITS.pageRows } });
-  const chosen = shifts.items.find(({ id }) => id === chosenId) ?? shifts.items[0];
+  const [isCallingOff, setCallingOff] = useState(false);
+  const now = useNow();
+  const query = useWeekShifts(areaId, firstDate);
+  const shifts = query.data ?? [];
+  const chosen = shifts.find(({ id }) => id === chosenId) ?? shifts[0];
+  const withdrawable = shifts.filter((shift) => !callOffBlocker(shift, now));
 
+  const callOff = useStaff().can('opsCancelShifts') && withdrawable.length > 1 && (
+    <Button key="callOff" variant="default" onClick={() => setCallingOff(true)}>
+      {t('callOff.several')}
+    </Button>
+  );
   const arrow = (weeks, label, Icon) => (
     <ActionIcon key={label} variant="default" size="lg" aria-label={t(label)} onClick={() => onMove(weeks)}>
       <Icon size={18} className="mirrored" />
@@ -25,7 +35,7 @@ function Week({ areaId, firstDate, onMove }) {
   );
   const grid = () =>
     chosen ? (
-      <WeekGrid firstDate={firstDate} shifts={shifts.items} chosenId={chosen.id} onChoose={choose} />
+      <WeekGrid firstDate={firstDate} shifts={shifts} chosenId={chosen.id} onChoose={choose} />
     ) : (
       <EmptyState icon={IoCalendarOutline} title={t('empty.title')} text={t('empty.text')} />
     );
@@ -34,12 +44,12 @@ function Week({ areaId, firstDate, onMove }) {
     <>
       <Panel
         title={format.dateRange(firstDate, shiftDate(firstDate, 6))}
-        actions={[arrow(-1, 'weekBefore', IoChevronBack), arrow(1, 'weekAfter', IoChevronForward)]}
+        actions={[callOff, arrow(-1, 'weekBefore', IoChevronBack), arrow(1, 'weekAfter', IoChevronForward)]}
       >
-        <QueryView query={shifts}>{grid}</QueryView>
-        <LoadMore query={shifts} />
+        <QueryView query={query}>{grid}</QueryView>
       </Panel>
       {chosen && <ShiftPanel shift={chosen} />}
+      {isCallingOff && <CallOffDialog shifts={withdrawable} onClose={() => setCallingOff(false)} />}
     </>
   );
 }
@@ -53,7 +63,8 @@ export function Page() {
   const [isPublishing, setPublishing] = useState(false);
   const weeksAhead = Math.trunc(week) || 0;
   const firstDate = shiftDate(calendar.dateOf(useNow()), 7 * weeksAhead);
-  const mayPublish = useStaff().can('opsPublishShifts') && areaId && weeksAhead >= 0;
+  const isClosed = areas.some(({ id, open }) => id === areaId && !open);
+  const mayPublish = useStaff().can('opsPublishShifts') && areaId && !isClosed && weeksAhead >= 0;
 
   const content = () =>
     areaId ? (
@@ -72,6 +83,7 @@ export function Page() {
           </Button>
         )}
       </PageHeader>
+      {isClosed && <Alert color="warning">{t('areaClosed')}</Alert>}
       <QueryView query={query}>{content}</QueryView>
       {isPublishing && (
         <WeekDialog

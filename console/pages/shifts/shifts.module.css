@@ -23,3 +23,8 @@
   border-color: var(--accent);
   background: var(--accent-wash);
 }
+
+.cost {
+  padding-top: 14px;
+  border-top: 2px dashed var(--track);
+}

@@ -17,7 +17,7 @@ export function BusierArea({ captain }) {
   const reach = reachKm(captain.vehicleType, useConfig());
   const mayMove = captain.status === 'approved' && captain.trainingPassed && !isOnShift && !isShiftDue;
   const { areas, isOwnAreaQuiet } = useShortages(mayMove);
-  const nearby = own && isOwnAreaQuiet && areas.find((area) => kmOutside(own.polygon, area) <= reach);
+  const nearby = own?.polygon && isOwnAreaQuiet && areas.find((area) => kmOutside(own.polygon, area) <= reach);
   return nearby ? <Suggestion {...nearby} /> : null;
 }
 
@@ -28,7 +28,12 @@ function Suggestion({ areaId, waitingOrders }) {
   if (!area) return null;
   return (
     <MenuCard>
-      <MenuRow icon="flame" label={t('short.named', { area })} hint={t('short.waiting', { count: waitingOrders })} onPress={() => openLink({ to: 'areas' })} />
+      <MenuRow
+        icon="flame"
+        label={t('short.named', { area })}
+        hint={t('short.waiting', { count: waitingOrders })}
+        onPress={() => openLink({ to: 'areas' })}
+      />
     </MenuCard>
   );
 }

@@ -35,7 +35,14 @@ export function OnlineCard({ captain, hasNetwork }) {
   const remedy = obstacle?.action && <Button compact {...obstacle.action} />;
   const actions = (
     <>
-      <Button compact grow variant={remedy ? 'quiet' : 'accent'} icon="cafe" label={t('break.open')} onPress={() => setIsChoosingBreak(true)} />
+      <Button
+        compact
+        grow
+        variant={remedy ? 'quiet' : 'accent'}
+        icon="cafe"
+        label={t('break.open')}
+        onPress={() => setIsChoosingBreak(true)}
+      />
       <GoOfflineButton />
     </>
   );
@@ -45,7 +52,13 @@ export function OnlineCard({ captain, hasNetwork }) {
       <WorkCardFrame
         isLive
         status={t('status.online')}
-        figure={obstacle ? <IconTile round tone="warning" icon={obstacle.icon} /> : area && <AreaPlan polygon={area.polygon} />}
+        figure={
+          obstacle ? (
+            <IconTile round tone="warning" icon={obstacle.icon} />
+          ) : (
+            area?.polygon && <AreaPlan polygon={area.polygon} />
+          )
+        }
         title={obstacle?.title ?? t('online.looking.title')}
         text={obstacle?.text ?? lookingText}
         remedy={remedy}

@@ -8,5 +8,5 @@ const staleTime = ({ state }) => (state.data?.open ? DAY : MINUTE);
 /** The captain's area with a light outline, once it is known. */
 export function useOwnArea() {
   const id = useLive((live) => live.captain.areaId);
-  return useApiQuery('getAreaOutline', { params: { id } }, { staleTime }).data;
+  return useApiQuery('getArea', { params: { id }, query: { thin: true } }, { staleTime }).data;
 }

@@ -29,7 +29,7 @@ export function useGoOnline() {
   return useMutation({
     mutationFn: goOnline,
     onError(error) {
-      if (error.code === 'area_closed') queries.refresh(['getAreaOutline']);
+      if (error.code === 'area_closed') queries.refresh(['getArea']);
       dialog.alert({ tone: 'warning', title: t('stillOffline'), text: error.code ? error.message : t('failed.text') });
     },
   });

@@ -39,7 +39,7 @@ export function useObstacle(captain, area) {
   const isConnected = useStore(realtime.store, (state) => state.connected);
   const reach = reachKm(captain.vehicleType, useConfig());
   const kmTooFar = useStore(location.store, ({ position }) => {
-    const km = position && area ? kmOutside(area.polygon, position) : 0;
+    const km = position && area?.polygon ? kmOutside(area.polygon, position) : 0;
     return km > reach && Math.round(km);
   });
 

@@ -51,10 +51,10 @@ describe('going online', () => {
     phone.gpsEnabled = false;
     await tap('Go online');
     expectText('Location is switched off');
-    await tap('OK');
+    await tap('Not now');
 
-    phone.gpsEnabled = true;
     await tap('Go online');
+    await tap('Switch it on');
     expectText('That area is not open yet.');
     expect(phone.gps).toBeNull();
   });

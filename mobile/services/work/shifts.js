@@ -9,7 +9,8 @@ export function createShifts({ queries, realtime }) {
   queries.refreshOn('shift', ['listShifts', ...BOOKINGS]);
   queries.refreshOn('schedule', ['listShifts']);
   // A trip's pay and a passed offer both move a running shift's figures.
-  for (const frame of ['wallet', 'status', 'offer_expired']) realtime.on(frame, () => isOnShift() && queries.refresh(BOOKINGS));
-  realtime.on('area_closed', () => queries.refresh(['getAreaOutline', 'listAreas', 'listShifts']));
+  for (const frame of ['wallet', 'status', 'offer_expired'])
+    realtime.on(frame, () => isOnShift() && queries.refresh(BOOKINGS));
+  realtime.on('area_closed', () => queries.refresh(['getArea', 'listAreas', 'listShifts']));
   return {};
 }

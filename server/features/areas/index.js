@@ -1,3 +1,4 @@
+import { thinOutline } from '@sekka/core/rules/outline.js';
 import { createAreaService } from './service.js';
 
 export const needs = ['db', 'bus', 'events', 'settings'];
@@ -10,7 +11,11 @@ export function create(services) {
     routes: {
       listGovernorates: ({ query }) => service.governorates(query),
       listAreas: ({ query }) => service.list(query),
-      getArea: ({ params, query }) => (query.polygons ? service.getWithShape : service.get)(params.id),
+      async getArea({ params, query }) {
+        if (!query.polygons) return service.get(params.id);
+        const area = await service.getWithShape(params.id);
+        return query.thin ? { ...area, polygon: thinOutline(area.polygon) } : area;
+      },
       opsCreateArea: ({ body }) => service.create(body),
       opsUpdateArea: ({ params, body }) => service.update(params.id, body),
     },

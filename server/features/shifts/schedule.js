@@ -1,9 +1,10 @@
 import { inPiastres } from '@sekka/core/rules/money.js';
-import { checkInOpensAt, lastBookableStart } from '@sekka/core/rules/shifts.js';
+import { callOffBlocker, lastBookableStart } from '@sekka/core/rules/shifts.js';
 import { Refusal, found } from '../../kernel/refusal.js';
 import { calledOff } from './messages.js';
 import { presentShift, withTimes } from './present.js';
 import { shiftQueries } from './queries.js';
+import { refuseIf } from './refusals.js';
 
 /** The shifts themselves. Times and pay never change once published: captains book on them. */
 export function createSchedule({ db, clock, areas, captains }, bookings) {
@@ -26,7 +27,7 @@ export function createSchedule({ db, clock, areas, captains }, bookings) {
   const callOff = (id) =>
     withShift(id, async (shift) => {
       if (shift.cancelledAt) return shift;
-      if (shift.booked && clock.now() >= checkInOpensAt(withTimes(shift))) throw new Refusal('shift_under_way');
+      refuseIf(callOffBlocker(withTimes(shift), clock.now()));
       await bookings.release({ shiftId: id }, calledOff);
       return queries.update(id, { cancelledAt: clock.now() });
     });
