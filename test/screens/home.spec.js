@@ -1,4 +1,5 @@
 import { expect, test, walk } from '../browser/walk.js';
+import { postOrder } from '../support/orders.js';
 
 const NAMES = { ar: 'عبد الرحمن حسن', en: 'Youssef Adel' };
 
@@ -33,6 +34,28 @@ walk((language) => {
     await expect(app.text('home:break.tooLong')).toBeVisible();
     await expect(app.page.getByRole('alert')).toHaveCount(0);
     await shot('break-sheet');
+  });
+
+  test('why no offers come', async ({ server, open, shot }) => {
+    const neighbour = (await server.api.listAreas()).items[1];
+    const [lng, lat] = neighbour.polygon.coordinates.flat(neighbour.polygon.type === 'Polygon' ? 1 : 2)[0];
+    for (let order = 0; order < 4; order++) await postOrder(server, { at: { lat, lng } });
+    const app = await open({ as: await (await server.newCaptain({ name })).goOnline() });
+    await expect(app.text('areas:short.waiting', { count: 4 })).toBeVisible();
+    await shot('busier-area');
+    await app.text('areas:short.waiting', { count: 4 }).click();
+    await expect(app.text('areas:short.now')).toBeVisible();
+    await shot('areas-short');
+    await app.button('back').click();
+
+    await app.text('home:front.title').click();
+    await app.field('home:front.amount').fill('350');
+    await shot('cash-for-stores');
+    await app.button('save').click();
+
+    await app.phone.set({ position: { lat: 31.2, lng: 29.92 } });
+    await app.button('home:changeArea').scrollIntoViewIfNeeded();
+    await shot('too-far');
   });
 
   test('what keeps a captain offline', async ({ server, open, shot }) => {

@@ -36,6 +36,7 @@ export const shifts = {
   closing: {
     calledOff:
       'Its coming shifts ({{shifts}}) are called off, with their bookings ({{bookings}}), and the captains are asked to choose another area.',
+    uncounted: 'Any coming shifts are called off, with their bookings.',
     paidNow: 'Captains on a shift now ({{onShift}}) are paid as if they had stayed to its end.',
   },
   week: {

@@ -17,6 +17,7 @@ import {
 import { Outline } from '../../components/map/Layers.jsx';
 import { OutlineMap } from '../../components/map/OutlineMap.jsx';
 import { useApiMutation, useAreas, useAreaShape, useFormat, useUrlParam } from '../../hooks/index.js';
+import { closingWarning } from '../shifts/closingWarning.js';
 import { ImportAreas } from './ImportAreas.jsx';
 
 function OpenSwitch({ area }) {
@@ -24,9 +25,15 @@ function OpenSwitch({ area }) {
   const name = useFormat().localized(area);
   const update = useApiMutation('opsUpdateArea');
 
+  const confirmClosing = async () =>
+    confirm({
+      title: t('closing.title', { name }),
+      text: `${t('closing.text')} ${await closingWarning(area.id)}`,
+      tone: 'danger',
+    });
+
   async function toggle() {
-    const question = { title: t('closing.title', { name }), text: t('closing.text'), tone: 'danger' };
-    if (!area.open || (await confirm(question))) update.mutate({ params: { id: area.id }, body: { open: !area.open } });
+    if (!area.open || (await confirmClosing())) update.mutate({ params: { id: area.id }, body: { open: !area.open } });
   }
 
   return <Switch checked={area.open} onChange={toggle} color="success" label={t(area.open ? 'open' : 'closed')} />;
