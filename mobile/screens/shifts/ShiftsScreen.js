@@ -43,7 +43,7 @@ export function ShiftsScreen({ navigation }) {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = makeStyles(() => ({
   area: { maxWidth: '45%' },
   calendar: { gap: 10, paddingTop: 10 },
 }));
