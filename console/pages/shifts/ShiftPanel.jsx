@@ -17,6 +17,7 @@ import {
   StatusBadge,
 } from '../../components/index.js';
 import { useApiMutation, useFormat, useNow, usePagedQuery, useStaff } from '../../hooks/index.js';
+import { CorrectionButton } from '../money/CorrectionButton.jsx';
 
 const TONES = { booked: 'info', checked_in: 'accent', completed: 'success', cancelled: 'neutral', no_show: 'danger' };
 
@@ -37,6 +38,8 @@ function Bookings({ shiftId }) {
     ) : (
       <StatusBadge tone={TONES[status]}>{t(`booking.${status}`)}</StatusBadge>
     );
+  const mayCorrect = useStaff().can('opsPostCorrection');
+  const correctionOf = ({ id, captainId }) => <CorrectionButton captainId={captainId} bookingId={id} size="xs" />;
   const topUpOf = (egp, { guaranteeLoss }) =>
     guaranteeLoss ? (
       <Text size="sm" c="danger">
@@ -60,6 +63,7 @@ function Bookings({ shiftId }) {
         figure('earnedEgp', money),
         figure('topUpEgp', topUpOf),
         figure('bonusEgp', money),
+        { accessor: 'id', title: '', hidden: !mayCorrect, render: correctionOf },
       ]}
     />
   );

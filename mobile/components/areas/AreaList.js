@@ -15,7 +15,12 @@ export function AreaList({ rows, demand, shortages, header, selectedId, pendingI
       return <SectionTitle title={place ? format.localized(place) : t('unserved')} style={styles.heading} />;
     }
     const shortage = shortages.find(({ areaId }) => areaId === place.id);
-    const state = { demand: demand?.[place.id], shortage, selected: place.id === selectedId, isPending: place.id === pendingId };
+    const state = {
+      demand: demand?.[place.id],
+      shortage,
+      selected: place.id === selectedId,
+      isPending: place.id === pendingId,
+    };
     return <AreaRow place={place} {...state} style={styles.row} onPress={() => onChoose(place)} />;
   }
 

@@ -35,7 +35,14 @@ export function AreaPlan({ polygon }) {
   const spot = useStore(useServices().location.store, spotOf);
   return (
     <Svg aria-hidden width={SIZE} height={SIZE}>
-      <Path d={path} fillRule="evenodd" fill={`${colors.accent}33`} stroke={colors.accent} strokeWidth={2} strokeLinejoin="round" />
+      <Path
+        d={path}
+        fillRule="evenodd"
+        fill={`${colors.accent}33`}
+        stroke={colors.accent}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
       {spot && <Circle cx={spot[0]} cy={spot[1]} r={5} fill={colors.onHero} />}
     </Svg>
   );

@@ -16,7 +16,8 @@ export function BreakCard({ hasNetwork }) {
   const current = useLive((live) => live.break);
   // A break is charged to the day on which it began, so one that ends after midnight gives nothing back to today.
   const { dateOf } = format.calendar;
-  const minutesReturned = (ended) => (dateOf(ended.startedAt) === dateOf(ended.endedAt) ? ended.plannedMin - minutesCharged(ended) : 0);
+  const minutesReturned = (ended) =>
+    dateOf(ended.startedAt) === dateOf(ended.endedAt) ? ended.plannedMin - minutesCharged(ended) : 0;
   const end = useApiMutation('endBreak', {
     onSuccess: (ended) => toast(t('break.returned', { count: minutesReturned(ended) })),
     onError: (error) => toast(error.message, { tone: 'danger' }),

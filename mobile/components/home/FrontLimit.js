@@ -16,7 +16,13 @@ export function FrontLimit({ captain: { maxFrontEgp = null } }) {
   return (
     <>
       <MenuCard>
-        <MenuRow icon="storefront" tone="warning" label={t('front.title')} hint={hint} onPress={() => setIsOpen(true)} />
+        <MenuRow
+          icon="storefront"
+          tone="warning"
+          label={t('front.title')}
+          hint={hint}
+          onPress={() => setIsOpen(true)}
+        />
       </MenuCard>
       {isOpen && <FrontLimitSheet maxFrontEgp={maxFrontEgp} onClose={() => setIsOpen(false)} />}
     </>
@@ -40,7 +46,9 @@ function FrontLimitSheet({ maxFrontEgp, onClose }) {
   const footer = (
     <>
       <Button label={t('save')} busy={update.isPending} onPress={save} />
-      {maxFrontEgp !== null && <TextLink label={t('front.remove')} onPress={() => update.mutate({ body: { maxFrontEgp: null } })} />}
+      {maxFrontEgp !== null && (
+        <TextLink label={t('front.remove')} onPress={() => update.mutate({ body: { maxFrontEgp: null } })} />
+      )}
     </>
   );
 

@@ -27,7 +27,9 @@ export function OfflineCard({ captain, hasNetwork }) {
   const goOnline = useGoOnline();
   const checkIn = useCheckIn(due);
   const situation = situationOf(captain, { hasNetwork, area, isShiftDue: due?.shift.areaId === captain.areaId });
-  const action = { ready: { busy: goOnline.isPending, onPress: () => goOnline.mutate() }, shiftDue: checkIn }[situation];
+  const action = { ready: { busy: goOnline.isPending, onPress: () => goOnline.mutate() }, shiftDue: checkIn }[
+    situation
+  ];
   const toggle = <GoOnlineDisc label={t('goOnline')} disabled={!action} {...action} />;
 
   return (
@@ -36,7 +38,11 @@ export function OfflineCard({ captain, hasNetwork }) {
       figure={hasNetwork ? toggle : <RestingDisc icon="cloud-offline" />}
       title={t(`offline.${situation}.title`, { area: area && format.localized(area) })}
       text={t(`offline.${situation}.text`)}
-      remedy={situation === 'areaClosed' && <Button compact label={t('changeArea')} onPress={() => openLink({ to: 'areas' })} />}
+      remedy={
+        situation === 'areaClosed' && (
+          <Button compact label={t('changeArea')} onPress={() => openLink({ to: 'areas' })} />
+        )
+      }
     />
   );
 }

@@ -12,7 +12,9 @@ function toneOf(used, most) {
 /** How much of each of its conditions a running shift has used up. */
 export function Allowances({ booking: { shift, minutesAway, passedOffers } }) {
   const { t } = useTranslation('shifts');
-  const pill = (name, icon, used, most) => <Pill icon={icon} tone={toneOf(used, most)} label={t(`used.${name}`, { used, most })} />;
+  const pill = (name, icon, used, most) => (
+    <Pill icon={icon} tone={toneOf(used, most)} label={t(`used.${name}`, { used, most })} />
+  );
   return (
     <Row wrap gap="sm">
       {shift.minAttendancePct > 0 && pill('away', 'timer', minutesAway, minutesAwayAllowed(shift))}

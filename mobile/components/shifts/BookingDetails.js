@@ -43,12 +43,26 @@ export function BookingDetails({ booking }) {
         {checkedInAt && (
           <>
             <ValueRow icon="log-in" label={t('facts.checkedInAt')} value={format.time(checkedInAt)} />
-            <ValueRow icon="timer" label={t(status === 'completed' ? 'facts.attendance' : 'facts.attendanceSoFar')} hint={needed} value={format.percent(attendancePct)} />
-            <ValueRow icon="close-circle" label={t('facts.passed')} hint={allowed} value={format.number(booking.passedOffers)} />
+            <ValueRow
+              icon="timer"
+              label={t(status === 'completed' ? 'facts.attendance' : 'facts.attendanceSoFar')}
+              hint={needed}
+              value={format.percent(attendancePct)}
+            />
+            <ValueRow
+              icon="close-circle"
+              label={t('facts.passed')}
+              hint={allowed}
+              value={format.number(booking.passedOffers)}
+            />
           </>
         )}
       </Card>
-      {booking.cutShortAt ? <Banner text={t('note.cutShort')} /> : status in NOTE_TONES && <Banner tone={NOTE_TONES[status]} text={t(`note.${status}`)} />}
+      {booking.cutShortAt ? (
+        <Banner text={t('note.cutShort')} />
+      ) : (
+        status in NOTE_TONES && <Banner tone={NOTE_TONES[status]} text={t(`note.${status}`)} />
+      )}
       {Pay && <Hint variant="caption">{t('conditions.explained')}</Hint>}
     </>
   );

@@ -17,7 +17,13 @@ export function useGuaranteeWarning() {
   const loss = booking && booking.earnedEgp < booking.shift.guaranteedMinEgp && lossIfPassing(booking);
   const words = loss && (isMendedByATrip(loss) ? 'passing.untilATrip' : 'passing.forGood');
   const text = loss ? t(words, { amount: format.money(booking.shift.guaranteedMinEgp) }) : null;
-  const question = { tone: 'danger', title: t('passing.question'), text, confirmLabel: t('passing.yes'), cancelLabel: t('passing.no') };
+  const question = {
+    tone: 'danger',
+    title: t('passing.question'),
+    text,
+    confirmLabel: t('passing.yes'),
+    cancelLabel: t('passing.no'),
+  };
   return { text, confirmPassing: async () => !text || dialog.confirm(question) };
 }
 

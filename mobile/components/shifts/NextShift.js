@@ -14,7 +14,9 @@ function useHomeBookings() {
       key={booking.id}
       checkInOnly
       booking={booking}
-      carriesOn={booking === due && checkedIn.some(({ absence, shift }) => !absence && shift.areaId === due.shift.areaId)}
+      carriesOn={
+        booking === due && checkedIn.some(({ absence, shift }) => !absence && shift.areaId === due.shift.areaId)
+      }
       onOpen={({ id }) => openLink({ to: 'booking', id })}
     />
   );

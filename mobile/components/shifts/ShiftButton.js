@@ -17,7 +17,8 @@ export function ShiftButton({ shift, booking, checkInOnly, ...look }) {
 
   if (!booking) return spotsLeft(shift) > 0 && <Button label={t('book.action')} {...look} {...actions.book} />;
   if (booking.status !== 'booked') return null;
-  if (mayCheckIn && isElsewhere) return <Button label={t('home:changeArea')} {...look} onPress={() => openLink({ to: 'areas' })} />;
+  if (mayCheckIn && isElsewhere)
+    return <Button label={t('home:changeArea')} {...look} onPress={() => openLink({ to: 'areas' })} />;
   if (mayCheckIn) return <Button icon="location" label={checkInLabel} {...look} {...actions.checkIn} />;
   return !checkInOnly && <Button variant="quiet" label={t('cancelling.action')} {...look} {...actions.cancel} />;
 }

@@ -14,7 +14,11 @@ export function ShiftCalendar({ query, today, days, day, choose, weekdays, onOpe
   const emptiness = days.some(({ slots }) => slots.length) ? 'emptyDay' : 'emptyWeek';
 
   const cardOf = ({ shift, booking }) =>
-    booking ? <BookingCard key={shift.id} booking={booking} onOpen={onOpen} /> : <ShiftCard key={shift.id} shift={shift} demand={shiftDemand(weekdays, shift, calendar)} />;
+    booking ? (
+      <BookingCard key={shift.id} booking={booking} onOpen={onOpen} />
+    ) : (
+      <ShiftCard key={shift.id} shift={shift} demand={shiftDemand(weekdays, shift, calendar)} />
+    );
 
   return (
     <>

@@ -29,8 +29,11 @@ function useLiveBooking(matches) {
 export const useIsOnShift = () => Boolean(useLiveBooking(isCheckedIn));
 
 /** The booking that can be checked in to now. */
-export const useDueBooking = () => useLiveBooking(({ status, shift }, now) => status === 'booked' && !checkInBlocker(shift, now));
+export const useDueBooking = () =>
+  useLiveBooking(({ status, shift }, now) => status === 'booked' && !checkInBlocker(shift, now));
 
 /** The checked-in booking that an offer made now counts toward. */
 export const useRunningBooking = () =>
-  useLiveBooking((booking, now) => isCheckedIn(booking) && hasStarted(booking.shift, now) && !hasEnded(booking.shift, now));
+  useLiveBooking(
+    (booking, now) => isCheckedIn(booking) && hasStarted(booking.shift, now) && !hasEnded(booking.shift, now),
+  );

@@ -18,8 +18,16 @@ export const home = {
     },
   },
   online: {
-    looking: { title: 'Looking for orders', text: 'We ring when one is near.', upTo: 'Only those where you pay the store up to {{amount}}.', prepaid: 'Only those with nothing to pay the store.' },
-    tooFar: { title: 'You are {{distance}} from {{area}}', text: 'Its orders cannot reach you here. Ride closer, or change your area.' },
+    looking: {
+      title: 'Looking for orders',
+      text: 'We ring when one is near.',
+      upTo: 'Only those where you pay the store up to {{amount}}.',
+      prepaid: 'Only those with nothing to pay the store.',
+    },
+    tooFar: {
+      title: 'You are {{distance}} from {{area}}',
+      text: 'Its orders cannot reach you here. Ride closer, or change your area.',
+    },
     areaClosed: { title: '{{area}} is closed', text: 'No new orders come from it. Choose another area.' },
     uploading: { title: 'Sending your last delivery', text: 'New orders come once it is confirmed.' },
     connecting: { title: 'Connecting', text: 'Orders will reach you again in a moment.' },
@@ -72,8 +80,14 @@ export const home = {
       text: 'Orders need your precise location.',
       action: 'Use precise location',
     },
-    weak: { title: 'Your GPS signal is too weak', text: 'Orders need to know where you are. Move out under the open sky.' },
-    mocked: { title: 'Your phone is giving a mock location', text: 'Orders need your real one. Switch off the app that changes it.' },
+    weak: {
+      title: 'Your GPS signal is too weak',
+      text: 'Orders need to know where you are. Move out under the open sky.',
+    },
+    mocked: {
+      title: 'Your phone is giving a mock location',
+      text: 'Orders need your real one. Switch off the app that changes it.',
+    },
     unavailable: { title: 'No GPS signal', text: 'Move outdoors, or away from tall buildings.' },
   },
   sharingNotice: { title: 'You are online', body: 'Your location is shared until you go offline.' },

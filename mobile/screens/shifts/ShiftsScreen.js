@@ -22,7 +22,19 @@ export function ShiftsScreen({ navigation }) {
   const openBooking = ({ id }) => navigation.navigate('Booking', { id });
 
   const header = (
-    <Header title={t('title')} trailing={areaName && <TextLink icon="location" label={areaName} style={styles.area} onPress={() => navigation.navigate('AreaPicker')} />}>
+    <Header
+      title={t('title')}
+      trailing={
+        areaName && (
+          <TextLink
+            icon="location"
+            label={areaName}
+            style={styles.area}
+            onPress={() => navigation.navigate('AreaPicker')}
+          />
+        )
+      }
+    >
       <SegmentedControl
         label={t('title')}
         options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
@@ -33,7 +45,13 @@ export function ShiftsScreen({ navigation }) {
   );
 
   return (
-    <Screen inTabs header={header} scroll={view === 'calendar'} contentStyle={view === 'calendar' && styles.calendar} onRefresh={calendar.refresh}>
+    <Screen
+      inTabs
+      header={header}
+      scroll={view === 'calendar'}
+      contentStyle={view === 'calendar' && styles.calendar}
+      onRefresh={calendar.refresh}
+    >
       {view === 'calendar' ? (
         <ShiftCalendar {...calendar} weekdays={weekdays} onOpen={openBooking} />
       ) : (
