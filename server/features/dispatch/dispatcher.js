@@ -1,83 +1,88 @@
-import { matchOrders } from '@sekka/core/rules/matching.js';
-import { storeOf } from '@sekka/core/rules/orderSteps.js';
+import { longestNoticeMinutes, matchOrders } from '@sekka/core/rules/matching.js';
+import { dropOf, storeOf } from '@sekka/core/rules/orderSteps.js';
+import { expectedTimes } from '@sekka/core/rules/orderTimes.js';
 import { SECOND } from '@sekka/core/rules/time.js';
 import { addMinutes } from 'date-fns/addMinutes';
 import { addSeconds } from 'date-fns/addSeconds';
 import { coalesce } from '../../kernel/coalesce.js';
-import { matchQueries } from './queries.js';
 
 const SHORTLIST = 5;
-const MOST_LOST_ROUNDS = 3;
-const OFFERS_A_ROUND = 25;
-const MOST_QUEUED_QUERIES = 100;
+const MOST_PASSES = 3;
+/** An area whose orders are all still being prepared is looked at this often. Their offers have minutes to spare. */
+const UNHURRIED_MS = 10 * SECOND;
+const EVERY_CAPTAIN = { lat: 0, lng: 0, limit: null };
 
-/** Decides who is offered what. It keeps nothing between runs, so any process may run it, or die, at any time. */
-export function createDispatcher(services, send) {
-  const { db, clock, eachApart, metrics, settings } = services;
-  const queries = matchQueries(services);
-  const latency = metrics.histogram('offer_latency_seconds', 'From an order being posted to its first offer');
-  metrics.gauge('waiting_orders', 'Orders that no captain has accepted yet', queries.searchingCount);
+/** Decides who is offered what. All that it acts on is in the database, so any process may run it, or die, at any time. */
+export function createDispatcher({ db, clock, eachApart, settings, uptime }, { market, offer, congestion }) {
+  /** By area, the new orders that its next run has to look at. Null stands for all of its orders. */
+  const wanted = new Map();
+  const sweptAt = new Map();
 
-  const searchStart = (now) => addMinutes(now, -settings.current().searchCancelMinutes);
+  function limitsAt(now) {
+    const current = settings.current();
+    return {
+      now,
+      searchedSince: uptime.cutoff(now, current.searchCancelMinutes),
+      readyBy: addMinutes(now, longestNoticeMinutes(current)),
+      missedSince: addMinutes(now, -current.reofferMinutes),
+      seenSince: addSeconds(now, -current.positionMaxAgeSeconds),
+    };
+  }
 
-  /** A lone order nearly always goes to one of the first few in line, so the rest are read only when it does not. */
-  async function match(areaId, orders, now) {
-    const seenSince = addSeconds(now, -settings.current().positionMaxAgeSeconds);
-    async function among(limit) {
-      const captains = await queries.freeCaptains({ areaId, now, seenSince, near: storeOf(orders[0]), limit });
+  function atEndOfDelivery({ delivery, ...captain }, now) {
+    const { freeAt, atDoor } = expectedTimes(delivery, { ...captain, position: captain }, settings.current(), now);
+    return { ...captain, ...(atDoor ? dropOf(delivery) : storeOf(delivery)), freeAt };
+  }
+
+  /** `lost` holds the matches that an earlier pass lost to another transaction. */
+  async function match(areaId, newOrders, lost) {
+    const now = clock.now();
+    const scope = { ...limitsAt(now), areaId, orderIds: newOrders?.map(({ id }) => id) ?? null };
+
+    async function among(shortlist) {
+      const { orders, captains: free } = await market.read({ ...scope, ...shortlist });
+      for (const { order, captain } of lost) orders.find(({ id }) => id === order.id)?.passedBy.push(captain.id);
+      const busy = orders.some(({ readyAt }) => readyAt) ? await market.busyCaptains(scope) : [];
+      const captains = [...free, ...busy.map((captain) => atEndOfDelivery(captain, now))];
       const matches = matchOrders({ orders, captains, settings: settings.current(), now });
-      return !matches.length && captains.length === limit ? among(null) : matches;
+      return !matches.length && free.length === shortlist.limit ? among(EVERY_CAPTAIN) : matches;
     }
-    return among(orders.length === 1 ? SHORTLIST : null);
+
+    // A lone order nearly always goes to one of the first few in line, so the rest are read only when it does not.
+    const isLone = newOrders?.length === 1 && !newOrders[0].readyAt;
+    return among(isLone ? { ...storeOf(newOrders[0]), limit: SHORTLIST } : EVERY_CAPTAIN);
   }
 
-  async function waitingIn(areaId, now, lost) {
-    const missedSince = addMinutes(now, -settings.current().reofferMinutes);
-    const orders = await queries.waitingOrders({ areaId, since: searchStart(now), missedSince });
-    for (const { order, captain } of lost) orders.find(({ id }) => id === order.id)?.passedBy.push(captain.id);
-    return orders;
-  }
-
-  /** Gives the matches that were lost to another transaction. */
-  async function offer(areaId, matches) {
-    const { commissionPct, offerSeconds } = settings.current();
-    const sentAt = clock.now();
-    const expiresAt = addSeconds(sentAt, offerSeconds);
-    const offers = await queries.insertOffers(matches, { areaId, commissionPct, sentAt, expiresAt });
-    await send(offers);
-    const offered = new Set(offers.map(({ orderId }) => orderId));
-    for (const { order } of matches) {
-      if (offered.has(order.id) && !order.offeredBefore) latency.observe((clock.now() - order.createdAt) / SECOND);
-    }
-    return matches.filter(({ order }) => !offered.has(order.id));
-  }
-
-  /**
-   * A process that is behind makes no offers until it has caught up. Their answers would wait in its queue until they
-   * had expired, and each expiry would bring another offer.
-   */
-  const mayOffer = () => !settings.current().maintenance && db.queueLength() <= MOST_QUEUED_QUERIES;
-
-  const serve = coalesce(async (areaId) => {
+  const run = coalesce(async (areaId) => {
+    const newOrders = wanted.get(areaId);
+    wanted.delete(areaId);
     const lost = [];
-    for (let lostRounds = 0; lostRounds < MOST_LOST_ROUNDS && mayOffer();) {
-      const now = clock.now();
-      const orders = await waitingIn(areaId, now, lost);
-      const matches = orders.length ? await match(areaId, orders, now) : [];
-      const lostNow = matches.length ? await offer(areaId, matches.slice(0, OFFERS_A_ROUND)) : [];
-      if (lostNow.length) lostRounds++;
-      else if (matches.length <= OFFERS_A_ROUND) return;
-      lost.push(...lostNow);
+    for (let pass = 0; pass < MOST_PASSES && !settings.current().maintenance && !congestion.isBehind(); pass++) {
+      const matches = await match(areaId, newOrders, lost);
+      const offered = new Set((matches.length ? await offer(matches) : []).map(({ orderId }) => orderId));
+      if (offered.size === matches.length) return;
+      lost.push(...matches.filter(({ order }) => !offered.has(order.id)));
     }
   });
 
-  return {
-    /** Has an area served as soon as the present transaction commits. */
-    wake: (areaId) => db.afterCommit(() => serve(areaId)),
+  /** The orders that already wait suit none of the free captains, so a `newOrder` is matched without reading them. */
+  function serve(areaId, newOrder) {
+    const earlier = wanted.get(areaId);
+    wanted.set(areaId, newOrder && earlier !== null ? [...(earlier ?? []), newOrder] : null);
+    return run(areaId);
+  }
 
-    /** For what no event announces: a wait that has passed, the end of maintenance, a process that died. */
+  return {
+    /** Has an area, or only a new order in it, served as soon as the present transaction commits. */
+    wake: (areaId, newOrder) => db.afterCommit(() => serve(areaId, newOrder)),
+
+    /** For what no event announces: an order that falls due, the end of maintenance, a process that died. */
     async sweep(now) {
-      await eachApart(await queries.areasWaiting(searchStart(now)), serve);
+      const isDue = ({ areaId, isUrgent }) => isUrgent || now - (sweptAt.get(areaId) ?? 0) >= UNHURRIED_MS;
+      await eachApart((await market.areasWaiting(limitsAt(now))).filter(isDue), ({ areaId }) => {
+        sweptAt.set(areaId, now);
+        return serve(areaId);
+      });
     },
   };
 }

@@ -13,6 +13,7 @@ export const needs = [
   'orders',
   'presence',
   'settings',
+  'uptime',
   'wallet',
 ];
 
@@ -21,7 +22,15 @@ export function create(services) {
   return {
     service,
     start: service.resendPending,
-    routes: { answerOffer: ({ caller, params, body }) => service.answer(caller.id, params.id, body.response) },
+    routes: {
+      answerOffer: ({ caller, params, body }) => service.answer(caller.id, params.id, body.response),
+      opsListCandidates: ({ params }) => service.listCandidates(params.id),
+      async opsOfferOrder({ params, body, note }) {
+        const offer = await service.offerTo(params.id, body.captainId);
+        note({ captainId: offer.captainId, subjectName: offer.order.externalId });
+        return offer;
+      },
+    },
     frames: {
       offer_response: { captain: ({ caller, data }) => service.answer(caller.id, data.offerId, data.response) },
     },

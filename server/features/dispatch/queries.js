@@ -1,117 +1,70 @@
-export function offerQueries(db) {
+const PASSED = "(missed or response = 'declined')";
+
+export function offerQueries({ db, captains, orders }) {
   const pending = () => db('offers').whereRaw("response = 'pending'");
+  const areaOfOrder = () => db.raw('(select area_id from ? o where id = offers.order_id) as area_id', [orders.view()]);
+  const withOrders = (offers) =>
+    db(offers.as('offer'))
+      .join(orders.view().as('o'), 'o.id', 'offer.orderId')
+      .select(db.raw('offer.*, true as "/order", o.*'));
+
   return {
-    pending,
-    passed: () => db('offers').whereRaw("(missed or response = 'declined')").select('captainId', 'sentAt as at'),
-    find: (where) => db('offers').where(where).first().prepared(),
-    pendingFor: (captainId) => pending().where({ captainId }).first().prepared(),
+    passed: () => db('offers').whereRaw(PASSED).select('captainId', 'sentAt as at'),
+    accepted: () => db('offers').whereRaw("response = 'accepted'").select('orderId', 'captainId', 'kmToStore'),
     ofOrder: (orderId) => db('offers').where({ orderId }).orderBy('sentAt'),
-    runOut: (now, limit) => pending().where('expiresAt', '<=', now).limit(limit).prepared(),
-    answer: (id, response, now) => pending().where({ id }).where('expiresAt', '>', now).update({ response }).prepared(),
-    expire: async (where, missed) =>
-      (await pending().where(where).update({ response: 'expired', missed }, '*').prepared())[0],
+    find: (where) => db('offers').where(where).first(),
+    lock: (id) => db('offers').where({ id }).forNoKeyUpdate(),
+    update: (ids, changes) => db('offers').whereIn('id', ids).update(changes),
 
-    /** Whether each of the captain's last offers was missed, newest first. Withdrawn ones are left out. */
-    lastOutcomes: (captainId, since, limit) =>
-      db('offers')
-        .where({ captainId })
-        .where('sentAt', '>=', since)
-        .whereRaw("(missed or response = 'declined')")
-        .orderBy('sentAt', 'desc')
-        .limit(limit)
-        .pluck('missed'),
-  };
-}
+    /** These two give each offer with the row of its `order`. */
+    allPending: (now) => withOrders(pending().where('expiresAt', '>', now)).prepared(),
+    pendingFor: db.prepare((captainId) => withOrders(pending().where({ captainId })).first()),
 
-/** Each reads one area, through indexes that hold only what is live. */
-export function matchQueries({ db, captains, orders, presence, wallet }) {
-  const unoffered = (since) =>
-    db(orders.searchingView().as('waiting'))
-      .where('statusAt', '>', since)
-      .whereRaw("not exists (select from offers where order_id = waiting.id and response = 'pending')");
-
-  return {
-    searchingCount: async () => (await db(orders.searchingView().as('searching')).count().first()).count,
-    areasWaiting: async (since) => (await unoffered(since).distinct('areaId').prepared()).map(({ areaId }) => areaId),
-
-    waitingOrders: ({ areaId, since, missedSince }) =>
-      unoffered(since)
-        .where({ areaId })
-        .select('id', 'storeLat', 'storeLng', 'weightKg', 'distanceKm', 'createdAt')
-        .select('cashToStorePiastres', 'cashToCollectPiastres')
-        .select(
-          db.raw('exists (select from offers where order_id = waiting.id offset 0) as offered_before'),
-          db.raw(
-            `array(
-               select captain_id::text from offers
-               where order_id = waiting.id and (response <> 'expired' or (missed and expires_at > ?))
-             ) as passed_by`,
-            [missedSince],
-          ),
-        )
-        .prepared(),
-
-    /**
-     * Up to `limit` free captains (all if null), checked-in ones first and then the nearest to a point. The narrow
-     * positions are sorted first, and `offset 0` keeps the planner from looking up any captain beyond the limit.
-     */
-    freeCaptains: ({ areaId, now, seenSince, near, limit }) =>
-      db.prepared(
-        `select captain.*, place.lat, place.lng, place.checked_in
-         from (
-           select captain_id, lat, lng,
-             captain_id in (select id from :captains c where area_id = :areaId and priority_until > :now) as checked_in
-           from :positions p
-           where area_id = :areaId and seen_at > :seenSince and lat is not null and order_id is null
-           order by checked_in desc, point(lng * cosd(:lat), lat) <-> point(:lng * cosd(:lat), :lat)
-           offset 0
-         ) place, lateral (
-           select id, vehicle_type,
-             coalesce((select balance_piastres from :wallets w where w.captain_id = c.id), 0) as balance_piastres
-           from :captains c
-           where id = place.captain_id and availability = 'online' and status = 'approved'
-             and not exists (select from offers where captain_id = c.id and response = 'pending')
-           offset 0
-         ) captain
-         limit :limit`,
-        {
-          ...near,
-          areaId,
-          now,
-          seenSince,
-          limit,
-          captains: captains.view(),
-          positions: presence.positions.view(),
-          wallets: wallet.view(),
-        },
+    /** One row of `{ offer, order, captain, version }`, where the version is the order's. */
+    withParties: db.prepare((id, captainId) =>
+      db.raw(
+        `select o.version, true as "/offer", offers.*, true as "/captain", c.*, true as "/order", o.*
+         from offers,
+           lateral (select * from :captains c where id = offers.captain_id offset 0) c,
+           lateral (select * from :orders o where id = offers.order_id offset 0) o
+         where offers.id = :id and offers.captain_id = :captainId`,
+        { id, captainId, captains: captains.versionedView(), orders: orders.versionedView() },
       ),
+    ),
+
+    answer: db.prepareWrite((id, response) => pending().where({ id }).update({ response }), { expectsRow: true }),
+    withdraw: db.prepare((where) => pending().where(where).update({ response: 'expired' }, ['*', areaOfOrder()])),
+
+    runOut: db.prepare((now) => pending().where('expiresAt', '<=', now).select('id', 'sentAt', 'expiresAt')),
+
+    /** An offer that is locked is left for the next run. */
+    expire: (ids, excusedIds) =>
+      db('offers')
+        .whereIn('id', pending().whereRaw('id = any(?)', [ids]).select('id').forNoKeyUpdate().skipLocked())
+        .update(
+          {
+            response: 'expired',
+            excused: db.raw('id = any(?)', [excusedIds]),
+            missed: db.raw('id <> all(?)', [excusedIds]),
+          },
+          ['*', areaOfOrder()],
+        ),
 
     /**
-     * Locks only the chosen pairs, for this one statement, and waits for nobody. A pair is left out if its captain or
-     * its order is busy, has changed since it was read, or has been given another offer.
+     * Those of the captains who have let their last `count` offers pass with no answer at all, each with these
+     * `offerIds`. Withdrawn offers are left out. Going online, a break and a delivery each start the count again.
      */
-    insertOffers: (matches, terms) =>
-      db.prepared(
-        `insert into offers (order_id, captain_id, commission_pct, sent_at, expires_at)
-         select waiting.id, waiting.captain_id, :commissionPct, :sentAt, :expiresAt
-         from unnest(cast(:orderIds as uuid[]), cast(:captainIds as uuid[])) pair (order_id, captain_id),
-           lateral (
-             select id from :captains c where id = pair.captain_id and availability = 'online' and area_id = :areaId
-             for no key update skip locked
-           ) free,
-           lateral (
-             select id, free.id as captain_id from :orders o where id = pair.order_id and status = 'offered'
-             for no key update skip locked
-           ) waiting
-         on conflict do nothing
-         returning *`,
-        {
-          ...terms,
-          orderIds: matches.map(({ order }) => order.id),
-          captainIds: matches.map(({ captain }) => captain.id),
-          captains: captains.view(),
-          orders: orders.view(),
-        },
+    absentAmong: (captainIds, count) =>
+      db.rows(
+        `select c.id, array_agg(last.id) as offer_ids
+         from :captains c, lateral (
+           select id, missed and not answered_late as unanswered from offers
+           where captain_id = c.id and sent_at >= c.availability_since and ${PASSED}
+           order by sent_at desc limit :count
+         ) last
+         where c.id = any(:captainIds) and c.availability = 'online' and last.unanswered
+         group by c.id having count(*) = :count`,
+        { captainIds, count, captains: captains.view() },
       ),
   };
 }

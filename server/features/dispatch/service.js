@@ -1,111 +1,126 @@
-import { Refusal, found } from '../../kernel/refusal.js';
+import { SECOND } from '@sekka/core/rules/time.js';
+import { addSeconds } from 'date-fns/addSeconds';
 import { RESYNC } from '../../realtime/bus.js';
+import { createAbsences } from './absences.js';
+import { createAnswers } from './answers.js';
+import { createByHand } from './byHand.js';
+import { createCongestion } from './congestion.js';
 import { createDispatcher } from './dispatcher.js';
-import { setOfflineForMisses } from './messages.js';
+import { marketQueries } from './marketQueries.js';
 import { offerQueries } from './queries.js';
-
-const BATCH = 200;
 
 /** An offer, from being sent to being answered, missed or withdrawn. */
 export function createDispatchService(services) {
-  const { db, clock, bus, eachApart, events, hub, settings, captains, notifications, orders, presence } = services;
-  const queries = offerQueries(db);
-  const { wake, sweep } = createDispatcher(services, send);
+  const { clock, bus, events, hub, metrics, settings, captains, orders, uptime } = services;
+  const queries = offerQueries(services);
+  const market = marketQueries(services);
+  const congestion = createCongestion(services);
+  const absences = createAbsences(services, queries);
+  const { wake, sweep } = createDispatcher(services, { market, offer, congestion });
+  const { answer, isAccepting } = createAnswers(services, { queries, absences, congestion, tellOfEnd, wake, withdraw });
 
-  async function withOrders(offers) {
-    const rows = await orders.byIds(offers.map(({ orderId }) => orderId));
-    const orderOf = ({ orderId, commissionPct }) => orders.present.asOffered(rows.get(orderId), commissionPct);
-    return offers.map((offer) => ({ ...offer, order: orderOf(offer) }));
+  const latency = metrics.histogram(
+    'offer_latency_seconds',
+    'From an order with no readyAt being posted to its first offer',
+  );
+  metrics.gauge('waiting_orders', 'Orders that are ready and have no captain', () =>
+    market.searchingCount(clock.now()),
+  );
+
+  const present = (row) => ({ ...row, order: orders.present.asOffered(row.order, row.commissionPct) });
+
+  function send(row) {
+    hub.toCaptain(row.captainId, 'offer', present(row));
+    bus.publish('offer.sent', row.captainId);
   }
 
-  async function send(offers) {
-    for (const offer of await withOrders(offers)) {
-      hub.toCaptain(offer.captainId, 'offer', offer);
-      bus.publish('offer.sent', offer.captainId);
+  /** Gives the offers that were made. A match that another transaction got in the way of has none. */
+  async function offer(matches) {
+    const { commissionPct, offerSeconds } = settings.current();
+    const sentAt = clock.now();
+    const pairs = matches.map(({ order: { id: orderId, revision }, captain: { id: captainId, areaId }, km }) => ({
+      orderId,
+      revision,
+      captainId,
+      areaId,
+      km,
+    }));
+    const terms = { commissionPct, sentAt, expiresAt: addSeconds(sentAt, offerSeconds) };
+    const made = await market.insertOffers({ ...terms, pairs: JSON.stringify(pairs) });
+    for (const row of made) {
+      send(row);
+      if (row.isFirst && !row.order.readyAt) latency.observe((clock.now() - row.order.createdAt) / SECOND);
+    }
+    return made;
+  }
+
+  function tellOfEnd(ended) {
+    hub.toCaptain(ended.captainId, 'offer_expired', ended);
+    captains.announce(ended.captainId);
+  }
+
+  async function withdraw(where) {
+    for (const withdrawn of await queries.withdraw(where)) {
+      tellOfEnd(withdrawn);
+      wake(withdrawn.areaId);
     }
   }
 
-  async function expire(where, areaId, { missed }) {
-    const offer = await queries.expire(where, missed);
-    if (!offer) return false;
-    hub.toCaptain(offer.captainId, 'offer_expired', offer);
-    captains.announce(offer.captainId);
-    wake(areaId);
-    return true;
-  }
-  const withdraw = (where, areaId) => expire(where, areaId, { missed: false });
-
-  /** Going online, a break and a delivery each start the count again. */
-  async function checkStillThere(captain) {
-    const { id: captainId, availabilitySince } = captain;
-    const { missedOffersLimit } = settings.current();
-    const outcomes = await queries.lastOutcomes(captainId, availabilitySince, missedOffersLimit);
-    if (outcomes.filter(Boolean).length < missedOffersLimit) return;
-    await presence.stopWorking(captain);
-    await notifications.send({ captainId, kind: 'system', text: setOfflineForMisses, link: { to: 'home' } });
-  }
-
   events.on('order.status_changed', async ({ order, from }) => {
-    if (order.status === 'offered') wake(order.areaId);
-    else if (order.status === 'cancelled' && from === 'offered') await withdraw({ orderId: order.id }, order.areaId);
+    if (order.status === 'offered') wake(order.areaId, order);
+    else if (from === 'offered' && order.status !== 'accepted') await withdraw({ orderId: order.id });
   });
-  events.on('availability.changed', async ({ captain, from }) => {
+  events.on('order.search_stopped', ({ order }) => withdraw({ orderId: order.id }));
+  events.on('order.revised', async ({ order }) => {
+    if (order.status !== 'offered') return;
+    await withdraw({ orderId: order.id });
+    wake(order.areaId, order);
+  });
+  events.on('availability.changed', async ({ captain, from, before }) => {
     if (captain.availability === 'online') wake(captain.areaId);
-    else if (from === 'online') await withdraw({ captainId: captain.id }, captain.areaId);
+    else if (from === 'online' && !isAccepting(before)) await withdraw({ captainId: captain.id });
   });
   events.on('captain.area_changing', async ({ captain, areaId }) => {
     if (captain.availability !== 'online') return;
-    await withdraw({ captainId: captain.id }, captain.areaId);
+    await withdraw({ captainId: captain.id });
     wake(areaId);
   });
-  events.on('positions.resumed', ({ areaIds }) => areaIds.forEach(wake));
+  events.on('positions.resumed', ({ areaIds }) => areaIds.forEach((areaId) => wake(areaId)));
 
   bus.subscribe(RESYNC, async () => {
-    const here = (await queries.pending()).filter(({ captainId }) => hub.local.hasCaptain(captainId));
-    for (const offer of await withOrders(here)) hub.local.toCaptain(offer.captainId, 'offer', offer);
+    const here = (await queries.allPending(clock.now())).filter(({ captainId }) => hub.local.hasCaptain(captainId));
+    for (const row of here) hub.local.toCaptain(row.captainId, 'offer', present(row));
   });
 
   return {
+    ...createByHand(services, { market, offer, withdraw }),
+    answer,
     sweep,
     offersOf: queries.ofOrder,
     /** A subquery of the offers that were declined or not answered in time. */
     passedView: queries.passed,
+    /** A subquery of the offers that were accepted, with how far the captain then was from the store. */
+    acceptedView: queries.accepted,
 
     /** A process may have died between storing an offer and sending it. Phones know a repeat by its id. */
-    resendPending: async () => send(await queries.pending().where('expiresAt', '>', clock.now())),
+    resendPending: async () => (await queries.allPending(clock.now())).forEach(send),
 
     async pendingFor(captainId) {
-      const offer = await queries.pendingFor(captainId);
-      return offer && (await withOrders([offer]))[0];
+      const row = await queries.pendingFor(captainId);
+      return row && present(row);
     },
 
-    /** The time at which the answer arrived decides, however long its locks then take. A repeat changes nothing. */
-    answer: (captainId, id, response, now = clock.now()) =>
-      captains.withLock(captainId, async (captain) => {
-        const before = found(await queries.find({ id, captainId }));
-        if (before.response !== response) {
-          if (['accepted', 'declined'].includes(before.response)) throw new Refusal('offer_answered');
-          const order = await orders.lock(before.orderId);
-          if (!(await queries.answer(id, response, now))) throw new Refusal('offer_expired');
-          if (response === 'accepted') await orders.assign(order, captain, before.commissionPct);
-          else {
-            captains.announce(captainId);
-            wake(order.areaId);
-          }
-        }
-        const offer = { ...before, response };
-        if (response === 'declined') return (await withOrders([offer]))[0];
-        return { ...offer, order: await orders.getOwn(captainId, offer.orderId) };
-      }),
-
+    /** It locks no captain and no order, so a lock that is never let go holds no offer open. */
     async expireRunOut(now) {
-      const runOut = await queries.runOut(now, BATCH);
-      const done = await eachApart(runOut, ({ id, captainId }) =>
-        captains.withLock(captainId, async (captain) => {
-          if (await expire({ id }, captain.areaId, { missed: true })) await checkStillThere(captain);
-        }),
-      );
-      return done.length;
+      const runOut = await queries.runOut(now);
+      if (!runOut.length) return 0;
+      const idsOf = (offers) => offers.map(({ id }) => id);
+      const excused = runOut.filter(({ sentAt, expiresAt }) => uptime.wasDown(sentAt, expiresAt));
+      const expired = await queries.expire(idsOf(runOut), idsOf(excused));
+      expired.forEach(tellOfEnd);
+      await absences.check(expired.map(({ captainId }) => captainId));
+      for (const areaId of new Set(expired.map((each) => each.areaId))) wake(areaId);
+      return expired.length;
     },
   };
 }
