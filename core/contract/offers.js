@@ -22,6 +22,7 @@ export const routes = {
     auth: 'captain',
     summary: 'Accept or decline an offer',
     params: byId,
+    ownIdempotency: true,
     body: z.object({ response }),
     response: Offer,
   },

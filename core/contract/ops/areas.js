@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { LIMITS } from '../../rules/limits.js';
+import { crossesItself } from '../../rules/outlines.js';
 import { Area } from '../areas.js';
-import { byId, latitude, longitude, text } from '../fields.js';
+import { byId, done, latitude, longitude, text } from '../fields.js';
 
 const ring = z
   .array(z.tuple([longitude, latitude], z.number()))
@@ -11,10 +12,12 @@ const ring = z
   );
 const rings = z.array(ring).min(1);
 
-export const Shape = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('Polygon'), coordinates: rings }),
-  z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(rings).min(1) }),
-]);
+export const Shape = z
+  .discriminatedUnion('type', [
+    z.object({ type: z.literal('Polygon'), coordinates: rings }),
+    z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(rings).min(1) }),
+  ])
+  .refine((shape) => !crossesItself(shape), 'shape_crosses_itself');
 
 const AreaInput = z.object({
   governorateId: z.int().min(1).max(27),
@@ -39,13 +42,32 @@ export const routes = {
     ...adminWrite,
     method: 'patch',
     path: '/ops/areas/:id',
-    summary: 'Open, close, rename or reshape an area',
+    summary: 'Open, close, rename or reshape an area, or move it to another governorate',
     params: byId,
-    body: AreaInput.omit({ governorateId: true }).partial(),
+    body: AreaInput.partial(),
+  },
+  opsRemoveArea: {
+    auth: 'staff',
+    roles: [],
+    method: 'delete',
+    path: '/ops/areas/:id',
+    summary: 'Remove an area that has no captains, orders or shifts',
+    params: byId,
+    response: done,
   },
 };
 
 export const errors = {
+  area_in_use: {
+    status: 409,
+    en: 'This area has captains, orders or shifts, so it cannot be removed. You can close it, or change its name, governorate and outline.',
+    ar: 'المنطقة دي فيها كباتن أو طلبات أو شيفتات، فمينفعش تتمسح. تقدر تقفلها، أو تغيّر اسمها ومحافظتها وحدودها.',
+  },
+  shape_crosses_itself: {
+    status: 400,
+    en: 'The outline crosses itself. Move its corners so that no two sides cross.',
+    ar: 'الحدود بتقطع نفسها. حرّك النقط لحد ما ميبقاش فيه ضلعين بيقطعوا بعض.',
+  },
   open_ring: {
     status: 400,
     en: 'Each ring of a shape needs at least four points, the last the same as the first.',

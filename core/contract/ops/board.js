@@ -6,17 +6,23 @@ import { OpsOrder } from './orders.js';
 
 const count = z.int().default(0);
 
-export const AreaSummary = z.object({
-  areaId: id,
+const Counts = z.object({
   online: count,
+  /** Those who are online with a position that dispatch can use. */
+  free: count,
   onBreak: count,
   onDelivery: count,
+  /** Orders with no captain that are not ready yet. */
+  scheduled: count,
   searching: count,
   active: count,
+  /** Orders that are stuck or late. */
   stuck: count,
   /** Open emergencies and accidents. */
   emergencies: count,
 });
+
+export const AreaSummary = Counts.extend({ areaId: id });
 
 export const BoardCaptain = Captain.pick({ id: true, name: true, vehicleType: true, availability: true }).extend({
   /** Null until the first position. */
@@ -25,6 +31,8 @@ export const BoardCaptain = Captain.pick({ id: true, name: true, vehicleType: tr
   seenAt: instant,
   /** The position is too old for dispatch. */
   silent: z.boolean(),
+  /** The position comes from a mock-location app, so it earns no offers. */
+  mocked: z.boolean(),
   checkedIn: z.boolean(),
   emergency: z.boolean(),
 });
@@ -43,32 +51,98 @@ export const BoardOrder = OpsOrder.pick({
   dropLat: true,
   dropLng: true,
   captainId: true,
-  captainName: true,
   createdAt: true,
-}).extend({ emergency: z.boolean() });
+  readyAt: true,
+  deliverBy: true,
+}).extend({
+  areaId: id,
+  captainName: z.string().nullable().default(null),
+  emergency: z.boolean().default(false),
+  lateness: z.enum(['late', 'soon']).nullable().default(null),
+});
+
+/** The lists are cut off after their worst few hundred rows. The counts cover everything. */
+const Board = z.object({
+  at: instant,
+  counts: Counts,
+  alerts: z.array(Alert),
+  captains: z.array(BoardCaptain),
+  orders: z.array(BoardOrder),
+  scheduled: z.array(BoardOrder),
+});
+
+/** Why a captain cannot be offered an order. */
+export const NOT_A_CANDIDATE = [
+  ...['on_delivery', 'on_break', 'silent', 'mocked', 'has_this_offer', 'has_offer'],
+  ...['passed', 'cannot_carry', 'too_far', 'cannot_front', 'cash_limit'],
+];
+
+const Candidate = BoardCaptain.pick({ id: true, name: true, vehicleType: true, checkedIn: true }).extend({
+  areaId: id,
+  /** The distance to the store. It is null until the captain's first position. */
+  km: z.number().nullable(),
+  reason: z.enum(NOT_A_CANDIDATE).nullable(),
+});
+
+const forSupport = { auth: 'staff', roles: ['support'] };
 
 export const routes = {
   opsGetBoardSummary: {
+    ...forSupport,
     method: 'get',
     path: '/ops/board',
-    auth: 'staff',
-    roles: ['support'],
     summary: 'Counts for every area in which something is going on, those in trouble first',
     response: pageOf(AreaSummary),
   },
+  opsGetWholeBoard: {
+    ...forSupport,
+    method: 'get',
+    path: '/ops/board/all',
+    summary: 'The captains, open orders and alerts of all areas, with emergencies and stuck or late orders first',
+    response: Board,
+  },
   opsGetBoard: {
+    ...forSupport,
     method: 'get',
     path: '/ops/board/:id',
-    auth: 'staff',
-    roles: ['support'],
-    summary: "An area's captains, open orders and alerts, with emergencies and stuck orders first",
+    summary: "An area's captains, open orders and alerts, with emergencies and stuck or late orders first",
     params: byId,
-    response: z.object({
-      areaId: id,
-      at: instant,
-      alerts: z.array(Alert),
-      captains: z.array(BoardCaptain),
-      orders: z.array(BoardOrder),
-    }),
+    response: Board.extend({ areaId: id }),
+  },
+  opsListCandidates: {
+    ...forSupport,
+    method: 'get',
+    path: '/ops/orders/:id/candidates',
+    summary:
+      'The captains near a waiting order, by distance: those who can be offered it, then the others with a reason',
+    params: byId,
+    response: pageOf(Candidate),
+  },
+  opsOfferOrder: {
+    ...forSupport,
+    method: 'post',
+    path: '/ops/orders/:id/offer',
+    summary: 'Offer a waiting order to a captain, in place of any offer that is out',
+    params: byId,
+    body: z.object({ captainId: id }),
+    response: z.object({ id, orderId: id, captainId: id, sentAt: instant, expiresAt: instant }),
+  },
+};
+
+export const errors = {
+  order_not_waiting: {
+    status: 409,
+    en: 'This order is no longer looking for a captain.',
+    ar: 'الطلب ده مبقاش بيدوّر على كابتن.',
+  },
+  not_a_candidate: {
+    status: 409,
+    en: 'This captain cannot be offered the order now. Choose another from the list.',
+    ar: 'الطلب مينفعش يتعرض على الكابتن ده دلوقتي. اختار كابتن تاني من القايمة.',
+  },
+  no_offers_in_maintenance: {
+    status: 409,
+    en: 'The app is closed for maintenance, so no captain would see the offer.',
+    ar: 'التطبيق مقفول للصيانة، فمفيش كابتن هيشوف الطلب.',
   },
 };

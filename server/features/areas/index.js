@@ -2,7 +2,7 @@ import { thinOutline } from '@sekka/core/rules/outline.js';
 import { createAreaService } from './service.js';
 
 export const needs = ['db', 'bus', 'events', 'settings'];
-export const emits = ['area.closed'];
+export const emits = ['area.closed', 'area.moved'];
 
 export function create(services) {
   const service = createAreaService(services);
@@ -18,6 +18,10 @@ export function create(services) {
       },
       opsCreateArea: ({ body }) => service.create(body),
       opsUpdateArea: ({ params, body }) => service.update(params.id, body),
+      async opsRemoveArea({ params, note }) {
+        note({ subjectName: (await service.remove(params.id)).nameAr });
+        return {};
+      },
     },
   };
 }

@@ -10,6 +10,7 @@ export const areaQueries = (db) => ({
   findWithoutShape: (id) => db('areas').where({ id }).first(WITHOUT_SHAPE),
   allOpen: () => db('areas').where({ open: true }),
   insert: async (area) => (await db('areas').insert(area, '*'))[0],
+  delete: async (id) => (await db('areas').where({ id }).delete(WITHOUT_SHAPE))[0],
   update: async (id, changes) =>
     (
       await db('areas')

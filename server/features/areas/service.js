@@ -3,6 +3,8 @@ import { RESYNC } from '../../realtime/bus.js';
 import { areaQueries } from './queries.js';
 import { createLocator, holds } from './shapes.js';
 
+const STILL_REFERRED_TO = '23503';
+
 export function createAreaService({ db, bus, events, settings }) {
   const queries = areaQueries(db);
   let cache = {};
@@ -31,16 +33,21 @@ export function createAreaService({ db, bus, events, settings }) {
         const before = found(await queries.findWithoutShape(id));
         const area = await changing(queries.update(id, changes));
         if (before.open && !area.open) await events.emit('area.closed', { area });
+        if (before.governorateId !== area.governorateId) await events.emit('area.moved', { area });
         return area;
+      }),
+    remove: (id) =>
+      changing(queries.delete(id)).catch((error) => {
+        throw error.code === STILL_REFERRED_TO ? new Refusal('area_in_use') : error;
       }),
     holds: async (id, point) => holds((await getWithShape(id)).polygon, point),
 
     /** The id of the open area that serves a store. */
     async locate(point) {
-      // Held across the read, so that shapes read before a change land in a cache that the change has dropped.
-      const held = cache;
-      held.locate ??= createLocator(await queries.allOpen());
-      const id = held.locate(point, settings.current().areaMarginMeters);
+      // If an area changes during the read, the old shapes go into this cache, which the change has already replaced.
+      const cacheBefore = cache;
+      cacheBefore.locate ??= createLocator(await queries.allOpen());
+      const id = cacheBefore.locate(point, settings.current().areaMarginMeters);
       if (!id) throw new Refusal('outside_service_area');
       return id;
     },
