@@ -1,4 +1,5 @@
 import { SERVER_TIME_HEADER } from '@sekka/core/contract/general.js';
+import { tileSourceOf } from '@sekka/core/rules/mapTiles.js';
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
@@ -8,8 +9,11 @@ import { errorExit } from './errorExit.js';
 import { requestLog } from './requestLog.js';
 import { serveRoute } from './serveRoute.js';
 
-// The console shows private photos from blobs. TLS is the proxy's business.
-const CONTENT_POLICY = { directives: { imgSrc: ["'self'", 'data:', 'blob:'], upgradeInsecureRequests: null } };
+// The console shows private photos from blobs, and map tiles from the one host that is set. TLS is the proxy's business.
+function consolePolicy(settings) {
+  const tileHost = () => URL.parse(tileSourceOf(settings.current())?.url)?.origin ?? '';
+  return { directives: { imgSrc: ["'self'", 'data:', 'blob:', tileHost], upgradeInsecureRequests: null } };
+}
 
 // A phone pays for every header of every reply, and those left out here govern only pages.
 const API_HEADERS = {
@@ -31,7 +35,7 @@ export function createApp({ routes, handlers, access, services, trustProxy, midd
   if (middleware) app.use(middleware);
   app.use(helmet(API_HEADERS), compression());
   app.get('/', (_request, response) => response.redirect('/console/'));
-  app.use('/console', helmet({ contentSecurityPolicy: CONTENT_POLICY }), consolePages());
+  app.use('/console', helmet({ contentSecurityPolicy: consolePolicy(services.settings) }), consolePages());
 
   app.use(requestLog(logger), (_request, response, next) => {
     response.setHeader(SERVER_TIME_HEADER, clock.now().toISOString()).setHeader('Cache-Control', 'no-store');

@@ -39,6 +39,10 @@ export const alerts = {
       title: 'A captain has gone silent with an order',
       advice: 'Call before you release it: they may have paid and picked up with no signal.',
     },
+    order_late: {
+      title: 'An order is late',
+      advice: 'See where the captain is, and call to ask what is holding them up.',
+    },
     order_unassigned: {
       title: 'Nobody has taken an order',
       advice: 'See who is free in the area. If nobody accepts, it is cancelled by itself.',

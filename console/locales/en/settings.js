@@ -28,6 +28,10 @@ export const settings = {
     delivery: { title: 'At the door', hint: 'Arrivals, and customers who do not answer.' },
     day: { title: 'The working day', hint: 'Breaks, shifts and idle captains.' },
     alerts: { title: 'Alerts', hint: 'When operations is called, and where.' },
+    map: {
+      title: 'Streets on the map',
+      hint: 'Fill in a token or an address. With neither, maps show only outlines and pins.',
+    },
     security: { title: 'Sign-in and privacy', hint: "Captains' codes, and how long records are kept." },
   },
   fields: {
@@ -95,6 +99,19 @@ export const settings = {
     idleMinutes: { label: 'Time with no position', hint: 'This long sets a free captain offline.' },
     searchAlertMinutes: { label: 'Order with no captain', hint: 'It counts as stuck after this long.' },
     silentAlertMinutes: { label: 'Captain silent on a delivery', hint: 'The order counts as stuck after this long.' },
+    lateAfterMinutes: {
+      label: 'Order running late',
+      hint: 'It counts as late when a stage takes this much longer than expected.',
+    },
+    mapboxToken: { label: 'Mapbox token', hint: 'A public token, which starts with "pk."' },
+    mapTilesUrl: {
+      label: 'Your own tile address',
+      hint: 'It ends like /{z}/{x}/{y}.png, and is used in place of Mapbox.',
+    },
+    mapTilesCredit: {
+      label: 'Credit for your own tiles',
+      hint: 'Shown on the map, as the licence of the map data asks.',
+    },
     returnAlertMinutes: { label: 'Cancelled order not returned', hint: 'Counted from when its pickup became known.' },
     alertEmails: {
       label: 'Alert e-mails',

@@ -21,6 +21,7 @@ const ICONS = {
   emergency: IoWarning,
   accident: IoMedkit,
   order_silent: IoCloudOffline,
+  order_late: IoHourglass,
   order_unassigned: IoHourglass,
   two_captains: IoPeople,
   store_not_ready: IoStorefront,

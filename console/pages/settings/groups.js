@@ -55,9 +55,11 @@ export const GROUPS = {
   alerts: {
     searchAlertMinutes: 'minutes',
     silentAlertMinutes: 'minutes',
+    lateAfterMinutes: 'minutes',
     returnAlertMinutes: 'minutes',
     alertEmails: 'emails',
   },
+  map: { mapboxToken: 'text', mapTilesUrl: 'text', mapTilesCredit: 'text' },
   security: {
     codeMinutes: 'minutes',
     codesPerHour: 'count',

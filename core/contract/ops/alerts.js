@@ -14,6 +14,7 @@ export const ALERT_ROLES = {
   two_captains: 'support',
   order_silent: 'support',
   order_unassigned: 'support',
+  order_late: 'support',
   store_not_ready: 'support',
   order_not_returned: 'support',
   wait_unconfirmed: 'support',

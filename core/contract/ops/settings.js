@@ -17,6 +17,16 @@ const account = (parse, errorCode) =>
     .overwrite((typed) => parse(typed) ?? typed)
     .refine(parse, errorCode)
     .nullable();
+// Every member of staff can read the settings, so a secret token, which starts with "sk.", is refused.
+const mapboxToken = z
+  .string()
+  .regex(/^pk\.[\w.-]{1,500}$/, 'invalid_mapbox_token')
+  .nullable();
+const isTilesUrl = (url) =>
+  /^https?:\/\/[A-Za-z\d.-]+(:\d+)?\/([^\s{}]|\{([zxyr]|-y)\})*$/.test(url) &&
+  [/\{z\}/, /\{x\}/, /\{-?y\}/].every((part) => part.test(url)) &&
+  URL.canParse(url);
+const tilesUrl = z.string().max(500).refine(isTilesUrl, 'invalid_tiles_url').nullable();
 const count = (min, max) => z.int().min(min).max(max);
 const percent = z.number().min(0).max(100).multipleOf(0.01);
 const speed = z.number().min(1).max(120);
@@ -72,6 +82,7 @@ const SETTINGS = {
   waitMinutes: [count(1, 60), 10],
   minCalls: [count(0, 10), 2],
   silentAlertMinutes: [count(1, 240), 10],
+  lateAfterMinutes: [count(5, 240), 15],
   returnAlertMinutes: [count(1, 240), 30],
   farArrivalMeters: [count(50, 10000), 500],
 
@@ -91,6 +102,10 @@ const SETTINGS = {
   // Answers that are remembered for an Idempotency-Key hold a customer's details for 7 days.
   customerDays: [count(7, 3650), 90],
   notificationDays: [count(1, 3650), 180],
+
+  mapboxToken: [mapboxToken, null],
+  mapTilesUrl: [tilesUrl, null],
+  mapTilesCredit: [text(200).nullable(), null],
 
   alertEmails: [z.array(z.email()).max(20), []],
 };
@@ -121,5 +136,15 @@ export const routes = {
 };
 
 export const errors = {
+  invalid_mapbox_token: {
+    status: 400,
+    en: 'Use a public Mapbox token, which starts with "pk."',
+    ar: 'استخدم توكن Mapbox العام، اللي بيبدأ بـ pk.',
+  },
+  invalid_tiles_url: {
+    status: 400,
+    en: 'Write an address on one host, with z, x and y each in curly brackets where the numbers of a tile go.',
+    ar: 'اكتب لينك على سيرفر واحد، وفيه z و x و y كل واحد بين قوسين معقوفين مكان أرقام الخريطة.',
+  },
   invalid_version: { status: 400, en: 'Write a version as 1.4.0.', ar: 'اكتب رقم الإصدار بالشكل ده: 1.4.0.' },
 };

@@ -2,6 +2,7 @@ const SUBJECTS = {
   emergency: { ar: 'كابتن طلب نجدة', en: 'A captain has raised an emergency' },
   accident: { ar: 'كابتن بلّغ عن حادثة', en: 'A captain has reported an accident' },
   order_silent: { ar: 'طلب واقف والكابتن مش ظاهر', en: 'An order is stuck: its captain has gone silent' },
+  order_late: { ar: 'طلب متأخر', en: 'An order is late' },
   order_unassigned: { ar: 'طلب واقف من غير كابتن', en: 'An order is stuck: no captain has taken it' },
   two_captains: { ar: 'كابتن استلم طلب كان اتسحب منه', en: 'A captain picked up an order that was taken from them' },
   store_not_ready: { ar: 'كابتن ساب طلب بعد انتظار طويل', en: 'A captain handed an order back after a long wait' },

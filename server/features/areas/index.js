@@ -20,7 +20,6 @@ export function create(services) {
       opsUpdateArea: ({ params, body }) => service.update(params.id, body),
       async opsRemoveArea({ params, note }) {
         note({ subjectName: (await service.remove(params.id)).nameAr });
-        return {};
       },
     },
   };

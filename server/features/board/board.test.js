@@ -27,7 +27,17 @@ test("an area's board puts emergencies first, then stuck orders", async () => {
   assert.deepEqual([board.captains[0].id, board.alerts[0].kind], [hurt.id, 'accident']);
   assert.deepEqual(idsOf(board.captains.filter(({ silent }) => silent)), [calm.captainId]);
 
-  const counts = { online: 1, onBreak: 0, onDelivery: 2, searching: 1, active: 2, stuck: 1, emergencies: 1 };
+  const counts = {
+    online: 1,
+    free: 1,
+    onBreak: 0,
+    onDelivery: 2,
+    scheduled: 0,
+    searching: 1,
+    active: 2,
+    stuck: 1,
+    emergencies: 1,
+  };
   assert.deepEqual((await support.opsGetBoardSummary()).items[0], { areaId: area.id, ...counts });
 });
 

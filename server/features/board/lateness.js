@@ -14,7 +14,7 @@ export function createLateness({ eachApart, settings, orders, uptime }, queries)
 
   async function watch(now) {
     if (uptime.wasDown(addMinutes(now, -CATCH_UP_MINUTES), now)) return 0;
-    const suspects = await queries.perhapsLate(now, addMinutes(now, -settings.current().lateAfterMinutes));
+    const suspects = await queries.perhapsLate(now, uptime.cutoff(now, settings.current().lateAfterMinutes));
     const late = suspects.filter((order) => of(order, now) === 'late');
     return (await eachApart(late, (order) => orders.deadlines.markLate(order, now))).length;
   }

@@ -1,5 +1,5 @@
 import { createCaptainService } from './service.js';
 
-export const needs = ['db', 'clock', 'bus'];
+export const needs = ['db', 'clock', 'bus', 'events'];
 
 export const create = (services) => ({ service: createCaptainService(services) });

@@ -8,6 +8,7 @@ export const captainQueries = (db) => ({
     { expectsRow: true },
   ),
   many: (ids, columns) => db('captains').whereRaw('id = any(?)', [ids]).select(columns).prepared(),
+  setGovernorate: (areaId, governorateId) => db('captains').where({ areaId }).update({ governorateId }),
   insert: async (captain) => (await db('captains').insert(captain, '*').onConflict('inviteCode').ignore())[0],
   update: async (id, changes) =>
     (

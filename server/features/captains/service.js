@@ -9,7 +9,7 @@ const INVITE_ALPHABET = 'ACDEFGHJKMNPQRTUVWXY34679';
 const newInviteCode = () =>
   Array.from({ length: 6 }, () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)]).join('');
 
-export function createCaptainService({ db, clock, bus }) {
+export function createCaptainService({ db, clock, bus, events }) {
   const queries = captainQueries(db);
   const search = wordSearch(db, 'captainSearch');
 
@@ -31,6 +31,8 @@ export function createCaptainService({ db, clock, bus }) {
     await index(captain);
     return captain;
   }
+
+  events.on('area.moved', ({ area }) => queries.setGovernorate(area.id, area.governorateId));
 
   return {
     announce,

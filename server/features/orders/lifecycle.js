@@ -121,8 +121,11 @@ export function createLifecycle(services) {
     return outcome?.answer ?? forCaptain(asSeenOn(after.order, tripOf(after, captainId)));
   };
 
-  /** Gives a searching order to a captain. Both rows are locked. Gives the order as the captain sees it. */
-  async function assign(order, captain, commissionPct) {
+  /**
+   * Gives a searching order to a captain. Both rows are locked, or else were read with their versions, and `version` is
+   * the order's. Gives the order as the captain sees it.
+   */
+  async function assign(order, captain, commissionPct, version) {
     if (order.status !== 'offered' || order.goodsElsewhere) throw new Refusal('offer_expired');
     const { id: captainId } = captain;
     const now = clock.now();
@@ -132,7 +135,13 @@ export function createLifecycle(services) {
       trips: [{ ...NO_TRIP, ...terms, captainId, acceptedAt: now, shiftBookingId: bookingIdAt(captain, now) }],
       event: { status: 'accepted', actor: 'captain', captainId },
     };
-    const before = { order, trips: [], parties: new Map([[captainId, { captain }]]), loadedAt: performance.now() };
+    const before = {
+      order,
+      version,
+      trips: [],
+      parties: new Map([[captainId, { captain }]]),
+      loadedAt: performance.now(),
+    };
     return (await apply(before, facts, now)).outcomes[0].answer;
   }
 

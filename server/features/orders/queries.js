@@ -3,30 +3,15 @@ import { page } from '../../db/paging.js';
 export function orderQueries(db) {
   const open = () => db('orders').whereNull('closedAt');
   const searching = () => open().whereNull('captainId').whereRaw('not goods_elsewhere');
-  const active = () => open().whereNotNull('captainId');
 
   return {
     open,
     searching,
     all: () => db('orders'),
+    versioned: () => db('orders').select('*', db.raw('xmin::text as version')),
     find: db.prepare((where) => db('orders').where(where).first()),
     many: db.prepare((ids) => db('orders').whereRaw('id = any(?)', [ids])),
     update: async (id, changes) => (await db('orders').where({ id }).update(changes, '*').prepared())[0],
-
-    /** Searches that have run out, and those that are late and not yet marked as stuck. */
-    overdue: ({ alertBefore, cancelBefore }, limit) =>
-      searching()
-        .whereRaw('(status_at <= ? or (status_at <= ? and stuck_at is null))', [cancelBefore, alertBefore])
-        .limit(limit)
-        .pluck('id'),
-
-    /** Active orders whose captain has fallen silent, or has been heard from again. */
-    silenceChanged: (positions, cutoff, limit) =>
-      db(active().as('order'))
-        .join(positions.as('position'), 'position.captainId', 'order.captainId')
-        .whereRaw('(greatest(heard_at, seen_at) <= ?) = (stuck_at is null)', [cutoff])
-        .select('order.id', 'statusCount', 'stuckAt')
-        .limit(limit),
 
     /** Raises a flag on those of the orders that lack it, and gives them. One that is locked is left for the next time. */
     flag: (ids, flag, details) =>

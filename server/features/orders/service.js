@@ -47,6 +47,8 @@ export function createOrderService(services) {
     view: queries.all,
     openView: queries.open,
     searchingView: queries.searching,
+    /** All orders, each with a `version` that changes with every update. */
+    versionedView: queries.versioned,
     present: { asOffered, inFull },
 
     get: async (id) => found(await queries.find({ id })),
