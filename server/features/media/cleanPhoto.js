@@ -18,8 +18,8 @@ function notAnImage() {
   throw new Refusal('not_an_image');
 }
 
-const encodeAgain = (bytes) =>
-  sharp(bytes, { autoOrient: true, failOn: 'warning' })
+const encodeAgain = (bytes, failOn) =>
+  sharp(bytes, { autoOrient: true, failOn })
     .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: 82 })
@@ -43,11 +43,12 @@ export async function inspectPhoto(bytes) {
 /** The upload as an upright JPEG that holds its pixels and nothing else. */
 export async function cleanPhoto(bytes, { format, width, height, orientation = 1 }) {
   const isSmall = Math.max(width, height) <= LONGEST_SIDE;
-  const decode = () => lanes[isSmall ? 'small' : 'large'](encodeAgain, bytes);
   const bare = isSmall && format === 'jpeg' && orientation === 1 && bareJpeg(bytes);
-  if (!bare) return decode();
-
+  const isDoubtful = !looksLikeAPicture(bare ? bare.scan : bytes, width * height);
   // What the app sends is upright and small already, and decoding it would cost as much as the rest of its order.
-  if (!looksLikeAPicture(bare.scan, width * height)) await decode();
-  return bare.file;
+  if (bare && !isDoubtful) return bare.file;
+
+  // The decoder only warns of missing pixels, but it also warns of some cameras' harmless quirks.
+  const encoded = await lanes[isSmall ? 'small' : 'large'](encodeAgain, bytes, isDoubtful ? 'warning' : 'error');
+  return bare ? bare.file : encoded;
 }
