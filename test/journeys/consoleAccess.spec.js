@@ -76,7 +76,9 @@ test('each role is offered its own pages, and a new role or a deactivation holds
   await admin.menuItem('staff:change.title').click();
   await admin.field('role.finance').check();
   await admin.button('save').click();
-  await expect.poll(() => pagesOffered(mona)).toEqual(['alerts', 'captains', 'payouts', 'cash']);
+  await expect
+    .poll(() => pagesOffered(mona))
+    .toEqual(['alerts', 'support', 'orders', 'captains', 'shifts', 'payouts', 'cash', 'receipts']);
 
   await menu.click();
   await admin.menuItem('staff:deactivate.action').click();

@@ -39,6 +39,13 @@ export const system = {
     none: 'مفيش ويب هوك مستني محاولة تانية',
     order: 'الطلب',
     event: 'الحدث',
+    events: {
+      changed: 'اتعدّل',
+      not_ready: 'مش جاهز في المحل',
+      return_due: 'لازم يرجع المحل',
+      returned_after_cancel: 'رجع المحل',
+      settled: 'حسابه اتسوّى',
+    },
     since: 'من إمتى',
     tries: 'المحاولات',
     error: 'آخر خطأ',

@@ -39,6 +39,13 @@ export const system = {
     none: 'No webhook is waiting for another try',
     order: 'Order',
     event: 'Event',
+    events: {
+      changed: 'Changed',
+      not_ready: 'Not ready at the store',
+      return_due: 'Must go back to the store',
+      returned_after_cancel: 'Back at the store',
+      settled: 'Settled',
+    },
     since: 'Since',
     tries: 'Tries',
     error: 'Last error',

@@ -18,7 +18,8 @@ function Retry({ id, ...props }) {
 
 function EventName({ type }) {
   const { t } = useTranslation();
-  return t(type.replace('order.', 'orderStatus.'), { defaultValue: type });
+  const name = type.replace('order.', '');
+  return t([`orderStatus.${name}`, `system:webhooks.events.${name}`], { defaultValue: type });
 }
 
 const orderOf = ({ orderId, externalId }) =>

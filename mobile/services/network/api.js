@@ -13,7 +13,8 @@ export function createApi({ http, session }) {
   async function call(request) {
     const { name, route } = request;
     const send = (token) => http.send({ ...request, token });
-    const reply = await (route.auth === 'open' ? send() : session.withToken(send));
+    // An open route needs no token, but with one it still answers when others on this carrier have used up its limit.
+    const reply = await (route.auth === 'open' ? send(session.accessToken()) : session.withToken(send));
     replied.emit({ name, route, ...reply });
     return reply.data;
   }
