@@ -11,13 +11,14 @@ export function DeletionCard() {
   const format = useFormat();
   const dialog = useDialog();
   const toast = useToast();
-  const { deletionRequestedAt } = useCaptain();
+  const { deletionRequestedAt, status } = useCaptain();
   const onError = ({ message }) => void dialog.alert({ tone: 'warning', title: t('deletion.failed'), text: message });
   const request = useApiMutation('requestDeletion', { onError });
   const withdraw = useApiMutation('withdrawDeletion', { onError, onSuccess: () => toast(t('deletion.withdrawn')) });
 
   async function ask() {
-    const question = { title: t('deletion.title'), text: t('deletion.text'), confirmLabel: t('deletion.confirm') };
+    const text = status === 'suspended' ? `${t('deletion.text')} ${t('deletion.keepsId')}` : t('deletion.text');
+    const question = { title: t('deletion.title'), text, confirmLabel: t('deletion.confirm') };
     if (await dialog.confirm({ tone: 'danger', icon: 'trash', ...question })) request.mutate({});
   }
 

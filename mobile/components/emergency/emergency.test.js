@@ -57,3 +57,15 @@ test('an offline captain is told that no position goes, and an old alert stops s
   await wait(16 * 60_000);
   expect(screen.queryByText(SENT)).toBeNull();
 });
+
+test('with the GPS off, the alert says how old its position is, and the sheet does not promise one', async () => {
+  const { server, phone, services } = await openSheet();
+  const { fixedAt } = services.location.store.getState();
+  await happen(() => phone.gps.onError({ code: 'gps_off' }));
+  phone.adapters.gps.stop();
+  await wait(600_000);
+  expect(screen.getByText(/cannot say exactly where you are/)).toBeOnTheScreen();
+  await alert();
+  const { positionAt, occurredAt } = server.callsTo('raiseEmergency')[0].body;
+  expect([positionAt.getTime(), occurredAt - positionAt >= 600_000]).toEqual([Math.floor(fixedAt), true]);
+});

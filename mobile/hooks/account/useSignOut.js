@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../context/DialogContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 
-/** Gives what signs out, after a question that says what would be left undone. */
+/** Returns a function that asks the captain to confirm, says what would be left unsent, and then signs out. */
 export function useSignOut() {
   const { t } = useTranslation('settings');
   const { delivery, outbox, session } = useServices();

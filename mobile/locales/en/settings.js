@@ -18,6 +18,7 @@ export const settings = {
     open: 'Delete my account',
     title: 'Delete your account?',
     text: 'Once no order or transfer is open and your balance is zero, we erase your name, number, documents and chat for good. Until then you can change your mind.',
+    keepsId: 'Because your account is suspended, we keep a coded form of your ID number.',
     confirm: 'Ask for deletion',
     requested: 'Deletion requested',
     waiting: 'You asked on {{date}}. We complete it once no order or transfer is open and your balance is zero.',

@@ -36,7 +36,7 @@ export const en = ({ trailDays, photoDays, notificationDays }) => ({
           title: 'What we collect',
           facts: [
             {
-              name: 'Your number, name, vehicle and area',
+              name: 'Your number, name, vehicle, area and app version',
               text: 'To sign you in and send you orders. Kept while you have an account.',
             },
             {
@@ -48,8 +48,8 @@ export const en = ({ trailDays, photoDays, notificationDays }) => ({
               text: `Only while you are online, on a break or on a delivery, and on Android also while another app is in front. We keep your latest position until you go offline, and a delivery's route for ${days(trailDays)}.`,
             },
             {
-              name: 'Photos of deliveries and problems',
-              text: `To show what was picked up and handed over. Kept for ${days(photoDays)}.`,
+              name: 'Photos of deliveries, problems and receipts',
+              text: `To show what was picked up, handed over and paid. Kept for ${days(photoDays)}.`,
             },
             {
               name: 'Your work, wallet and payout account',
@@ -72,7 +72,7 @@ export const en = ({ trailDays, photoDays, notificationDays }) => ({
             { name: 'The customer', text: 'Your first name, vehicle and position while you carry their order.' },
             {
               name: 'The services that we use',
-              text: 'The SMS provider gets your number, and the bank your name and payout account. The map comes from Mapbox, which sees the area that it shows.',
+              text: 'The SMS provider gets your number, and the bank your name, number and payout account. The map comes from Mapbox, which sees the area that it shows.',
             },
           ],
         },

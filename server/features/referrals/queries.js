@@ -17,7 +17,7 @@ export function referralQueries(db) {
 
     totals: async (inviterId) => (await db('referralTotals').where({ inviterId }).first()) ?? NO_TOTALS,
 
-    /** An unpaid invite goes whole. A paid one keeps the hash of its phone. */
+    /** An unpaid invite is deleted. A paid one keeps only the hash of its phone, so that it is never rewarded twice. */
     async erase(captainId) {
       await involving(captainId).where({ status: 'pending' }).delete();
       await involving(captainId).update({ inviteePhone: null, inviteeId: null });

@@ -15,8 +15,9 @@ const STAFF_ROUTES = Object.keys(routes).filter(
 const ONLY = {
   admin: ['opsListStaff', 'opsCreateStaff', 'opsUpdateStaff', 'opsResetPassword', 'opsListAudit', 'opsUpdateSettings',
     'opsListPlatformKeys', 'opsCreatePlatformKey', 'opsRevokePlatformKey', 'opsCreateArea', 'opsUpdateArea', 'opsPublishTerms'],
-  support: ['opsGetBoard', 'opsGetOrder', 'opsCreateOrder', 'opsCancelOrder', 'opsGetApplication', 'opsGetPhoto',
-    'opsApproveCaptain', 'opsSuspendCaptain', 'opsEraseCaptain'],
+  support: ['opsGetBoard', 'opsCreateOrder', 'opsCancelOrder', 'opsGetApplication', 'opsGetPhoto',
+    'opsApproveCaptain', 'opsSuspendCaptain', 'opsEraseCaptain', 'opsMoveCaptain', 'opsRecordIdentity', 'opsListLapsed',
+    'opsListChatMessages', 'opsResolveTicket'],
   finance: ['opsRecordDeposit', 'opsCreatePayoutBatch', 'opsGetPayoutFile', 'opsImportPayoutResults', 'opsRecordTransferResult'],
 };
 

@@ -120,8 +120,10 @@ test("a question about a shift carries its booking, needs words, and cannot name
 test('finance reads the tickets about money, and no others', async () => {
   const [captain, finance] = [await server.newCaptain(), await server.newStaff('finance')];
   const question = await report(captain, { category: 'question', note: 'Where is my bonus?' });
+  await captainWrites(captain, 'Between us');
   const accident = await report(captain, { category: 'accident' });
   const { items } = await finance.opsListTickets({ query: { captainId: captain.id } });
   assert.deepEqual(items, [await finance.opsGetTicket({ params: question })]);
+  assert.equal(items[0].preview, question.note);
   await assert.rejects(finance.opsGetTicket({ params: accident }), { status: 404 });
 });

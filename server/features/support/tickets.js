@@ -9,6 +9,9 @@ const NO_PLACE = { position: null, positionAt: null };
 const MONEY_CATEGORIES = ['question', 'cash_difference', 'late_step'];
 const categoriesFor = (member) => (hasRole(member, AGENT_ROLES) ? TICKET_CATEGORIES : MONEY_CATEGORIES);
 
+/** A preview is the last thing said in the chat, which only agents read. */
+const asSeenBy = (member, ticket) => (hasRole(member, AGENT_ROLES) ? ticket : { ...ticket, preview: ticket.note });
+
 const sourceKeyOf = (captain, clientId) => clientId && `${captain.id}:${clientId}`;
 
 export function createTickets({ db, clock, events, captains, presence }, thread, alarms) {
@@ -50,11 +53,14 @@ export function createTickets({ db, clock, events, captains, presence }, thread,
   events.on('captain.erasing', ({ captain }) => queries.deleteAll(captain.id));
 
   return {
-    listFor: (member, query) => queries.list(categoriesFor(member), query),
+    async listFor(member, query) {
+      const { items, nextCursor } = await queries.list(categoriesFor(member), query);
+      return { items: items.map((ticket) => asSeenBy(member, ticket)), nextCursor };
+    },
 
     async getFor(member, id) {
       const ticket = await get(id);
-      return found(categoriesFor(member).includes(ticket.category) && ticket);
+      return found(categoriesFor(member).includes(ticket.category) && asSeenBy(member, ticket));
     },
 
     /** Makes a ticket and puts its card in the thread. One `sourceKey`, or one `clientId`, opens one ticket. */
