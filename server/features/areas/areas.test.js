@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { postOrder } from '../../../test/support/orders.js';
 import { square, startTestServer } from '../../../test/support/server.js';
 
 const server = await startTestServer();
@@ -35,4 +36,31 @@ test('a renamed area keeps its shape, which a caller may leave out', async () =>
 
   const openRing = { ...polygon, coordinates: [polygon.coordinates[0].slice(1)] };
   await assert.rejects(change({ id }, { polygon: openRing }), { status: 400, code: 'open_ring' });
+});
+
+test('an outline that crosses itself is refused, and one that only touches itself is not', async () => {
+  const { id, polygon } = await server.newArea();
+  const [a, b, c, d] = polygon.coordinates[0];
+  const reshape = (...corners) => change({ id }, { polygon: { ...polygon, coordinates: [[...corners, a]] } });
+  await assert.rejects(reshape(a, c, b, d), { status: 400, code: 'shape_crosses_itself' });
+  await reshape(a, b, c, [(a[0] + b[0]) / 2, a[1]], d);
+});
+
+test('an area moves to another governorate with its captains', async () => {
+  const area = await server.newArea();
+  const captain = await server.newCaptain({ areaId: area.id });
+  assert.equal((await change(area, { governorateId: 2 })).governorateId, 2);
+  assert.equal((await captain.api.getMe()).governorateId, 2);
+});
+
+test('an area can be removed until it has a captain or an order', async () => {
+  const [unused, withCaptain, withOrder] = [await server.newArea(), await server.newArea(), await server.newArea()];
+  await server.newCaptain({ areaId: withCaptain.id });
+  await postOrder(server, { at: withOrder.centre });
+  const remove = ({ id }) => server.ops.opsRemoveArea({ params: { id } });
+  for (const area of [withCaptain, withOrder]) await assert.rejects(remove(area), { status: 409, code: 'area_in_use' });
+
+  await remove(unused);
+  await assert.rejects(locate(unused.centre), { code: 'outside_service_area' });
+  await assert.rejects(remove(unused), { status: 404 });
 });

@@ -1,6 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { acceptedOrder, deliveredOrder, orderBody, postOrder, workingCaptain } from '../../../test/support/orders.js';
+import { addMinutes } from 'date-fns/addMinutes';
+import {
+  acceptedOrder,
+  deliveredOrder,
+  orderBody,
+  postOrder,
+  stepTo,
+  workingCaptain,
+} from '../../../test/support/orders.js';
 import { startTestServer } from '../../../test/support/server.js';
 import { openSocket } from '../../../test/support/socketClient.js';
 
@@ -39,6 +47,69 @@ test("an area's board puts emergencies first, then stuck orders", async () => {
     emergencies: 1,
   };
   assert.deepEqual((await support.opsGetBoardSummary()).items[0], { areaId: area.id, ...counts });
+});
+
+/** Moves the clock while every phone goes on sending its position. */
+const spend = (minutes) => server.api.devMoveClock({ body: { advanceSeconds: minutes * 60, keepPositions: true } });
+
+test('an order that overruns a stage is soon late, then late and first, and raises one alert', async () => {
+  const slow = await workingCaptain(server);
+  const { area } = slow;
+  const pickedUp = await stepTo(slow, await acceptedOrder(server, slow), 'picked_up');
+  const read = () => support.opsGetBoard({ params: area });
+  const lateness = async () => (await read()).orders.map((order) => order.lateness);
+
+  // The ride of 2.4 km should take 7.2 minutes, and may take 15 more.
+  await spend(17);
+  assert.deepEqual(await lateness(), [null]);
+  await spend(1);
+  assert.deepEqual(await lateness(), ['soon']);
+  await spend(84);
+  await acceptedOrder(server, await workingCaptain(server, { area }));
+  const { counts, orders, alerts } = await read();
+  assert.deepEqual(
+    [counts.stuck, orders[0].id, orders[0].lateness, alerts[0].kind],
+    [1, pickedUp.id, 'late', 'order_late'],
+  );
+
+  const atTheDoor = await stepTo(slow, pickedUp, 'at_customer');
+  await spend(30);
+  await stepTo(slow, atTheDoor, 'delivered');
+  const raised = await server.db('alerts').where({ orderId: pickedUp.id });
+  assert.deepEqual(
+    raised.map(({ resolvedAt }) => resolvedAt !== null),
+    [true],
+  );
+});
+
+test('an order that cannot keep its promise comes before an older one, and is late once the time has passed', async () => {
+  const area = await server.newArea();
+  const calm = await acceptedOrder(server, await workingCaptain(server, { area }));
+  const deliverBy = addMinutes(server.now(), 8).toISOString();
+  const promised = await acceptedOrder(server, await workingCaptain(server, { area }), { deliverBy });
+  const read = async () =>
+    (await support.opsGetBoard({ params: area })).orders.map(({ id, lateness }) => [id, lateness]);
+  assert.deepEqual(await read(), [
+    [promised.id, 'soon'],
+    [calm.id, null],
+  ]);
+  await spend(8);
+  assert.deepEqual((await read())[0], [promised.id, 'late']);
+  assert.deepEqual(await server.db('alerts').where({ areaId: area.id }).pluck('order_id'), [promised.id]);
+});
+
+test('scheduled orders are listed apart, a backlog is counted but cut short, and all areas can be read at once', async () => {
+  const [area, other] = [await server.newArea(), await server.newArea()];
+  const readyAt = addMinutes(server.now(), 90).toISOString();
+  const [here, there] = await Promise.all(
+    [area, other].map(({ centre }) => postOrder(server, { at: centre, readyAt })),
+  );
+  await Promise.all(Array.from({ length: 55 }, () => postOrder(server, { at: area.centre })));
+
+  const { counts, orders, scheduled } = await support.opsGetBoard({ params: area });
+  assert.deepEqual([counts.searching, counts.scheduled, orders.length, idsOf(scheduled)], [55, 1, 50, [here.id]]);
+  const whole = await support.opsGetWholeBoard();
+  assert.deepEqual([whole.counts.scheduled, idsOf(whole.scheduled).sort()], [2, [here.id, there.id].sort()]);
 });
 
 test('an order is found by its number, id, store or customer, however they are typed', async () => {

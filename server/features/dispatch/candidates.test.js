@@ -59,6 +59,47 @@ test('a captain at the cash limit gets only orders that add no debt', async () =
   await offerOf(captain, await orderAt(captain.area, 1, { cashToCollectEgp: 200 }));
 });
 
+test('a checked-in captain in another city is never asked, nor is a bicycle that is beyond its reach', async () => {
+  const area = await server.newArea();
+  const far = await captainAt(area, 186);
+  await server.services.captains.update(far.id, { priorityUntil: addHours(server.now(), 1) });
+  const beyond = [far, await captainAt(area, 5.2, { vehicleType: 'bicycle' }), await captainAt(area, 15.2)];
+  const within = [
+    await captainAt(area, 0),
+    await captainAt(area, 4.8, { vehicleType: 'bicycle' }),
+    await captainAt(area, 14.8),
+  ];
+
+  const order = await orderAt(area, 0);
+  for (const captain of within) await answerOffer(captain, await offerOf(captain, order), 'declined');
+  for (const captain of beyond) await assertNoOffer(captain);
+});
+
+test('nobody is asked to front more than they said they can, which in a shift is 500 at least', async () => {
+  const captain = await workingCaptain(server);
+  await captain.api.updateMe({ body: { maxFrontEgp: 300 } });
+  const fronting = (cashToStoreEgp) => orderAt(captain.area, 0, { cashToStoreEgp });
+  const [, inShift] = [await fronting(500.01), await fronting(500)];
+  await assertNoOffer(captain);
+  const offer = await offerOf(captain, await fronting(300));
+
+  await server.services.captains.update(captain.id, { priorityUntil: addHours(server.now(), 1) });
+  await answerOffer(captain, offer, 'declined');
+  await answerOffer(captain, await offerOf(captain, inShift), 'declined');
+  await assertNoOffer(captain);
+});
+
+test('a mocked position earns no offer until a real one follows', async () => {
+  const captain = await workingCaptain(server);
+  await captain.moveTo({ ...captain.area.centre, mocked: true });
+  const order = await orderAt(captain.area, 0);
+  await assertNoOffer(captain);
+  const board = await server.ops.opsGetBoard({ params: captain.area });
+  assert.deepEqual([board.captains[0].mocked, board.counts.free], [true, 0]);
+  await captain.moveTo(captain.area.centre);
+  await offerOf(captain, order);
+});
+
 test('a phone that went silent is skipped, and is asked as soon as it speaks again', async () => {
   const area = await server.newArea();
   const silent = await captainAt(area, 0);

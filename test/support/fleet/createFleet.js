@@ -17,12 +17,12 @@ const isRefusal = ({ status }) => status < 500 && ![408, 429].includes(status);
  * The phones of `seedFleet`'s members, spread over the servers at `urls`. Each keeps a socket open, accepts every offer
  * and delivers it with `photo`, waiting `stepMs`, or for `pause(order)`, before each step. Like the app, it repeats a
  * write under one Idempotency-Key until it is answered, and catches up after a reconnection. A failure sends it to the
- * next server.
+ * next server. Each answer first waits for `beforeAnswer()`, if that is given.
  *
  * `events` tells of each 'offer' `(offer, phone)`, each 'acknowledged' acceptance or step `(order, phone)`, each
  * write that was 'refused' or 'retried' `(error, phone)`, and each 'position' `(phone)`.
  */
-export async function createFleet({ urls, members, photo, stepMs = 0, pause = () => sleep(stepMs) }) {
+export async function createFleet({ urls, members, photo, stepMs = 0, pause = () => sleep(stepMs), beforeAnswer }) {
   const events = new EventEmitter();
   const phones = (await signIn(members)).map((member, server) => ({ ...member, server, socket: null, offerId: null }));
   const trips = new Set();
@@ -44,6 +44,7 @@ export async function createFleet({ urls, members, photo, stepMs = 0, pause = ()
   }
 
   async function deliver(phone, offer) {
+    await beforeAnswer?.();
     let { order } = await write(phone, `/offers/${offer.id}/response`, { body: { response: 'accepted' } });
     events.emit('acknowledged', order, phone);
     while (isActive(order)) {
