@@ -21,6 +21,7 @@ export const aCaptain = (fields) => ({
   phone: '+201012345678',
   name: 'Karim Adel',
   vehicleType: 'motorbike',
+  pendingVehicleType: null,
   governorateId: 1,
   areaId: AREA_ID,
   status: 'approved',
