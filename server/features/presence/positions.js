@@ -15,12 +15,25 @@ export function createPositions({ db, clock, events, settings }) {
   const believed = new Map();
   const doubted = new Map();
   let unchecked = [];
-  let unsaved = new Map();
+  let unsaved = [];
 
-  function believe(fix) {
-    believed.set(fix.captainId, fix);
-    unsaved.set(fix.captainId, fix);
+  /** A captain's record is changed in place, because a new one every few seconds would keep the garbage collector busy. */
+  function believe(fix, latest = remember(fix)) {
+    latest.lat = fix.lat;
+    latest.lng = fix.lng;
+    latest.mocked = fix.mocked;
+    latest.takenAt = fix.takenAt;
+    latest.heardAt = fix.heardAt;
+    if (latest.isSaved) unsaved.push(latest);
+    latest.isSaved = false;
     doubted.delete(fix.captainId);
+  }
+
+  function remember({ captainId, lat, lng, mocked, takenAt, heardAt }) {
+    const lockOrder = parseInt(captainId.slice(0, 7), 16);
+    const latest = { captainId, lockOrder, lat, lng, mocked, takenAt, heardAt, isSaved: true };
+    believed.set(captainId, latest);
+    return latest;
   }
 
   async function checkAgainstStored() {
@@ -30,19 +43,20 @@ export function createPositions({ db, clock, events, settings }) {
     const stored = new Map(rows.map((row) => [row.captainId, { ...row, takenAt: row.seenAt.getTime() }]));
     for (const fix of fixes) {
       const { captainId } = fix;
-      const verdict = judgeFix(fix, unsaved.get(captainId) ?? stored.get(captainId), doubted.get(captainId));
-      if (verdict === 'believed') believe(fix);
+      const latest = believed.get(captainId);
+      const verdict = judgeFix(fix, latest && !latest.isSaved ? latest : stored.get(captainId), doubted.get(captainId));
+      if (verdict === 'believed') believe(fix, latest);
       if (verdict === 'jump') doubted.set(captainId, fix);
     }
   }
 
   async function save() {
     if (unchecked.length) await checkAgainstStored();
-    if (!unsaved.size) return;
-    const batch = unsaved;
-    unsaved = new Map();
+    if (!unsaved.length) return;
     // Two processes then lock the rows in the same order.
-    const fixes = [...batch.keys()].sort().map((captainId) => batch.get(captainId));
+    const fixes = unsaved.sort((a, b) => a.lockOrder - b.lockOrder);
+    unsaved = [];
+    for (const fix of fixes) fix.isSaved = true;
     const { areaIds, orderIds } = await queries.save(fixes, settings.current().positionMaxAgeSeconds);
     if (areaIds) await events.emit('positions.resumed', { areaIds });
     if (orderIds) await events.emit('positions.mocked', { orderIds });
@@ -62,7 +76,7 @@ export function createPositions({ db, clock, events, settings }) {
       };
       const last = believed.get(captainId);
       const verdict = judgeFix(fix, last);
-      if (last && verdict === 'believed') believe(fix);
+      if (last && verdict === 'believed') believe(fix, last);
       else if (verdict !== 'vague') unchecked.push(fix);
     },
     flush: coalesce(save),

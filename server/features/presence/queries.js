@@ -1,10 +1,8 @@
+import { booleanArray, float8Array, uuidArray } from '../../db/binaryArrays.js';
 import { deleteBefore } from '../../db/retention.js';
 
 // About 10 m.
 const GPS_JITTER_DEGREES = 0.0001;
-
-// Ids and numbers need no quoting, which the driver would do for each of them.
-const arrayOf = (values) => `{${values}}`;
 
 export const positionQueries = (db) => ({
   all: () => db('positions').select('captainId', 'areaId', 'orderId', 'lat', 'lng', 'seenAt', 'mocked'),
@@ -21,7 +19,6 @@ export const positionQueries = (db) => ({
    * batch's size from the planner, which would otherwise read every captain's row for each batch.
    */
   async save(fixes, maxAgeSeconds) {
-    const column = (field) => arrayOf(fixes.map((fix) => fix[field]));
     const [changes] = await db.prepared(
       `with saved as (
          update positions was
@@ -30,10 +27,11 @@ export const positionQueries = (db) => ({
              and (was.lat is null or was.mocked or seen_at <= to_timestamp(heard / 1000 - ?)),
            moved = order_id is not null
              and (was.lat is null or was.mocked <> sent.mocked or abs(was.lat - sent.lat) + abs(was.lng - sent.lng) > ?)
-         from unnest(
-           (select ?::uuid[]), (select ?::float8[]), (select ?::float8[]), (select ?::float8[]), (select ?::float8[]),
-           (select ?::boolean[])
-         ) sent (id, lat, lng, taken, heard, mocked)
+         from (
+           select unnest((select ?::uuid[])) as id, unnest((select ?::float8[])) as lat,
+             unnest((select ?::float8[])) as lng, unnest((select ?::float8[])) as taken,
+             unnest((select ?::float8[])) as heard, unnest((select ?::boolean[])) as mocked
+         ) sent
          where captain_id = sent.id and seen_at <= to_timestamp((case when was.lat is null then heard else taken end) / 1000)
          returning was.*
        ), trailed as (
@@ -45,8 +43,9 @@ export const positionQueries = (db) => ({
       [
         maxAgeSeconds,
         GPS_JITTER_DEGREES,
-        ...['captainId', 'lat', 'lng', 'takenAt', 'heardAt'].map(column),
-        arrayOf(fixes.map(({ mocked }) => (mocked ? 't' : 'f'))),
+        uuidArray(fixes, 'captainId'),
+        ...['lat', 'lng', 'takenAt', 'heardAt'].map((field) => float8Array(fixes, field)),
+        booleanArray(fixes, 'mocked'),
       ],
     );
     return changes;

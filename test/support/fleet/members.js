@@ -19,10 +19,10 @@ export const signIn = (members) =>
     })),
   );
 
-/** Moves a member one stride, and gives the position as the app rounds it. */
+/** Moves a member one stride, and gives the fix as the app sends it. */
 export function nextPosition(member) {
   const bearing = Math.random() * 2 * Math.PI;
   member.lat = Math.round((member.lat + Math.cos(bearing) * STRIDE_DEGREES) * 1e5) / 1e5;
   member.lng = Math.round((member.lng + Math.sin(bearing) * STRIDE_DEGREES) * 1e5) / 1e5;
-  return { lat: member.lat, lng: member.lng };
+  return { lat: member.lat, lng: member.lng, accuracy: 12, ageMs: 40 };
 }
