@@ -40,7 +40,7 @@ const en = {
   storeLabel: 'Store',
   doorLabel: 'You',
   openMap: 'See on a map',
-  cashLabel: 'Cash to have ready',
+  cashLabel: 'Have cash ready',
   noCash: 'There is nothing to pay the captain',
   codeHint: 'The captain will ask for your delivery code. Give it only as you take the order.',
   vehicles: { bicycle: 'By bicycle', motorbike: 'By motorbike', car: 'By car' },

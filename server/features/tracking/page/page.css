@@ -1,7 +1,10 @@
+h1 {
+  margin-bottom: 4px;
+  line-height: 1.6;
+}
 strong {
   font-size: 1.75rem;
   font-weight: 800;
-  line-height: 1.4;
 }
 .row,
 .order,
@@ -12,6 +15,7 @@ strong {
 }
 .row {
   flex-wrap: wrap;
+  column-gap: 8px;
 }
 
 .accent {
@@ -156,4 +160,9 @@ strong {
   font-weight: 800;
   line-height: 44px;
   text-align: center;
+}
+@media (max-width: 340px) {
+  .initial {
+    display: none;
+  }
 }
