@@ -57,20 +57,19 @@ function ChangeForm({ order }) {
     earningEgp: isTaken && { description: t('change.payOnlyRises') },
     cashToStoreEgp: isTaken && !isBeforePickup(order) && { disabled: true, description: t('change.storePaid') },
   };
-  const submit = (
-    <Button type="submit" size="lg" fz="md" ms="auto" loading={form.busy}>
-      {t('change.submit')}
-    </Button>
-  );
 
   return (
-    <Form form={form} footer={submit} gap="lg">
+    <Form form={form} gap="lg">
       <LeaveGuard when={form.isDirty()} />
       <PageHeader
         title={t('change.heading', { number: order.externalId })}
         subtitle={t(isTaken ? 'change.captainSees' : 'change.offeredAgain')}
         back={orderPage}
-      />
+      >
+        <Button type="submit" loading={form.busy}>
+          {t('change.submit')}
+        </Button>
+      </PageHeader>
       <Grid gap="lg">
         <Grid.Col span={{ base: 12, md: 6 }}>
           <PinPicker form={form} fixedAreaId={order.areaId} />

@@ -1,4 +1,4 @@
-import { Text } from '@mantine/core';
+import { Group, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { UserText } from '../../components/index.js';
 import { useFormat } from '../../hooks/index.js';
@@ -32,15 +32,15 @@ export function ChangedFields({ change: { from, to } }) {
         {t(to.hasCode ? 'change.codeSet' : 'change.codeRemoved')}
       </Text>
     ) : (
-      <Text key={name} size="sm">
-        {t(`fields.${name}`)}:{' '}
-        <Text component="del" inherit c="dimmed">
+      <Group key={name} gap="2px 12px" fz="sm">
+        {t(`fields.${name}`)}:
+        <Text component="del" inherit c="dimmed" td="line-through">
           {shown(name, from[name])}
-        </Text>{' '}
-        <Text component="ins" inherit fw={700} td="none">
+        </Text>
+        <Text component="ins" inherit fw={700}>
           {shown(name, to[name])}
         </Text>
-      </Text>
+      </Group>
     ),
   );
 }

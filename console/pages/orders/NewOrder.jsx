@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Navigate, useLocation } from 'react-router';
 import { Form, LeaveGuard, PageHeader, Panel, toast } from '../../components/index.js';
 import { useApiForm } from '../../hooks/index.js';
-import { bodyOf, NO_ITEM, OrderFields, pinErrors, useFields } from './OrderFields.jsx';
+import { bodyOf, NO_ITEM, OrderFields, OWN_DIRECTION, pinErrors, useFields } from './OrderFields.jsx';
 import { PinPicker } from './PinPicker.jsx';
 
 // prettier-ignore
@@ -52,7 +52,7 @@ export function NewOrder() {
               <SimpleGrid cols={2}>
                 <TextInput {...field('storeName')} />
                 <TextInput {...optional('externalId')} />
-                <TextInput {...optional('storeAddress')} />
+                <TextInput styles={OWN_DIRECTION} {...optional('storeAddress')} />
                 <TextInput type="tel" {...optional('storePhone')} />
               </SimpleGrid>
             </Panel>

@@ -13,6 +13,9 @@ export const NO_ITEM = { name: '', qty: 1 };
 /** A straight line longer than this is more likely a misplaced pin than a delivery, so staff must type the distance. */
 const MOST_ASSUMED_KM = 30;
 
+/** Keeps an Arabic address's numbers in their places when the console is in English. */
+export const OWN_DIRECTION = { input: { unicodeBidi: 'plaintext' } };
+
 function straightKm(values) {
   const { store, drop } = pinsOf(values);
   return store && drop ? Number(kmBetween(store, drop).toFixed(1)) : 0;
@@ -74,11 +77,11 @@ export function OrderFields({ form, extraProps = {} }) {
   return (
     <>
       <Panel title={t('customer')}>
-        <TextInput {...field('dropAddress')} />
+        <TextInput styles={OWN_DIRECTION} {...field('dropAddress')} />
         <SimpleGrid cols={{ base: 1, xs: 2 }}>
           <TextInput type="tel" {...field('customerPhone')} />
           <TextInput {...optional('customerName')} />
-          <TextInput {...optional('dropNote')} />
+          <TextInput styles={OWN_DIRECTION} {...optional('dropNote')} />
           <TextInput {...optional('deliveryCode')} description={t('create.codeHint')} {...extraProps.deliveryCode} />
         </SimpleGrid>
       </Panel>

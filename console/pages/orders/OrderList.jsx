@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoAdd, IoSearch } from 'react-icons/io5';
 import { Link } from 'react-router';
-import { DateField, FilterSelect, PageHeader, Panel } from '../../components/index.js';
+import { DateField, PageHeader, Panel } from '../../components/index.js';
 import { useListFilters } from '../../components/useListFilters.jsx';
 import { useStaff, useUrlParam } from '../../hooks/index.js';
 import { OrderTable } from './OrderTable.jsx';
@@ -72,17 +72,7 @@ export function OrderList() {
         )}
       </PageHeader>
       <Panel>
-        <Group gap="xs">
-          {controls}
-          <FilterSelect
-            label={t('filters.flag')}
-            all={t('filters.flaggedOrNot')}
-            values={['any', ...ORDER_FLAGS]}
-            wordsOf={(each) => t(`flags.${each}`)}
-            value={flag}
-            onChange={setFlag}
-          />
-        </Group>
+        <Group gap="xs">{controls}</Group>
         <Group gap="xs" align="flex-start">
           <DateFilter label={t('filters.from')} value={from} onChange={setFrom} />
           <DateFilter
@@ -96,6 +86,15 @@ export function OrderList() {
             data={['posted', 'closed'].map((value) => ({ value, label: t(`filters.${value}`) }))}
             value={dated}
             onChange={({ target }) => setDated(target.value)}
+          />
+          <NativeSelect
+            label={t('filters.flag')}
+            data={[
+              { value: '', label: t('filters.flaggedOrNot') },
+              ...['any', ...ORDER_FLAGS].map((value) => ({ value, label: t(`flags.${value}`) })),
+            ]}
+            value={flag ?? ''}
+            onChange={({ target }) => setFlag(target.value)}
           />
         </Group>
         <OrderTable query={{ ...filters, dated }} empty={noMatch} />

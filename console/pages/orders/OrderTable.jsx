@@ -54,9 +54,9 @@ export function OrderTable({ query, empty }) {
       empty={empty || { icon: IoCubeOutline, title: t('empty.title'), text: t('empty.text') }}
       onOpen={({ id }) => open(`/orders/${id}`)}
       columns={[
-        { accessor: 'storeName', title: t('order'), render: OrderName },
+        { accessor: 'storeName', title: t('order'), render: OrderName, width: '18%' },
         { accessor: 'areaId', title: t('area'), render: ({ areaId }) => areaName(areaId) },
-        { accessor: 'status', title: t('status'), render: badgesOf },
+        { accessor: 'status', title: t('status'), render: badgesOf, width: '20%' },
         {
           accessor: 'cancelReason',
           title: t('whyCancelled'),

@@ -58,6 +58,8 @@ function TripPanel({ order, trip }) {
   );
 }
 
-/** A panel for each captain who has had the order. */
+/** A panel for each captain who has had the order, its holder first. */
 export const OrderTrips = ({ order }) =>
-  order.trips.map((trip) => <TripPanel key={trip.captainId} order={order} trip={trip} />);
+  order.trips
+    .toSorted((one, other) => other.holdsOrder - one.holdsOrder)
+    .map((trip) => <TripPanel key={trip.captainId} order={order} trip={trip} />);
