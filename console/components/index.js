@@ -1,6 +1,7 @@
 export { confirm, toast } from '../utils/messages.jsx';
 export { AreaSelect } from './AreaSelect.jsx';
 export { BilingualFields } from './BilingualFields.jsx';
+export { DateFilter } from './DateFilter.jsx';
 export { FilterSelect } from './FilterSelect.jsx';
 export { Form, FormDialog, LeaveGuard } from './Form.jsx';
 export { ListRow } from './ListRow.jsx';

@@ -16,6 +16,7 @@ export const registry = [
   { name: 'orders', group: 'live', rank: 4, icon: icons.IoCubeOutline, needs: 'opsListOrders', load: () => import('./orders/OrdersPage.jsx') },
   { name: 'cash', group: 'money', rank: 2, icon: icons.IoCashOutline, needs: 'opsListCashDifferences', waiting: ['opsListCashDifferences', { status: 'open' }, ['ticket']], load: () => import('./cash/CashPage.jsx') },
   { name: 'receipts', group: 'money', rank: 3, icon: icons.IoReceiptOutline, needs: 'opsListPayIns', waiting: ['opsListPayIns', {}, ['pay_in']], load: () => import('./money/ReceiptsPage.jsx') },
+  { name: 'reports', group: 'money', rank: 4, icon: icons.IoStatsChartOutline, needs: 'opsGetReport', load: () => import('./reports/ReportsPage.jsx') },
   { name: 'applications', group: 'fleet', rank: 1, icon: icons.IoIdCardOutline, needs: 'opsListApplications', waiting: ['opsListApplications', {}, ['application']], alsoWaiting: ['opsListRetakes', {}, ['application']], load: () => import('./applications/ApplicationsPage.jsx') },
   { name: 'captains', group: 'fleet', rank: 2, icon: icons.IoPeopleOutline, needs: 'opsListCaptains', load: () => import('./captains/CaptainsPage.jsx') },
   { name: 'areas', group: 'fleet', rank: 4, icon: icons.IoMapOutline, needs: 'opsCreateArea', load: () => import('./areas/AreasPage.jsx') },

@@ -16,6 +16,7 @@ export * as offers from './offers.js';
 export * as orders from './orders.js';
 export * as payIns from './payIns.js';
 export * as promotions from './promotions.js';
+export * as record from './record.js';
 export * as support from './support.js';
 export * as referrals from './referrals.js';
 export * as terms from './terms.js';

@@ -16,6 +16,7 @@ export * as partners from './ops/partners.js';
 export * as payouts from './ops/payouts.js';
 export * as platformOrders from './ops/platformOrders.js';
 export * as promotions from './ops/promotions.js';
+export * as reports from './ops/reports.js';
 export * as settings from './ops/settings.js';
 export * as staff from './ops/staff.js';
 export * as support from './ops/support.js';

@@ -32,6 +32,8 @@ export function cairoCalendar(offsetAt) {
   return {
     instantAt,
     dateOf: (instant) => wallClock(instant).toISOString().slice(0, 10),
+    /** As a spreadsheet reads it: 2027-03-01 14:05:09. */
+    dateTimeOf: (instant) => wallClock(instant).toISOString().slice(0, 19).replace('T', ' '),
     timeOf(instant) {
       const wall = wallClock(instant);
       return { hour: wall.getUTCHours(), minute: wall.getUTCMinutes() };

@@ -54,7 +54,7 @@ test('no other route answers without the right kind of token', async () => {
 
 const ADMINS_OWN = /^\/ops\/(staff|audit|platform-keys|areas|terms|training|lessons|questions)/;
 const NOT_ITS_OWN = {
-  support: /payout|deposits|pay-ins|adjustments|\/result$/,
+  support: /payout|deposits|pay-ins|adjustments|exports\/(?!orders)|\/result$/,
   finance: /^\/ops\/(applications|media|orders\/:id\/|board|shifts\/week)|messages|approve|suspend|erase/,
 };
 

@@ -21,3 +21,4 @@ export { staff } from './staff.js';
 export { system } from './system.js';
 export { money } from './money.js';
 export { receipts } from './receipts.js';
+export { reports } from './reports.js';

@@ -1,8 +1,7 @@
-import { Alert, Button, Group, SimpleGrid, Tabs } from '@mantine/core';
+import { Alert, Button, Group, Tabs } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { IoCalendar, IoGift, IoSchool, IoWallet } from 'react-icons/io5';
 import { Link, useParams } from 'react-router';
-import { Money, Panel, QueryView, StatTile, UserText } from '../../components/index.js';
+import { Fact, Facts, Panel, QueryView, UserText } from '../../components/index.js';
 import { useApiQuery, useFormat, useStaff, useUrlParam } from '../../hooks/index.js';
 import { Documents } from '../applications/Documents.jsx';
 import { AuditTable } from '../audit/AuditTable.jsx';
@@ -14,6 +13,7 @@ import { TransferTable } from '../payouts/TransferTable.jsx';
 import { CorrectButton, EraseButton, MoveButton, ReinstateButton, SuspendButton } from './CaptainActions.jsx';
 import { CaptainHeader } from './CaptainHeader.jsx';
 import { Ledger } from './Ledger.jsx';
+import { Record } from './Record.jsx';
 
 const Papers = ({ query: { captainId: id } }) => (
   <QueryView query={useApiQuery('opsGetApplication', { params: { id } }, { refreshOn: ['application'] })}>
@@ -30,7 +30,7 @@ const TABS = [
   { name: 'audit', needs: 'opsListAudit', Content: AuditTable },
 ];
 
-function Records({ captainId }) {
+function History({ captainId }) {
   const { t } = useTranslation('captains');
   const { can } = useStaff();
   const [tab, setTab] = useUrlParam('tab', 'ledger');
@@ -59,8 +59,7 @@ function Captain({ captain }) {
   const { t } = useTranslation('captains');
   const { fullDate } = useFormat();
   const { can } = useStaff();
-  const { id, status, statusReason, balanceEgp, deletionRequestedAt, erasedAt } = captain;
-  const owes = balanceEgp < 0;
+  const { id, status, statusReason, deletionRequestedAt, erasedAt } = captain;
 
   return (
     <>
@@ -97,21 +96,15 @@ function Captain({ captain }) {
         </Alert>
       )}
 
-      <SimpleGrid cols={{ base: 1, xs: 2, lg: 4 }}>
-        <StatTile icon={IoWallet} tone={owes ? 'danger' : 'accent'} label={t(owes ? 'owes' : 'balance')}>
-          <Money egp={Math.abs(balanceEgp)} fw="inherit" />
-        </StatTile>
-        <StatTile icon={IoSchool} tone="success" label={t('training')}>
-          {t(captain.trainingPassed ? 'passed' : 'notPassed')}
-        </StatTile>
-        <StatTile icon={IoGift} tone="info" label={t('inviteCode')}>
-          {captain.inviteCode}
-        </StatTile>
-        <StatTile icon={IoCalendar} tone="neutral" label={t('joined')}>
-          {fullDate(captain.createdAt)}
-        </StatTile>
-      </SimpleGrid>
-      <Records captainId={id} />
+      <Record captain={captain} />
+      <History captainId={id} />
+      <Panel py="sm">
+        <Facts>
+          <Fact label={t('training')}>{t(captain.trainingPassed ? 'passed' : 'notPassed')}</Fact>
+          <Fact label={t('inviteCode')}>{captain.inviteCode}</Fact>
+          <Fact label={t('joined')}>{fullDate(captain.createdAt)}</Fact>
+        </Facts>
+      </Panel>
     </>
   );
 }

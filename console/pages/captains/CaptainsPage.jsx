@@ -1,14 +1,16 @@
 import { Button, Checkbox, Group, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { CAPTAIN_STATUSES } from '@sekka/core/contract/enums.js';
+import { CAPTAIN_SORTS } from '@sekka/core/contract/ops/captains.js';
 import { useTranslation } from 'react-i18next';
 import { IoPeopleOutline, IoStorefrontOutline } from 'react-icons/io5';
 import { Route, Routes } from 'react-router';
-import { FormDialog, Money, PagedTable, PageHeader, Panel } from '../../components/index.js';
+import { FilterSelect, FormDialog, Money, PagedTable, PageHeader, Panel } from '../../components/index.js';
 import { useListFilters } from '../../components/useListFilters.jsx';
 import { useOpen, usePagedQuery, useUrlParam } from '../../hooks/index.js';
 import { CaptainBadges } from './CaptainHeader.jsx';
 import { CaptainView } from './CaptainView.jsx';
+import { RECORD_FIGURES, RecordFigure } from './Record.jsx';
 import { useCaptainColumns } from './useCaptainColumns.jsx';
 
 function PartnerDialog({ onClose }) {
@@ -40,6 +42,13 @@ function CaptainList() {
   const [recordingPartner, partnerDialog] = useDisclosure();
   const { controls, noMatch, ...filters } = useListFilters(t('search'), 'captainStatus', CAPTAIN_STATUSES);
   const [deletionRequested, setDeletionRequested] = useUrlParam('leaving');
+  const [sort, setSort] = useUrlParam('sort');
+  const [identity, , area] = useCaptainColumns();
+  const figures = RECORD_FIGURES.map((name) => ({
+    accessor: name,
+    title: t(`record.${name}`),
+    render: ({ record }) => <RecordFigure record={record} name={name} />,
+  }));
   const emptyWords = deletionRequested ? 'noneLeaving' : 'empty';
 
   return (
@@ -52,6 +61,14 @@ function CaptainList() {
       <Panel>
         <Group gap="xs">
           {controls}
+          <FilterSelect
+            label={t('sort.label')}
+            all={t('sort.newest')}
+            values={CAPTAIN_SORTS}
+            wordsOf={(each) => t(`sort.${each}`)}
+            value={sort}
+            onChange={setSort}
+          />
           <Checkbox
             label={t('leaving')}
             checked={Boolean(deletionRequested)}
@@ -59,12 +76,14 @@ function CaptainList() {
           />
         </Group>
         <PagedTable
-          query={usePagedQuery('opsListCaptains', { query: { ...filters, deletionRequested } })}
+          query={usePagedQuery('opsListCaptains', { query: { ...filters, deletionRequested, sort } })}
           empty={noMatch || { icon: IoPeopleOutline, title: t(`${emptyWords}.title`), text: t(`${emptyWords}.text`) }}
           onOpen={({ id }) => open(`/captains/${id}`)}
           columns={[
-            ...useCaptainColumns(),
+            identity,
+            area,
             { accessor: 'status', title: t('status'), render: (captain) => <CaptainBadges captain={captain} /> },
+            ...figures,
             { accessor: 'balanceEgp', title: t('balance'), render: balanceOf },
           ]}
         />

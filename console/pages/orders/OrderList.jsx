@@ -1,44 +1,14 @@
 import { Button, Group, NativeSelect } from '@mantine/core';
 import { ORDER_STATUSES } from '@sekka/core/contract/enums.js';
-import { dateInput } from '@sekka/core/contract/fields.js';
 import { ORDER_FLAGS, ORDER_OUTCOMES } from '@sekka/core/contract/ops/orders.js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoAdd, IoSearch } from 'react-icons/io5';
 import { Link } from 'react-router';
-import { DateField, PageHeader, Panel } from '../../components/index.js';
+import { DateFilter, PageHeader, Panel } from '../../components/index.js';
 import { useListFilters } from '../../components/useListFilters.jsx';
 import { useStaff, useUrlParam } from '../../hooks/index.js';
+import { ExportButton } from '../reports/ExportButton.jsx';
 import { OrderTable } from './OrderTable.jsx';
-
-const isDate = (value) => dateInput.safeParse(value).success;
-
-/** While its text is not a date, it filters nothing, and says so once the focus has left it. */
-function DateFilter({ value, onChange, error, ...props }) {
-  const { t } = useTranslation();
-  const [typed, setTyped] = useState(null);
-  const [hasFocus, setFocus] = useState(false);
-  function change(next) {
-    setTyped(next);
-    onChange(isDate(next) ? next : null);
-  }
-  function leave() {
-    setFocus(false);
-    if (isDate(typed)) setTyped(null);
-  }
-  return (
-    <DateField
-      w={170}
-      echo={null}
-      value={typed ?? value}
-      error={typed && !isDate(typed) && !hasFocus ? t('form.date.problem') : error}
-      onChange={change}
-      onFocus={() => setFocus(true)}
-      onBlur={leave}
-      {...props}
-    />
-  );
-}
 
 export function OrderList() {
   const { t } = useTranslation('orders');
@@ -65,6 +35,9 @@ export function OrderList() {
   return (
     <>
       <PageHeader title={t('title')} subtitle={t('subtitle')}>
+        <ExportButton route="opsExportOrders" query={{ ...filters, dated }}>
+          {t('reports:exports.these')}
+        </ExportButton>
         {useStaff().can('opsCreateOrder') && (
           <Button component={Link} to="/orders/new" leftSection={<IoAdd size={20} />}>
             {t('create.title')}

@@ -3,6 +3,10 @@ import { Captain } from '../captain.js';
 import { CAPTAIN_STATUSES, VEHICLE_TYPES } from '../enums.js';
 import { byId, egp, id, instant, mobile, optionalText, pageOf, pageQuery, text } from '../fields.js';
 import { fullName } from '../me.js';
+import { CaptainRecord } from '../record.js';
+
+/** A sorted list holds only the captains who have that figure. */
+export const CAPTAIN_SORTS = [...Object.keys(CaptainRecord.shape), 'debt'];
 
 /** A captain as staff see one. An erased captain has no name and no phone. */
 export const CaptainFile = Captain.omit({
@@ -60,8 +64,9 @@ export const routes = {
       status: z.enum(CAPTAIN_STATUSES).optional(),
       areaId: id.optional(),
       deletionRequested: z.stringbool().optional(),
+      sort: z.enum(CAPTAIN_SORTS).optional(),
     }),
-    response: pageOf(CaptainFile),
+    response: pageOf(CaptainFile.extend({ record: CaptainRecord })),
   },
   opsGetCaptain: { ...lookUp, path: '/ops/captains/:id', summary: 'One captain', params: byId, response: CaptainFile },
   opsUpdateCaptain: {

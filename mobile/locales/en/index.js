@@ -23,3 +23,4 @@ export { training } from './training.js';
 export { transfers } from './transfers.js';
 export { trips } from './trips.js';
 export { wallet } from './wallet.js';
+export { record } from './record.js';

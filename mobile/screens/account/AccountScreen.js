@@ -36,6 +36,7 @@ export function AccountScreen({ navigation }) {
       </MenuCard>
       <MenuCard title={t('work')}>
         <MenuRow icon="location" label={t('area')} hint={areaName} onPress={open('AreaPicker')} />
+        <MenuRow icon="ribbon" label={t('record:title')} onPress={open('Record')} />
         <MenuRow icon="school" label={t('training:title')} onPress={open('Training')} />
         <MenuRow icon="id-card" label={t('documents:title')} onPress={open('Documents')} />
         <MenuRow icon="phone-portrait" label={t('phoneCheck:title')} onPress={open('PhoneCheck')} />

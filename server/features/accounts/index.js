@@ -18,6 +18,7 @@ export const needs = [
   'me',
   'notifications',
   'presence',
+  'reports',
   'textMessages',
   'transfers',
   'wallet',

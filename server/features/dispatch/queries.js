@@ -9,6 +9,7 @@ export function offerQueries({ db, captains, orders }) {
       .select(db.raw('offer.*, true as "/order", o.*'));
 
   return {
+    sent: () => db('offers').select('orderId', 'sentAt'),
     passed: () => db('offers').whereRaw(PASSED).select('captainId', 'sentAt as at'),
     accepted: () => db('offers').whereRaw("response = 'accepted'").select('orderId', 'captainId', 'kmToStore'),
     ofOrder: (orderId) => db('offers').where({ orderId }).orderBy('sentAt'),

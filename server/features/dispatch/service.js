@@ -99,6 +99,8 @@ export function createDispatchService(services) {
     offersOf: queries.ofOrder,
     /** A subquery of the offers that were declined or not answered in time. */
     passedView: queries.passed,
+    /** A subquery of each offer's `orderId` and `sentAt`. */
+    sentView: queries.sent,
     /** A subquery of the offers that were accepted, with how far the captain then was from the store. */
     acceptedView: queries.accepted,
 

@@ -4,6 +4,7 @@ import { createBookings } from './bookings.js';
 import { createCheckIn } from './checkIn.js';
 import { createDeadlines } from './deadlines.js';
 import { createProgress } from './progress.js';
+import { bookingsView } from './queries.js';
 import { createSchedule } from './schedule.js';
 import { createTell } from './tell.js';
 
@@ -30,7 +31,7 @@ export function create(services) {
   };
 
   return {
-    service: { publish: schedule.publish, bookingOf: bookings.get },
+    service: { publish: schedule.publish, bookingOf: bookings.get, bookingsView: () => bookingsView(services.db) },
     routes: {
       listShifts: ({ caller, query }) => schedule.openTo(caller.id, query),
       listBookings: ({ caller, query }) => bookings.ofCaptain(caller.id, query),

@@ -121,3 +121,9 @@ export function bookingQueries(db) {
       ),
   };
 }
+
+/** A subquery of bookings for another feature to count. */
+export const bookingsView = (db) =>
+  db('shiftBookings')
+    .select('id', 'captainId', 'status', 'endsAt')
+    .select(db('shifts').whereRaw('shifts.id = shift_id').select('areaId').as('areaId'));

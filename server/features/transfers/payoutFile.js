@@ -1,9 +1,7 @@
 import { toEgp } from '@sekka/core/rules/money.js';
 import { formatMobile } from '@sekka/core/rules/typing.js';
 import { stringify } from 'csv-stringify/sync';
-
-// A spreadsheet set to another list separator would start a new cell, perhaps a formula, after one of these.
-const oneCell = (text) => text?.replace(/[;\s]+/g, ' ').trim();
+import { FOR_SPREADSHEETS } from '../../kernel/spreadsheet.js';
 
 /**
  * The CSV that finance pays from, with three empty columns for the results. The byte order mark makes a spreadsheet
@@ -12,16 +10,16 @@ const oneCell = (text) => text?.replace(/[;\s]+/g, ' ').trim();
 export function writePayoutFile(transfers, payees) {
   const rows = transfers.map((transfer) => ({
     transfer_id: transfer.id,
-    captain: oneCell(payees.get(transfer.captainId).name),
+    captain: payees.get(transfer.captainId).name,
     phone: formatMobile(payees.get(transfer.captainId).phone),
     method: transfer.methodKind,
     account: formatMobile(transfer.account),
-    bank: oneCell(transfer.bankName),
+    bank: transfer.bankName,
     amount_egp: toEgp(transfer.amountPiastres).toFixed(2),
     due_on: transfer.arrivesOn,
     status: '',
     reference: '',
     reason: '',
   }));
-  return stringify(rows, { header: true, bom: true, escape_formulas: true, record_delimiter: 'windows' });
+  return stringify(rows, FOR_SPREADSHEETS);
 }

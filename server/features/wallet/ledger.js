@@ -36,6 +36,14 @@ export function createLedger({ db, clock, bus, events, hub }) {
     /** A subquery of each deposit's `id`, `captainId`, `amountPiastres` and `createdAt`. */
     depositsView: queries.deposits,
 
+    /** A subquery of the rows that count as earnings. */
+    payView: queries.pay,
+
+    /** Pages of stored rows, for exports: of the whole ledger, of all balances, and of the debts with their age. */
+    rowsBetween: queries.rowsBetween,
+    balances: queries.pageOfBalances,
+    debts: queries.pageOfDebts,
+
     /** The `type`, `amountPiastres` and `createdAt` of the rows in `[from, to)` that count as earnings. */
     earnedBetween: queries.earnedBetween,
 

@@ -33,6 +33,31 @@ export const ledgerQueries = (db) => ({
       .where('createdAt', '<', to)
       .select('type', 'amountPiastres', 'createdAt'),
 
+  rowsBetween: ([from, to], { cursor, limit, ...where }) =>
+    page(
+      db('walletTransactions').where(where).where('createdAt', '>=', from).where('createdAt', '<', to),
+      { cursor, limit },
+      { by: ['createdAt', 'seq'], direction: 'asc' },
+    ),
+
+  pageOfBalances: (paging) => page(db('wallets'), paging, { by: ['captainId'] }),
+
+  /** A debt dates from the latest row before which the balance was not negative. */
+  pageOfDebts(paging) {
+    const owingSince = db.raw(`(
+      select created_at from (
+        select created_at, sum(amount_piastres) over (order by seq desc) as since_then
+        from wallet_transactions where captain_id = wallets.captain_id order by seq desc
+      ) newest_first
+      where since_then <= wallets.balance_piastres limit 1) as owing_since`);
+    return page(db('wallets').where('balancePiastres', '<', 0).select('*', owingSince), paging, { by: ['captainId'] });
+  },
+
+  pay: () =>
+    db('walletTransactions')
+      .whereIn('type', EARNING_TYPES)
+      .select('captainId', 'orderId', 'bookingId', 'type', 'reason', 'amountPiastres', 'createdAt'),
+
   deposits: () =>
     db('walletTransactions')
       .where({ type: 'cash_adjust', reason: 'deposit' })

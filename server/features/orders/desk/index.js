@@ -9,6 +9,7 @@ export const needs = ['db', 'captains', 'dispatch', 'media', 'orders', 'presence
 export function create(services) {
   const list = createListing(services);
   return {
+    service: { list },
     routes: { ...platformRoutes(services, list), ...staffRoutes(services, list) },
     due: [{ name: 'erase-old-customers', run: createCustomerErasure(services) }],
   };
