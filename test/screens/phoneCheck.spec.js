@@ -23,7 +23,7 @@ walk(() => {
     for (const version of ['1.1.0', '1.1.0', '1.1.0', '']) {
       await (await server.newCaptain()).api.getMe({ headers: { 'x-app-version': version } });
     }
-    const { page, t } = await openConsole({ as: 'admin', path: '/settings' });
+    const { page, t } = await openConsole({ as: 'admin', path: 'settings' });
     await page.getByLabel(t('settings:fields.minVersion.label')).fill('1.1.0');
     await expect(page.getByText(t('appVersions:captains', { version: '1.1.0', count: 3 }))).toBeVisible();
     await expect(page.getByText(t('appVersions:blocked', { count: 1 }))).toBeVisible();

@@ -11,10 +11,15 @@ const PHONES = isQuick ? 100 : 1000;
 
 test(`when the listener drops, ${PHONES} phones catch up in one call each, and not all at once`, async (t) => {
   const server = await startTestServer();
+  const stops = [server.stop];
+  t.after(async () => {
+    while (stops.length) await stops.pop()();
+  });
   const { members } = await seedFleet(server, { captains: PHONES, areas: 4 });
   const serving = await startServerProcess({ databaseUrl: server.databaseUrl });
+  stops.push(serving.kill);
   const crowd = await startCrowd(serving.url, members);
-  t.after(() => crowd.stop().then(serving.kill).then(server.stop));
+  stops.push(crowd.stop);
 
   // No frame tells of this change, as if it had been lost with the listener.
   await server.db('captains').update({ name: 'Changed Meanwhile' });

@@ -4,7 +4,6 @@ import { createServices } from '@sekka/mobile/services/createServices.js';
 import { LIVE_BOOKINGS } from '@sekka/mobile/services/work/shiftReminders.js';
 import { QueryObserver } from '@tanstack/query-core';
 import axios from 'axios';
-import pLimit from 'p-limit';
 import { WebSocket } from 'ws';
 import { createFakePhone } from '../../doubles/fakePhone.js';
 import { eventually } from '../eventually.js';
@@ -19,7 +18,6 @@ const HOME = { getWallet: {}, getEarnings: {}, getTermsVersion: {}, listBookings
  */
 export async function startCrowd(url, members) {
   const sendOverHttp = axios.getAdapter('http');
-  const inTurn = pLimit(10);
   const calls = [];
   let underWay = 0;
 
@@ -58,7 +56,9 @@ export async function startCrowd(url, members) {
     return Object.assign(app, { services, nextCatchUp });
   }
 
-  const apps = await inTurn.map(await signIn(members), startApp);
+  const apps = [];
+  const waiting = await signIn(members);
+  while (waiting.length) apps.push(...(await Promise.all(waiting.splice(0, 10).map(startApp))));
   return {
     apps,
     calls,
