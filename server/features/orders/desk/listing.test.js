@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { allPages } from '@sekka/core/client/allPages.js';
 import { acceptedOrder, cancelOrder, postOrder, stepTo, workingCaptain } from '../../../../test/support/orders.js';
 import { startTestServer } from '../../../../test/support/server.js';
+import * as migration from '../../../db/migrations/101_order_lists.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -46,6 +47,20 @@ test('a search reads a name with or without its article, in Persian letters or w
   for (const q of ['كبده', 'السلام', 'س\ufefcم']) await staffSee({ q }, [pasted]);
   await staffSee({ q: 'sayed mona' }, [plain]);
   await staffSee({ q: '!?' }, []);
+});
+
+test('the upgrade respells words that were indexed with Persian letters or ligatures', async () => {
+  const order = await postOrder(server);
+  const { seq } = await server.services.orders.get(order.id);
+  await server.db.transaction(async () => {
+    await migration.down(server.db);
+    await server.db.raw('update order_search set words = beginnings_of(?) where seq = ?', [
+      ['مکاوی', 'ح\ufefcوه'],
+      seq,
+    ]);
+    await migration.up(server.db);
+  });
+  await staffSee({ q: 'مكاوي حلاوة' }, [order]);
 });
 
 test('a search with very many matches stops early, and its cursor leads to the rest', async () => {
