@@ -3,19 +3,26 @@ import { MINUTE } from '@sekka/core/rules/time.js';
 import { coalesce } from '../../kernel/coalesce.js';
 import { positionQueries } from './queries.js';
 
-const REMEMBER_MS = 2 * MINUTE;
+const REMEMBER_MS = 15 * MINUTE;
 
 /**
- * Decides in memory which fixes to believe, and writes each captain's newest in one statement. A fix is checked against
- * the stored position only when memory cannot vouch for it: it is the first that this process hears, or looks like a
- * jump. The captain may have been on another process meanwhile, or offline.
+ * Collects fixes, judges them together, and writes each captain's newest believed one in a single statement. A fix is
+ * checked against the stored position only when memory cannot vouch for it: it is the first that this process hears, or
+ * it looks like a jump. The captain may have been on another process meanwhile, or offline.
  */
 export function createPositions({ db, clock, events, settings }) {
   const queries = positionQueries(db);
   const believed = new Map();
   const doubted = new Map();
-  let unchecked = [];
+  let heard = [];
   let unsaved = [];
+
+  function remember({ captainId, lat, lng, mocked, takenAt, heardAt }) {
+    const lockOrder = parseInt(captainId.slice(0, 7), 16);
+    const latest = { captainId, lockOrder, lat, lng, mocked, takenAt, heardAt, isSaved: true };
+    believed.set(captainId, latest);
+    return latest;
+  }
 
   /** A captain's record is changed in place, because a new one every few seconds would keep the garbage collector busy. */
   function believe(fix, latest = remember(fix)) {
@@ -29,16 +36,24 @@ export function createPositions({ db, clock, events, settings }) {
     doubted.delete(fix.captainId);
   }
 
-  function remember({ captainId, lat, lng, mocked, takenAt, heardAt }) {
-    const lockOrder = parseInt(captainId.slice(0, 7), 16);
-    const latest = { captainId, lockOrder, lat, lng, mocked, takenAt, heardAt, isSaved: true };
-    believed.set(captainId, latest);
-    return latest;
+  /** Gives the fixes that it could not decide. */
+  function judgeFromMemory(fixes) {
+    const undecided = [];
+    const undecidedIds = new Set();
+    for (const fix of fixes) {
+      // A captain's later fixes wait behind an undecided one, so that they are judged in order.
+      const latest = !undecidedIds.has(fix.captainId) && believed.get(fix.captainId);
+      const verdict = judgeFix(fix, latest);
+      if (latest && verdict === 'believed') believe(fix, latest);
+      else if (verdict !== 'vague') {
+        undecided.push(fix);
+        undecidedIds.add(fix.captainId);
+      }
+    }
+    return undecided;
   }
 
-  async function checkAgainstStored() {
-    const fixes = unchecked;
-    unchecked = [];
+  async function judgeAgainstStored(fixes) {
     const rows = await queries.many(fixes.map(({ captainId }) => captainId));
     const stored = new Map(rows.map((row) => [row.captainId, { ...row, takenAt: row.seenAt.getTime() }]));
     for (const fix of fixes) {
@@ -51,8 +66,11 @@ export function createPositions({ db, clock, events, settings }) {
   }
 
   async function save() {
-    if (unchecked.length) await checkAgainstStored();
+    const undecided = judgeFromMemory(heard);
+    heard = [];
+    if (undecided.length) await judgeAgainstStored(undecided);
     if (!unsaved.length) return;
+
     // Two processes then lock the rows in the same order.
     const fixes = unsaved.sort((a, b) => a.lockOrder - b.lockOrder);
     unsaved = [];
@@ -65,19 +83,8 @@ export function createPositions({ db, clock, events, settings }) {
   return {
     record(captainId, { lat, lng, accuracy, mocked, ageMs }) {
       const heardAt = clock.now().getTime();
-      const fix = {
-        captainId,
-        lat,
-        lng,
-        accuracy,
-        mocked,
-        heardAt,
-        takenAt: heardAt - Math.round(Math.max(0, ageMs ?? 0)),
-      };
-      const last = believed.get(captainId);
-      const verdict = judgeFix(fix, last);
-      if (last && verdict === 'believed') believe(fix, last);
-      else if (verdict !== 'vague') unchecked.push(fix);
+      const takenAt = heardAt - Math.round(Math.max(0, ageMs ?? 0));
+      heard.push({ captainId, lat, lng, accuracy, mocked, heardAt, takenAt });
     },
     flush: coalesce(save),
 
