@@ -17,7 +17,15 @@ const arrayOf = (typeId, size, write) => (records, field) => {
   return bytes;
 };
 
+/** A UUID as the four numbers that `uuidArray` takes. Pack an id once if it is sent many times. */
+export function packUuid(id) {
+  const bytes = Buffer.from(id.replaceAll('-', ''), 'hex');
+  return [0, 4, 8, 12].map((at) => bytes.readInt32BE(at));
+}
+
 /** Each takes records, and the name of the field whose values make the array. */
-export const uuidArray = arrayOf(2950, 16, (bytes, id, at) => bytes.write(id.replaceAll('-', ''), at, 'hex'));
+export const uuidArray = arrayOf(2950, 16, (bytes, words, at) => {
+  for (const word of words) at = bytes.writeInt32BE(word, at);
+});
 export const float8Array = arrayOf(701, 8, (bytes, number, at) => bytes.writeDoubleBE(number, at));
 export const booleanArray = arrayOf(16, 1, (bytes, flag, at) => bytes.writeUInt8(flag ? 1 : 0, at));

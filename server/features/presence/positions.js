@@ -1,5 +1,6 @@
 import { judgeFix } from '@sekka/core/rules/positions.js';
 import { MINUTE } from '@sekka/core/rules/time.js';
+import { packUuid } from '../../db/binaryArrays.js';
 import { coalesce } from '../../kernel/coalesce.js';
 import { positionQueries } from './queries.js';
 
@@ -18,8 +19,7 @@ export function createPositions({ db, clock, events, settings }) {
   let unsaved = [];
 
   function remember({ captainId, lat, lng, mocked, takenAt, heardAt }) {
-    const lockOrder = parseInt(captainId.slice(0, 7), 16);
-    const latest = { captainId, lockOrder, lat, lng, mocked, takenAt, heardAt, isSaved: true };
+    const latest = { captainId, packedId: packUuid(captainId), lat, lng, mocked, takenAt, heardAt, isSaved: true };
     believed.set(captainId, latest);
     return latest;
   }
@@ -72,7 +72,7 @@ export function createPositions({ db, clock, events, settings }) {
     if (!unsaved.length) return;
 
     // Two processes then lock the rows in the same order.
-    const fixes = unsaved.sort((a, b) => a.lockOrder - b.lockOrder);
+    const fixes = unsaved.sort((a, b) => a.packedId[0] - b.packedId[0]);
     unsaved = [];
     for (const fix of fixes) fix.isSaved = true;
     const { areaIds, orderIds } = await queries.save(fixes, settings.current().positionMaxAgeSeconds);

@@ -43,7 +43,7 @@ export const positionQueries = (db) => ({
       [
         maxAgeSeconds,
         GPS_JITTER_DEGREES,
-        uuidArray(fixes, 'captainId'),
+        uuidArray(fixes, 'packedId'),
         ...['lat', 'lng', 'takenAt', 'heardAt'].map((field) => float8Array(fixes, field)),
         booleanArray(fixes, 'mocked'),
       ],
