@@ -23,6 +23,8 @@ export function createBook() {
     cashInHand: 0,
     /** Each is `{ amount, fee, status }`, oldest first. */
     transfers: [],
+    /** Each is `{ id, amount }`, and has not been reversed. */
+    deposits: [],
     hasMethod: false,
     shift: null,
 
@@ -30,13 +32,15 @@ export function createBook() {
     wallet: () => book.earned - book.commission - book.totalOf('fee') - book.totalOf('amount') - book.cashInHand,
     oldestPending: () => book.transfers.findIndex(({ status }) => status === 'pending'),
 
-    closeOrder({ ending, earning, toStore, toCollect, commissionPoints, short, released }) {
+    closeOrder({ ending, earning, toStore, toCollect, commissionPoints, short, released, waited }) {
       const isTrip = ending === 'delivered' || ending === 'returned';
-      const pay = isTrip ? earning : share(earning, ending === 'cancelledAtStore' ? 5000 : 0);
+      const paysHalf = ending === 'cancelledAtStore' || (ending === 'handedBack' && waited >= 15);
+      const pay = isTrip ? earning : share(earning, paysHalf ? 5000 : 0);
       book.earned += pay;
       book.commission += share(pay, commissionPoints);
       if (book.shift) Object.assign(book.shift, { pay: book.shift.pay + pay, trips: book.shift.trips + isTrip });
       if (!isTrip) return;
+      book.earned += 50 * Math.min(30, Math.max(0, waited - 10));
       // A shortfall counts as cash in hand until operations accepts that it never was.
       book.cashInHand += (ending === 'delivered' ? toCollect : toStore) - toStore - (released ? short : 0);
     },
@@ -46,6 +50,12 @@ export function createBook() {
       // These captains fall silent after ten minutes, so only one who made a trip has worked the shift.
       if (trips) book.earned += Math.max(0, guarantee - pay) + bonus * trips;
       book.shift = null;
+    },
+
+    reverseDeposit({ amount }) {
+      const isSpent = book.wallet() < amount;
+      for (const each of book.transfers) if (isSpent && each.status === 'pending') each.status = 'failed';
+      book.cashInHand += amount;
     },
 
     /** Sends the whole wallet less the fee, if that leaves something and there is somewhere to send it. */

@@ -68,5 +68,5 @@ export function BalanceCard({ wallet, quote, today, onTransfer, onMethod, onPayI
 
 const useStyles = makeStyles(({ colors, space }) => ({
   card: { gap: space.md, paddingTop: space.md, paddingBottom: space.xxs, backgroundColor: colors.hero },
-  link: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  link: { minHeight: 44, paddingVertical: space.sm, flexDirection: 'row', alignItems: 'center', gap: space.sm },
 }));

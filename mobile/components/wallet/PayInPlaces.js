@@ -15,7 +15,8 @@ function Detail({ icon, label, value, isCopied = true }) {
       <Column grow gap="xxs">
         <Hint>{label}</Hint>
         <Text ltr={isCopied} variant="bodyBold">
-          {value}
+          {/* A long address may break before its @, and nowhere else. */}
+          {value.replace('@', '\u200b@')}
         </Text>
       </Column>
       {isCopied && <IconButton icon="copy-outline" label={t('payIn.copy', { label })} onPress={copy} />}

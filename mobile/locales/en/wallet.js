@@ -27,7 +27,7 @@ export const wallet = {
     label: 'Cash limit',
     near: 'You are near the cash limit',
     reached: 'You have reached the cash limit',
-    room: 'Cash orders stop when you owe {{limit}}.',
+    room: 'Cash orders stop at {{limit}}.',
     noRoom: 'No cash orders until you pay some of it in.',
   },
   payIn: {

@@ -22,10 +22,9 @@ export function PayInScreen({ navigation }) {
 
   const subtitle = debt && `${t('youOwe')} ${format.money(debt.owedEgp)}`;
   const header = <Header title={t('payIn.title')} subtitle={subtitle} onBack={goBack} />;
-  const footer = <Button icon="send" label={t('payIn.send')} busy={form.isSaving} onPress={form.send} />;
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header}>
       <PayInNews />
       {debt && <Text variant="small">{t('payIn.why')}</Text>}
       <SectionTitle title={t('payIn.where')} />
@@ -35,6 +34,7 @@ export function PayInScreen({ navigation }) {
         <Field ltr label={t('payIn.amount')} inputMode="decimal" prefix={format.currency} {...form.amount} />
         <PhotoField photo={form.photo} label={t('payIn.photo')} hint={t('payIn.photoHint')} />
         <FieldError>{form.photoError}</FieldError>
+        <Button icon="send" label={t('payIn.send')} busy={form.isSaving} onPress={form.send} />
       </Card>
     </Screen>
   );
