@@ -266,7 +266,8 @@ test('extra cash is owed in full, and a short refund from the store is held', as
 
 test('erasing a captain waits for the order in hand, then leaves no note, photo or trail', async () => {
   const { captain, order } = await tripAt('at_customer');
-  const emit = (event) => server.db.transaction(() => server.services.events.emit(event, { captain }));
+  const emit = (event) =>
+    server.db.transaction(() => server.services.events.emit(event, { captain, signOutReason: 'unauthorized' }));
   await assert.rejects(emit('captain.erasure_checking'), { code: 'captain_on_delivery' });
   await takeStep(captain, order, 'delivered', { cashEgp: 240, note: 'My own words' });
   await emit('captain.erasing');
