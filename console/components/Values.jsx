@@ -7,7 +7,7 @@ import { serverNow } from '../services/api.js';
 import classes from './parts.module.css';
 
 /** What a person wrote: it keeps its own direction and its line breaks. */
-export const UserText = ({ children }) => <bdi className={classes.userText}>{children}</bdi>;
+export const UserText = ({ children }) => children && <bdi className={classes.userText}>{children}</bdi>;
 
 export const Money = ({ egp, signed, ...props }) => (
   <Text span inherit fw={700} c={signed && egp > 0 ? 'success' : undefined} {...props}>
