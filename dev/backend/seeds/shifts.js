@@ -6,7 +6,15 @@ const DAYS = 14;
 const EACH_DAY = [
   { from: 9, to: 13, guaranteedMinEgp: 220, perTripBonusEgp: 5, capacity: 12 },
   { from: 13, to: 18, guaranteedMinEgp: 300, perTripBonusEgp: 10, capacity: 20 },
-  { from: 18, to: 24, guaranteedMinEgp: 420, perTripBonusEgp: 12.5, capacity: 3, minAttendancePct: 80 },
+  {
+    from: 18,
+    to: 24,
+    guaranteedMinEgp: 420,
+    perTripBonusEgp: 12.5,
+    capacity: 3,
+    minAttendancePct: 80,
+    maxPassedOffers: 3,
+  },
 ];
 
 /** Two weeks of shifts in each of the seed's open areas. */

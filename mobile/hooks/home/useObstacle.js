@@ -1,4 +1,4 @@
-import { kmOutside } from '@sekka/core/rules/outline.js';
+import { kmOutside } from '@sekka/core/rules/areaShape.js';
 import { reachKm } from '@sekka/core/rules/travel.js';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';

@@ -1,17 +1,27 @@
+import { randomUUID } from 'node:crypto';
 import { ridingBackUntil } from '@sekka/core/rules/guarantee.js';
-import { kmOutside } from '@sekka/core/rules/outline.js';
+import { kmOutside } from '@sekka/core/rules/areaShape.js';
+import { SECOND } from '@sekka/core/rules/time.js';
 import { clamp } from 'date-fns/clamp';
 import { max } from 'date-fns/max';
+import { createOutlines } from './outlines.js';
 import { withTimes } from './present.js';
 import { attendanceQueries } from './progressQueries.js';
 
+export const WATCH_SECONDS = 30;
+
 /**
  * Keeps count of the time that checked-in captains are absent. Going offline and coming back are recorded as they
- * happen. Where a captain is gets looked at every few seconds, so that a position itself costs nothing more.
+ * happen. One process looks at where they are twice a minute, so that a position itself costs nothing more.
  */
 export function createAttendance(services, tell) {
-  const { events, eachApart, settings, areas, uptime } = services;
+  const { bus, events, eachApart, settings, uptime } = services;
   const queries = attendanceQueries(services);
+  const { polygonOf, insides } = createOutlines(services);
+
+  const ownId = randomUUID();
+  let othersLookedAt = 0;
+  bus.subscribe('attendance.watched', ({ by, at }) => by !== ownId && (othersLookedAt = at));
 
   /** The part of a stretch that counts against a booking: within its shift, and while a server was listening. */
   const missedMs = (booking, from, to) =>
@@ -45,8 +55,6 @@ export function createAttendance(services, tell) {
     return { ...booking, ...changes };
   }
 
-  const polygonOf = async (areaId) => (await areas.getWithShape(areaId)).polygon;
-
   events.on('availability.changed', async ({ captain, before, lastPosition }) => {
     const { id: captainId, availability, availabilitySince: since, priorityUntil } = captain;
     if (![availability, before.availability].includes('offline') || !(priorityUntil > since)) return;
@@ -64,11 +72,11 @@ export function createAttendance(services, tell) {
     absentMsAt,
 
     async watch(now) {
-      const polygons = {};
+      if (now - othersLookedAt < WATCH_SECONDS * SECOND) return;
+      bus.publishSoon('attendance.watched', { by: ownId, at: now.getTime() });
       const changed = [];
-      for (const booking of await queries.watched()) {
-        polygons[booking.areaId] ??= await polygonOf(booking.areaId);
-        const verdict = await judge(booking, polygons[booking.areaId], now);
+      for (const booking of await queries.inDoubt(insides())) {
+        const verdict = await judge(booking, await polygonOf(booking.areaId), now);
         if (verdict.absence !== booking.absence) changed.push({ booking, verdict });
       }
       await eachApart(changed, ({ booking, verdict }) => record(booking, verdict));

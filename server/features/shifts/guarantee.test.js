@@ -38,6 +38,10 @@ async function passAnOffer(captain, how = 'declined') {
   const order = await postOrder(server, { at: captain.area.centre });
   const offer = await offerOf(captain, order);
   if (how === 'declined') await answerOffer(captain, offer, 'declined');
+  if (how === 'handed back') {
+    await answerOffer(captain, offer, 'accepted');
+    await captain.api.handBack({ params: order, body: { reason: 'vehicle_issue' } });
+  }
   if (how === 'missed') await server.advance(45);
   await cancelOrder(server, order);
 }
@@ -55,8 +59,8 @@ test('checking in 90 seconds before the end earns no guarantee, unless the capta
 
 test('with no conditions and no trip, the third passed offer costs the guarantee; a withdrawn one is not passed', async () => {
   const [[choosy, lost], [unlucky, kept]] = [await onShift(AN_HOUR), await onShift(AN_HOUR)];
-  for (const how of ['declined', 'missed'])
-    await Promise.all([passAnOffer(choosy), passAnOffer(unlucky, 'withdrawn')]).then(() => passAnOffer(unlucky, how));
+  for (const how of ['withdrawn', 'declined', 'withdrawn', 'missed']) await passAnOffer(unlucky, how);
+  for (const how of ['declined', 'missed']) await passAnOffer(choosy, how);
   assert.equal(lossIfPassing(await readBooking(choosy, lost)), 'no_trip_passed_offers');
   await passAnOffer(choosy);
   await spendMinutes(server, 60, [choosy], [unlucky]);
@@ -71,7 +75,7 @@ test('one passed offer over the stated most pays the bonus but no guarantee', as
   const warnings = [];
   for (let passed = 0; passed < 5; passed++) {
     warnings.push(lossIfPassing(await readBooking(captain, booking)));
-    await passAnOffer(captain);
+    await passAnOffer(captain, passed === 1 ? 'handed back' : 'declined');
   }
   assert.deepEqual(warnings, [null, null, null, 'passed_offers', null]);
   await spendMinutes(server, 60, [captain]);

@@ -1,5 +1,5 @@
 import { createAreaClosing } from './areaClosing.js';
-import { createAttendance } from './attendance.js';
+import { WATCH_SECONDS, createAttendance } from './attendance.js';
 import { createBookings } from './bookings.js';
 import { createCheckIn } from './checkIn.js';
 import { createDeadlines } from './deadlines.js';
@@ -9,7 +9,7 @@ import { createSchedule } from './schedule.js';
 import { createTell } from './tell.js';
 
 export const needs = [
-  ...['db', 'clock', 'events', 'eachApart', 'hub'],
+  ...['db', 'clock', 'bus', 'events', 'eachApart', 'hub'],
   ...['areas', 'captains', 'dispatch', 'notifications', 'orders', 'presence', 'settings', 'uptime', 'wallet'],
 ];
 
@@ -49,7 +49,7 @@ export function create(services) {
       opsGetClosingImpact: ({ query }) => areaClosing.impactOf(query.areaId),
     },
     due: [
-      { name: 'watch-attendance', everySeconds: 15, run: attendance.watch },
+      { name: 'watch-attendance', everySeconds: WATCH_SECONDS, run: attendance.watch },
       { name: 'settle-shifts', everySeconds: 5, run: deadlines.settle },
       { name: 'remind-of-shifts', everySeconds: 20, run: deadlines.remind },
     ],

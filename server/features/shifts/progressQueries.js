@@ -6,11 +6,23 @@ export function attendanceQueries({ db, captains, orders, presence }) {
   return {
     lockWatched: (captainId) => watched().where({ captainId }).forNoKeyUpdate(),
 
-    /** Each checked-in booking, with its captain's availability and latest position. */
-    watched: () =>
+    /**
+     * Checked-in bookings with their captain's availability and latest position. It leaves out the many whose captain
+     * plainly is still offline, or still present.
+     */
+    inDoubt: (insides) =>
       watched()
         .join(captains.view().as('captain'), 'captain.id', 'booking.captainId')
         .leftJoin(presence.positions.view().as('position'), 'position.captainId', 'booking.captainId')
+        .joinRaw(
+          `left join unnest(?::uuid[], ?::polygon[]) inside (area_id, shape)
+           on inside.area_id = captain.area_id and shape @> point(lng, lat)`,
+          [insides.map(({ areaId }) => areaId), insides.map(({ corners }) => corners)],
+        )
+        .whereRaw(
+          `case when availability = 'offline' then absence is distinct from 'offline'
+           else absence is not null or mocked or (lat is not null and order_id is null and inside.area_id is null) end`,
+        )
         .select('booking.id', 'booking.captainId', 'startsAt', 'endsAt', 'checkedInAt')
         .select('absence', 'absenceChangedAt', 'absentMs')
         .select('captain.areaId', 'availability', 'availabilitySince', 'vehicleType', 'lat', 'lng', 'seenAt', 'mocked'),

@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { acceptedOrder, ledgerOf, stepTo, workingCaptain } from '../../../test/support/orders.js';
 import { startTestServer } from '../../../test/support/server.js';
 import { bookShift, bookedShift, checkedIn, publishShift, readBooking } from '../../../test/support/shifts.js';
+import * as conditionsMigration from '../../db/migrations/124_shift_conditions.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -52,4 +53,21 @@ test('several shifts are called off together, or none if one is under way', asyn
   await callOff(shifts.slice(1));
   assert.equal((await captain.api.listShifts()).items.length, 1);
   assert.equal((await readBooking(captain, booking)).status, 'cancelled');
+});
+
+test('an upgrade keeps the conditions of booked shifts, the attendance of a running one and the cause of a lost guarantee', async () => {
+  const captain = await workingCaptain(server);
+  const lost = await checkedIn(server, captain, { hours: 1, minAttendancePct: 80 });
+  await server.advance(3600);
+  const running = await checkedIn(server, captain, { inHours: -0.1, hours: 1, minAttendancePct: 50 });
+  await server.advance(6 * 60);
+  await captain.goOffline();
+  await server.advance(12 * 60);
+  await captain.goOnline(captain.area.centre);
+  await server.advance(6 * 60);
+
+  await server.db.transaction(() => conditionsMigration.down(server.db).then(() => conditionsMigration.up(server.db)));
+  const { minutesAway, shift, topUpEgp } = await readBooking(captain, running);
+  assert.deepEqual([minutesAway, shift.minAttendancePct, shift.maxPassedOffers, topUpEgp], [18, 50, null, 300]);
+  assert.equal((await readBooking(captain, lost)).guaranteeLoss, 'low_attendance');
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { kmBetween } from './geo.js';
-import { kmOutside, ringsOf, thinOutline } from './outline.js';
+import { kmOutside, ringsOf, thinOutline } from './areaShape.js';
 
 // prettier-ignore
 const ring = (lng, lat, half) => [[-1, -1], [1, -1], [1, -1], [1, 1], [-1, 1], [-1, -1]].map(([x, y]) => [lng + x * half, lat + y * half]);
