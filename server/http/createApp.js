@@ -28,6 +28,22 @@ const API_HEADERS = {
   xXssProtection: false,
 };
 
+const firstSegmentOf = (path) => path.split('/')[1]?.toLowerCase();
+
+/** One router for each first segment of a path, because Express tries a router's routes one by one. */
+function routersFor(routes, handlers, services) {
+  const routers = new Map();
+  // A fixed segment must be tried before a parameter in the same place.
+  const parameters = ([, route]) => route.path.split(':').length;
+  for (const [name, route] of Object.entries(routes).sort((a, b) => parameters(a) - parameters(b))) {
+    if (!handlers[name]) throw new Error(`No feature handles the route ${name}`);
+    const segment = firstSegmentOf(route.path);
+    if (!routers.has(segment)) routers.set(segment, express.Router());
+    routers.get(segment)[route.method](route.path, serveRoute(name, route, handlers[name], services));
+  }
+  return routers;
+}
+
 export function createApp({ routes, handlers, access, services, trustProxy, middleware }) {
   const { clock, logger } = services;
   const app = express().set('trust proxy', trustProxy).set('etag', false);
@@ -41,12 +57,11 @@ export function createApp({ routes, handlers, access, services, trustProxy, midd
     response.setHeader(SERVER_TIME_HEADER, clock.now().toISOString()).setHeader('Cache-Control', 'no-store');
     next();
   });
-  // A fixed segment must be tried before a parameter in the same place.
-  const parameters = ([, route]) => route.path.split(':').length;
-  for (const [name, route] of Object.entries(routes).sort((a, b) => parameters(a) - parameters(b))) {
-    if (!handlers[name]) throw new Error(`No feature handles the route ${name}`);
-    app[route.method](route.path, serveRoute(name, route, handlers[name], { ...services, access }));
-  }
+  const routers = routersFor(routes, handlers, { ...services, access });
+  app.use((request, response, next) => {
+    const router = routers.get(firstSegmentOf(request.path));
+    return router ? router(request, response, next) : next();
+  });
 
   app.use((_request, _response, next) => next(new Refusal('not_found')));
   return app.use(errorExit(logger));

@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { APP_VERSION_HEADER, REPLAYED_HEADER } from '@sekka/core/contract/general.js';
+import { conform } from '../kernel/conform.js';
 import { found } from '../kernel/refusal.js';
 import { validate } from '../kernel/validate.js';
 import { languageOf } from './language.js';
@@ -28,7 +29,7 @@ export function serveRoute(name, route, handle, { access, appVersions, db, event
 
   async function reply(call) {
     const result = await handle(call);
-    return route.response ? route.response.parse(result) : result;
+    return route.response ? conform(route.response, result) : result;
   }
 
   /** The handler may `note({ subjectName?, captainId?, was?, ...details })` what its request and reply do not show. */

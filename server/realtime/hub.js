@@ -1,6 +1,7 @@
 import { SOCKET_SIGNED_OUT } from '@sekka/core/contract/general.js';
 import { framesToApp } from '@sekka/core/contract/index.js';
 import { hasRole } from '@sekka/core/rules/roles.js';
+import { conform } from '../kernel/conform.js';
 import { RESYNC } from './bus.js';
 import { paced } from './pacing.js';
 
@@ -8,7 +9,7 @@ const MOST_UNSENT_BYTES = 512 * 1024;
 const MOST_SOCKETS_EACH = 10;
 
 /** The text of a frame, holding only the fields that the contract names. */
-export const encodeFrame = (type, data) => JSON.stringify({ type, data: framesToApp[type].parse(data) });
+export const encodeFrame = (type, data) => JSON.stringify({ type, data: conform(framesToApp[type], data) });
 
 /** A client that has stopped reading is dropped; it catches up when it reconnects. */
 export function sendText(socket, text) {

@@ -5,7 +5,7 @@ export function offerQueries({ db, captains, orders }) {
   const areaOfOrder = () => db.raw('(select area_id from ? o where id = offers.order_id) as area_id', [orders.view()]);
   const withOrders = (offers) =>
     db(offers.as('offer'))
-      .join(orders.view().as('o'), 'o.id', 'offer.orderId')
+      .join(orders.versionedView().as('o'), 'o.id', 'offer.orderId')
       .select(db.raw('offer.*, true as "/order", o.*'));
 
   return {

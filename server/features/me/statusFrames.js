@@ -1,7 +1,9 @@
 import { inEgp } from '@sekka/core/rules/money.js';
 import { isActive } from '@sekka/core/rules/orderSteps.js';
-import { cairo } from '../../kernel/cairo.js';
+import { HOUR } from '@sekka/core/rules/time.js';
 import { RESYNC } from '../../realtime/bus.js';
+
+const hourOf = (time) => Math.floor(time / HOUR);
 
 /** Sends a `status` frame after each change to a captain. The process that holds their socket does it. */
 export function sendStatusFrames({ clock, bus, hub }, read) {
@@ -38,12 +40,13 @@ export function sendStatusFrames({ clock, bus, hub }, read) {
 
   /**
    * The last state with what a change to its order already had in hand, or null if the state has to be read: another
-   * change was heard of since that one loaded its rows, the order has become news, or a new day's break has begun.
+   * change was heard of since that one loaded its rows, the order has become news, or the hour has turned, which
+   * may have renewed the day's break allowance.
    */
   function patched({ state, heardAt }, { loadedAt, captain, order }) {
     const at = clock.now();
     const isEnough = state.order.id === order.id && (isActive(order) || !order.news);
-    if (!isEnough || heardAt > loadedAt || cairo.dateOf(at) !== cairo.dateOf(state.at)) return null;
+    if (!isEnough || heardAt > loadedAt || hourOf(at) !== hourOf(state.at)) return null;
     return { ...state, at, captain: { ...state.captain, ...inEgp(captain) }, order: isActive(order) ? order : null };
   }
 

@@ -17,10 +17,11 @@ export function notificationQueries(db, captains) {
       ),
     ),
 
+    /** The subquery hides the number of ids from the planner, which would otherwise plan each call afresh. */
     withLanguage: db.prepare((ids) =>
       db('notifications')
         .select('*', db.raw('(select language from ? c where c.id = captain_id)', [captains.view()]))
-        .whereRaw('id = any(?)', [ids])
+        .whereRaw('id = any(cast((select ?::uuid[]) as uuid[]))', [ids])
         .orderBy('seq'),
     ),
 

@@ -1,13 +1,23 @@
 import { page } from '../../db/paging.js';
 
+/** What other features may join to. It leaves out the customer's name and phone, the delivery code, photos, notes and a trip's accounts. */
+const VIEW_COLUMNS = [
+  ...['id', 'seq', 'externalId', 'areaId', 'captainId', 'revision', 'flags'],
+  ...['status', 'statusAt', 'statusCount', 'paidAs', 'cancelReason', 'stuckAt', 'lateAt'],
+  ...['storeName', 'storeLat', 'storeLng', 'dropAddress', 'dropLat', 'dropLng'],
+  ...['distanceKm', 'weightKg', 'cashToStorePiastres', 'cashToCollectPiastres'],
+  ...['createdAt', 'readyAt', 'deliverBy', 'acceptedAt', 'arrivedAt', 'notReadyAt', 'pickedUpAt', 'stepAt', 'closedAt'],
+];
+
 export function orderQueries(db) {
   const open = () => db('orders').whereNull('closedAt');
   const searching = () => open().whereNull('captainId').whereRaw('not goods_elsewhere');
+  const viewOf = (orders) => () => db(orders().select(VIEW_COLUMNS).as('orders'));
 
   return {
     open,
     searching,
-    all: () => db('orders'),
+    views: { view: viewOf(() => db('orders')), openView: viewOf(open), searchingView: viewOf(searching) },
     versioned: () => db('orders').select('*', db.raw('xmin::text as version')),
     find: db.prepare((where) => db('orders').where(where).first()),
     many: db.prepare((ids) => db('orders').whereRaw('id = any(?)', [ids])),

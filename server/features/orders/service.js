@@ -44,10 +44,8 @@ export function createOrderService(services) {
     },
 
     /** Subqueries for another feature to join: all orders, those not closed, and those that are looking for a captain. */
-    view: queries.all,
-    openView: queries.open,
-    searchingView: queries.searching,
-    /** All orders, each with a `version` that changes with every update. */
+    ...queries.views,
+    /** Whole rows, to be handed to `assign` or `present`. Each has a `version` that changes with every update. */
     versionedView: queries.versioned,
     present: { asOffered, inFull },
 

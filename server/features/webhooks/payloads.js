@@ -1,5 +1,6 @@
 import { PlatformOrder } from '@sekka/core/contract/ops/platformOrders.js';
 import { inEgp } from '@sekka/core/rules/money.js';
+import { conform } from '../../kernel/conform.js';
 import { randomToken } from '../../kernel/secrets.js';
 
 // The platform has the customer's details already, and a waiting job should not hold a second copy.
@@ -25,7 +26,7 @@ export function queueOrderCalls({ clock, events, jobs, orders, tracking }) {
     const call = {
       type: `order.${name}`,
       timestamp,
-      data: { sequence: full.sequence, ...data, order: Told.parse(full) },
+      data: { sequence: full.sequence, ...data, order: conform(Told, full) },
     };
     return jobs.enqueue('webhook', { id: `${order.id}_${key}`, body: JSON.stringify(call) });
   }
