@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { IoClose, IoConstruct } from 'react-icons/io5';
 import { ClockCard } from './cards/ClockCard.jsx';
+import { MyOrderCard } from './cards/MyOrderCard.jsx';
 import { OperationsCard } from './cards/OperationsCard.jsx';
 import { OrdersCard } from './cards/OrdersCard.jsx';
 import { PermissionsCard } from './cards/PermissionsCard.jsx';
@@ -49,6 +50,7 @@ export function Workbench({ icon }) {
           </div>
           <div>
             <OrdersCard />
+            <MyOrderCard />
             <PositionCard />
             <ClockCard />
             <OperationsCard />

@@ -1,5 +1,5 @@
 import { kmBetween } from '@sekka/core/rules/geo.js';
-import { DOOR_NOTES, STORES, STREETS, STREETS_ANYWHERE } from './catalogue.js';
+import { CUSTOMERS, DOOR_NOTES, STORES, STREETS, STREETS_ANYWHERE } from './catalogue.js';
 import { isInside, middleOf, moved } from './geometry.js';
 
 const ROAD_OVER_STRAIGHT_LINE = 1.3;
@@ -48,6 +48,7 @@ export function sampleOrder({ area, position, payment = 'cash' }) {
     dropLng: drop.lng,
     dropAddress: address(),
     dropNote: oneOf(DOOR_NOTES),
+    customerName: oneOf(CUSTOMERS),
     customerPhone: madeUpMobile(),
     distanceKm,
     earningEgp,

@@ -15,12 +15,12 @@ inBothLanguages(() => {
     await app.button('delivery:noAnswer').click();
     await expect(timer).toHaveText(/^(10:00|9:\d\d)$/);
     await app.button('delivery:contact.callCustomer').click();
-    await app.button('delivery:contact.callCustomer').click();
-    await expect.poll(onServer).toMatchObject({ status: 'no_answer_wait', callsCount: 2 });
     await expect(returnButton).toBeDisabled();
 
     await clock.advance(8.5 * 60);
     await expect(timer).toHaveText(/^[01]:\d\d$/);
+    await app.button('delivery:contact.callCustomer').click();
+    await expect.poll(onServer).toMatchObject({ status: 'no_answer_wait', callsCount: 2 });
     await expect(returnButton).toBeDisabled();
 
     await clock.advance(90);

@@ -30,7 +30,7 @@ test('a delivery shows in the wallet, explains itself, and is still there with n
   await expect(app.text('wallet:rows.cashHeld.why')).toBeVisible();
   await app.button('wallet:open.trip').click();
   await expect(app.figureOf('trips:receipt.earned')).toHaveText(app.format.money(36));
-  await expect(app.figureOf('trips:receipt.walletTotal')).toHaveText(signed(-14));
+  await expect(app.figureOf('delivery:money.down')).toHaveText(signed(-14));
   await expect(app.figureOf('trips:cash.inPocket')).toHaveText(app.format.money(50));
 
   await app.page.waitForFunction(() => JSON.stringify(localStorage).includes('timeline'));

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { instructionOf } from '@sekka/core/rules/orderSteps.js';
 import { createI18n } from '@sekka/mobile/locales/i18n.js';
 import { createServices } from '@sekka/mobile/services/createServices.js';
 import { callEntry, stepEntry } from '@sekka/mobile/services/delivery/actions.js';
@@ -7,6 +8,9 @@ import { ignore } from '@sekka/mobile/utils/ignore.js';
 import { orderBody, postOrder } from '../support/orders.js';
 
 /** A driver builds what runs on the phone, gets it an order, and saves a tap: 'call', or the status of a step. */
+
+/** These captains never acknowledge a change, so they collect what the offer said. */
+const stepOf = (status, photoUri) => ({ status, photoUri, cashEgp: status === 'delivered' ? 250 : undefined });
 
 /** Every service of the app, with its socket. Orders come as offers. */
 export const wholeApp = {
@@ -22,8 +26,9 @@ export const wholeApp = {
   },
 
   save: ({ delivery }, _order, action, photoUri) =>
-    action === 'call' ? delivery.recordCall() : delivery.takeStep({ status: action, photoUri }),
+    action === 'call' ? delivery.recordCall() : delivery.takeStep(stepOf(action, photoUri)),
 
+  showsReturn: ({ delivery }) => instructionOf(delivery.store.getState().order) === 'take_back',
   showsPaid: ({ delivery }) => delivery.store.getState().phase === 'closed',
 };
 
@@ -53,7 +58,7 @@ export const queueAlone = {
   save({ outbox }, order, action, photoUri) {
     const occurredAt = new Date().toISOString();
     return outbox.add(
-      action === 'call' ? callEntry(order, occurredAt) : stepEntry(order, { status: action, photoUri, occurredAt }),
+      action === 'call' ? callEntry(order, occurredAt) : stepEntry(order, { ...stepOf(action, photoUri), occurredAt }),
     );
   },
 };

@@ -10,4 +10,4 @@ test('on a bad line the queue loses, doubles and reorders nothing', async () => 
 });
 
 test('on a bad line the whole app keeps its place in each order, and ends by showing it paid', () =>
-  deliverOnBadLine(wholeApp, { deliveries: 8, seed: 2 }));
+  deliverOnBadLine(wholeApp, { deliveries: 12, seed: 2 }));

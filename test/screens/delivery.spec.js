@@ -27,11 +27,10 @@ walk(() => {
     await shot('on-home');
     await app.button('delivery:resume').click();
     await tapSteps(app, 'at_customer');
-    await app.page.getByRole('radio', { name: '300' }).click();
-    await app.text('delivery:change.due').scrollIntoViewIfNeeded();
-    await shot('change');
+    await shot('at-the-door');
     await app.button('delivery:next.delivered').click();
-    await expect(app.field('delivery:confirm.delivered.amount')).toBeVisible();
+    await app.page.getByRole('radio', { name: '300' }).click();
+    await expect(app.text('delivery:change.due')).toBeVisible();
     await shot('cash');
     await app.button('delivery:confirm.delivered.action').click();
     await expect(app.text('delivery:pay.closed')).toBeVisible();
@@ -44,8 +43,9 @@ walk(() => {
     await app.button('delivery:contact.callCustomer').click();
     await expect(app.text('delivery:wait.calls', { made: 1, needed: 2 })).toBeVisible();
     await shot('no-answer');
-    await app.button('delivery:contact.callCustomer').click();
     await clock.advance(400);
+    await expect(app.text('delivery:wait.over')).toBeVisible();
+    await app.button('delivery:contact.callCustomer').click();
     await app.button('delivery:wait.return').click();
     await app.button('delivery:wait.confirm.action').click();
     await expectTask(app, 'returning');
@@ -68,9 +68,16 @@ walk(() => {
     await shot('refused');
     await app.page.unrouteAll();
     await cancelOrder(server, order, 'العميل لغى الطلب');
-    await expect(app.text('delivery:outcome.cancelled')).toBeVisible();
+    await app.button('delivery:gotIt').click();
     await app.button('outbox:retake').click();
-    await expect(app.text('delivery:review.title')).toBeVisible();
+    await expect(app.text('outbox:state.confirmed')).toBeVisible();
+    await shot('take-back');
+  });
+
+  test('a cancellation at the store', async ({ server, open, shot }) => {
+    const { app, order } = await openDelivery({ server, open }, 'at_store', ORDER);
+    await cancelOrder(server, order, 'customer_changed_mind');
+    await expect(app.text('delivery:advice.leave')).toBeVisible();
     await shot('cancelled');
   });
 });

@@ -7,7 +7,7 @@ import { useCairo } from '../useCairo.js';
 
 const STEPS = { '+1 min': MINUTE, '+10 min': 10 * MINUTE, '+1 hour': HOUR, '+1 day': DAY };
 
-const moveClock = (body) => call('post', '/dev/clock', { ...body, keepPositions: true }).then(leaveAndReturn);
+export const moveClock = (body) => call('post', '/dev/clock', { ...body, keepPositions: true }).then(leaveAndReturn);
 
 function noonOnNextSunday({ calendar, now }) {
   const today = calendar.dateOf(now);

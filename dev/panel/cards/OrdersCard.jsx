@@ -4,6 +4,7 @@ import { Action, Card, inWords, Switch } from '../controls.jsx';
 import { usePhone } from '../phoneLink.js';
 import { call, callAsPlatform, useAreaOf, useServer } from '../server.js';
 
+const CODE = '4827';
 const SIMULATORS = { orderFeed: 'Orders arrive by themselves', supportAgent: 'Support answers by itself' };
 
 export function OrdersCard() {
@@ -11,17 +12,15 @@ export function OrdersCard() {
   const area = useAreaOf(captain);
   const switches = useServer('/dev/simulators') ?? {};
 
-  async function send(payment) {
-    const { externalId } = await callAsPlatform('post', '/platform/orders', sampleOrder({ area, position, payment }));
+  async function send(payment, fields) {
+    const body = { ...sampleOrder({ area, position, payment }), ...fields };
+    const { externalId } = await callAsPlatform('post', '/platform/orders', body);
     return captain.availability === 'online'
       ? `Sent ${externalId}.`
       : `${externalId} waits until you are online and free.`;
   }
 
-  async function cancel() {
-    await callAsPlatform('post', `/platform/orders/${order.id}/cancel`, {});
-    return `Cancelled ${order.externalId}.`;
-  }
+  const sendWithCode = async () => `${await send('cash', { deliveryCode: CODE })} The customer’s code is ${CODE}.`;
 
   return (
     <Card icon={IoBagHandle} title="Orders" aside={order && inWords(order.status)}>
@@ -36,8 +35,8 @@ export function OrdersCard() {
           Send a collect-only one
         </Action>
       </div>
-      <Action disabled={!order} run={cancel}>
-        Cancel my order
+      <Action disabled={!area} run={sendWithCode}>
+        Send one with a delivery code
       </Action>
       {Object.entries(switches).map(([name, on]) => (
         <Switch

@@ -2,22 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
 import { useDelivery } from '../../hooks/delivery/useDelivery.js';
-import { moneyOf } from '../../services/delivery/cash.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
+import { keptEgpOf } from '../../services/delivery/cash.js';
 import { EntryPill } from '../outbox/EntryPill.js';
-import { Button, Card, CardHeading, Money } from '../ui/index.js';
+import { Banner, Button, Card, CardHeading, Money } from '../ui/index.js';
+import { CashDue } from './CashDue.js';
 import { RefusedEntries } from './OrderEntries.js';
 import { OrderRoute } from './OrderRoute.js';
 import { outcomeOf } from './outcome.js';
-import { CashDue } from './TaskCard.js';
+import { taskOf } from './TaskCard.js';
 
 function InHand({ order, pill, onOpen }) {
   const { t } = useTranslation('delivery');
   const format = useFormat();
+  const isShort = useIsShortScreen();
   const number = t('orderNumber', { number: format.ltr(order.externalId) });
   return (
     <Card>
-      <CardHeading icon="bag-handle" tone="accent" title={t(`task.${order.status}`)} meta={number} trailing={pill} />
-      <OrderRoute order={order} />
+      <CardHeading icon="bag-handle" tone="accent" title={t(`task.${taskOf(order)}`)} meta={number} trailing={pill} />
+      {order.changedFrom && <Banner tone="accent" icon="create" text={t('revision.unseen')} />}
+      <OrderRoute order={order} dense={isShort} />
       <CashDue order={order} />
       <Button icon="arrow-forward" label={t('resume')} onPress={onOpen} />
     </Card>
@@ -27,7 +31,7 @@ function InHand({ order, pill, onOpen }) {
 function Finished({ order, phase, pill, onOpen }) {
   const { t } = useTranslation('delivery');
   const { name, ...look } = outcomeOf(order, phase);
-  const trailing = phase === 'closed' ? <Money signed egp={moneyOf(order).keptEgp} /> : pill;
+  const trailing = phase === 'closed' ? <Money signed egp={keptEgpOf(order)} /> : pill;
   return (
     <Card onPress={onOpen}>
       <CardHeading {...look} title={t(`outcome.${name}`)} meta={order.storeName} trailing={trailing} />

@@ -2,35 +2,75 @@ import { LIMITS } from '@sekka/core/rules/limits.js';
 import { cashDiffers, expectedCashEgp } from '@sekka/core/rules/orderSteps.js';
 import { Image } from 'expo-image';
 import { FormikProvider, useFormik } from 'formik';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
 import { makeStyles } from '../../context/ThemeContext.js';
+import { useDeliveryCode } from '../../hooks/delivery/useDeliveryCode.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { useValidate } from '../../hooks/useValidate.js';
 import { cashForm, typedEgp } from '../../services/delivery/cash.js';
-import { Button, FormField, Row, Sheet } from '../ui/index.js';
+import { Button, Column, FormField, IconButton, Money, Row, Sheet, Text, TextLink } from '../ui/index.js';
+import { cashAt } from './CashDue.js';
+import { ChangeCalculator } from './ChangeCalculator.js';
+import { CodeField } from './CodeField.js';
 import { TapGuard } from './TapGuard.js';
-import { CashDue } from './TaskCard.js';
 
-/** The photo of a step and, where cash changed hands, its amount. What was typed stays when the sheet is closed. */
+function PhotoAndCash({ order, status, photoUri, onRetake }) {
+  const { t } = useTranslation('delivery');
+  const styles = useStyles();
+  const side = useIsShortScreen() ? 56 : 84;
+  const { kind, egp } = cashAt(order, status);
+  return (
+    <Row>
+      <Image
+        source={photoUri}
+        alt={t(`entry.${status}`)}
+        accessibilityLabel={t(`entry.${status}`)}
+        cachePolicy="none"
+        style={[styles.picture, { width: side, height: side }]}
+      />
+      <Column grow style={styles.due}>
+        <Text variant="label">{t(egp > 0 ? `cash.${kind}` : `noCash.${kind}`)}</Text>
+        {egp > 0 && <Money variant="headline" egp={egp} />}
+      </Column>
+      <IconButton icon="camera-reverse" label={t('outbox:retake')} onPress={onRetake} />
+    </Row>
+  );
+}
+
+/**
+ * The photo of a step, with the cash that changed hands and the customer's code where there are any. What was typed
+ * stays when the sheet is closed.
+ */
 export function ConfirmSheet({ order, status, photoUri, visible, onRetake, onConfirm, onClose }) {
   const { t } = useTranslation('delivery');
   const format = useFormat();
-  const styles = useStyles();
+  const code = useDeliveryCode(order);
+  const skipsCode = useRef(false);
+  const asksCode = status === 'delivered' && order.needsCode;
   const expectedEgp = expectedCashEgp(order, status);
   const schema = cashForm(order, status);
   const form = useFormik({
     initialValues: { cashEgp: format.amount(expectedEgp ?? 0), note: '' },
     validate: useValidate(schema),
-    onSubmit(values) {
+    async onSubmit(values) {
+      if (asksCode && !skipsCode.current && !(await code.check())) return;
       const { cashEgp, note } = schema.parse(values);
-      return onConfirm({
+      await onConfirm({
         ...(expectedEgp !== null && { cashEgp }),
         ...(cashDiffers(order, { status, cashEgp }) && { note }),
+        ...(code.value && { code: code.value }),
       });
     },
   });
   const cashEgp = typedEgp.safeParse(form.values.cashEgp).data;
   const differs = cashDiffers(order, { status, cashEgp });
+
+  function submit({ withoutCode }) {
+    skipsCode.current = withoutCode;
+    form.submitForm();
+  }
 
   const footer = (
     <TapGuard>
@@ -38,7 +78,7 @@ export function ConfirmSheet({ order, status, photoUri, visible, onRetake, onCon
         icon="checkmark-sharp"
         label={t(`confirm.${status}.action`)}
         busy={form.isSubmitting}
-        onPress={form.submitForm}
+        onPress={() => submit({ withoutCode: false })}
       />
     </TapGuard>
   );
@@ -46,25 +86,16 @@ export function ConfirmSheet({ order, status, photoUri, visible, onRetake, onCon
   return (
     <FormikProvider value={form}>
       <Sheet visible={visible} title={t(`confirm.${status}.title`)} footer={footer} onClose={onClose}>
-        <Row justify="space-between">
-          <Image
-            source={photoUri}
-            alt={t(`entry.${status}`)}
-            accessibilityLabel={t(`entry.${status}`)}
-            cachePolicy="none"
-            style={styles.picture}
-          />
-          <Button
-            compact
-            pill
-            variant="soft"
-            icon="camera"
-            label={t('outbox:retake')}
-            style={styles.retake}
-            onPress={onRetake}
-          />
-        </Row>
-        <CashDue order={order} />
+        <PhotoAndCash order={order} status={status} photoUri={photoUri} onRetake={onRetake} />
+        {asksCode && (
+          <Column gap="xxs">
+            <CodeField order={order} code={code} />
+            {code.isOpen && code.fault && (
+              <TextLink label={t('code.skip')} onPress={() => submit({ withoutCode: true })} />
+            )}
+          </Column>
+        )}
+        {status === 'delivered' && expectedEgp > 0 && <ChangeCalculator dueEgp={expectedEgp} />}
         {expectedEgp > 0 && (
           <FormField
             ltr
@@ -88,6 +119,6 @@ export function ConfirmSheet({ order, status, photoUri, visible, onRetake, onCon
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({
-  picture: { width: 96, height: 84, borderRadius: radius.panel, backgroundColor: colors.fill },
-  retake: { flexShrink: 1 },
+  picture: { borderRadius: radius.panel, backgroundColor: colors.fill },
+  due: { gap: 0 },
 }));

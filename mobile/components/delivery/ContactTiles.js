@@ -11,7 +11,7 @@ const ICONS = {
 };
 
 /** The ways to reach the people at this end of the trip. `contact` has a function for each that is possible. */
-export function ContactTiles({ order, contact }) {
+export function ContactTiles({ order, contact, dense }) {
   const { t } = useTranslation('delivery');
   const styles = useStyles();
   const ways = isBoundForCustomer(order)
@@ -22,7 +22,12 @@ export function ContactTiles({ order, contact }) {
       {ways
         .filter((way) => contact[way])
         .map((way) => (
-          <Card key={way} aria-label={t(`contact.${way}`)} style={styles.tile} onPress={contact[way]}>
+          <Card
+            key={way}
+            aria-label={t(`contact.${way}`)}
+            style={[styles.tile, dense && styles.dense]}
+            onPress={contact[way]}
+          >
             <Icon size={24} {...ICONS[way]} />
             <Text variant="tag" align="center" maxFontSizeMultiplier={1.2}>
               {t(`contact.${way}`)}
@@ -42,4 +47,5 @@ const useStyles = makeStyles(({ radius, space }) => ({
     paddingVertical: space.md,
     borderRadius: radius.button,
   },
+  dense: { gap: 0, paddingVertical: space.sm },
 }));

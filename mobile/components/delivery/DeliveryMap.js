@@ -1,4 +1,4 @@
-import { destinationOf, dropOf, storeOf } from '@sekka/core/rules/orderSteps.js';
+import { destinationOf, dropOf, stageOf, storeOf } from '@sekka/core/rules/orderSteps.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -51,7 +51,10 @@ function Pins({ order, targetId, padding }) {
   );
 }
 
-/** The top of the delivery screen, with the edge of the panel that overlaps it. `action` sits opposite the way back. */
+/**
+ * The top of the delivery screen, with the edge of the panel that overlaps it. `action` sits opposite the way back.
+ * A short screen has room for the map only during a ride.
+ */
 export function DeliveryMap({ order, action, onBack, onNavigate }) {
   const { t } = useTranslation('delivery');
   const format = useFormat();
@@ -61,8 +64,23 @@ export function DeliveryMap({ order, action, onBack, onNavigate }) {
   const { height } = useWindowDimensions();
   const destination = destinationOf(order);
   const km = useKmTo(destination);
-  // Once the captain has arrived, what there is to do matters more than the way.
-  const isLow = useIsShortScreen() || !ON_THE_ROAD.includes(order.status);
+  const isShort = useIsShortScreen();
+  // At a stop, or with a change to read, what there is to do matters more than the way.
+  const isRiding = ON_THE_ROAD.includes(stageOf(order)) && !order.changedFrom;
+  const isLow = isShort || !isRiding;
+
+  const back = <IconButton icon="arrow-back" label={t('back')} style={styles.floating} onPress={onBack} />;
+  const navigate = <Button compact pill variant="second" icon="navigate" label={t('navigate')} onPress={onNavigate} />;
+
+  if (isShort && !isRiding) {
+    return (
+      <Row justify="space-between" style={[styles.controls, { paddingTop: top + space.sm, paddingBottom: space.xs }]}>
+        {back}
+        {navigate}
+        {action}
+      </Row>
+    );
+  }
 
   return (
     <View style={[styles.map, { height: top + (isLow ? LOW_HEIGHT : height * 0.33) }]}>
@@ -72,7 +90,7 @@ export function DeliveryMap({ order, action, onBack, onNavigate }) {
         padding={{ top: top + (isLow ? 28 : 44), right: 92, bottom: isLow ? 40 : 52, left: 92 }}
       />
       <Row justify="space-between" style={[styles.controls, { marginTop: top + space.md }]}>
-        <IconButton icon="arrow-back" label={t('back')} style={styles.floating} onPress={onBack} />
+        {back}
         {action}
       </Row>
       <View style={styles.lip} />
@@ -84,7 +102,7 @@ export function DeliveryMap({ order, action, onBack, onNavigate }) {
             </Text>
           </View>
         )}
-        <Button compact pill variant="second" icon="navigate" label={t('navigate')} onPress={onNavigate} />
+        {navigate}
       </Row>
     </View>
   );

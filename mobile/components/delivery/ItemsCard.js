@@ -11,7 +11,7 @@ export function ItemsCard({ order: { items, weightKg }, ticked, onTick }) {
   function renderItem({ name, qty }, index) {
     const quantity = (
       <Text variant="bodyBold" ltr>
-        {`×${format.number(qty)}`}
+        {`×${format.quantity(qty)}`}
       </Text>
     );
     return onTick ? (

@@ -57,12 +57,12 @@ function Step({ name, icon, state, hasLabel }) {
 }
 
 /** A step that is done has a tick once the server has it, and until then the state of its entry. */
-export function Stepper({ status, entries }) {
+export function Stepper({ stage, entries, dense }) {
   const { t } = useTranslation('delivery');
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const steps = status === 'returning' ? BACK_TO_THE_STORE : TO_THE_DOOR;
-  const done = STEPS_DONE[status];
+  const steps = stage === 'returning' ? BACK_TO_THE_STORE : TO_THE_DOOR;
+  const done = STEPS_DONE[stage];
 
   function stateOf({ doneBy }, index) {
     if (index >= done) return index === done ? 'current' : 'ahead';
@@ -81,7 +81,7 @@ export function Stepper({ status, entries }) {
             key={step.name}
             {...step}
             state={stateOf(step, index)}
-            hasLabel={width / fontScale >= WIDTH_FOR_LABELS}
+            hasLabel={!dense && width / fontScale >= WIDTH_FOR_LABELS}
           />
         ))}
       </View>

@@ -1,80 +1,92 @@
-import { isBeforePickup, isBoundForCustomer } from '@sekka/core/rules/orderSteps.js';
+import { instructionOf, isBoundForCustomer, stageOf } from '@sekka/core/rules/orderSteps.js';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useFormat } from '../../context/FormatContext.js';
 import { makeStyles } from '../../context/ThemeContext.js';
+import { useOrderTimes } from '../../hooks/delivery/useOrderTimes.js';
 import { EntryPill } from '../outbox/EntryPill.js';
-import { Card, Column, DashedRule, Icon, Row, Text, TotalRow } from '../ui/index.js';
+import { Card, Column, Hint, Row, Text } from '../ui/index.js';
+import { CashDue } from './CashDue.js';
 
-function cashAt(order) {
-  if (isBoundForCustomer(order)) return { kind: 'collect', egp: order.cashToCollectEgp };
-  return { kind: isBeforePickup(order) ? 'pay' : 'refund', egp: order.cashToStoreEgp };
-}
+/** The name of the captain's one task among the words. */
+export const taskOf = (order) => (instructionOf(order) === 'hold' ? 'hold' : stageOf(order));
 
-/** The cash that changes hands at the next stop. */
-export function CashDue({ order }) {
-  const { t } = useTranslation('delivery');
+/** What the store asks for, large enough to show across its counter. */
+function CounterTicket({ order: { externalId, customerName } }) {
   const styles = useStyles();
-  const { kind, egp } = cashAt(order);
-  if (egp > 0) return <TotalRow label={t(`cash.${kind}`)} egp={egp} />;
+  const { length } = externalId;
   return (
-    <Column>
-      <DashedRule />
-      <Row gap="sm">
-        <Icon name="checkmark-circle" color="success" />
-        <Text variant="strong" style={styles.grow}>
-          {t(`noCash.${kind}`)}
-        </Text>
-      </Row>
+    <Column style={styles.ticket}>
+      <Text
+        selectable
+        ltr
+        align="center"
+        variant={length > 12 ? 'heading' : 'display'}
+        style={length <= 8 && styles.huge}
+      >
+        {externalId}
+      </Text>
+      <Hint selectable align="center" variant="headline" color="text" numberOfLines={2}>
+        {customerName}
+      </Hint>
     </Column>
   );
 }
 
-/** What to do now, where, and with how much cash. `entryState` is that of the oldest step still on the phone. */
-export function TaskCard({ order, entryState }) {
+function Place({ order, dense }) {
+  const words = { selectable: true, variant: dense ? 'small' : 'body', numberOfLines: dense ? 4 : undefined };
+  if (isBoundForCustomer(order)) return <Text {...words}>{order.dropAddress}</Text>;
+  return (
+    <>
+      <Text {...words}>{order.storeName}</Text>
+      <Hint selectable>{order.storeAddress}</Hint>
+    </>
+  );
+}
+
+/**
+ * What to do now, where, and with how much cash. `entryState` is that of the oldest step still on the phone. `dense` is
+ * for a short screen, and the children go above the cash.
+ */
+export function TaskCard({ order, entryState, dense, children }) {
   const { t } = useTranslation('delivery');
   const format = useFormat();
   const styles = useStyles();
-  const toCustomer = isBoundForCustomer(order);
+  const { ready, promised } = useOrderTimes(order);
+  const task = taskOf(order);
+  const number = t('orderNumber', { number: format.ltr(order.externalId) });
+  const meta = task === 'at_store' ? order.storeName : (isBoundForCustomer(order) && order.customerName) || number;
+
   return (
-    <Card>
+    <Card style={dense && styles.dense}>
       <Column gap="xxs">
         <Row gap="sm" style={styles.meta}>
-          <Text variant="tag" color="quiet" style={styles.grow}>
-            {t('orderNumber', { number: format.ltr(order.externalId) })}
+          <Text variant="tag" color="quiet" numberOfLines={1} style={styles.grow}>
+            {meta}
           </Text>
           {entryState && <EntryPill state={entryState} />}
         </Row>
-        <Text role="heading" aria-live="polite" variant="heading">
-          {t(`task.${order.status}`)}
-        </Text>
-        <Text selectable>{toCustomer ? order.dropAddress : order.storeName}</Text>
-        {!toCustomer && Boolean(order.storeAddress) && (
-          <Text selectable variant="small" color="quiet">
-            {order.storeAddress}
+        <Row wrap justify="space-between" style={styles.heading}>
+          <Text role="heading" aria-live="polite" variant="heading">
+            {t(`task.${task}`)}
           </Text>
-        )}
-      </Column>
-      {toCustomer && Boolean(order.dropNote) && (
-        <Row align="stretch" style={styles.note}>
-          <View style={styles.bar} />
-          <Column grow gap="xxs">
-            <Text variant="tag" color="accentText">
-              {t('dropNote')}
-            </Text>
-            <Text variant="small">{order.dropNote}</Text>
-          </Column>
+          <Hint variant="label" color="accentText">
+            {{ accepted: ready, picked_up: promised }[task]}
+          </Hint>
         </Row>
-      )}
+        {task === 'at_store' ? <CounterTicket order={order} /> : <Place order={order} dense={dense} />}
+      </Column>
+      {children}
       <CashDue order={order} />
     </Card>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
+  dense: { gap: space.sm, paddingTop: space.md, paddingBottom: space.sm },
   grow: { flex: 1 },
   // As tall as its pill, so that nothing moves when that comes and goes.
-  meta: { minHeight: 28, marginTop: -space.xs },
-  note: { padding: space.md, borderRadius: radius.panel, backgroundColor: colors.accentWash },
-  bar: { width: 4, borderRadius: 2, backgroundColor: colors.accent },
+  meta: { minHeight: 28, marginVertical: -space.xs },
+  heading: { rowGap: 0, columnGap: space.sm },
+  ticket: { gap: 0, marginTop: space.xs, padding: space.xs, borderRadius: radius.panel, backgroundColor: colors.fill },
+  huge: { fontSize: 44, lineHeight: 54 },
 }));

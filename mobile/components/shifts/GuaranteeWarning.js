@@ -1,18 +1,16 @@
 import { isMendedByATrip, lossIfPassing } from '@sekka/core/rules/guarantee.js';
 import { useTranslation } from 'react-i18next';
-import { useDialog } from '../../context/DialogContext.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useRunningBooking } from '../../hooks/shifts/useBookings.js';
 import { Banner } from '../ui/index.js';
 
 /**
  * `text` says that passing one more offer would cost the running shift's guarantee, and is null if it would not.
- * `confirmPassing()` asks the captain only in that case, and resolves to whether they go ahead.
+ * `question` is for a dialog that asks whether to pass it anyway.
  */
 export function useGuaranteeWarning() {
   const { t } = useTranslation('shifts');
   const format = useFormat();
-  const dialog = useDialog();
   const booking = useRunningBooking();
   const loss = booking && booking.earnedEgp < booking.shift.guaranteedMinEgp && lossIfPassing(booking);
   const words = loss && (isMendedByATrip(loss) ? 'passing.untilATrip' : 'passing.forGood');
@@ -24,7 +22,7 @@ export function useGuaranteeWarning() {
     confirmLabel: t('passing.yes'),
     cancelLabel: t('passing.no'),
   };
-  return { text, confirmPassing: async () => !text || dialog.confirm(question) };
+  return { text, question };
 }
 
 export function GuaranteeWarning({ style }) {

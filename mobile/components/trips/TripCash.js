@@ -1,13 +1,15 @@
 import { sumEgp } from '@sekka/core/rules/money.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
+import { endingOf } from '../../services/delivery/cash.js';
 import { Column, TotalRow, ValueRow } from '../ui/index.js';
 
 /** The notes that changed hands on a finished order, in a titled `Frame`. With no cash it draws nothing. */
 export function TripCash({ order, Frame }) {
   const { t } = useTranslation('trips');
   const format = useFormat();
-  const { status, cashToStoreEgp: paid, cashConfirmedEgp: taken } = order;
+  const status = endingOf(order);
+  const { cashToStoreEgp: paid, cashConfirmedEgp: taken } = order;
   const expected = status === 'returned' ? paid : order.cashToCollectEgp;
   if (taken === null || !(paid || taken || expected)) return null;
   const left = sumEgp([taken, -paid]);

@@ -1,7 +1,8 @@
 import { sumEgp } from '@sekka/core/rules/money.js';
 import { useTranslation } from 'react-i18next';
 import { useTripRows } from '../../hooks/trips/useTrips.js';
-import { Column, Hint, QueryView, TotalRow, ValueRow } from '../ui/index.js';
+import { BalanceMove } from '../delivery/MoneyCard.js';
+import { Column, Hint, QueryView, ValueRow } from '../ui/index.js';
 import { kindOf } from '../wallet/rowKinds.js';
 
 /** The ledger rows of one order, and what they come to. */
@@ -12,14 +13,15 @@ export function TripSum({ orderId }) {
       {({ items }) => (
         <Column gap="sm">
           {[...items].reverse().map((row) => (
-            <ValueRow signed key={row.id} label={t(`wallet:rows.${kindOf(row)}.title`)} egp={row.amountEgp} />
+            <ValueRow
+              signed
+              key={row.id}
+              label={t(`wallet:rows.${kindOf(row)}.title`)}
+              hint={row.note}
+              egp={row.amountEgp}
+            />
           ))}
-          <TotalRow
-            signed
-            variant="heading"
-            label={t('receipt.walletTotal')}
-            egp={sumEgp(items.map((row) => row.amountEgp))}
-          />
+          <BalanceMove egp={sumEgp(items.map((row) => row.amountEgp))} />
         </Column>
       )}
     </QueryView>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
 import { makeStyles } from '../../context/ThemeContext.js';
@@ -17,11 +16,10 @@ import {
 } from '../ui/index.js';
 import { CHART_HEIGHT, WeekChart } from './WeekChart.js';
 
-/** `query` reads the week that is `weeksAgo` back. */
-export function WeekCard({ query, weeksAgo, today, onMove }) {
+/** The `period` is `{ weeksAgo, day }`, with a null day for the whole week. `query` reads that week. */
+export function WeekCard({ query, period: { weeksAgo, day: chosen }, today, onChoose }) {
   const { t } = useTranslation('trips');
   const format = useFormat();
-  const [chosen, setChosen] = useState(null);
   const week = query.data;
   const day = week?.days.find(({ date }) => date === chosen);
 
@@ -44,7 +42,7 @@ export function WeekCard({ query, weeksAgo, today, onMove }) {
           icon="chevron-back"
           label={t('week.earlier')}
           disabled={!week?.hasEarlier}
-          onPress={() => onMove(weeksAgo + 1)}
+          onPress={() => onChoose({ weeksAgo: weeksAgo + 1, day: null })}
         />
         <Column grow gap="xxs" align="center" aria-live="polite">
           {week && (
@@ -60,12 +58,17 @@ export function WeekCard({ query, weeksAgo, today, onMove }) {
           icon="chevron-forward"
           label={t('week.later')}
           disabled={!weeksAgo}
-          onPress={() => onMove(weeksAgo - 1)}
+          onPress={() => onChoose({ weeksAgo: weeksAgo - 1, day: null })}
         />
       </Row>
       {week ? (
         <>
-          <WeekChart days={week.days} today={today} chosen={day?.date} onChoose={setChosen} />
+          <WeekChart
+            days={week.days}
+            today={today}
+            chosen={day?.date}
+            onChoose={(date) => onChoose({ weeksAgo, day: date })}
+          />
           <Figures {...(day ?? week)} />
         </>
       ) : (

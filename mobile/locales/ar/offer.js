@@ -8,6 +8,7 @@ export const offer = {
   secondsLeft_few: 'فاضل {{count}} ثواني',
   secondsLeft_many: 'فاضل {{count}} ثانية',
   secondsLeft_other: 'فاضل {{count}} ثانية',
+  tripTakes: 'المشوار كله حوالي {{duration}}',
   payStore: 'هتدفع للمحل',
   collect: 'هتحصّل كاش',
   accept: 'اقبل الطلب',

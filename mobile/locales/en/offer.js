@@ -4,6 +4,7 @@ export const offer = {
   afterCommission: '{{earning}} earning, less {{commission}} commission',
   secondsLeft_one: '{{count}} second left',
   secondsLeft_other: '{{count}} seconds left',
+  tripTakes: 'About {{duration}} in all',
   payStore: 'Pay the store',
   collect: 'Then collect',
   accept: 'Accept order',

@@ -1,44 +1,71 @@
 import { space } from '@sekka/core/design/tokens.js';
-import { canStep, isBoundForCustomer, nextSteps } from '@sekka/core/rules/orderSteps.js';
-import { useEffect, useRef } from 'react';
+import * as rules from '@sekka/core/rules/orderSteps.js';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChangeCard } from '../../components/delivery/ChangeCard.js';
 import { ContactTiles } from '../../components/delivery/ContactTiles.js';
 import { DeliveryMap } from '../../components/delivery/DeliveryMap.js';
+import { DoorWaitCard } from '../../components/delivery/DoorWaitCard.js';
+import { DropNote } from '../../components/delivery/DropNote.js';
+import { HandBackSheet } from '../../components/delivery/HandBackSheet.js';
 import { ItemsCard } from '../../components/delivery/ItemsCard.js';
 import { NextStep } from '../../components/delivery/NextStep.js';
 import { OfflineAfterSwitch } from '../../components/delivery/OfflineAfterSwitch.js';
 import { EntriesCard, RefusedEntries } from '../../components/delivery/OrderEntries.js';
-import { OrderRoute } from '../../components/delivery/OrderRoute.js';
-import { ReviewBanner } from '../../components/delivery/ReviewBanner.js';
+import { AdviceBanner } from '../../components/delivery/OrderNews.js';
+import { RevisionCard } from '../../components/delivery/RevisionCard.js';
+import { RouteCard } from '../../components/delivery/RouteCard.js';
 import { Stepper } from '../../components/delivery/Stepper.js';
-import { TaskCard } from '../../components/delivery/TaskCard.js';
-import { WaitCard } from '../../components/delivery/WaitCard.js';
+import { StoreWaitCard } from '../../components/delivery/StoreWaitCard.js';
+import { TapGuard } from '../../components/delivery/TapGuard.js';
+import { TaskCard, taskOf } from '../../components/delivery/TaskCard.js';
 import { EmergencyButton } from '../../components/emergency/EmergencyButton.js';
 import { LocationProblem } from '../../components/home/LocationProblem.js';
-import { Banner, Card, IconButton, MenuCard, Row, Screen, TextLink, TotalRow } from '../../components/ui/index.js';
-import { useFormat } from '../../context/FormatContext.js';
+import { Button, MenuCard, Row, Screen, TextLink } from '../../components/ui/index.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useContact } from '../../hooks/delivery/useContact.js';
 import { useTakeStep } from '../../hooks/delivery/useDelivery.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
+import { mayBeHandedOver } from '../../services/delivery/index.js';
+
+/** The pinned button. A change has to be acknowledged, and an order that is on hold has no next step. */
+function MainAction({ order, status, onStep, onHandBack, onSupport }) {
+  const { t } = useTranslation('delivery');
+  const { delivery } = useServices();
+  const guarded = (key, button) => (
+    <TapGuard key={key}>
+      <Button {...button} />
+    </TapGuard>
+  );
+
+  if (order.changedFrom) {
+    const onPress = () => delivery.acknowledgeChange(order);
+    return guarded(order.revision, { icon: 'checkmark-sharp', label: t('revision.action'), onPress });
+  }
+  if (taskOf(order) !== 'hold') return <NextStep key={status} order={order} status={status} onStep={onStep} />;
+  return rules.isBeforePickup(order)
+    ? guarded('handBack', { icon: 'swap-horizontal', label: t('handBack.open'), onPress: onHandBack })
+    : guarded('support', { icon: 'chatbubbles', label: t('outbox:support'), onPress: onSupport });
+}
 
 export function ActiveDelivery({ order, entries, ticked, offlineAfterOrder, onLeave, onSupport, onReport }) {
   const { t } = useTranslation('delivery');
-  const { money } = useFormat();
   const { delivery } = useServices();
   const contact = useContact(order);
   const takeStep = useTakeStep();
+  const isShort = useIsShortScreen();
   const panel = useRef(null);
-  const { status } = order;
-  const [next] = nextSteps(order);
+  const [isHandingBack, setIsHandingBack] = useState(false);
+  const [wasHandedOver, setWasHandedOver] = useState(false);
+
+  const task = taskOf(order);
   const unsent = entries.find(({ state }) => state !== 'confirmed');
   const isRefused = unsent?.state === 'refused';
+  const hasChanged = Boolean(order.changedFrom);
+  useEffect(() => void panel.current?.scrollTo({ y: 0, animated: false }), [task, isRefused, hasChanged]);
 
-  useEffect(() => void panel.current?.scrollTo({ y: 0, animated: false }), [status, isRefused]);
-
-  const callStore = isBoundForCustomer(order) && contact.callStore && (
-    <IconButton icon="call" label={t('contact.callStore')} onPress={contact.callStore} />
-  );
+  const tiles = <ContactTiles order={order} contact={contact} dense={isShort} />;
+  const note = rules.isBoundForCustomer(order) && Boolean(order.dropNote) && <DropNote note={order.dropNote} />;
+  const handBack = () => setIsHandingBack(true);
 
   return (
     <Screen
@@ -50,48 +77,71 @@ export function ActiveDelivery({ order, entries, ticked, offlineAfterOrder, onLe
           onNavigate={contact.navigate}
         />
       }
-      footer={<NextStep key={next} order={order} status={next} onStep={takeStep} />}
-      contentStyle={{ paddingTop: space.md }}
+      footer={
+        <MainAction
+          order={order}
+          status={wasHandedOver ? 'delivered' : rules.nextSteps(order)[0]}
+          onStep={takeStep}
+          onHandBack={handBack}
+          onSupport={onSupport}
+        />
+      }
+      contentStyle={isShort ? { paddingTop: space.xs, gap: space.sm } : { paddingTop: space.md }}
       scrollProps={{ ref: panel }}
     >
-      <Stepper status={status} entries={entries} />
+      <Stepper stage={rules.stageOf(order)} entries={entries} dense={isShort} />
       <RefusedEntries onSupport={onSupport} />
-      {order.underReview && <ReviewBanner onSupport={onSupport} />}
-      {order.cancelledAt && (
-        <Banner
-          tone="warning"
-          title={t('outcome.cancelled')}
-          text={t('cancelledEnRoute', { amount: money(order.netEarningEgp) })}
+      {hasChanged && <RevisionCard order={order} />}
+      {(order.sentBack || order.returnDue || task === 'hold') && !wasHandedOver && <AdviceBanner order={order} />}
+      {task === 'no_answer_wait' && (
+        <DoorWaitCard
+          order={order}
+          dense={isShort}
+          onCall={contact.callCustomer}
+          onReturn={() => takeStep({ status: 'returning' })}
         />
       )}
-      {status === 'no_answer_wait' && (
-        <WaitCard order={order} onCall={contact.callCustomer} onReturn={() => takeStep({ status: 'returning' })} />
-      )}
-      {status === 'no_answer_wait' && <ContactTiles order={order} contact={contact} />}
-      <TaskCard order={order} entryState={unsent?.state} />
-      {status === 'at_store' && <ItemsCard order={order} ticked={ticked} onTick={delivery.toggleItem} />}
-      {status !== 'no_answer_wait' && <ContactTiles order={order} contact={contact} />}
-      <Row wrap gap="xs" justify="space-around">
-        {canStep(order, 'no_answer_wait') && (
+      {task === 'no_answer_wait' && tiles}
+      <TaskCard order={order} entryState={unsent?.state} dense={isShort}>
+        {!isShort && note}
+      </TaskCard>
+      {task === 'at_store' && order.arrivedAt && <StoreWaitCard order={order} />}
+      {task !== 'at_store' && task !== 'no_answer_wait' && tiles}
+      <Row wrap justify="space-around" style={{ rowGap: 0, columnGap: space.xs, marginVertical: -space.xs }}>
+        {task === 'at_customer' && (
           <TextLink
             icon="hourglass-outline"
             label={t('noAnswer')}
             onPress={() => takeStep({ status: 'no_answer_wait' })}
           />
         )}
+        {rules.instructionOf(order) === 'pick_up' && (
+          <TextLink icon="swap-horizontal" label={t('handBack.open')} onPress={handBack} />
+        )}
+        {mayBeHandedOver(order) && (
+          <TextLink
+            icon="home-outline"
+            label={t(wasHandedOver ? 'stillInHand' : 'handedOver')}
+            onPress={() => setWasHandedOver(!wasHandedOver)}
+          />
+        )}
         <TextLink icon="flag-outline" color="quiet" label={t('reportProblem')} onPress={onReport} />
       </Row>
-      {next === 'delivered' && order.cashToCollectEgp > 0 && <ChangeCard dueEgp={order.cashToCollectEgp} />}
+      {isShort && note}
+      {task === 'at_store' && <ItemsCard order={order} ticked={ticked} onTick={delivery.toggleItem} />}
+      {task === 'at_store' && tiles}
       <LocationProblem />
-      <Card>
-        <OrderRoute order={order} storeAction={callStore} />
-        <TotalRow variant="heading" label={t('offer:youKeep')} egp={order.netEarningEgp} />
-      </Card>
-      {status !== 'at_store' && <ItemsCard order={order} />}
+      <RouteCard order={order} onCallStore={contact.callStore} />
+      {task !== 'at_store' && <ItemsCard order={order} />}
       <MenuCard>
         <OfflineAfterSwitch checked={offlineAfterOrder} />
       </MenuCard>
       <EntriesCard entries={entries} />
+      <HandBackSheet
+        order={order}
+        visible={isHandingBack && rules.isBeforePickup(order)}
+        onClose={() => setIsHandingBack(false)}
+      />
     </Screen>
   );
 }

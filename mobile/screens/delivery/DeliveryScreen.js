@@ -10,11 +10,8 @@ export function DeliveryScreen({ navigation }) {
   const { t } = useTranslation('delivery');
   const { delivery } = useServices();
   const state = useDelivery();
-
-  function leave() {
-    state.notices.forEach(delivery.acknowledge);
-    navigation.popToTop();
-  }
+  // An order opens over whatever the captain was doing, such as a half-filled form, and leads back to it.
+  const leave = () => navigation.isFocused() && navigation.goBack();
 
   useEffect(() => delivery.dismiss, [delivery]);
 

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { lostReply, refusal } from '../../../test/doubles/memoryServer.js';
 import { happen, tap, type, wait } from '../../../test/doubles/renderApp.js';
-import { renderDelivery, tapInTurn } from '../../../test/doubles/renderDelivery.js';
+import { renderDelivery, sees, tapInTurn } from '../../../test/doubles/renderDelivery.js';
 import { aNotification } from '../../../test/doubles/supportRecords.js';
 
 const stepsOn = (server) => server.callsTo('takeStep').map(({ body }) => body);
-const sees = (text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
 
 test('a double tap takes one step, and does not start the next', async () => {
   const { server, services } = await renderDelivery();
@@ -131,6 +130,7 @@ test('ticked items outlast a restart', async () => {
 
 test('the change is worked out from a likely sum or a typed one', async () => {
   await renderDelivery({ status: 'at_customer', cashToCollectEgp: 237.5 });
+  await tapInTurn('Take drop-off photo');
   await tap('300', 'radio');
   sees('62.50 EGP');
   await tap('Other', 'radio');

@@ -129,3 +129,14 @@ test('a decline that comes too late leaves nothing in the queue', async () => {
   expect(answers()).toEqual(['declined']);
   expect(services.outbox.store.getState().entries).toEqual([]);
 });
+
+test('it shows when the order is ready and due, and a trip that includes the wait for it', async () => {
+  jest.setSystemTime(new Date('2027-01-11T10:00:00Z'));
+  const { server } = await renderApp({ captain: { availability: 'online' } });
+  const order = { readyAt: inSeconds(3600), deliverBy: inSeconds(5400), distanceKm: 4 };
+  await happen(() => server.socket.push('offer', anOffer({ order })));
+  // An hour until it is ready, 2 minutes to leave, 12 to ride and 4 at the door.
+  for (const words of [/Ready 1:00\sPM/, /Due 1:30\sPM/, /About 1 h 18 min in all/]) {
+    expect(screen.getByText(words)).toBeOnTheScreen();
+  }
+});

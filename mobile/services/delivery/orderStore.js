@@ -3,17 +3,25 @@ import { createStore } from 'zustand/vanilla';
 import { backoffMs, createAlarm } from '../../utils/retry.js';
 import { stampOf } from '../network/stamps.js';
 import { NOTHING_SHOWN, present } from './present.js';
-import { NO_FACTS, reduce } from './reducer.js';
+import { NO_FACTS, reduce, savedPart } from './reducer.js';
 
 /** The routes that answer with one of the captain's orders. */
-export const ORDER_ROUTES = ['getOrder', 'takeStep', 'recordCall'];
+export const ORDER_ROUTES = [
+  'acknowledgeOrder',
+  'checkCode',
+  'getOrder',
+  'handBack',
+  'recordCall',
+  'sayNotReady',
+  'takeStep',
+];
 
 function orderIn(name, reply) {
   if (name === 'answerOffer') return reply.response === 'accepted' ? reply.order : null;
   return ORDER_ROUTES.includes(name) ? reply : null;
 }
 
-/** Feeds the reducer from the server and the outbox, saves its trips, and publishes what the screens show. */
+/** Feeds the reducer from the server and the outbox, saves its facts, and publishes what the screens show. */
 export function createOrderStore({ api, connectivity, live, outbox, storage }) {
   const store = createStore(() => NOTHING_SHOWN);
   const nextRead = createAlarm();
@@ -24,21 +32,18 @@ export function createOrderStore({ api, connectivity, live, outbox, storage }) {
     if (!saved) return;
     const before = facts;
     facts = replaceEqualDeep(before, reduce(before, event));
-    if (facts.trips !== before.trips) saved.write({ trips: facts.trips });
+    if (facts.trip !== before.trip || facts.news !== before.news) saved.write(savedPart(facts));
     store.setState(replaceEqualDeep(store.getState(), present(facts)), true);
   }
 
-  async function readAgain({ id }, failures) {
+  async function readIfStale(failures = 0) {
+    const { order, isStale } = facts.trip;
     try {
-      await api.getOrder({ params: { id } });
+      if (isStale) await api.getOrder({ params: { id: order.id } });
     } catch (error) {
-      if (!error.retryable) dispatch({ type: 'orderRefused', orderId: id });
-      else if (saved) nextRead.set(backoffMs(failures), () => readStaleOrders(failures + 1));
+      if (!error.retryable) dispatch({ type: 'orderRefused', orderId: order.id });
+      else if (saved) nextRead.set(backoffMs(failures), () => readIfStale(failures + 1));
     }
-  }
-
-  function readStaleOrders(failures = 0) {
-    for (const { order, isStale } of facts.trips) if (isStale) readAgain(order, failures);
   }
 
   const readCaptain = ({ captain }) => dispatch({ type: 'captainRead', captain });
@@ -46,8 +51,8 @@ export function createOrderStore({ api, connectivity, live, outbox, storage }) {
 
   live.store.subscribe(readCaptain);
   live.onState(({ state, stamp }) => {
-    dispatch({ type: 'stateRead', order: state.order, stamp });
-    readStaleOrders();
+    dispatch({ type: 'stateRead', state, stamp });
+    readIfStale();
   });
   api.onReply(({ name, data, serverTime, sentAt, isReplay }) => {
     const order = !isReplay && orderIn(name, data);
@@ -58,7 +63,7 @@ export function createOrderStore({ api, connectivity, live, outbox, storage }) {
   });
   outbox.store.subscribe(readQueue);
   outbox.onConfirmed(({ entry }) => dispatch({ type: 'entryConfirmed', entry }));
-  connectivity.onOnline(() => readStaleOrders());
+  connectivity.onOnline(() => readIfStale());
 
   return {
     store,

@@ -1,5 +1,5 @@
-import { isActive } from '@sekka/core/rules/orderSteps.js';
-import { chosenOfflineAfter, laneOf, orderAfter } from './actions.js';
+import { instructionOf, isActive } from '@sekka/core/rules/orderSteps.js';
+import { chosenOfflineAfter, isAcknowledgement, laneOf, orderAfter } from './actions.js';
 
 export const NOTHING_SHOWN = {
   /** The server's order with the steps taken on this phone applied to it. */
@@ -8,48 +8,47 @@ export const NOTHING_SHOWN = {
   phase: null,
   /** The server still has the captain on this order, whatever the phone has queued. */
   isOpenOnServer: false,
-  /** This order's entries, oldest first, with the confirmed ones. */
+  /** What the captain has done for this order, oldest first, whether it is confirmed or not. */
   entries: [],
   ticked: [],
+  /** The last revision of the order that the captain has seen. */
+  seenRevision: null,
   offlineAfterOrder: false,
-  /** `{ kind, order }` for each order, this one or an earlier one, whose news the captain has yet to acknowledge. */
+  /** The orders, this one included, whose news the captain has yet to acknowledge. Oldest first. */
   notices: [],
 };
 
 function phaseOf(order, trip) {
-  if (!isActive(trip.order)) return 'closed';
-  if (!isActive(order)) return 'uploading';
-  return trip.isOver ? 'ending' : 'active';
+  const wasOpen = isActive(trip.order);
+  if (isActive(order)) return wasOpen && trip.isOver ? 'ending' : 'active';
+  return wasOpen || order.steps.length > trip.order.steps.length ? 'uploading' : 'closed';
 }
 
-/** What someone else did to the order that concerns the goods or the cash, or null. */
-function newsOf(order) {
-  if (order.status === 'returning') return order.cancelledAt ? 'cancelledEnRoute' : null;
-  if (order.status !== 'cancelled') return null;
-  return order.released ? 'released' : 'cancelled';
+/** Queued steps can overtake news: a release no longer matters to a captain who has picked the order up. */
+function hasNews(order) {
+  const isUnaffected = ['pick_up', 'deliver', 'none'].includes(instructionOf(order));
+  return isUnaffected ? ['yours_again', 'settled'].includes(order.news) : order.news !== null;
 }
 
-export function presentTrip({ queued }, trip) {
+function presentTrip({ trip, queued, offlineAfterOrder }) {
   const isWaiting = ({ id, lane }) => lane === laneOf(trip.order) && !trip.confirmed.some((sent) => sent.id === id);
   const entries = [...trip.confirmed.map((entry) => ({ ...entry, state: 'confirmed' })), ...queued.filter(isWaiting)];
+  const acknowledged = entries.filter(isAcknowledgement).map(({ request }) => request.body.revision ?? 0);
   const order = orderAfter(trip.order, entries);
-  const news = newsOf(order);
-  return { order, entries, phase: phaseOf(order, trip), news: news === trip.seenNews ? null : news };
+  return {
+    order,
+    phase: phaseOf(order, trip),
+    isOpenOnServer: !trip.isOver,
+    entries: entries.filter((entry) => !isAcknowledgement(entry)),
+    ticked: trip.ticked,
+    seenRevision: Math.max(trip.seenRevision, ...acknowledged),
+    offlineAfterOrder: chosenOfflineAfter(entries) ?? offlineAfterOrder,
+  };
 }
 
 /** What the screens show, from the facts of `reducer.js`. */
 export function present(facts) {
-  const trip = facts.trips.at(-1);
-  if (!trip) return NOTHING_SHOWN;
-  const shown = facts.trips.map((each) => presentTrip(facts, each));
-  const { order, phase, entries } = shown.at(-1);
-  return {
-    order,
-    phase,
-    entries,
-    isOpenOnServer: !trip.isOver,
-    ticked: trip.ticked,
-    offlineAfterOrder: chosenOfflineAfter(entries) ?? facts.offlineAfterOrder,
-    notices: shown.filter(({ news }) => news).map(({ news, order }) => ({ kind: news, order })),
-  };
+  const shown = facts.trip.order ? presentTrip(facts) : NOTHING_SHOWN;
+  const others = facts.news.filter(({ id }) => id !== shown.order?.id).map((order) => orderAfter(order, facts.queued));
+  return { ...shown, notices: [...others, shown.order].filter((order) => order && hasNews(order)) };
 }

@@ -1,113 +1,118 @@
-import { isActive } from '@sekka/core/rules/orderSteps.js';
+import { Order } from '@sekka/core/contract/orders.js';
+import { isActive, isBoundForCustomer, isCompletion } from '@sekka/core/rules/orderSteps.js';
 import { isNewer } from '../network/stamps.js';
-import { laneOf } from './actions.js';
-import { presentTrip } from './present.js';
+import { isAcknowledgement, laneOf, orderAfter } from './actions.js';
 
-/** All that the phone knows of the captain's orders. `present.js` turns it into what the screens show. */
-export const NO_FACTS = {
-  /** The last trip is the one on screen. An earlier one stays while it has news that the captain has not seen. */
-  trips: [],
-  /** The outbox's entries. */
-  queued: [],
-  /** The server's copy of the captain's choice. */
-  offlineAfterOrder: false,
-  /** The stamp of the server's last word on which order is open. */
-  stamp: null,
-};
-
-const newTrip = (order) => ({
-  /** The server's last copy, and its stamp. */
-  order,
-  stamp: null,
+const NO_TRIP = {
+  /** The server's last copy of the order on screen. It outlasts the order's end, until the captain has seen that. */
+  order: null,
   /** The server no longer has it as the captain's open order. */
   isOver: false,
-  /** The server knows more of how it ended than this copy does. */
+  /** The server may know more of how it ended than this copy does. */
   isStale: false,
   /** Entries that the server has taken. The answer to a repeat is an old one, so `order` may not show them yet. */
   confirmed: [],
   /** The indexes of the items that were ticked off at the store. */
   ticked: [],
-  /** The last kind of news that the captain acknowledged. */
-  seenNews: null,
-});
+  /** The last revision that the server knows the captain to have seen. */
+  seenRevision: 1,
+};
 
-const tripOf = ({ trips }, orderId) => trips.find(({ order }) => order.id === orderId);
-const openTripOf = ({ trips }) => trips.find(({ isOver }) => !isOver);
+/** All that the phone knows of the captain's orders. `present.js` turns it into what the screens show. */
+export const NO_FACTS = {
+  trip: NO_TRIP,
+  /** The server's copies of closed orders whose news the captain has yet to acknowledge. */
+  news: [],
+  /** The outbox's entries. */
+  queued: [],
+  /** The server's copy of the captain's choice. */
+  offlineAfterOrder: false,
+  /** When the server last said which order is `open`, and when it last gave a `copy` of the trip's order. */
+  stamps: {},
+};
 
-const changeTrip = (facts, orderId, change) => ({
-  ...facts,
-  trips: facts.trips.map((trip) => (trip.order.id === orderId ? { ...trip, ...change(trip) } : trip)),
-});
+const changeTrip = (facts, changes) => ({ ...facts, trip: { ...facts.trip, ...changes } });
+const stamped = (facts, stamps) => ({ ...facts, stamps: { ...facts.stamps, ...stamps } });
+const toggled = (list, item) => (list.includes(item) ? list.filter((other) => other !== item) : [...list, item]);
 
-/** A delivery or a return is final. Any other ending may still be settled by support. */
-const mayHaveMoved = ({ status, underReview }) => underReview || !['delivered', 'returned'].includes(status);
-const endTrip = (trip) => ({ ...trip, isOver: true, isStale: mayHaveMoved(trip.order) });
+/** An order that was released and accepted again is a new trip. */
+const isSameTrip = (order, known) => order.id === known?.id && order.acceptedAt === known.acceptedAt;
+
+function withOrder(trip, order) {
+  const seenRevision = order.changedFrom ? Math.max(trip.seenRevision, order.acceptedRevision) : order.revision;
+  return { ...trip, order, seenRevision };
+}
 
 function takeOpenOrder(facts, order, stamp) {
-  if (!isNewer(stamp, facts.stamp)) return facts;
-  if (!order) return { ...facts, stamp, trips: facts.trips.map(endTrip) };
-  const known = tripOf(facts, order.id);
-  const trip = known?.order.acceptedAt === order.acceptedAt ? known : newTrip(order);
-  const earlier = facts.trips
-    .filter((other) => other !== known)
-    .map((other) => (other.isOver ? other : endTrip(other)));
-  return { ...facts, stamp, trips: [...earlier, { ...trip, order, stamp, isOver: false, isStale: false }] };
+  if (!isNewer(stamp, facts.stamps.open)) return facts;
+  const trip = withOrder(isSameTrip(order, facts.trip.order) ? facts.trip : NO_TRIP, order);
+  return stamped(changeTrip(facts, { ...trip, isOver: false, isStale: false }), { open: stamp, copy: stamp });
 }
 
 function takeClosedOrder(facts, order, stamp) {
-  const trip = tripOf(facts, order.id);
-  if (!trip || !isNewer(stamp, trip.stamp)) return facts;
-  const closed = changeTrip(facts, order.id, () => ({ order, stamp, isOver: true, isStale: false }));
-  return trip === openTripOf(facts) ? { ...closed, stamp } : closed;
+  const { trip, stamps } = facts;
+  if (order.id !== trip.order?.id || !isNewer(stamp, stamps.copy)) return facts;
+  // The server withholds the number of a closed order, but a queued pickup may still have the captain delivering it.
+  const { customerPhone } = isBoundForCustomer(orderAfter(order, facts.queued)) ? trip.order : order;
+  const closed = changeTrip(facts, { order: { ...order, customerPhone }, isOver: true, isStale: false });
+  return stamped(closed, { open: trip.isOver ? stamps.open : stamp, copy: stamp });
 }
 
-const toggled = (list, item) => (list.includes(item) ? list.filter((other) => other !== item) : [...list, item]);
+function takeState(before, { order, news }, stamp) {
+  if (!isNewer(stamp, before.stamps.open)) return before;
+  const facts = { ...before, news };
+  if (order) return takeOpenOrder(facts, order, stamp);
 
-const isDoneWith = (facts, trip) => {
-  const { phase, news, entries } = presentTrip(facts, trip);
-  return phase === 'closed' && !news && entries.every(({ state }) => state === 'confirmed');
-};
+  // A delivery or a return is final. Support may still settle an order that ended in any other way.
+  const known = facts.trip.order;
+  const ended = known ? changeTrip(facts, { isOver: true, isStale: !isCompletion(known.status) }) : facts;
+  return news.reduce((soFar, each) => takeClosedOrder(soFar, each, stamp), stamped(ended, { open: stamp }));
+}
+
+function takeConfirmed(facts, entry) {
+  const { trip } = facts;
+  if (isAcknowledgement(entry)) {
+    const acknowledged = (order) => orderAfter(order, [entry]);
+    const news = facts.news.map(acknowledged);
+    return { ...facts, news, trip: trip.order ? withOrder(trip, acknowledged(trip.order)) : trip };
+  }
+  if (!trip.order || entry.lane !== laneOf(trip.order)) return facts;
+  return changeTrip(facts, { confirmed: [...trip.confirmed.filter(({ id }) => id !== entry.id), entry] });
+}
+
+/** An order that an earlier release saved gets the contract's defaults for the fields that it lacks. */
+function restore(facts, { news = [], order = null, ...trip }) {
+  return { ...facts, news, trip: { ...NO_TRIP, ...trip, order: Order.safeParse(order).data ?? order } };
+}
+
+const asReleased = (order) => ({
+  ...order,
+  status: 'cancelled',
+  released: true,
+  returnDue: false,
+  customerPhone: null,
+});
 
 const REDUCERS = {
-  /** The first format of the saved value was a single trip. */
-  restored: (facts, { saved }) => ({
-    ...facts,
-    trips: (saved?.trips ?? (saved?.order ? [saved] : [])).map((trip) => ({ ...newTrip(), ...trip, stamp: null })),
-  }),
-
-  /** The server's whole state arrived, with the open order or null. */
-  stateRead: (facts, { order, stamp }) => takeOpenOrder(facts, order, stamp),
+  restored: (facts, { saved }) => restore(facts, saved ?? {}),
+  stateRead: (facts, { state, stamp }) => takeState(facts, state, stamp),
   orderRead: (facts, { order, stamp }) => (isActive(order) ? takeOpenOrder : takeClosedOrder)(facts, order, stamp),
-
-  /** The server will not show the order to this captain any more. */
-  orderRefused: (facts, { orderId }) =>
-    changeTrip(facts, orderId, ({ order }) => ({
-      order: isActive(order) ? { ...order, status: 'cancelled', released: true, customerPhone: null } : order,
-      isStale: false,
-    })),
-
   captainRead: (facts, { captain }) => ({ ...facts, offlineAfterOrder: Boolean(captain?.offlineAfterOrder) }),
   queueChanged: (facts, { entries }) => ({ ...facts, queued: entries }),
+  entryConfirmed: (facts, { entry }) => takeConfirmed(facts, entry),
+  itemToggled: (facts, { index }) => changeTrip(facts, { ticked: toggled(facts.trip.ticked, index) }),
+  dismissed: (facts) => ({ ...facts, trip: NO_TRIP }),
 
-  entryConfirmed(facts, { entry }) {
-    const trip = facts.trips.find(({ order }) => laneOf(order) === entry.lane);
-    return changeTrip(facts, trip?.order.id, ({ confirmed }) => ({
-      confirmed: [...confirmed.filter(({ id }) => id !== entry.id), entry],
-    }));
+  /** The server will not show the order to this captain any more. */
+  orderRefused(facts, { orderId }) {
+    const { order, isStale } = facts.trip;
+    if (!isStale || order.id !== orderId) return facts;
+    return changeTrip(facts, { order: isActive(order) ? asReleased(order) : order, isStale: false });
   },
-
-  itemToggled: (facts, { orderId, index }) =>
-    changeTrip(facts, orderId, ({ ticked }) => ({ ticked: toggled(ticked, index) })),
-
-  newsSeen: (facts, { orderId, kind }) => changeTrip(facts, orderId, () => ({ seenNews: kind })),
-
-  /** The captain has left the screen of a finished order. */
-  dismissed: (facts) => ({ ...facts, trips: facts.trips.filter((trip) => !isDoneWith(facts, trip)) }),
 };
 
 /** The facts after an event, which is `{ type, ...details }`. */
-export function reduce(before, event) {
-  const facts = REDUCERS[event.type](before, event);
-  const isKept = (trip) => trip === facts.trips.at(-1) || !isDoneWith(facts, trip);
-  return facts.trips.every(isKept) ? facts : { ...facts, trips: facts.trips.filter(isKept) };
-}
+export const reduce = (facts, event) => REDUCERS[event.type](facts, event);
+
+/** The part of the facts that outlasts a restart. */
+export const savedPart = ({ trip, news }) => ({ ...trip, news });

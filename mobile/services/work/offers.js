@@ -58,6 +58,7 @@ export function createOffers({ api, clock, delivery, lifecycle, live, outbox, re
   realtime.on('offer_expired', ({ id, missed }) => end(id, { why: missed ? 'missed' : 'withdrawn' }));
   clock.onJump(watchExpiry);
   lifecycle.onResume(watchExpiry);
+  lifecycle.onWake(expiry.ringIfDue);
 
   return {
     store,

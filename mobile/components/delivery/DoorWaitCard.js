@@ -3,15 +3,21 @@ import { MINUTE, SECOND } from '@sekka/core/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../context/DialogContext.js';
 import { useFormat } from '../../context/FormatContext.js';
+import { makeStyles } from '../../context/ThemeContext.js';
 import { useConfig } from '../../hooks/useAppData.js';
 import { useCountdown } from '../../hooks/useCountdown.js';
 import { Button, Card, Column, Pill, Row, Text } from '../ui/index.js';
+import { CashDue } from './CashDue.js';
 import { CountdownRing } from './CountdownRing.js';
 
-/** The wait for a customer who does not answer. The return opens when it ends, and asks first for any missing call. */
-export function WaitCard({ order, onCall, onReturn }) {
+/**
+ * The wait for a customer who does not answer. The return opens when it ends, and asks first for any missing call.
+ * `dense` is for a short screen, where this card also shows the cash, since the task's card is out of view.
+ */
+export function DoorWaitCard({ order, dense, onCall, onReturn }) {
   const { t } = useTranslation('delivery');
   const format = useFormat();
+  const styles = useStyles();
   const dialog = useDialog();
   const config = useConfig();
   const seconds = useCountdown(waitEndsAt(order, config));
@@ -25,21 +31,21 @@ export function WaitCard({ order, onCall, onReturn }) {
   }
 
   return (
-    <Card>
-      <Row gap="lg">
+    <Card style={dense && styles.dense}>
+      <Row gap={dense ? 'md' : 'lg'}>
         <CountdownRing
-          size={88}
+          size={dense ? 76 : 88}
           seconds={seconds}
           total={(config.waitMinutes * MINUTE) / SECOND}
           label={t('wait.left', { time })}
         >
-          <Text tabular variant="heading" maxFontSizeMultiplier={1.1}>
+          <Text tabular variant={dense ? 'strong' : 'heading'} maxFontSizeMultiplier={1.1}>
             {time}
           </Text>
         </CountdownRing>
         <Column grow gap="xs">
           <Text variant="strong">{t(seconds ? 'wait.title' : 'wait.over')}</Text>
-          <Text variant="small" color="quiet">
+          <Text variant={dense ? 'caption' : 'small'} color="quiet">
             {t(seconds || missing ? 'wait.keepCalling' : 'wait.mayReturn')}
           </Text>
           <Pill
@@ -61,6 +67,11 @@ export function WaitCard({ order, onCall, onReturn }) {
         disabled={seconds > 0}
         onPress={startReturn}
       />
+      {dense && <CashDue order={order} />}
     </Card>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({
+  dense: { gap: space.sm, paddingTop: space.md, paddingBottom: space.sm },
+}));

@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
 import { changeDue, likelyPayments } from '../../services/delivery/cash.js';
-import { Card, Chips, Field, Text, TotalRow } from '../ui/index.js';
+import { Chips, Column, Field, Money, Row, Text } from '../ui/index.js';
 
 const OTHER = 'other';
 
 /** Works out the change from what the customer hands over. It changes nothing in the order. */
-export function ChangeCard({ dueEgp }) {
+export function ChangeCalculator({ dueEgp }) {
   const { t, i18n } = useTranslation('delivery');
   const format = useFormat();
   const [choice, setChoice] = useState(null);
@@ -23,9 +23,9 @@ export function ChangeCard({ dueEgp }) {
   ];
 
   return (
-    <Card>
-      <Text variant="strong">{t('change.question')}</Text>
-      <Chips bleed="lg" label={t('change.question')} options={options} value={choice} onChange={setChoice} />
+    <Column gap="sm">
+      <Text variant="label">{t('change.question')}</Text>
+      <Chips label={t('change.question')} options={options} value={choice} onChange={setChoice} />
       {choice === OTHER && (
         <Field
           ltr
@@ -40,13 +40,11 @@ export function ChangeCard({ dueEgp }) {
         />
       )}
       {change !== null && (
-        <TotalRow
-          aria-live="polite"
-          label={t(change < 0 ? 'change.short' : 'change.due')}
-          egp={Math.abs(change)}
-          color={change < 0 ? 'danger' : 'success'}
-        />
+        <Row wrap gap="xs" justify="space-between" aria-live="polite">
+          <Text variant="strong">{t(change < 0 ? 'change.short' : 'change.due')}</Text>
+          <Money egp={Math.abs(change)} color={change < 0 ? 'danger' : 'success'} />
+        </Row>
       )}
-    </Card>
+    </Column>
   );
 }
