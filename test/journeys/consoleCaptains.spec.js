@@ -53,7 +53,7 @@ test('finance finds a captain, accepts a cash difference, and records a deposit 
   await expect(desk.page.locator('tbody tr')).toHaveCount(1);
   await desk.row(captain.name).scope.press('Enter');
   await expect(tile('owes')).toContainText('210');
-  const ownTabs = ['ledger', 'transfers', 'cash'].map((name) => desk.t(`captains:tabs.${name}`));
+  const ownTabs = ['ledger', 'transfers', 'orders', 'cash'].map((name) => desk.t(`captains:tabs.${name}`));
   await expect(desk.page.getByRole('tab')).toHaveText(ownTabs);
   await expect(desk.button('captains:suspend.title')).toBeHidden();
 

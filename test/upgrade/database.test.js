@@ -70,6 +70,19 @@ test('a receipt that was recorded still counts once', async () => {
   await record('123-45');
 });
 
+test('a waiting application keeps its licence and can be approved, and the built-in terms get a new version', async () => {
+  const [applicant] = (await server.ops.opsListApplications()).items;
+  assert.equal((await server.ops.opsApproveCaptain({ params: applicant })).vehicleType, 'motorbike');
+  const { items } = await server.ops.opsListTerms();
+  assert.deepEqual(
+    items.map(({ version, textEn }) => [version, /ID number/.test(textEn)]),
+    [
+      [2, true],
+      [1, false],
+    ],
+  );
+});
+
 test('the webhooks that were waiting are sent', () =>
   eventually(() => assert.equal(webhookIds.size, UNSENT_WEBHOOKS), 30_000));
 

@@ -6,7 +6,10 @@ import { found } from '../../kernel/refusal.js';
 export function createDirectory({ db, captains, documents, reports, wallet }) {
   function files() {
     const balance = wallet.view().whereRaw('captain_id = captain.id').select('balancePiastres');
-    return db(captains.view().as('captain')).select('*', db.raw('coalesce(?, 0) as balance_piastres', [balance]));
+    return db(captains.versionedView().as('captain')).select(
+      '*',
+      db.raw('coalesce(?, 0) as balance_piastres', [balance]),
+    );
   }
 
   const withDocuments = (subquery, oldest, paging) =>

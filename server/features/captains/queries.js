@@ -1,5 +1,11 @@
+const SHARED_COLUMNS = [
+  ...['id', 'seq', 'name', 'phone', 'language', 'status', 'statusReason', 'createdAt', 'erasedAt'],
+  ...['areaId', 'vehicleType', 'pendingVehicleType', 'maxFrontPiastres'],
+  ...['availability', 'availabilitySince', 'offlineAfterOrder', 'priorityUntil', 'checkedInTo'],
+];
+
 export const captainQueries = (db) => ({
-  all: () => db('captains'),
+  shared: () => db('captains').select(SHARED_COLUMNS),
   find: db.prepare((where) => db('captains').where(where).first()),
   lock: db.prepare((id) => db('captains').where({ id }).forNoKeyUpdate().first()),
   versioned: () => db('captains').select('*', db.raw('xmin::text as version')),

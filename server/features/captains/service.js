@@ -47,8 +47,8 @@ export function createCaptainService({ db, clock, bus, events }) {
     /** The given columns of several captains, by id. */
     byIds: async (ids, columns) => new Map((await queries.many(ids, ['id', ...columns])).map((row) => [row.id, row])),
 
-    /** A subquery for another feature to join. */
-    view: queries.all,
+    /** A subquery for another feature to join: who each captain is, and whether and where they work. */
+    view: queries.shared,
 
     /** A condition on a captain's `seq` that holds for those whom a typed name or phone finds. */
     matching: (seqColumn, typed) => search.condition(seqColumn, searchQuery(typed)),
