@@ -1,4 +1,5 @@
 import Flatbush from 'flatbush';
+import { boxAround } from './geo.js';
 
 /** The polygons of a GeoJSON Polygon or MultiPolygon, each a list of rings. */
 export const polygonsOf = ({ type, coordinates }) => (type === 'Polygon' ? [coordinates] : coordinates);
@@ -28,3 +29,16 @@ export const crossesItself = (shape) =>
   polygonsOf(shape)
     .flat()
     .some((ring) => ring.length > 4 && ringCrossesItself(ring));
+
+const CIRCLE_CORNERS = 32;
+
+/** A GeoJSON Polygon whose corners are all `km` from the centre. */
+export function circleAround({ lat, lng }, km) {
+  const [, , east, north] = boxAround({ lat, lng }, km);
+  const corners = Array.from({ length: CIRCLE_CORNERS }, (_, at) => {
+    const angle = (2 * Math.PI * at) / CIRCLE_CORNERS;
+    const corner = [lng + (east - lng) * Math.cos(angle), lat + (north - lat) * Math.sin(angle)];
+    return corner.map((degrees) => Number(degrees.toFixed(6)));
+  });
+  return { type: 'Polygon', coordinates: [[...corners, corners[0]]] };
+}

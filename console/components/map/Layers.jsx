@@ -1,51 +1,63 @@
-import { useContext, useMemo } from 'react';
+import clsx from 'clsx';
+import L from 'leaflet';
+import { useEffect, useMemo, useState } from 'react';
+import { createPortal } from 'react-dom';
 import classes from './map.module.css';
-import { MapContext } from './OutlineMap.jsx';
+import { useLayer } from './mapContext.js';
+import { useLeafletEvent } from './useLeafletEvent.js';
+
+/** Leaflet reads a string as HTML, so a name is handed to it inside an element. */
+const asText = (textContent) => Object.assign(document.createElement('bdi'), { textContent });
 
 export function Outline({ shape, name, chosen = true, onClick }) {
-  const { view, draw } = useContext(MapContext);
-  return (
-    <path
-      d={useMemo(() => draw(shape), [draw, shape])}
-      transform={String(view)}
-      className={classes.outline}
-      data-chosen={chosen || undefined}
-      data-pressable={onClick && true}
-      onClick={onClick}
-    >
-      {name && <title>{name}</title>}
-    </path>
-  );
+  const isPressable = Boolean(onClick);
+  const layer = useMemo(() => {
+    if (!shape) return null;
+    const className = clsx(classes.outline, chosen && classes.chosen);
+    const outline = L.geoJSON(shape, { className, interactive: isPressable });
+    return name ? outline.bindTooltip(asText(name), { sticky: true }) : outline;
+  }, [shape, name, chosen, isPressable]);
+  useLayer(layer);
+  useLeafletEvent(layer, 'click', onClick);
+  return null;
 }
 
 export function Line({ through, dashed }) {
-  const { pixelOf } = useContext(MapContext);
-  return <polyline className={classes.line} data-dashed={dashed} points={through.map(pixelOf).join(' ')} />;
+  const layer = useMemo(
+    () => L.polyline([], { className: clsx(classes.line, dashed && classes.dashed), interactive: false }),
+    [dashed],
+  );
+  useLayer(layer);
+  useEffect(() => void layer.setLatLngs(through.map(({ lat, lng }) => [lat, lng])), [layer, through]);
+  return null;
 }
 
-/** `color` is a token's name. `name` shows on hover, and always when it is `named`. */
-export function Pin({ at, icon: Icon, color, name, named, square, pulse, size = 28, onClick }) {
-  const { pixelOf } = useContext(MapContext);
-  const half = size / 2;
-  return (
-    <g transform={`translate(${pixelOf(at)})`} fill={`var(--${color})`} cursor={onClick && 'pointer'} onClick={onClick}>
-      <title>{name}</title>
-      {pulse && <circle r={size} className={classes.halo} />}
-      <rect
-        x={-half}
-        y={-half}
-        width={size}
-        height={size}
-        rx={square ? 9 : half}
-        stroke="var(--card)"
-        strokeWidth={2}
-      />
-      {Icon && <Icon x={-8} y={-8} size={16} color={color === 'accent' ? 'var(--on-accent)' : 'var(--card)'} />}
-      {named && (
-        <text y={-half - 7} className={classes.caption}>
-          {name}
-        </text>
-      )}
-    </g>
+/** `color` is a token's name. `name` shows on hover, and always when it is `named`. Larger pins lie over smaller ones. */
+export function Pin({ at: { lat, lng }, icon: Icon, color, name, named, square, pulse, size = 28, onClick }) {
+  const [element] = useState(() => document.createElement('div'));
+  const [marker] = useState(() =>
+    L.marker([lat, lng], {
+      icon: L.divIcon({ html: element, className: '', iconSize: [0, 0] }),
+      keyboard: false,
+      bubblingMouseEvents: true,
+    }),
+  );
+  useLayer(marker);
+  useLeafletEvent(marker, 'click', onClick);
+  useEffect(() => void marker.setLatLng([lat, lng]), [marker, lat, lng]);
+  useEffect(() => void marker.setZIndexOffset(size * (named ? 100 : 10)), [marker, size, named]);
+
+  return createPortal(
+    <div
+      className={classes.pin}
+      title={name}
+      data-square={square || undefined}
+      data-pulse={pulse || undefined}
+      style={{ width: size, height: size, background: `var(--${color})`, cursor: onClick ? 'pointer' : 'default' }}
+    >
+      {Icon && <Icon size={16} color={color === 'accent' ? 'var(--on-accent)' : 'var(--card)'} />}
+      {named && <bdi className={classes.caption}>{name}</bdi>}
+    </div>,
+    element,
   );
 }

@@ -1,40 +1,42 @@
 import { ActionIcon } from '@mantine/core';
 import { useElementSize } from '@mantine/hooks';
-import { kmBetween } from '@sekka/core/rules/geo.js';
-import { geoMercator, geoPath, geoTransform } from 'd3-geo';
-import { pointer, select } from 'd3-selection';
-import { zoom, zoomIdentity } from 'd3-zoom';
-import { createContext, useEffect, useMemo, useRef, useState } from 'react';
+import { polygonsOf } from '@sekka/core/rules/outlines.js';
+import L from 'leaflet';
+import 'leaflet/dist/leaflet.css';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoAdd, IoRemove } from 'react-icons/io5';
 import { useFormat } from '../../hooks/useFormat.js';
 import classes from './map.module.css';
+import { MapContext, useMap } from './mapContext.js';
+import { Streets } from './Streets.jsx';
+import { useLeafletEvent } from './useLeafletEvent.js';
 
-// About 300 m, so that a single point does not zoom in without end.
-const LEAST_SPAN = 0.003;
+const CAIRO = { center: [30.05, 31.25], zoom: 11 };
+// Leaflet throws if a map is removed in the middle of an animated zoom.
+const OPTIONS = {
+  ...CAIRO,
+  minZoom: 4,
+  maxZoom: 19,
+  zoomSnap: 0.25,
+  zoomAnimation: false,
+  zoomControl: false,
+  attributionControl: false,
+};
+const CLOSEST_FIT = 16;
 const SCALE_KM = [500, 200, 100, 50, 20, 10, 5, 2, 1, 0.5, 0.2, 0.1];
 const SCALE_PIXELS = 140;
 
-export const MapContext = createContext(null);
+export const cornersOf = (shape) => polygonsOf(shape).flatMap(([outer]) => L.GeoJSON.coordsToLatLngs(outer));
 
-function projectionOf([west, south, east, north], width, height, margin) {
-  // prettier-ignore
-  const projection = geoMercator().fitExtent([[margin, margin], [width - margin, height - margin]], {
-    type: 'MultiPoint',
-    coordinates: [[west - LEAST_SPAN, south - LEAST_SPAN], [east + LEAST_SPAN, north + LEAST_SPAN]],
-  });
-  // Point by point, since on a sphere a ring that winds the other way would fill the rest of the world.
-  const flat = geoTransform({
-    point(lng, lat) {
-      this.stream.point(...projection([lng, lat]));
-    },
-  });
-  return { projection, draw: geoPath(flat) };
-}
-
-function ScaleBar({ placeAt }) {
+/** Leaflet's own scale has no Arabic. */
+function ScaleBar() {
   const { km } = useFormat();
-  const longestKm = kmBetween(placeAt([0, 0]), placeAt([SCALE_PIXELS, 0]));
+  const map = useMap();
+  const measure = () =>
+    map.containerPointToLatLng([0, 0]).distanceTo(map.containerPointToLatLng([SCALE_PIXELS, 0])) / 1000;
+  const [longestKm, setLongestKm] = useState(measure);
+  useLeafletEvent(map, 'moveend', () => setLongestKm(measure()));
   const length = SCALE_KM.find((each) => each <= longestKm);
   return (
     length && (
@@ -45,58 +47,64 @@ function ScaleBar({ placeAt }) {
   );
 }
 
+function useLeafletMap(canvas) {
+  const [map, setMap] = useState(null);
+  useEffect(() => {
+    const created = L.map(canvas.current, { ...OPTIONS, scrollWheelZoom: false });
+    // The wheel scrolls the page until the map has been clicked.
+    created.on({ focus: () => created.scrollWheelZoom.enable(), blur: () => created.scrollWheelZoom.disable() });
+    setMap(created);
+    return () => void created.remove();
+  }, [canvas]);
+  return map;
+}
+
 /**
- * A map with no tiles, fitted to `shapes` (GeoJSON) and `points` (`{ lat, lng }`). It can be dragged and zoomed, its
- * children are the layers of Layers.jsx, and `onPick` gets the place that was clicked.
+ * A map fitted to `shapes` (GeoJSON) and `points` (`{ lat, lng }`), with streets if the settings name a source of tiles.
+ * Its children are the layers of Layers.jsx, and `onPick` gets the place that was clicked.
  */
 export function OutlineMap({ label, shapes = [], points = [], height, margin = 40, onPick, children }) {
   const { t } = useTranslation();
-  const { ref: frame, width } = useElementSize();
+  const { ref: frame, ...size } = useElementSize();
   const canvas = useRef(null);
-  const [view, setView] = useState(zoomIdentity);
-  // The wheel alone scrolls the page; with Ctrl, as a pinch sends it, it zooms.
-  const [zooming] = useState(() =>
-    zoom()
-      .scaleExtent([0.25, 500])
-      .clickDistance(4)
-      .filter((event) => (event.type === 'wheel' ? event.ctrlKey : !event.button))
-      .on('zoom', ({ transform }) => setView(transform)),
+  const map = useLeafletMap(canvas);
+  const [isFitted, setFitted] = useState(false);
+
+  const bounds = L.latLngBounds([
+    ...shapes.filter(Boolean).flatMap(cornersOf),
+    ...points.map(({ lat, lng }) => [lat, lng]),
+  ]);
+  const box = bounds.isValid() && bounds.toBBoxString();
+  const isShown = size.width > 0;
+  useEffect(() => void map?.invalidateSize(), [map, size.width, size.height]);
+  useLeafletEvent(map, 'moveend', () => setFitted(true));
+  useEffect(() => {
+    if (!map || !box || !isShown) return;
+    const [west, south, east, north] = box.split(',').map(Number);
+    const fitted = L.latLngBounds([south, west], [north, east]);
+    map.fitBounds(fitted, { padding: [margin, margin], maxZoom: CLOSEST_FIT, animate: false });
+  }, [map, box, margin, isShown]);
+  useLeafletEvent(map, 'click', ({ latlng }) =>
+    onPick?.({ lat: L.Util.formatNum(latlng.lat, 5), lng: L.Util.formatNum(latlng.lng, 5) }),
   );
 
-  const geometries = [...shapes, { type: 'MultiPoint', coordinates: points.map(({ lat, lng }) => [lng, lat]) }];
-  const [[west, south], [east, north]] = geoPath().bounds({ type: 'GeometryCollection', geometries });
-  const fitted = useMemo(
-    () => width > 0 && west <= east && projectionOf([west, south, east, north], width, height, margin),
-    [west, south, east, north, width, height, margin],
-  );
-  useEffect(() => void select(canvas.current).call(zooming).call(zooming.transform, zoomIdentity), [zooming, fitted]);
-
-  const pixelOf = ({ lat, lng }) => view.apply(fitted.projection([lng, lat]));
-  function placeAt(pixel) {
-    const [lng, lat] = fitted.projection.invert(view.invert(pixel)).map((degrees) => Number(degrees.toFixed(5)));
-    return { lat, lng };
-  }
-  const zoomBy = (factor) => select(canvas.current).call(zooming.scaleBy, factor);
-
+  // Tiles may be paid for one by one, so none are fetched for a view that is about to be replaced.
+  const hasItsView = isFitted || shapes.length + points.length === 0;
   return (
-    <div ref={frame} className={classes.frame} style={{ height }}>
-      <svg
-        ref={canvas}
-        role="img"
-        aria-label={label}
-        width={width}
-        height={height}
-        cursor={onPick ? 'crosshair' : 'grab'}
-        onClick={(event) => fitted && onPick?.(placeAt(pointer(event, canvas.current)))}
-      >
-        {fitted && <MapContext value={{ view, pixelOf, draw: fitted.draw }}>{children}</MapContext>}
-      </svg>
-      {fitted && <ScaleBar placeAt={placeAt} />}
+    <div ref={frame} className={classes.frame} style={{ height }} data-picking={onPick && true}>
+      <div ref={canvas} className={classes.canvas} role="img" aria-label={label} dir="ltr" />
+      {map && (
+        <MapContext value={map}>
+          {hasItsView && <Streets />}
+          {children}
+          <ScaleBar />
+        </MapContext>
+      )}
       <ActionIcon.Group orientation="vertical" className={classes.zoom}>
-        <ActionIcon variant="default" aria-label={t('map.zoomIn')} onClick={() => zoomBy(2)}>
+        <ActionIcon variant="default" aria-label={t('map.zoomIn')} onClick={() => map.zoomIn()}>
           <IoAdd size={20} />
         </ActionIcon>
-        <ActionIcon variant="default" aria-label={t('map.zoomOut')} onClick={() => zoomBy(0.5)}>
+        <ActionIcon variant="default" aria-label={t('map.zoomOut')} onClick={() => map.zoomOut()}>
           <IoRemove size={20} />
         </ActionIcon>
       </ActionIcon.Group>

@@ -1,24 +1,17 @@
 import { Button, Grid, Switch, Text } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
 import { searchKey } from '@sekka/core/rules/typing.js';
-import { useState } from 'react';
+import { lazy, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoAdd, IoMapOutline } from 'react-icons/io5';
 import { Link, Route, Routes } from 'react-router';
-import {
-  BilingualFields,
-  confirm,
-  FormDialog,
-  PagedTable,
-  PageHeader,
-  Panel,
-  SearchField,
-} from '../../components/index.js';
-import { Outline } from '../../components/map/Layers.jsx';
-import { OutlineMap } from '../../components/map/OutlineMap.jsx';
-import { useApiMutation, useAreas, useAreaShape, useFormat, useUrlParam } from '../../hooks/index.js';
+import { confirm, PagedTable, PageHeader, Panel, SearchField } from '../../components/index.js';
+import { useApiMutation, useAreas, useFormat, useUrlParam } from '../../hooks/index.js';
 import { closingWarning } from '../shifts/closingWarning.js';
+import { AreaPanel } from './AreaPanel.jsx';
 import { ImportAreas } from './ImportAreas.jsx';
+
+// The drawing library is large, so it is fetched only when it is needed.
+const DrawArea = lazy(() => import('./DrawArea.jsx').then((module) => ({ default: module.DrawArea })));
 
 function OpenSwitch({ area }) {
   const { t } = useTranslation('areas');
@@ -37,43 +30,6 @@ function OpenSwitch({ area }) {
   }
 
   return <Switch checked={area.open} onChange={toggle} color="success" label={t(area.open ? 'open' : 'closed')} />;
-}
-
-function AreaPanel({ area }) {
-  const { t } = useTranslation('areas');
-  const name = useFormat().localized(area);
-  const shape = useAreaShape(area.id);
-  const [renaming, rename] = useDisclosure();
-  const actions = (
-    <>
-      <Button size="xs" variant="default" onClick={rename.open}>
-        {t('rename')}
-      </Button>
-      <Button size="xs" variant="default" component={Link} to={`/areas/import?replace=${area.id}`}>
-        {t('reshape')}
-      </Button>
-    </>
-  );
-
-  return (
-    <Panel title={name} actions={actions} pos="sticky" top={16}>
-      <OutlineMap label={name} shapes={[shape]} height={420}>
-        <Outline shape={shape} />
-      </OutlineMap>
-      {renaming && (
-        <FormDialog
-          route="opsUpdateArea"
-          request={{ params: { id: area.id } }}
-          title={t('rename')}
-          size="lg"
-          initialValues={{ nameAr: area.nameAr, nameEn: area.nameEn }}
-          onClose={rename.close}
-        >
-          {(form) => <BilingualFields form={form} name="name" label={t('name')} />}
-        </FormDialog>
-      )}
-    </Panel>
-  );
 }
 
 function AreaList() {
@@ -99,8 +55,11 @@ function AreaList() {
   return (
     <>
       <PageHeader title={t('title')} subtitle={t('subtitle')}>
-        <Button component={Link} to="/areas/import" leftSection={<IoAdd size={20} />}>
+        <Button component={Link} to="/areas/import" variant="default">
           {t('import.title')}
+        </Button>
+        <Button component={Link} to="/areas/draw" leftSection={<IoAdd size={20} />}>
+          {t('draw.title')}
         </Button>
       </PageHeader>
       <Grid gap="lg" grow>
@@ -137,6 +96,7 @@ function AreaList() {
 export const Page = () => (
   <Routes>
     <Route index element={<AreaList />} />
+    <Route path="draw" element={<DrawArea />} />
     <Route path="import" element={<ImportAreas />} />
   </Routes>
 );

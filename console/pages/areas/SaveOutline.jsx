@@ -1,15 +1,24 @@
 import { Button, NativeSelect, Switch } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useTranslation } from 'react-i18next';
-import { useNavigate } from 'react-router';
-import { BilingualFields, FormDialog } from '../../components/index.js';
+import { Navigate } from 'react-router';
+import { BilingualFields, FormDialog, LeaveGuard } from '../../components/index.js';
 import { useApiMutation, useAreas, useFormat } from '../../hooks/index.js';
 
-export function NewAreaButton({ polygon, names, onDone }) {
+export function GovernorateField({ form }) {
   const { t } = useTranslation('areas');
   const { localized } = useFormat();
-  const [naming, dialog] = useDisclosure();
   const governorates = useAreas().governorates.map((each) => ({ value: String(each.id), label: localized(each) }));
+  return (
+    <NativeSelect label={t('governorate')} data={['', ...governorates]} {...form.getInputProps('governorateId')} />
+  );
+}
+
+export const withGovernorateNumber = (values) => ({ ...values, governorateId: Number(values.governorateId) || null });
+
+export function NewAreaButton({ polygon, names: { nameAr = '', nameEn = '' } = {}, onDone }) {
+  const { t } = useTranslation('areas');
+  const [naming, dialog] = useDisclosure();
 
   return (
     <>
@@ -22,19 +31,15 @@ export function NewAreaButton({ polygon, names, onDone }) {
           size="lg"
           title={t('import.make')}
           done={t('import.made')}
-          initialValues={{ nameAr: names.nameAr, nameEn: names.nameEn, governorateId: '', open: false }}
-          toBody={(values) => ({ ...values, governorateId: Number(values.governorateId) || null, polygon })}
+          initialValues={{ nameAr, nameEn, governorateId: '', open: false }}
+          toBody={(values) => ({ ...withGovernorateNumber(values), polygon })}
           onDone={onDone}
           onClose={dialog.close}
         >
           {(form) => (
             <>
               <BilingualFields form={form} name="name" label={t('name')} />
-              <NativeSelect
-                label={t('governorate')}
-                data={['', ...governorates]}
-                {...form.getInputProps('governorateId')}
-              />
+              <GovernorateField form={form} />
               <Switch
                 label={t('import.openNow')}
                 color="success"
@@ -48,17 +53,21 @@ export function NewAreaButton({ polygon, names, onDone }) {
   );
 }
 
-export function ReshapeButton({ id, polygon }) {
+/** While the outline is `unsaved`, leaving the page asks first. */
+export function ReshapeButton({ id, polygon, unsaved = false }) {
   const { t } = useTranslation('areas');
-  const navigate = useNavigate();
-  const reshape = useApiMutation('opsUpdateArea', { done: t('saved'), onSuccess: () => navigate(`/areas?id=${id}`) });
+  const reshape = useApiMutation('opsUpdateArea', { done: t('saved') });
+  if (reshape.isSuccess) return <Navigate to={`/areas?id=${id}`} />;
   return (
-    <Button
-      disabled={!polygon}
-      loading={reshape.isPending}
-      onClick={() => reshape.mutate({ params: { id }, body: { polygon } })}
-    >
-      {t('import.replace')}
-    </Button>
+    <>
+      <Button
+        disabled={!polygon}
+        loading={reshape.isPending}
+        onClick={() => reshape.mutate({ params: { id }, body: { polygon } })}
+      >
+        {t('import.replace')}
+      </Button>
+      <LeaveGuard when={unsaved} />
+    </>
   );
 }

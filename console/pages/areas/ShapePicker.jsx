@@ -1,11 +1,11 @@
 import { Anchor, Checkbox, Grid, ScrollArea, Text } from '@mantine/core';
 import { searchKey } from '@sekka/core/rules/typing.js';
-import { geoPath } from 'd3-geo';
+import L from 'leaflet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel, SearchField, UserText } from '../../components/index.js';
 import { Outline } from '../../components/map/Layers.jsx';
-import { OutlineMap } from '../../components/map/OutlineMap.jsx';
+import { cornersOf, OutlineMap } from '../../components/map/OutlineMap.jsx';
 import { mapLink } from '../../utils/places.js';
 
 const MOST_LISTED = 100;
@@ -13,16 +13,15 @@ const MOST_LISTED = 100;
 /** Around Cairo a file with latitude and longitude swapped still lies in Egypt, so only a street map shows it. */
 function PlaceCheck({ shape }) {
   const { t } = useTranslation('areas');
-  const [lng, lat] = geoPath().centroid(shape);
   return (
-    <Anchor href={mapLink({ lat, lng })} target="_blank" rel="noreferrer" inherit>
+    <Anchor href={mapLink(L.latLngBounds(cornersOf(shape)).getCenter())} target="_blank" rel="noreferrer" inherit>
       {t('import.check')}
     </Anchor>
   );
 }
 
 /** Shapes are picked by name or on the map. The children are what can be done with the `merged` outline. */
-export function ShapePicker({ shapes, picked, merged, onChange, children }) {
+export function ShapePicker({ shapes, picked, merged, naming, onChange, children }) {
   const { t } = useTranslation('areas');
   const [search, setSearch] = useState('');
   const matching = shapes.filter(({ name }) => searchKey(name).includes(search));
@@ -36,8 +35,9 @@ export function ShapePicker({ shapes, picked, merged, onChange, children }) {
     <Grid gap="lg">
       <Grid.Col span={{ base: 12, md: 4 }}>
         <Panel h="100%" gap="xs">
+          {naming}
           <SearchField w="100%" label={t('import.search')} onSearch={(text) => setSearch(searchKey(text))} />
-          <ScrollArea h={460} type="auto">
+          <ScrollArea h={390} type="auto">
             {listed.map((shape) => (
               <Checkbox
                 key={shape.id}

@@ -1,37 +1,69 @@
-import { Button, ScrollArea, SegmentedControl } from '@mantine/core';
+import { Button, Group, ScrollArea, SegmentedControl, Text } from '@mantine/core';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoBicycle, IoCubeOutline, IoStorefront } from 'react-icons/io5';
+import { IoBicycle, IoCubeOutline, IoStorefront, IoTime } from 'react-icons/io5';
 import { Ago, EmptyState, ListRow, Panel, StatusBadge, UserText } from '../../components/index.js';
-import { useOpen, useUrlParam } from '../../hooks/index.js';
+import { useAreas, useFormat, useOpen, useUrlParam } from '../../hooks/index.js';
 import { OrderBadges } from '../orders/OrderBadges.jsx';
 import { captainIcon, captainTone, orderTone } from './looks.js';
 
-function OrderRow({ record: order, ...props }) {
+/** The badges stand side by side, so that ten rows fit on a small laptop. */
+const BoardRow = ({ children, ...props }) => (
+  <ListRow py={2} px={6} {...props}>
+    <Group gap={4} justify="flex-end" maw={{ base: 130, sm: 250 }}>
+      {children}
+    </Group>
+  </ListRow>
+);
+
+function OrderRow({ record: order, areaName, ...props }) {
+  const { t } = useTranslation('board');
+  const { time } = useFormat();
+  const { storeName, captainName, externalId, statusAt, deliverBy, lateness, stuckAt } = order;
   const meta = (
     <>
-      <UserText>{order.captainName ?? order.externalId}</UserText> · <Ago at={order.statusAt} />
+      {areaName && `${areaName} · `}
+      <UserText>{captainName ?? externalId}</UserText> · <Ago at={statusAt} />
+      {deliverBy && ` · ${t('promised', { time: time(deliverBy) })}`}
     </>
   );
   return (
-    <ListRow
+    <BoardRow
       icon={IoStorefront}
       tone={orderTone(order)}
-      title={<UserText>{order.storeName}</UserText>}
+      title={<UserText>{storeName}</UserText>}
       meta={meta}
       {...props}
     >
       <OrderBadges order={order} />
-    </ListRow>
+      {lateness && !stuckAt && (
+        <StatusBadge tone={lateness === 'late' ? 'danger' : 'warning'}>{t(`lateness.${lateness}`)}</StatusBadge>
+      )}
+    </BoardRow>
   );
 }
 
-function CaptainRow({ record: captain, ...props }) {
+function ScheduledRow({ record: { storeName, externalId, readyAt }, areaName, ...props }) {
   const { t } = useTranslation('board');
-  const { name, vehicleType, availability, checkedIn, emergency, silent } = captain;
-  const meta = [t(`vehicle.${vehicleType}`), checkedIn && t('checkedIn')].filter(Boolean).join(' · ');
+  const meta = (
+    <>
+      {areaName && `${areaName} · `}
+      <UserText>{externalId}</UserText>
+    </>
+  );
   return (
-    <ListRow
+    <BoardRow icon={IoTime} tone="info" title={<UserText>{storeName}</UserText>} meta={meta} {...props}>
+      <StatusBadge tone="info">{t('ready', { time: useFormat().dateTime(readyAt) })}</StatusBadge>
+    </BoardRow>
+  );
+}
+
+function CaptainRow({ record: captain, areaName, ...props }) {
+  const { t } = useTranslation('board');
+  const { name, vehicleType, availability, checkedIn, emergency, silent, mocked } = captain;
+  const meta = [areaName, t(`vehicle.${vehicleType}`), checkedIn && t('checkedIn')].filter(Boolean).join(' · ');
+  return (
+    <BoardRow
       icon={captainIcon(captain)}
       tone={captainTone(captain)}
       title={<UserText>{name}</UserText>}
@@ -40,47 +72,64 @@ function CaptainRow({ record: captain, ...props }) {
     >
       <StatusBadge kind="availability" value={availability} />
       {emergency && <StatusBadge tone="danger">{t('orders:flags.emergency')}</StatusBadge>}
+      {mocked && <StatusBadge tone="warning">{t('mocked')}</StatusBadge>}
       {silent && <StatusBadge>{t('silent')}</StatusBadge>}
-    </ListRow>
+    </BoardRow>
   );
 }
 
 const ROWS_AT_A_TIME = 100;
-const LISTS = { orders: { Row: OrderRow, icon: IoCubeOutline }, captains: { Row: CaptainRow, icon: IoBicycle } };
+const LISTS = {
+  orders: { Row: OrderRow, icon: IoCubeOutline, countIn: ({ searching, active }) => searching + active },
+  scheduled: { Row: ScheduledRow, icon: IoTime, countIn: ({ scheduled }) => scheduled },
+  captains: {
+    Row: CaptainRow,
+    icon: IoBicycle,
+    countIn: ({ online, onBreak, onDelivery }) => online + onBreak + onDelivery,
+  },
+};
 
 /** `onPoint(id)` tells the map which row is under the pointer or has the focus. */
 export const BoardLists = memo(function BoardLists({ board, onPoint }) {
   const { t } = useTranslation('board');
   const open = useOpen();
+  const { areaName } = useAreas();
   const [chosen, choose] = useUrlParam('list', 'orders');
   const [shown, setShown] = useState(ROWS_AT_A_TIME);
   const list = chosen in LISTS ? chosen : 'orders';
-  const { Row, icon } = LISTS[list];
+  const { Row, icon, countIn } = LISTS[list];
+  const [listed, all] = [board[list].length, countIn(board.counts)];
   const tabs = Object.keys(LISTS).map((value) => ({
     value,
-    label: t(`${value}.tab`, { number: board[value].length }),
+    label: t(`${value}.tab`, { number: LISTS[value].countIn(board.counts) }),
   }));
 
   return (
     <Panel p="sm" gap="xs" h="100%">
       <SegmentedControl aria-label={t('show')} data={tabs} value={list} onChange={choose} />
-      <ScrollArea.Autosize mah={440} type="auto" onMouseLeave={() => onPoint(null)}>
+      <ScrollArea flex={1} scrollbars="y" type="auto" onMouseLeave={() => onPoint(null)}>
         {board[list].slice(0, shown).map((record) => (
           <Row
             key={record.id}
             record={record}
+            areaName={!board.areaId && areaName(record.areaId)}
             onClick={() => open(`/${list}/${record.id}`)}
             onMouseEnter={() => onPoint(record.id)}
             onFocus={() => onPoint(record.id)}
           />
         ))}
-        {board[list].length > shown && (
+        {listed > shown && (
           <Button variant="default" fullWidth onClick={() => setShown(shown + ROWS_AT_A_TIME)}>
             {t('more')}
           </Button>
         )}
-        {!board[list].length && <EmptyState icon={icon} title={t(`${list}.none`)} text={t(`${list}.noneText`)} />}
-      </ScrollArea.Autosize>
+        {listed <= shown && listed < all && (
+          <Text size="xs" c="dimmed" ta="center" p="xs">
+            {t('cutShort', { listed, all })}
+          </Text>
+        )}
+        {!listed && <EmptyState icon={icon} title={t(`${list}.none`)} text={t(`${list}.noneText`)} />}
+      </ScrollArea>
     </Panel>
   );
 });

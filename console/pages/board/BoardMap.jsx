@@ -6,11 +6,14 @@ import { IoStorefront } from 'react-icons/io5';
 import { Panel } from '../../components/index.js';
 import { Line, Outline, Pin } from '../../components/map/Layers.jsx';
 import { OutlineMap } from '../../components/map/OutlineMap.jsx';
-import { useAreaShape, useOpen } from '../../hooks/index.js';
+import { useAreaShape, useFormat, useOpen } from '../../hooks/index.js';
+import { useOpenShapes } from '../areas/useOpenShapes.js';
 import { captainIcon, captainTone, orderTone } from './looks.js';
 
 /** Past this many pins, those that are not in trouble shrink to dots. */
 const CROWD = 60;
+/** Past this many orders in trouble, their names would hide the map. */
+const MOST_NAMED = 8;
 const LEGEND = {
   success: 'availability.online',
   info: 'availability.on_delivery',
@@ -19,25 +22,32 @@ const LEGEND = {
   accent: 'orders:customer',
 };
 
-export function BoardMap({ board: { areaId, captains, orders }, pointedAt }) {
+export function BoardMap({ board: { areaId, captains, orders }, pointedAt, onChooseArea }) {
   const { t } = useTranslation('board');
   const open = useOpen();
+  const { localized } = useFormat();
   const shape = useAreaShape(areaId);
+  const openAreas = useOpenShapes({ enabled: !areaId });
+  const shapes = areaId || !openAreas ? [shape] : openAreas.map(({ polygon }) => polygon);
+  const fewInTrouble = orders.filter((order) => orderTone(order) === 'danger').length <= MOST_NAMED;
   const standsOut = (id, tone) => captains.length + orders.length <= CROWD || tone === 'danger' || id === pointedAt;
 
   const pin = (id, tone, icon) => ({
     color: tone === 'neutral' ? 'quiet' : tone,
-    named: tone === 'danger' || id === pointedAt,
+    named: (tone === 'danger' && fewInTrouble) || id === pointedAt,
     pulse: tone === 'danger' || id === pointedAt,
     ...(standsOut(id, tone) ? { icon } : { size: 12 }),
   });
 
-  // The lists put trouble first, and what is drawn last is on top.
   return (
-    <Panel p="sm" gap="xs" h="100%">
-      <OutlineMap label={t('outline')} shapes={[shape]} height={460}>
+    <Panel p="sm" gap="xs" flex={1} mih={0}>
+      <OutlineMap label={t('outline')} shapes={shapes} height="100%" margin={24}>
         <Outline shape={shape} />
-        {orders.toReversed().map((order) => (
+        {!areaId &&
+          openAreas?.map((area) => (
+            <Outline key={area.id} shape={area.polygon} name={localized(area)} onClick={() => onChooseArea(area.id)} />
+          ))}
+        {orders.map((order) => (
           <Fragment key={order.id}>
             {standsOut(order.id, orderTone(order)) && (
               <>
@@ -56,7 +66,6 @@ export function BoardMap({ board: { areaId, captains, orders }, pointedAt }) {
         ))}
         {captains
           .filter(({ lat }) => lat !== null)
-          .reverse()
           .map((captain) => (
             <Pin
               key={captain.id}

@@ -1,77 +1,104 @@
-import { Badge, Button, Grid, Group, SimpleGrid } from '@mantine/core';
+import { Badge, Button, Group, ScrollArea, SimpleGrid, Stack, Text } from '@mantine/core';
 import { SECOND } from '@sekka/core/rules/time.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoAdd, IoAlertCircle, IoBicycle, IoMapOutline, IoNavigate, IoSearch, IoWarning } from 'react-icons/io5';
+import { IoAdd, IoMapOutline, IoWarning } from 'react-icons/io5';
 import { Navigate } from 'react-router';
-import { AreaSelect, EmptyState, PageHeader, Panel, QueryView, StatTile } from '../../components/index.js';
+import { AreaSelect, EmptyState, PageHeader, Panel, QueryView } from '../../components/index.js';
 import { useApiQuery, useAreas, useOpen, useUrlParam } from '../../hooks/index.js';
+import classes from './board.module.css';
 import { BoardLists } from './BoardLists.jsx';
 import { BoardMap } from './BoardMap.jsx';
 
-// Positions send no frames to staff, so the board also reads at about the pace at which they change.
-const LIVE = { refreshOn: ['order_changed', 'alert'], refetchInterval: 5 * SECOND };
+const ALL = 'all';
 const MOST_SHORTCUTS = 8;
+// Positions send no frames to staff, so a board also reads at about the pace at which they change.
+const POLL_MS = 5 * SECOND;
 
-/** The areas where most is going on, those in trouble first. */
-function BusyAreas({ summaries, chosen, onChoose }) {
-  const { areaName } = useAreas();
-  return summaries.slice(0, MOST_SHORTCUTS).map(({ areaId, searching, active, stuck, emergencies }) => (
-    <Button
-      key={areaId}
-      size="sm"
-      color="neutral"
-      variant={areaId === chosen ? 'filled' : 'default'}
-      aria-pressed={areaId === chosen}
-      onClick={() => onChoose(areaId)}
-      rightSection={
-        stuck + emergencies ? (
-          <Badge color="danger" px={7} leftSection={<IoWarning />}>
-            {stuck + emergencies}
-          </Badge>
-        ) : (
-          <Badge px={7}>{searching + active}</Badge>
-        )
-      }
-    >
-      {areaName(areaId)}
-    </Button>
-  ));
+/** One area's board follows that area's orders at once. The whole country's would never rest, so it only polls. */
+function useBoard(id) {
+  const isAll = id === ALL;
+  const live = { refreshOn: ['order_changed', 'alert'], refreshIf: ({ areaId }) => areaId === id };
+  return useApiQuery(isAll ? 'opsGetWholeBoard' : 'opsGetBoard', isAll ? {} : { params: { id } }, {
+    ...live,
+    refetchInterval: POLL_MS,
+    enabled: Boolean(id),
+  });
 }
 
-function AreaBoard({ board }) {
-  const { t } = useTranslation('board');
-  const [pointedAt, setPointedAt] = useState(null);
-  const { captains, orders } = board;
-  const free = captains.filter(({ availability, silent }) => availability === 'online' && !silent).length;
-  const searching = orders.filter(({ captainId }) => !captainId).length;
-  const stuck = orders.filter(({ stuckAt }) => stuckAt).length;
-
+function Shortcut({ id, chosen, onChoose, ...props }) {
   return (
-    <>
-      <SimpleGrid cols={{ base: 2, md: 4 }}>
-        <StatTile icon={IoBicycle} tone="success" label={t('free')}>
-          {free}
-        </StatTile>
-        <StatTile icon={IoNavigate} tone="info" label={t('onTheRoad')}>
-          {orders.length - searching}
-        </StatTile>
-        <StatTile icon={IoSearch} tone="warning" label={t('orderStatus.offered')}>
-          {searching}
-        </StatTile>
-        <StatTile icon={IoAlertCircle} tone={stuck ? 'danger' : 'neutral'} label={t('stuck')}>
-          {stuck}
-        </StatTile>
+    <Button
+      size="sm"
+      color="neutral"
+      variant={id === chosen ? 'filled' : 'default'}
+      aria-pressed={id === chosen}
+      onClick={() => onChoose(id)}
+      {...props}
+    />
+  );
+}
+
+/** All areas at once, and then those where most is going on, the ones in trouble first. */
+function BusyAreas({ summaries, ...choice }) {
+  const { t } = useTranslation('board');
+  const { areaName } = useAreas();
+  const badgeOf = ({ searching, active, stuck, emergencies }) =>
+    stuck + emergencies ? (
+      <Badge color="danger" px={7} leftSection={<IoWarning />}>
+        {stuck + emergencies}
+      </Badge>
+    ) : (
+      <Badge px={7}>{searching + active}</Badge>
+    );
+  return (
+    <ScrollArea scrollbars="x" type="auto" scrollbarSize={6} offsetScrollbars="present">
+      <Group role="group" aria-label={t('busyAreas')} gap="xs" wrap="nowrap" w="max-content">
+        <Shortcut id={ALL} {...choice}>
+          {t('allAreas')}
+        </Shortcut>
+        {summaries.slice(0, MOST_SHORTCUTS).map((summary) => (
+          <Shortcut key={summary.areaId} id={summary.areaId} rightSection={badgeOf(summary)} {...choice}>
+            {areaName(summary.areaId)}
+          </Shortcut>
+        ))}
+      </Group>
+    </ScrollArea>
+  );
+}
+
+const COUNTS = { free: 'free', active: 'onTheRoad', searching: 'orderStatus.offered', stuck: 'stuck' };
+
+function Counts({ counts }) {
+  const { t } = useTranslation('board');
+  return (
+    <Panel p="sm">
+      <SimpleGrid cols={4} spacing={4} ta="center">
+        {Object.entries(COUNTS).map(([name, label]) => (
+          <div key={name} role="group" aria-label={t(label)}>
+            <Text fz="h2" fw={800} lh={1.2} c={name === 'stuck' && counts.stuck ? 'var(--danger)' : undefined}>
+              {counts[name]}
+            </Text>
+            <Text c="dimmed" size="xs" fw={600}>
+              {t(label)}
+            </Text>
+          </div>
+        ))}
       </SimpleGrid>
-      <Grid>
-        <Grid.Col span={{ base: 12, md: 5.5 }}>
-          <BoardLists board={board} onPoint={setPointedAt} />
-        </Grid.Col>
-        <Grid.Col span={{ base: 12, md: 6.5 }}>
-          <BoardMap board={board} pointedAt={pointedAt} />
-        </Grid.Col>
-      </Grid>
-    </>
+    </Panel>
+  );
+}
+
+function Board({ board, onChooseArea }) {
+  const [pointedAt, setPointedAt] = useState(null);
+  return (
+    <div className={classes.board}>
+      <BoardLists board={board} onPoint={setPointedAt} />
+      <Stack gap="md">
+        <Counts counts={board.counts} />
+        <BoardMap board={board} pointedAt={pointedAt} onChooseArea={onChooseArea} />
+      </Stack>
+    </div>
   );
 }
 
@@ -100,26 +127,28 @@ function FirstArea({ summary }) {
 export function Page() {
   const { t } = useTranslation('board');
   const open = useOpen();
-  const [id, setId] = useUrlParam('area');
-  const summary = useApiQuery('opsGetBoardSummary', {}, LIVE);
-  const board = useApiQuery('opsGetBoard', { params: { id } }, { ...LIVE, enabled: Boolean(id) });
-  const summaries = summary.data?.items ?? [];
+  const [chosen, choose] = useUrlParam('area');
+  const areaId = chosen === ALL ? null : chosen;
+  const summary = useApiQuery('opsGetBoardSummary');
+  const board = useBoard(chosen);
 
   return (
     <>
       <PageHeader title={t('title')} subtitle={t('subtitle')}>
-        <AreaSelect radius="xl" allowDeselect={false} value={id} onChange={setId} />
-        <Button leftSection={<IoAdd size={20} />} disabled={!id} onClick={() => open(`/orders/new?area=${id}`)}>
+        <AreaSelect radius="xl" allowDeselect={false} placeholder={t('allAreas')} value={areaId} onChange={choose} />
+        <Button
+          leftSection={<IoAdd size={20} />}
+          disabled={!chosen}
+          onClick={() => open(areaId ? `/orders/new?area=${areaId}` : '/orders/new')}
+        >
           {t('orders:create.title')}
         </Button>
       </PageHeader>
-      {summaries.some(({ areaId }) => areaId !== id) && (
-        <Group role="group" aria-label={t('busyAreas')} gap="xs">
-          <BusyAreas summaries={summaries} chosen={id} onChoose={setId} />
-        </Group>
-      )}
-      {id ? (
-        <QueryView query={board}>{(data) => <AreaBoard board={data} />}</QueryView>
+      {chosen ? (
+        <>
+          <BusyAreas summaries={summary.data?.items ?? []} chosen={chosen} onChoose={choose} />
+          <QueryView query={board}>{(data) => <Board board={data} onChooseArea={choose} />}</QueryView>
+        </>
       ) : (
         <FirstArea summary={summary} />
       )}

@@ -7,12 +7,12 @@ const VEHICLE_ICONS = { motorbike: MotorbikeIcon, bicycle: IoBicycle, car: IoCar
 /** A captain or an order wears the same icon and tone on the map and in the list beside it. */
 export const captainIcon = ({ vehicleType }) => VEHICLE_ICONS[vehicleType];
 
-export function captainTone({ emergency, silent, availability }) {
+export function captainTone({ emergency, silent, mocked, availability }) {
   if (emergency) return 'danger';
-  return (!silent && TONES.availability[availability]) || 'neutral';
+  return (!silent && !mocked && TONES.availability[availability]) || 'neutral';
 }
 
-export function orderTone({ emergency, stuckAt, captainId }) {
-  if (emergency || stuckAt) return 'danger';
-  return captainId ? 'neutral' : 'warning';
+export function orderTone({ emergency, stuckAt, lateness, captainId }) {
+  if (emergency || stuckAt || lateness === 'late') return 'danger';
+  return captainId && !lateness ? 'neutral' : 'warning';
 }

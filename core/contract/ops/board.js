@@ -25,6 +25,7 @@ const Counts = z.object({
 export const AreaSummary = Counts.extend({ areaId: id });
 
 export const BoardCaptain = Captain.pick({ id: true, name: true, vehicleType: true, availability: true }).extend({
+  areaId: id,
   /** Null until the first position. */
   lat: z.number().nullable(),
   lng: z.number().nullable(),
@@ -77,8 +78,7 @@ export const NOT_A_CANDIDATE = [
   ...['passed', 'cannot_carry', 'too_far', 'cannot_front', 'cash_limit'],
 ];
 
-const Candidate = BoardCaptain.pick({ id: true, name: true, vehicleType: true, checkedIn: true }).extend({
-  areaId: id,
+const Candidate = BoardCaptain.pick({ id: true, name: true, vehicleType: true, areaId: true, checkedIn: true }).extend({
   /** The distance to the store. It is null until the captain's first position. */
   km: z.number().nullable(),
   reason: z.enum(NOT_A_CANDIDATE).nullable(),

@@ -33,7 +33,18 @@ export function boardQueries({ db, alerts, captains, dispatch, orders, presence 
   return {
     captains: (areaId, limit) =>
       working(areaId)
-        .select('c.id', 'name', 'vehicleType', 'availability', 'priorityUntil', 'lat', 'lng', 'seenAt', 'mocked')
+        .select(
+          'c.id',
+          'p.areaId',
+          'name',
+          'vehicleType',
+          'availability',
+          'priorityUntil',
+          'lat',
+          'lng',
+          'seenAt',
+          'mocked',
+        )
         .select(emergencyOf('c.id'))
         .orderByRaw('emergency desc, mocked desc, c.seq')
         .limit(limit),
