@@ -10,9 +10,9 @@ const PAUSE_MS = { own: 400, general: 2 * SECOND };
 const POLL_MS = 15 * SECOND;
 
 /** A burst of frames costs one read, and a read that is under way is never cut short by the next. */
-function useRefreshOn(frameTypes, pauseMs, { refetch, isFetching, isEnabled, dataUpdatedAt }) {
+function useRefreshOn(frameTypes, pauseMs, { refetch, isFetching, isEnabled, dataUpdatedAt }, matters = () => true) {
   const [isBehind, setBehind] = useState(false);
-  useFrame(frameTypes, () => setBehind(true));
+  useFrame(frameTypes, (data) => matters(data) && setBehind(true));
   useEffect(() => {
     if (!isBehind || isFetching || !isEnabled) return;
     const catchUp = () => {
@@ -24,17 +24,17 @@ function useRefreshOn(frameTypes, pauseMs, { refetch, isFetching, isEnabled, dat
   }, [isBehind, isFetching, isEnabled, dataUpdatedAt, pauseMs, refetch]);
 }
 
-function useLive(useRead, request, { refreshOn = [], live = !request.query?.search, ...options }) {
+function useLive(useRead, request, { refreshOn = [], refreshIf, live = !request.query?.search, ...options }) {
   const isLive = live && options.staleTime !== 'static';
   const query = useRead({ refetchInterval: isLive && POLL_MS, ...options });
-  useRefreshOn(isLive ? refreshOn : [], PAUSE_MS.own, query);
+  useRefreshOn(isLive ? refreshOn : [], PAUSE_MS.own, query, refreshIf);
   useRefreshOn(isLive ? ['changed'] : [], PAUSE_MS.general, query);
   return query;
 }
 
 /**
  * TanStack's `useQuery` on a route. It keeps itself up to date, unless it is a search or is given `live: false`.
- * `refreshOn` names the frames that make it read again at once.
+ * `refreshOn` names the frames that make it read again at once, and `refreshIf(data)` can narrow them down.
  */
 export const useApiQuery = (routeName, request = {}, options = {}) =>
   useLive(useQuery, request, {

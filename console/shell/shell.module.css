@@ -66,6 +66,20 @@
   }
 }
 
+/* On a small laptop the headings become rules and the rows close up, so that an admin's whole menu is in view. */
+@media (min-width: 48em) and (max-height: 880px) and (not (pointer: coarse)) {
+  .group {
+    margin: 4px 12px;
+    padding: 0;
+    border-top: 1px solid rgb(255 255 255 / 14%);
+    font-size: 0;
+  }
+
+  .link {
+    min-height: clamp(24px, (100dvh - 190px) / 20, 30px);
+  }
+}
+
 .account {
   margin: 4px 12px 12px;
   padding: 8px 10px;

@@ -13,10 +13,10 @@ test('two districts of a file become one area, which is then renamed, reshaped a
       ({ code }) => code,
     );
   const desk = await openConsole({ as: 'admin', path: 'areas/import' });
-  await chooseDistricts(desk, '<kml></kml>');
-  await expect(desk.shown(desk.t('areas:problems.notGeoJson'))).toBeVisible();
+  await chooseDistricts(desk, '<kml><Document>');
+  await expect(desk.shown(desk.t('areas:problems.unreadable'))).toBeVisible();
   await chooseDistricts(desk);
-  for (const name of ['Karnak', 'Awamiya']) await desk.page.getByLabel(name).check();
+  for (const name of ['Karnak', 'Awamiya']) await desk.page.getByRole('checkbox', { name }).check();
 
   await desk.button('areas:import.make').click();
   const arabicName = desk.field('form.inArabic', { label: desk.t('name') });
@@ -37,13 +37,13 @@ test('two districts of a file become one area, which is then renamed, reshaped a
   await desk.field('areas:search').fill('الاقصر');
   await desk
     .within(desk.page.getByRole('region', { name: 'الكرنك' }))
-    .button('areas:rename')
+    .button('areas:edit')
     .click();
   await arabicName.fill('القرنة');
   await desk.button('save').click();
   await desk.link('areas:reshape').click();
   await chooseDistricts(desk);
-  await desk.page.locator('path', { hasText: 'Qurna' }).click();
+  await desk.page.locator('path.leaflet-interactive').last().click();
   await desk.button('areas:import.replace').click();
   await expect.poll(() => areaServing(QURNA)).toBe(area.id);
 

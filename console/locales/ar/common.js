@@ -33,7 +33,7 @@ export const common = {
   total: 'الإجمالي',
   justNow: 'دلوقتي حالاً',
   ago: 'من {{time}}',
-  map: { zoomIn: 'كبّر', zoomOut: 'صغّر' },
+  map: { zoomIn: 'كبّر', zoomOut: 'صغّر', noStreets: 'معرفناش نحمّل الشوارع', reload: 'حدّث الصفحة عشان الشوارع تظهر' },
   anyStatus: 'كل الحالات',
   anyArea: 'كل المناطق',
   units: {

@@ -184,6 +184,7 @@ export const orders = {
     },
   },
   act: {
+    offer: { title: 'اعرضه على كابتن' },
     staffOnly: 'اختياري. الموظفين بس اللي بيشوفوه.',
     release: {
       title: 'اسحب الطلب',

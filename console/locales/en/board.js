@@ -19,7 +19,6 @@ export const board = {
     noneText: 'An order waits here until its captain has to leave for it.',
   },
   byHand: {
-    title: 'Offer to a captain',
     hint: 'The captain can still decline. Any offer that is out for this order is withdrawn.',
     offer: 'Offer',
     offerTo: 'Offer it to {{name}}',

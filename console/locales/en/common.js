@@ -33,7 +33,12 @@ export const common = {
   total: 'Total',
   justNow: 'Just now',
   ago: '{{time}} ago',
-  map: { zoomIn: 'Zoom in', zoomOut: 'Zoom out' },
+  map: {
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    noStreets: 'The streets could not be loaded',
+    reload: 'Reload the page to see the streets',
+  },
   anyStatus: 'Any status',
   anyArea: 'All areas',
   units: { km: 'km', kmh: 'km/h', kg: 'kg', meters: 'm', seconds: 'sec', minutes: 'min', days: 'days', percent: '%' },

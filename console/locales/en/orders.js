@@ -184,6 +184,7 @@ export const orders = {
     },
   },
   act: {
+    offer: { title: 'Offer to a captain' },
     staffOnly: 'Optional. Only staff see it.',
     release: {
       title: 'Release',

@@ -70,7 +70,13 @@ export function OfferByHand({ order, onClose }) {
     { refetchInterval: 5 * SECOND, gcTime: 0 },
   );
   return (
-    <Modal opened size="lg" title={t('byHand.title')} closeButtonProps={{ 'aria-label': t('back') }} onClose={onClose}>
+    <Modal
+      opened
+      size="lg"
+      title={t('orders:act.offer.title')}
+      closeButtonProps={{ 'aria-label': t('back') }}
+      onClose={onClose}
+    >
       <Text c="dimmed" size="sm" mb="sm">
         {t('byHand.hint')}
       </Text>

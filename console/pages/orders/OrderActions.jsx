@@ -4,9 +4,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormDialog } from '../../components/index.js';
 import { useOpen, useStaff } from '../../hooks/index.js';
+import { OfferByHand } from '../board/OfferByHand.jsx';
 import { SettleDialog, tripsToSettle } from './SettleDialog.jsx';
 
 const ACTIONS = {
+  offer: {
+    route: 'opsOfferOrder',
+    suits: ({ status, goodsElsewhere }) => status === 'offered' && !goodsElsewhere,
+    Dialog: OfferByHand,
+  },
   release: { route: 'opsReleaseOrder', suits: isBeforePickup },
   return: { route: 'opsReturnOrder', suits: isBoundForCustomer },
   settle: { route: 'opsSettleOrder', suits: (order) => tripsToSettle(order).length > 0, Dialog: SettleDialog },

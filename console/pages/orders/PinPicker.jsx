@@ -1,12 +1,11 @@
 import { SegmentedControl, SimpleGrid } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AreaSelect, Panel, TypedField } from '../../components/index.js';
+import { AreaSelect, Panel } from '../../components/index.js';
 import { Outline } from '../../components/map/Layers.jsx';
 import { OutlineMap } from '../../components/map/OutlineMap.jsx';
+import { PlaceField } from '../../components/map/PlaceField.jsx';
 import { useAreas, useAreaShape, useUrlParam } from '../../hooks/index.js';
-import { mistyped } from '../../utils/formErrors.js';
-import { isInEgypt, parsePlace, writePlace } from '../../utils/places.js';
 import { RoutePins } from './RoutePins.jsx';
 
 const placed = (pin) => (pin?.lat ? pin : null);
@@ -26,11 +25,6 @@ export function PinPicker({ form, fixedAreaId }) {
   function pick(place) {
     form.setFieldValue(placing, place);
     setPlacing('drop');
-  }
-
-  function read(text) {
-    const place = parsePlace(text);
-    return place && !isInEgypt(place) ? mistyped(t('create.notInEgypt')) : place;
   }
 
   return (
@@ -61,13 +55,9 @@ export function PinPicker({ form, fixedAreaId }) {
       </OutlineMap>
       <SimpleGrid cols={{ base: 1, xs: movable.length }}>
         {movable.map((pin) => (
-          <TypedField
+          <PlaceField
             key={pin}
             label={t(`create.${pin}Pin`)}
-            placeholder={t('create.pinShape')}
-            problem={t('create.pinProblem')}
-            read={read}
-            write={writePlace}
             {...form.getInputProps(pin)}
             error={form.errors[pin] ?? form.errors[`${pin}Lat`]}
           />
