@@ -3,7 +3,7 @@ import { useElementSize } from '@mantine/hooks';
 import { polygonsOf } from '@sekka/core/rules/outlines.js';
 import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoAdd, IoRemove } from 'react-icons/io5';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -47,16 +47,17 @@ function ScaleBar() {
   );
 }
 
-function useLeafletMap(canvas) {
+/** Gives the map, once it exists, and the ref of the element that it is drawn in. */
+function useLeafletMap() {
   const [map, setMap] = useState(null);
-  useEffect(() => {
-    const created = L.map(canvas.current, { ...OPTIONS, scrollWheelZoom: false });
+  const canvas = useCallback((element) => {
+    const created = L.map(element, { ...OPTIONS, scrollWheelZoom: false });
     // The wheel scrolls the page until the map has been clicked.
     created.on({ focus: () => created.scrollWheelZoom.enable(), blur: () => created.scrollWheelZoom.disable() });
     setMap(created);
     return () => void created.remove();
-  }, [canvas]);
-  return map;
+  }, []);
+  return [map, canvas];
 }
 
 /**
@@ -66,8 +67,7 @@ function useLeafletMap(canvas) {
 export function OutlineMap({ label, shapes = [], points = [], height, margin = 40, onPick, children }) {
   const { t } = useTranslation();
   const { ref: frame, ...size } = useElementSize();
-  const canvas = useRef(null);
-  const map = useLeafletMap(canvas);
+  const [map, canvas] = useLeafletMap();
   const [isFitted, setFitted] = useState(false);
 
   const bounds = L.latLngBounds([

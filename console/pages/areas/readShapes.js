@@ -19,7 +19,7 @@ function cleanGeometry(polygons, shape) {
     return list;
   }
   function cleanPoint(point) {
-    const [lng, lat] = listOf(point, 2);
+    const [lng, lat] = listOf(point, 2).map((part) => (part?.trim?.() ? Number(part) : part));
     if (!Number.isFinite(lng) || !Number.isFinite(lat)) throw new ShapesError('broken', { shape });
     if (!isInEgypt({ lat, lng })) throw new ShapesError('outsideEgypt', { shape, point: `${lng}, ${lat}` });
     return [lng, lat].map((degrees) => Math.round(degrees * 1e6) / 1e6);

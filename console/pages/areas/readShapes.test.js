@@ -37,6 +37,7 @@ test('one outline reads the same however it was saved', async () => {
     [feature(SQUARE)],
     collection(feature({ type: 'MultiPolygon', coordinates: [SQUARE.coordinates] })),
     { type: 'GeometryCollection', geometries: [{ type: 'Point', coordinates: [30, 30] }, SQUARE] },
+    polygon(ringAt(30).map((point) => point.map(String))),
     polygon(ringAt(30).slice(0, -1)),
     polygon(ringAt(30.00000001).map((point) => [...point, 75])),
   ].map((json) => JSON.stringify(json));
@@ -71,6 +72,7 @@ test('the first guess at the names passes over ids, codes and other languages', 
     [{ name: 'حي تجريبي', 'name:de': 'Testviertel', 'name:en': 'Test Ward' }, 'Test Ward · حي تجريبي'],
     [{ shapeID: '37247803BB4749', shapeGroup: 'EGY', shapeType: 'ADM2', shapeName: '15 Mayu' }, '15 Mayu'],
     [{ uid: 7, sector: ' Test\u00a0Ward ' }, 'Test Ward'],
+    [{ NAME_1: 'Cairo', NAME_2: 'Test Ward\0' }, 'Test Ward'],
     [{ code: 'AB' }, '#1'],
   ]) {
     assert.deepEqual(namesIn(await read(feature(SQUARE, properties))), [name]);
@@ -89,7 +91,13 @@ test('KML, KMZ and TopoJSON give the same outline and name', async () => {
     arcs: [[[0, 0], [2, 0], [0, 2], [-2, 0], [0, -2]]],
     objects: { districts: { type: 'GeometryCollection', geometries } },
   };
-  for (const saved of [KML, `\ufeff\r\n${KML}`, zipSync({ 'doc.kml': Buffer.from(KML) }), JSON.stringify(topology)]) {
+  for (const saved of [
+    KML,
+    `\ufeff\r\n${KML.replaceAll(',', ', ')}`,
+    KML.replace(/(<\/?)\b/g, '$1kml:').replace('xmlns', 'xmlns:kml'),
+    zipSync({ 'doc.kml': Buffer.from(KML) }),
+    JSON.stringify(topology),
+  ]) {
     const file = await readShapes(new Blob([saved]));
     assert.deepEqual([namesIn(file), file.shapes[0].geometry, file.skipped], [['طرة'], SQUARE, 1]);
   }

@@ -30,9 +30,16 @@ function kmlInside(archive) {
 }
 
 function fromKml(text) {
-  const document = new DOMParser().parseFromString(text, 'text/xml');
+  const document = new DOMParser().parseFromString(text.replace(/(<\/?)kml:/g, '$1'), 'text/xml');
   const fault = document.querySelector('parsererror div') ?? document.querySelector('parsererror');
   if (fault) throw new Error(fault.textContent);
+  // Google Earth allows spaces around the commas of a point, where the library would see several points.
+  for (const list of document.querySelectorAll('coordinates')) {
+    list.textContent = list.textContent
+      .split(',')
+      .map((part) => part.trim())
+      .join();
+  }
   return kml(document);
 }
 

@@ -12,7 +12,12 @@ const LIKELIHOODS = [
 ];
 
 const textOf = (value) =>
-  ['string', 'number'].includes(typeof value) ? String(value).normalize().replace(/\s+/g, ' ').trim() : '';
+  ['string', 'number'].includes(typeof value)
+    ? String(value)
+        .normalize()
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim()
+    : '';
 
 /** Each property that holds text in any of the features, with the different values that it takes. */
 export function propertiesOf(features) {
@@ -25,7 +30,7 @@ export function propertiesOf(features) {
 
 /**
  * The properties that most likely hold the names, as `{ nameAr, nameEn }`, each '' if none does. One that tells more
- * shapes apart is preferred, so a district's name comes before its governorate's.
+ * shapes apart is preferred, so a district's name comes before its governorate's. In a tie, NAME_2 comes before NAME_1.
  */
 export function guessNameKeys(properties) {
   function likeliest(inArabic) {
@@ -33,7 +38,9 @@ export function guessNameKeys(properties) {
       /\p{L}{2}|^\p{L}\d*$/u.test(value) && !/\d{4}/.test(value) && hasArabic(value) === inArabic;
     const scoreOf = ({ key, values }) =>
       LIKELIHOODS.find(([pattern]) => pattern.test(key))[1] * values.filter(isName).length;
-    return properties.filter(scoreOf).sort((a, b) => scoreOf(b) - scoreOf(a))[0]?.key ?? '';
+    return (
+      properties.filter(scoreOf).sort((a, b) => scoreOf(b) - scoreOf(a) || b.key.localeCompare(a.key))[0]?.key ?? ''
+    );
   }
   return { nameAr: likeliest(true), nameEn: likeliest(false) };
 }
