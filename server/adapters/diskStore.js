@@ -9,6 +9,8 @@ const THREADS = 2;
 const MOST_WAITING = 500;
 const TIMEOUT_MS = 20_000;
 
+const unlessGone = (error) => (error.code === 'ENOENT' ? null : Promise.reject(error));
+
 /** Files under `directory`, spread over folders by the first two characters of their key. */
 export function createDiskStore(directory) {
   const pathOf = (key) => path.join(directory, key.slice(0, 2), key);
@@ -36,7 +38,8 @@ export function createDiskStore(directory) {
     /** A stream of the file, or of bytes `start` to `end` inclusive. */
     read: async (key, range) => (await onDisk(() => open(pathOf(key)))).createReadStream(range),
     remove: (key) => onDisk(() => rm(pathOf(key), { force: true })),
-    writtenAt: async (key) => (await onDisk(() => stat(pathOf(key)))).mtime,
+    /** Gives nothing for a file that is gone. */
+    writtenAt: async (key) => (await onDisk(() => stat(pathOf(key))).catch(unlessGone))?.mtime,
 
     /** Every key, with those of files that a crash left half written, which end in `.partial`. */
     async *keys() {

@@ -20,6 +20,8 @@ const guarded = (transport, silenceMs) => ({
   },
 });
 
+const unlessGone = (error) => (error.code === 'NotFound' ? null : Promise.reject(error));
+
 /** Files in a bucket of any S3-compatible store. Fails at once if the bucket cannot be reached with these keys. */
 export async function openS3Store({ url, bucket, silenceMs = 20_000, ...account }) {
   const { hostname, port, protocol } = new URL(url);
@@ -52,7 +54,7 @@ export async function openS3Store({ url, bucket, silenceMs = 20_000, ...account 
     put: (key, bytes, type) => client.putObject(bucket, key, bytes, bytes.length, { 'Content-Type': type }),
     read: (key, range) => (range ? readRange(key, range) : client.getObject(bucket, key)),
     remove: (key) => client.removeObject(bucket, key),
-    writtenAt: async (key) => (await client.statObject(bucket, key)).lastModified,
+    writtenAt: async (key) => (await client.statObject(bucket, key).catch(unlessGone))?.lastModified,
     async *keys() {
       for await (const { name } of client.listObjectsV2(bucket, '', true)) yield name;
     },

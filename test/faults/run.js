@@ -11,6 +11,6 @@ const files = globSync(names.map((name) => `test/faults/scenarios/${name}.test.j
 if (!files.length) throw new Error(`No scenario is named ${names.join(' or ')}`);
 
 // A quick scenario mostly waits, so several run side by side. A full one needs the machine to itself.
-const flags = ['--test', `--test-concurrency=${mode === 'quick' ? 3 : 1}`, '--test-reporter=spec'];
+const flags = ['--test', '--test-force-exit', `--test-concurrency=${mode === 'quick' ? 3 : 1}`, '--test-reporter=spec'];
 const env = { ...process.env, FAULTS_MODE: mode };
 process.exitCode = spawnSync(process.execPath, [...flags, ...files], { env, stdio: 'inherit' }).status ?? 1;

@@ -19,6 +19,7 @@ export async function checkFileStore(t, store) {
     await store.remove('clip.mp4');
     await store.remove('clip.mp4');
     await assert.rejects(store.read('clip.mp4'));
+    assert.equal(await store.writtenAt('clip.mp4'), undefined);
   });
 
   await t.test("holds an unused photo for 7 days, an order's for 90, and a document for longer", async (t) => {

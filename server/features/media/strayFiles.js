@@ -17,6 +17,7 @@ export function createStraySweep({ db, eachApart, fileStore }) {
     const strays = keys.filter((key) => !known.has(key));
     await eachApart(strays, async (key) => {
       const writtenAt = await fileStore.writtenAt(key);
+      if (!writtenAt) return;
       // A photo that is older than the database belongs to another one, such as a backup that is not restored yet.
       const isOurs = LEFTOVER.test(key) || writtenAt > databaseMadeAt;
       if (isOurs && Date.now() - writtenAt > HOUR) await fileStore.remove(key);
