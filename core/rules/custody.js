@@ -30,13 +30,14 @@ function orderAfter({ order, trips }, isBusy) {
 
 /**
  * A delivery is paid on the captain's word only if it closed the order, so the customer's cash enters one ledger. A
- * return is too, unless it is a former captain's and the store refunded another amount. A person settles the rest.
+ * return is too, unless a former captain was refunded another amount or had handed the order back themselves. A person
+ * settles the rest.
  */
 function isPaidAsReported(order, trip) {
   const end = reportedEndOf(trip);
   if (!end || trip.settledAs || trip.paidAs === end) return false;
   if (holds(order, trip)) return end === 'returned' || order.status === 'delivered';
-  return end === 'returned' && trip.cashConfirmedPiastres === trip.cashExpectedPiastres;
+  return end === 'returned' && !trip.handBackReason && trip.cashConfirmedPiastres === trip.cashExpectedPiastres;
 }
 
 /** `isBusy(captainId)` says whether a captain holds another open order, and so cannot be given this one back yet. */

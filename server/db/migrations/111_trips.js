@@ -86,6 +86,9 @@ export const up = (knex) =>
     update orders set steps = past.steps, step_at = past.step_at, arrived_at = past.arrived_at,
       picked_up_at = past.picked_up_at, settled_as = past.settled_as,
       wait_started_at = coalesce(orders.wait_started_at, past.wait_started_at),
+      pickup_photo_key = coalesce(orders.pickup_photo_key, past.pickup_photo_key),
+      drop_photo_key = coalesce(orders.drop_photo_key, past.drop_photo_key),
+      return_photo_key = coalesce(orders.return_photo_key, past.return_photo_key),
       cash_confirmed_piastres = coalesce(cash_confirmed_piastres, cash),
       paid_as = coalesce(paid_in_full_as,
         case when orders.earned_piastres > 0 then 'at_store' when closed_at is not null then 'accepted' end),
@@ -106,6 +109,9 @@ export const up = (knex) =>
     where released_at is not null
     order by released_at;
     drop table past_trips;
+
+    update orders set goods_elsewhere = true
+    where closed_at is null and id in (select order_id from former_trips where under_review and 'delivered' = any(steps));
 
     create index on former_trips (captain_id, accepted_at, seq);
     create index on former_trips (shift_booking_id) where shift_booking_id is not null;

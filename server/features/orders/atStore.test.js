@@ -107,3 +107,12 @@ test('a long wait far from the store is paid only when support says so', async (
   await ops.opsDecideWait({ params: order, body: { captainId: captain.id, pay: true } });
   assert.deepEqual(await amountsOf(captain), [20, -2]);
 });
+
+test('a return that a captain reports after handing the order back is not paid until support has seen it', async () => {
+  const { captain, order } = await atStore();
+  await handBack(captain, order, 'other');
+  await ops.opsCancelOrder({ params: order });
+  await takeStep(captain, order, 'picked_up');
+  assert.equal((await takeStep(captain, order, 'returned')).underReview, true);
+  assert.deepEqual(await amountsOf(captain), []);
+});

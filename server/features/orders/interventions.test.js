@@ -191,6 +191,17 @@ test('a captain who took another order before the pickup landed finishes both, a
   assert.equal((await captain.api.getMe()).availability, 'online');
 });
 
+test("a former captain's short refund waits for operations, who settle it with the reported amount", async () => {
+  const trip = await tripAt('at_store');
+  await ops.opsReleaseOrder({ params: trip.order });
+  await cancelOrder(server, trip.order);
+  await sendBlind(trip, 'picked_up');
+  const answer = await takeStep(trip.captain, trip.order, 'returned', { cashEgp: 150, note: 'The store kept 50' });
+  assert.deepEqual([instructionOf(answer), await amountsOf(trip.captain)], ['await_review', []]);
+  await settle(trip, 'returned');
+  assert.deepEqual(await amountsOf(trip.captain), [40, -4, 50]);
+});
+
 test('a pickup and a cancellation at the same moment always end in a return', async () => {
   const trips = await Promise.all(Array.from({ length: 4 }, () => tripAt('at_store')));
   for (const { captain, order } of trips) {

@@ -75,7 +75,13 @@ export function createSteps(services, lifecycle) {
       return { ...stepped, underReview: trip.underReview || Boolean(cash && !agrees) };
     }
     const money = await moneyOf(order, stepped, step, cash, position);
-    return { ...stepped, ...money, settledAs: null, underReview: isLate, news: cash ? null : trip.news };
+    return {
+      ...stepped,
+      ...money,
+      settledAs: null,
+      underReview: trip.underReview || isLate,
+      news: cash ? null : trip.news,
+    };
   }
 
   async function take(facts, sent, now) {

@@ -29,24 +29,25 @@ export function tripQueries(db) {
       (former) => query(former.select('orderId')),
     );
 
-  const shared = (table) =>
-    ['captainId', 'shiftBookingId', 'acceptedAt', 'earnedPiastres'].map((column) => `${table}.${column}`);
-
-  const view = () =>
-    both(
+  // Neither side has a join or a condition, which lets PostgreSQL read both in an index's order and stop at a limit.
+  function view() {
+    const columns = ['captainId', 'shiftBookingId', 'acceptedAt', 'paidAs', 'earnedPiastres'];
+    const endedAt = (column) => db.raw('case when stray_goods_at is null then ?? end as closed_at', [column]);
+    const ofOrder = (column) => db('orders').select(column).whereRaw('id = order_id').as(column);
+    return both(
       (orders) =>
-        orders
-          .select('id as orderId', ...shared('orders'), 'dropLat', 'dropLng')
-          .select(db.raw('case when stray_goods_at is null then closed_at end as closed_at'))
-          .select('paidAs', db.raw('false as passed'))
-          .whereNotNull('captainId'),
+        orders.select(
+          'id as orderId',
+          ...columns,
+          endedAt('closedAt'),
+          db.raw('false as passed'),
+          'dropLat',
+          'dropLng',
+        ),
       (former) =>
-        former
-          .join('orders', 'orders.id', 'orderId')
-          .select('orderId', ...shared('formerTrips'), 'dropLat', 'dropLng')
-          .select(db.raw('case when former_trips.stray_goods_at is null then released_at end'))
-          .select('formerTrips.paidAs', 'passed'),
-    );
+        former.select('orderId', ...columns, endedAt('releasedAt'), 'passed', ofOrder('dropLat'), ofOrder('dropLng')),
+    ).whereNotNull('captainId');
+  }
 
   /** The ids of a captain's orders, newest first. A trip is dated by its end, or by its start while it has none. */
   function list(captainId, { from, to }, paging) {
