@@ -1,4 +1,4 @@
-import { Alert, Button, FileButton, NativeSelect, SimpleGrid } from '@mantine/core';
+import { Alert, Button, FileButton, NativeSelect, Stack } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,7 @@ function NameKeys({ properties, keys, onChange }) {
     .filter(({ key }) => key)
     .map(({ key, values }) => ({ value: key, label: `${key}: ${values.slice(0, 2).join(', ').slice(0, 40)}` }));
   return (
-    <SimpleGrid cols={2} spacing="xs">
+    <Stack gap={6}>
       {Object.entries(LANGUAGES).map(([name, label]) => (
         <NativeSelect
           key={name}
@@ -30,7 +30,7 @@ function NameKeys({ properties, keys, onChange }) {
           onChange={({ target }) => onChange({ ...keys, [name]: target.value })}
         />
       ))}
-    </SimpleGrid>
+    </Stack>
   );
 }
 

@@ -37,7 +37,7 @@ export function ShapePicker({ shapes, picked, merged, naming, onChange, children
         <Panel h="100%" gap="xs">
           {naming}
           <SearchField w="100%" label={t('import.search')} onSearch={(text) => setSearch(searchKey(text))} />
-          <ScrollArea h={390} type="auto">
+          <ScrollArea h={305} type="auto">
             {listed.map((shape) => (
               <Checkbox
                 key={shape.id}

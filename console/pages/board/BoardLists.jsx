@@ -5,12 +5,13 @@ import { IoBicycle, IoCubeOutline, IoStorefront, IoTime } from 'react-icons/io5'
 import { Ago, EmptyState, ListRow, Panel, StatusBadge, UserText } from '../../components/index.js';
 import { useAreas, useFormat, useOpen, useUrlParam } from '../../hooks/index.js';
 import { OrderBadges } from '../orders/OrderBadges.jsx';
+import classes from './board.module.css';
 import { captainIcon, captainTone, orderTone } from './looks.js';
 
 /** The badges stand side by side, so that ten rows fit on a small laptop. */
 const BoardRow = ({ children, ...props }) => (
-  <ListRow py={2} px={6} {...props}>
-    <Group gap={4} justify="flex-end" maw={{ base: 130, sm: 250 }}>
+  <ListRow py={{ base: 8, sm: 2 }} px={6} {...props}>
+    <Group gap={4} justify="flex-end" maw={250}>
       {children}
     </Group>
   </ListRow>
@@ -105,15 +106,15 @@ export const BoardLists = memo(function BoardLists({ board, onPoint }) {
   }));
 
   return (
-    <Panel p="sm" gap="xs" h="100%">
+    <Panel p="sm" gap="xs" className={classes.lists}>
       <SegmentedControl aria-label={t('show')} data={tabs} value={list} onChange={choose} />
-      <ScrollArea flex={1} scrollbars="y" type="auto" onMouseLeave={() => onPoint(null)}>
+      <ScrollArea flex="1 1 auto" scrollbars="y" type="auto" onMouseLeave={() => onPoint(null)}>
         {board[list].slice(0, shown).map((record) => (
           <Row
             key={record.id}
             record={record}
             areaName={!board.areaId && areaName(record.areaId)}
-            onClick={() => open(`/${list}/${record.id}`)}
+            onClick={() => open(`/${list === 'captains' ? list : 'orders'}/${record.id}`)}
             onMouseEnter={() => onPoint(record.id)}
             onFocus={() => onPoint(record.id)}
           />
