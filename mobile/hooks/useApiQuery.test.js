@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { lostReply, refusal } from '../../test/doubles/memoryServer.js';
+import { createMemoryServer, lostReply, refusal } from '../../test/doubles/memoryServer.js';
 import { aBreak, anOrder } from '../../test/doubles/records.js';
 import { happen, renderApp, tap, wait } from '../../test/doubles/renderApp.js';
 import { Button, QueryView, Text } from '../components/ui/index.js';
@@ -27,6 +27,15 @@ test('with no network a screen has its last data, marked as such, restart after 
   await happen(() => app.setSignal(true));
   expect(screen.getByText('El Abd')).toBeOnTheScreen();
   expect(screen.queryByText(/Saved data/)).toBeNull();
+});
+
+test("saved data is dated by the server's clock, on a phone that is three hours fast", async () => {
+  jest.setSystemTime(Date.parse('2027-03-01T11:00:00Z'));
+  const server = createMemoryServer({ handlers: { listOrders: pageOf('Abou Tarek') } });
+  server.aheadMs = -3 * 3_600_000;
+  const { setSignal } = await renderApp({ ui: <LastTrip />, server });
+  await happen(() => setSignal(false));
+  expect(screen.getByText(/Saved data.*10:00\sAM/)).toBeOnTheScreen();
 });
 
 test('a frame that crosses the first load still refreshes it', async () => {

@@ -22,8 +22,18 @@ export function FailedCheck({ check: { name, isMending, mend } }) {
   );
 }
 
-export function PassedCheck({ check: { name } }) {
+export function PassedCheck({ check: { name, mend } }) {
   const { t } = useTranslation('phoneCheck');
   const tick = <Icon name="checkmark-circle" color="success" />;
-  return <MenuRow icon={ICONS[name]} tone="success" label={t(`${name}.fine`)} trailing={tick} />;
+  // The app cannot tell whether the power manager was set right, so the captain can always go back to it.
+  const onPress = name === 'powerManager' ? mend : undefined;
+  return (
+    <MenuRow
+      icon={ICONS[name]}
+      tone="success"
+      label={t(`${name}.fine`)}
+      trailing={onPress ? undefined : tick}
+      onPress={onPress}
+    />
+  );
 }

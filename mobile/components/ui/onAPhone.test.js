@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet, Text } from 'react-native';
 import { happen, renderApp, tap } from '../../../test/doubles/renderApp.js';
 import { useDialog } from '../../context/DialogContext.js';
 import { ConnectionFrame } from '../shell/ConnectionFrame.js';
@@ -18,6 +18,13 @@ test('Arabic is laid out from the right although isRTL stays false', async () =>
   const { services } = await renderApp({ ui: <Screen /> });
   await happen(() => services.preferences.choose({ language: 'ar' }));
   expect(screen.UNSAFE_getByProps({ dir: 'rtl' }).props.style.direction).toBe('rtl');
+});
+
+test('on Android a mark makes an Arabic address that starts with Latin letters read from the right', async () => {
+  const address = 'B12 عمارة، شارع التسعين';
+  const { services } = await renderApp({ ui: <Text>{address}</Text> });
+  await happen(() => services.preferences.choose({ language: 'ar' }));
+  expect(screen.getByText(Platform.OS === 'android' ? `\u200f${address}` : address)).toBeOnTheScreen();
 });
 
 test('a phone number is typed from left to right in Arabic', async () => {
