@@ -3,7 +3,7 @@ import { useTheme } from '../../context/ThemeContext.js';
 import { Drawing, Icon, tones } from '../ui/index.js';
 
 /** The picture at the head of a finished order. */
-export function OutcomeMark({ icon, tone }) {
+export function OutcomeMark({ icon, tone = 'neutral' }) {
   const { colors } = useTheme();
   if (icon === 'checkmark-sharp') return <Drawing name="success" width={168} />;
   const color = colors[tones[tone].color];

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { KeyboardAvoidingView, Modal, Platform, StyleSheet, Text } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
 import { happen, renderApp, tap } from '../../../test/doubles/renderApp.js';
 import { useDialog } from '../../context/DialogContext.js';
 import { ConnectionFrame } from '../shell/ConnectionFrame.js';
-import { Button, Field, Money, Screen, Sheet } from './index.js';
+import { Button, Field, Money, Screen, Sheet, Text } from './index.js';
 
 afterEach(() => jest.restoreAllMocks());
 

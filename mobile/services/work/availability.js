@@ -1,3 +1,4 @@
+import { isUnknown } from '@sekka/core/client/tolerant.js';
 import { isOlder } from '@sekka/core/rules/gate.js';
 import { createStore } from 'zustand/vanilla';
 import { backoffMs, createAlarm } from '../../utils/retry.js';
@@ -6,7 +7,8 @@ function availabilityOf({ captain, break: currentBreak }, { phase, isOpenOnServe
   if (phase === 'active') return 'on_delivery';
   // The order is finished on this phone, and the server has yet to hear of it.
   if (isOpenOnServer && offlineAfterOrder) return 'offline';
-  if (isLeaving || captain?.status !== 'approved' || captain.availability === 'offline') return 'offline';
+  const mayWork = captain?.status === 'approved' || isUnknown(captain?.status);
+  if (isLeaving || !mayWork || captain.availability === 'offline') return 'offline';
   if (captain.availability === 'on_delivery' && captain.offlineAfterOrder) return 'offline';
   return currentBreak ? 'on_break' : 'online';
 }

@@ -37,7 +37,7 @@ function partsIn(name, reply) {
  * The captain, the offer and the break. Frames keep them current, and so does every reply that is one of these records,
  * whoever asked for it. The captain and the break are saved, for a cold start with no signal.
  */
-export function createLive({ api, clock, connectivity, realtime, storage }) {
+export function createLive({ api, clock, connectivity, lifecycle, realtime, storage }) {
   const store = createStore(() => ({
     captain: null,
     offer: null,
@@ -118,6 +118,7 @@ export function createLive({ api, clock, connectivity, realtime, storage }) {
   }
 
   api.onReply(takeReply);
+  lifecycle.onWake(retry.ringIfDue);
   realtime.on('status', (state) => takeState(state));
   realtime.on('offer', takeOffer);
   connectivity.onOnline(() => store.getState().error && refresh());
