@@ -60,6 +60,10 @@ walk((language) => {
     await app.button('documents:submit').click();
     await expect(app.text('documents:review.title')).toBeVisible();
     await shot('under-review');
+    await holding(app, 'button', 'signup:payoutHint').click();
+    await app.page.getByPlaceholder('name@instapay').fill('hossam@instapay');
+    await app.button('save').click();
+    await expect(app.text('transfers:method.saved')).toBeVisible();
     await server.ops.opsReviewDocument({ params: { id: captain.id, kind: 'id_front' }, body: { status: 'approved' } });
     await rejectDocument(server, captain.id, 'vehicle_licence', reason);
     await expectDocument(app, 'vehicle_licence', 'rejected');

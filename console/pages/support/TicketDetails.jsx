@@ -95,7 +95,9 @@ export function TicketDetails({ ticket }) {
         <TicketFacts ticket={ticket} />
         {isUrgent && isOpen && place}
         {photoKey && can('opsGetPhoto') && <PrivatePhoto fileKey={photoKey} label={t('ticketPhoto')} height={140} />}
-        <CorrectionButton captainId={captainId} orderId={orderId ?? undefined} bookingId={bookingId ?? undefined} />
+        {category !== 'emergency' && (
+          <CorrectionButton captainId={captainId} orderId={orderId ?? undefined} bookingId={bookingId ?? undefined} />
+        )}
         {!isOpen && <StatusBadge tone="success">{t('resolve.done')}</StatusBadge>}
         {isOpen && can('opsResolveTicket') && <ResolveButton id={id} isUrgent={isUrgent} />}
       </Panel>
