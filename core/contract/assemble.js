@@ -13,7 +13,7 @@ function collect(features, part) {
  * - auth: 'open', 'captain', 'platform', 'operator' or 'staff'; a staff route lists its `roles` beside admin
  * - unlimited: an open route that is not counted against its address
  * - params, query, body: schemas of the request; `bodyBytes` raises the size limit; `uploadBytes` takes a file
- * - ownIdempotency: the handler deals with a repeat itself, because it is too slow to hold a connection for
+ * - ownIdempotency: the handler knows a repeat by itself, so no answer is stored for its Idempotency-Key
  * - slow: a staff write that waits for an outside service, so it runs in no transaction and a repeat runs again
  * - response: the schema of the reply, or `produces`: its media type
  */

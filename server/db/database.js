@@ -198,9 +198,6 @@ export function openDatabase({ url, poolSize = 10, logger }) {
     /** How many queries and transactions are waiting for a connection. */
     queueLength: () => knex.client.pool.numPendingAcquires(),
 
-    /** A query in the driver's own form, with $1 bindings and untouched column names. */
-    driverQuery: (text, values) => (current() ?? pool).send({ text, values }),
-
     /** Knex fails a second migrator; the lock makes it wait instead. Gives the names of the migrations it ran. */
     migrate,
 

@@ -46,7 +46,11 @@ export function createHub({ bus }) {
   bus.subscribe(RESYNC, () => askToCatchUp([...allSockets('staff'), ...allSockets('captain')]));
 
   return {
-    toCaptain: (id, type, data) => bus.publish('frame.captain', { id, text: encodeFrame(type, data) }),
+    /** If the captain has a socket here, the other processes can hear of the frame with the next batch. */
+    toCaptain(id, type, data) {
+      const publish = connected.captain.has(id) ? bus.publishSoon : bus.publish;
+      publish('frame.captain', { id, text: encodeFrame(type, data) });
+    },
     toAllCaptains: (type, data) => bus.publish('frame.captains', { text: encodeFrame(type, data) }),
     /** To admins and the given roles. */
     toStaff: (roles, type, data) => bus.publishSoon('frame.staff', { roles, text: encodeFrame(type, data) }),

@@ -7,7 +7,7 @@ export function createLedger({ db, clock, bus, events, hub }) {
 
   /** Sends a `wallet` frame to the captain of each of these records. One message serves a whole payout run. */
   function announce(records) {
-    if (records.length) bus.publish('wallet.changed', [...new Set(records.map(({ captainId }) => captainId))]);
+    if (records.length) bus.publishSoon('wallet.changed', [...new Set(records.map(({ captainId }) => captainId))]);
   }
   bus.subscribe('wallet.changed', (captainIds) => {
     for (const id of captainIds.filter(hub.local.hasCaptain)) hub.local.toCaptain(id, 'wallet', {});
