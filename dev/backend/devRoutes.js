@@ -3,7 +3,7 @@ import { Captain } from '@sekka/core/contract/captain.js';
 import { id, instant, instantInput, mobile } from '@sekka/core/contract/fields.js';
 import { Refusal, found } from '@sekka/server/kernel/refusal.js';
 import * as z from 'zod';
-import { PLATFORM_KEY, STAFF_LOGIN, TEST_CAPTAINS } from './logins.js';
+import { PLATFORM_KEY, STAFF_LOGIN, TEST_CAPTAINS, VETERAN } from './logins.js';
 import { makeApplicant } from './makeApplicant.js';
 import { makeCaptain } from './makeCaptain.js';
 
@@ -75,7 +75,7 @@ function createDevFeature(services, runDueWork) {
   const { clock, events, sms, mail, auth, captains, idempotency, presence, sharedClock } = services;
 
   // A real account gets its language from the phone that registers it. A test login gets it at its first sign-in.
-  const unusedLogins = new Set(TEST_CAPTAINS.map(({ phone }) => phone));
+  const unusedLogins = new Set([VETERAN, ...TEST_CAPTAINS].map(({ phone }) => phone));
   events.on('captain.signed_in', async ({ captain, language }) => {
     if (unusedLogins.delete(captain.phone)) await captains.update(captain.id, { language });
   });
@@ -109,7 +109,10 @@ function createDevFeature(services, runDueWork) {
 
   return {
     routes: {
-      devLogins: () => ({ platformKey: PLATFORM_KEY, staff: STAFF_LOGIN, captains: TEST_CAPTAINS }),
+      async devLogins() {
+        const veterans = (await captains.findByPhone(VETERAN.phone)) ? [VETERAN] : [];
+        return { platformKey: PLATFORM_KEY, staff: STAFF_LOGIN, captains: [...veterans, ...TEST_CAPTAINS] };
+      },
       devSms: sentSms,
       devMail: () => ({ items: mail.sent }),
       devMakeCaptain: async ({ body }) =>

@@ -24,10 +24,13 @@ const DRAWINGS = {
   id_front: card('#F3EBD8', 'ID, FRONT', figure(130, 230, 1) + bars(350, 410, 330, 380, 240)),
   id_back: card('#F3EBD8', 'ID, BACK', bars(130, 640, 420) + stripes),
   vehicle_licence: card('#DDEFE4', 'VEHICLE LICENCE', bars(130, 640, 480, 560, 300)),
+  receipt: card('#FFFFFF', 'RECEIPT', bars(130, 640, 300, 480, 380)),
+  parcel: `<rect width="900" height="675" fill="#D9D2C5"/><rect x="270" y="200" width="360" height="390" rx="18" fill="#B98A55"/>
+    <path d="M370 230v-60a80 80 0 0 1 160 0v60" fill="none" stroke="#6B5B4D" stroke-width="18"/>${words('SAMPLE', 430, 72, '#FFFFFF')}`,
   personal_photo: `<rect width="900" height="675" fill="#CFDDEE"/>${figure(153, 15, 3.3)}${words('SAMPLE', 620, 72, '#FFFFFF')}`,
 };
 
-/** A JPEG of a document that nobody could take for a real one. */
+/** A JPEG of a document or a parcel that nobody could take for a real one. */
 export const drawDocument = (kind) =>
   sharp(Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="900" height="675">${DRAWINGS[kind]}</svg>`))
     .jpeg()

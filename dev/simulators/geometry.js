@@ -27,3 +27,9 @@ export const moved = ({ lat, lng }, km, bearing) => ({
 
 /** A point 2 km beyond the area's northern edge. */
 export const outsideOf = (polygon) => moved({ lat: bbox(polygon)[3], lng: middleOf(polygon).lng }, 2, 0);
+
+/** The point `km` along the straight line from one point to another, or the other if that is nearer. */
+export function toward(from, to, km) {
+  const share = Math.min(1, km / kmBetween(from, to));
+  return { lat: from.lat + (to.lat - from.lat) * share, lng: from.lng + (to.lng - from.lng) * share };
+}

@@ -1,5 +1,6 @@
 import { SECOND } from '@sekka/core/rules/time.js';
 import { coalesce } from '@sekka/server/kernel/coalesce.js';
+import { isSimulated } from './riders.js';
 import { sampleOrder } from './sampleOrder.js';
 
 const FIRST_ORDER_MS = 3 * SECOND;
@@ -20,7 +21,7 @@ export function orderFeed({ server: { services }, platform, isOn }) {
   async function serve({ captainId, lat, lng }, wait) {
     const [captain, offer] = await Promise.all([captains.get(captainId), dispatch.pendingFor(captainId)]);
     if (offer || captain.availability !== 'online') wait.until = Date.now() + PAUSE_MS;
-    if (lat === null || Date.now() < wait.until) return;
+    if (isSimulated(captain) || lat === null || Date.now() < wait.until) return;
 
     wait.until = Date.now() + PAUSE_MS;
     if (wait.orderId) await withdrawIfUntaken(wait.orderId);

@@ -1,7 +1,6 @@
 import express from 'express';
-import { apiClient } from '../../test/support/apiClient.js';
-import { PLATFORM_KEY, STAFF_LOGIN } from '../backend/logins.js';
 import { startDevServer } from '../backend/startDevServer.js';
+import { clientsOf } from './clients.js';
 import * as simulators from './registry.js';
 
 /** The dev server with the world around it simulated. GET and PATCH /dev/simulators hold a switch for each simulator. */
@@ -18,12 +17,7 @@ export async function startSimulatedServer({ switches: saved, onSwitched, ...opt
     });
 
   const server = await startDevServer({ ...options, middleware });
-  const { staff } = server.services;
-  const token = async () => staff.tokenFor(await staff.findByEmail(STAFF_LOGIN.email));
-  const ops = Object.assign(apiClient(server.url, { token }), { token });
-  const platform = apiClient(server.url, { token: () => PLATFORM_KEY });
-
-  const start = ([name, simulator]) => simulator({ server, ops, platform, isOn: () => switches[name] });
+  const start = ([name, simulator]) => simulator({ server, ...clientsOf(server), isOn: () => switches[name] });
   const stops = await Promise.all(Object.entries(simulators).map(start));
   return { ...server, stop: () => Promise.all(stops.map((stop) => stop())).then(server.stop) };
 }
