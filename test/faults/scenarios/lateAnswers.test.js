@@ -67,6 +67,21 @@ test('answers wait in front of the server for longer than an offer lasts', async
   assert.ok((await town.count('offers', { answeredLate: true })) >= 5);
 });
 
+test(
+  'a queue that new offers would make ever longer empties, and every order is delivered',
+  { skip: isQuick },
+  async (t) => {
+    // Eight answers get through while an offer lasts, and each expiry would otherwise add sixteen.
+    const proxy = pLimit(1);
+    const town = await startTown(t, { captains: 24, beforeAnswer: () => proxy(() => sleep(600)) });
+    t.after(proxy.clearQueue);
+    await town.configure({ offerSeconds: 5, reofferMinutes: 0, missedOffersLimit: 100 });
+
+    await town.post(24);
+    await town.assertAllWell(24);
+  },
+);
+
 test('the servers are down for 11 minutes, with orders in hand, on offer and waiting', async (t) => {
   const captains = isQuick ? 12 : 70;
   let resume;
