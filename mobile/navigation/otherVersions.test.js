@@ -12,6 +12,7 @@ const expectNothingRaw = () =>
   ).toEqual([]);
 
 test.each([
+  ['order', 'status'],
   ['order', 'news'],
   ['captain', 'status'],
   ['captain', 'availability'],

@@ -1,10 +1,10 @@
 const BEAT_MS = 50;
-const EACH_BEAT = 10;
+const EACH_BEAT = 5;
 /** An offer whose frame was lost must still be found before it expires. */
 const LONGEST_MS = 20_000;
 
 /**
- * Gives a function that takes sockets and calls `tell(socket)` for each of them, 200 a second, or faster where that would
+ * Gives a function that takes sockets and calls `tell(socket)` for each of them, 100 a second, or faster where that would
  * take too long. A socket that is still waiting from an earlier call keeps its place, and is told once.
  */
 export function paced(tell) {

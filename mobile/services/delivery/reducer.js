@@ -2,6 +2,7 @@ import { Order } from '@sekka/core/contract/orders.js';
 import { isActive, isBoundForCustomer, isCompletion } from '@sekka/core/rules/orderSteps.js';
 import { isNewer } from '../network/stamps.js';
 import { isAcknowledgement, laneOf, orderAfter } from './actions.js';
+import { withKnownStatus } from './knownStatus.js';
 
 const NO_TRIP = {
   /** The server's last copy of the order on screen. It outlasts the order's end, until the captain has seen that. */
@@ -93,10 +94,12 @@ const asReleased = (order) => ({
   customerPhone: null,
 });
 
+const takeOrder = (facts, order, stamp) => (isActive(order) ? takeOpenOrder : takeClosedOrder)(facts, order, stamp);
+
 const REDUCERS = {
   restored: (facts, { saved }) => restore(facts, saved ?? {}),
-  stateRead: (facts, { state, stamp }) => takeState(facts, state, stamp),
-  orderRead: (facts, { order, stamp }) => (isActive(order) ? takeOpenOrder : takeClosedOrder)(facts, order, stamp),
+  stateRead: (facts, { state, stamp }) => takeState(facts, { ...state, order: withKnownStatus(state.order) }, stamp),
+  orderRead: (facts, { order, stamp }) => takeOrder(facts, withKnownStatus(order), stamp),
   captainRead: (facts, { captain }) => ({ ...facts, offlineAfterOrder: Boolean(captain?.offlineAfterOrder) }),
   queueChanged: (facts, { entries }) => ({ ...facts, queued: entries }),
   entryConfirmed: (facts, { entry }) => takeConfirmed(facts, entry),

@@ -29,7 +29,7 @@ test(`when the listener drops, ${PHONES} phones catch up in one call each, and n
   const spreadMs = Math.max(...starts) - Math.min(...starts);
   t.diagnostic(`median answer ${Math.round(median(calls.map(({ ms }) => ms)))} ms, over ${Math.round(spreadMs)} ms`);
   assert.equal(calls.length, PHONES);
-  assert.ok(spreadMs > 2.5 * PHONES, 'They come at 200 a second');
+  assert.ok(spreadMs > 5 * PHONES, 'They come at 100 a second');
   const names = crowd.apps.map(({ services }) => services.live.store.getState().captain.name);
   assert.deepEqual([...new Set(names)], ['Changed Meanwhile']);
 });
