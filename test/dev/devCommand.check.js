@@ -41,8 +41,21 @@ async function deliverAnOrder({ page, app, press, tap }) {
   await page.getByRole('switch', { name: 'Cut the network' }).click();
   await expect(app.getByText('Your pay is in your wallet.')).toBeVisible();
 
-  await press('Send me an order');
+  const exceptions = page.getByRole('region', { name: 'Exceptions' });
+  await press('Tip my last order');
+  await expect(exceptions).toContainText('Tipped 15 EGP');
+  await press('Correct its pay');
+  await expect(exceptions).toContainText('Added 12 EGP');
+
+  await press('Send one with a delivery code');
   await tap('Accept order');
+  await tap('I’m at the store');
+  for (const change of ['Change the address', 'Raise the cash']) {
+    await press(change);
+    await tap('I have seen the change');
+  }
+  await press('Wait 16 minutes');
+  await expect(app.getByText('Waiting pay so far')).toBeVisible();
   await press('Cancel my order');
   await expect(app.getByRole('heading', { name: 'The order was cancelled' })).toBeVisible();
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
 import { useDelivery } from '../../hooks/delivery/useDelivery.js';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
+import { useIsDense } from '../../hooks/delivery/useIsDense.js';
 import { keptEgpOf } from '../../services/delivery/cash.js';
 import { EntryPill } from '../outbox/EntryPill.js';
 import { Banner, Button, Card, CardHeading, Money } from '../ui/index.js';
@@ -15,13 +15,13 @@ import { taskOf } from './TaskCard.js';
 function InHand({ order, pill, onOpen }) {
   const { t } = useTranslation('delivery');
   const format = useFormat();
-  const isShort = useIsShortScreen();
+  const isDense = useIsDense();
   const number = t('orderNumber', { number: format.ltr(order.externalId) });
   return (
     <Card>
       <CardHeading icon="bag-handle" tone="accent" title={t(`task.${taskOf(order)}`)} meta={number} trailing={pill} />
       {order.changedFrom && <Banner tone="accent" icon="create" text={t('revision.unseen')} />}
-      <OrderRoute order={order} dense={isShort} />
+      <OrderRoute order={order} dense={isDense} />
       <CashDue order={order} />
       <Button icon="arrow-forward" label={t('resume')} onPress={onOpen} />
     </Card>

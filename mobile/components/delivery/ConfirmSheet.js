@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
 import { makeStyles } from '../../context/ThemeContext.js';
 import { useDeliveryCode } from '../../hooks/delivery/useDeliveryCode.js';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
+import { useIsDense } from '../../hooks/delivery/useIsDense.js';
 import { useValidate } from '../../hooks/useValidate.js';
 import { cashForm, typedEgp } from '../../services/delivery/cash.js';
 import { Button, Column, FormField, IconButton, Money, Row, Sheet, Text, TextLink } from '../ui/index.js';
@@ -19,7 +19,7 @@ import { TapGuard } from './TapGuard.js';
 function PhotoAndCash({ order, status, photoUri, onRetake }) {
   const { t } = useTranslation('delivery');
   const styles = useStyles();
-  const side = useIsShortScreen() ? 56 : 84;
+  const side = useIsDense() ? 56 : 84;
   const { kind, egp } = cashAt(order, status);
   return (
     <Row>

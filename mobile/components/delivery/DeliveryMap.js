@@ -7,7 +7,7 @@ import { useFormat } from '../../context/FormatContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { makeStyles, useTheme } from '../../context/ThemeContext.js';
 import { useKmTo, usePosition } from '../../hooks/delivery/usePosition.js';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
+import { useIsDense } from '../../hooks/delivery/useIsDense.js';
 import { Button, IconButton, Row, Text } from '../ui/index.js';
 import { MapPin } from './MapPin.js';
 import { PinPlan } from './PinPlan.js';
@@ -64,15 +64,15 @@ export function DeliveryMap({ order, action, onBack, onNavigate }) {
   const { height } = useWindowDimensions();
   const destination = destinationOf(order);
   const km = useKmTo(destination);
-  const isShort = useIsShortScreen();
+  const isDense = useIsDense();
   // At a stop, or with a change to read, what there is to do matters more than the way.
   const isRiding = ON_THE_ROAD.includes(stageOf(order)) && !order.changedFrom;
-  const isLow = isShort || !isRiding;
+  const isLow = isDense || !isRiding;
 
   const back = <IconButton icon="arrow-back" label={t('back')} style={styles.floating} onPress={onBack} />;
   const navigate = <Button compact pill variant="second" icon="navigate" label={t('navigate')} onPress={onNavigate} />;
 
-  if (isShort && !isRiding) {
+  if (isDense && !isRiding) {
     return (
       <Row justify="space-between" style={[styles.controls, { paddingTop: top + space.sm, paddingBottom: space.xs }]}>
         {back}
@@ -83,7 +83,7 @@ export function DeliveryMap({ order, action, onBack, onNavigate }) {
   }
 
   return (
-    <View style={[styles.map, { height: top + (isLow ? LOW_HEIGHT : height * 0.33) }]}>
+    <View style={[styles.map, { height: top + (isLow ? LOW_HEIGHT : height * 0.29) }]}>
       <Pins
         order={order}
         targetId={destination.place}

@@ -12,7 +12,7 @@ import { CountdownRing } from './CountdownRing.js';
 
 /**
  * The wait for a customer who does not answer. The return opens when it ends, and asks first for any missing call.
- * `dense` is for a short screen, where this card also shows the cash, since the task's card is out of view.
+ * It shows the cash too, because it pushes the task's card out of view.
  */
 export function DoorWaitCard({ order, dense, onCall, onReturn }) {
   const { t } = useTranslation('delivery');
@@ -67,7 +67,7 @@ export function DoorWaitCard({ order, dense, onCall, onReturn }) {
         disabled={seconds > 0}
         onPress={startReturn}
       />
-      {dense && <CashDue order={order} />}
+      <CashDue order={order} />
     </Card>
   );
 }

@@ -2,34 +2,36 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useAdvice } from '../../hooks/delivery/useAdvice.js';
+import { useDelivery } from '../../hooks/delivery/useDelivery.js';
 import { Dialog } from '../ui/Dialog.js';
 import { Banner } from '../ui/index.js';
 import { TapGuard } from './TapGuard.js';
 
-/** Names an order on a screen that is not about it. */
-function useOrderName({ externalId, storeName }) {
-  const { t } = useTranslation('delivery');
-  return t('orderFrom', { number: useFormat().ltr(externalId), store: storeName });
-}
-
 /** On the order's own screens. */
 export const AdviceBanner = ({ order, action }) => <Banner {...useAdvice(order)} action={action} />;
 
-/** On the offer of another order. */
+/** On the offer of another order, where there is time to read only the gist. */
 export function NewsBanner({ order }) {
-  const { title, text, icon } = useAdvice(order);
-  return <Banner tone="warning" icon={icon} text={`${useOrderName(order)}: ${title}. ${text}`} />;
+  const { t } = useTranslation('delivery');
+  const { title, text, gist = text } = useAdvice(order);
+  return <Banner tone="warning" text={`${t('earlierOrder')}: ${title}. ${gist}`} />;
 }
 
 /** Over any screen. Only its button closes it, so a stray tap or the back button cannot lose the news. */
 export function NewsDialog({ order }) {
   const { t } = useTranslation('delivery');
   const { delivery } = useServices();
-  const { text, ...advice } = useAdvice(order);
+  const { title, text, icon, tone } = useAdvice(order);
+  const name = t('orderFrom', { number: useFormat().ltr(order.externalId), store: order.storeName });
+  const inHand = useDelivery().order;
+  // "The order was cancelled" must not be taken for the one that the captain has just accepted.
+  const isEarlier = Boolean(inHand) && inHand.id !== order.id;
   return (
     <Dialog
-      {...advice}
-      text={`${useOrderName(order)}\n${text}`}
+      icon={icon}
+      tone={tone}
+      title={isEarlier ? t('earlierOrder') : title}
+      text={isEarlier ? `${name}\n${title}. ${text}` : `${name}\n${text}`}
       confirmLabel={t('gotIt')}
       Guard={TapGuard}
       onAnswer={(isConfirmed) => isConfirmed && delivery.acknowledgeNews(order)}

@@ -8,18 +8,23 @@ export function OrderRoute({ order, kmToStore = null, storeAction, dense }) {
   const { t } = useTranslation('delivery');
   const format = useFormat();
   const { ready, promised } = useOrderTimes(order);
+  // A dense caption that shares its line with a time keeps only its distance.
+  const captionOf = (name, distance, time) =>
+    dense && time && distance ? distance : [name, distance].filter(Boolean).join(' · ');
+  const away = kmToStore !== null && t('route.away', { distance: format.km(kmToStore) });
+  const trip = t('route.trip', { distance: format.km(order.distanceKm) });
   return (
     <RouteRail
       dense={dense}
       from={{
-        caption: kmToStore === null ? t('route.pickup') : t('route.pickupAway', { distance: format.km(kmToStore) }),
+        caption: captionOf(t('route.pickup'), away, ready),
         time: ready,
         title: order.storeName,
         text: order.storeAddress,
         trailing: storeAction,
       }}
       to={{
-        caption: t('route.dropOff', { distance: format.km(order.distanceKm) }),
+        caption: captionOf(t('route.dropOff'), trip, promised),
         time: promised,
         title: order.dropAddress || t('route.erased'),
         text: order.customerPhone && format.phone(order.customerPhone),

@@ -51,13 +51,7 @@ export function StoreWaitCard({ order }) {
         {order.notReadyAt ? (
           <Pill tone="success" icon="checkmark-circle" label={t('storeWait.told')} />
         ) : (
-          <Button
-            compact
-            variant="soft"
-            icon="hourglass-outline"
-            label={t('storeWait.notReady')}
-            onPress={() => save(delivery.sayNotReady())}
-          />
+          <Button compact variant="soft" label={t('storeWait.notReady')} onPress={() => save(delivery.sayNotReady())} />
         )}
       </Row>
       <Hint variant="label" color="accentText">

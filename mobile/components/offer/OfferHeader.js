@@ -24,7 +24,7 @@ function OfferCountdown({ offer: { sentAt, expiresAt }, size }) {
 
   return (
     <CountdownRing size={size} seconds={seconds} total={total} label={t('secondsLeft', { count: seconds })}>
-      <Text tabular variant="title" color={seconds <= LAST_SECONDS ? 'accent' : 'onHero'}>
+      <Text tabular variant={seconds < 100 ? 'title' : 'heading'} color={seconds <= LAST_SECONDS ? 'accent' : 'onHero'}>
         {seconds}
       </Text>
     </CountdownRing>

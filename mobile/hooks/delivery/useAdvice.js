@@ -7,7 +7,8 @@ const sentences = (...parts) => parts.filter(Boolean).join(' ');
 
 /**
  * What someone else did to an order, and what the captain should now do with its goods and cash, as
- * `{ icon, tone, title, text }`. Every dialog and banner takes its words from here, so that no two disagree.
+ * `{ icon, tone, title, text }`, with a shorter `gist` where there is one. Every dialog and banner takes its words from
+ * here, so that no two disagree.
  */
 export function useAdvice(order) {
   const { t } = useTranslation('delivery');
@@ -23,12 +24,9 @@ export function useAdvice(order) {
   switch (instructionOf(order)) {
     case 'leave': {
       const { name, ...look } = outcomeOf(order);
-      const text = sentences(
-        t('advice.leave'),
-        about('advice.getCashBack', order.cashToStoreEgp),
-        about('advice.paid', order.paidEgp),
-      );
-      return { ...look, text, title: t(`outcome.${name}`) };
+      const moneyLine = about('advice.getCashBack', order.cashToStoreEgp);
+      const text = sentences(t('advice.leave'), moneyLine, about('advice.paid', order.paidEgp));
+      return { ...look, text, title: t(`outcome.${name}`), gist: moneyLine || t('advice.leave') };
     }
     case 'take_back': {
       const text = sentences(

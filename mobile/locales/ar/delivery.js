@@ -1,6 +1,7 @@
 export const delivery = {
   orderNumber: 'طلب رقم {{number}}',
   orderFrom: 'طلب {{number}} من {{store}}',
+  earlierOrder: 'طلبك اللي فات',
   numberLabel: 'رقم الطلب',
   gotIt: 'تمام، فهمت',
   handedOver: 'أنا سلّمته للعميل خلاص',
@@ -16,8 +17,9 @@ export const delivery = {
   map: { store: 'المحل', customer: 'العميل', captain: 'مكانك', away: 'على بُعد {{distance}}', nearby: 'قريب جداً' },
   route: {
     pickup: 'الاستلام',
-    pickupAway: 'الاستلام · على بُعد {{distance}}',
-    dropOff: 'التسليم · المشوار {{distance}}',
+    away: 'على بُعد {{distance}}',
+    dropOff: 'التسليم',
+    trip: 'المشوار {{distance}}',
     erased: 'عنوان العميل',
   },
   times: { ready: 'يجهز {{time}}', promised: 'ميعاده {{time}}', trip: 'المشوار كله', about: 'حوالي {{duration}}' },
@@ -172,9 +174,9 @@ export const delivery = {
     title: 'بقالك في المحل',
     spoken: 'بقالك في المحل {{time}}',
     notReady: 'لسه مجهزش',
-    told: 'سجّلنا إنه لسه مجهزش',
+    told: 'سجّلنا التأخير',
     pay: 'أجرة الانتظار لحد دلوقتي',
-    payFrom: 'بعد {{time}}، ليك {{amount}} عن كل دقيقة.',
+    payFrom: 'بعد {{time}}، الدقيقة بـ {{amount}}.',
   },
   handBack: {
     open: 'اعتذر عن الطلب',

@@ -1,6 +1,7 @@
 export const delivery = {
   orderNumber: 'Order {{number}}',
   orderFrom: 'Order {{number}} from {{store}}',
+  earlierOrder: 'Your earlier order',
   numberLabel: 'Order number',
   gotIt: 'Got it',
   handedOver: 'I had already handed it over',
@@ -22,11 +23,12 @@ export const delivery = {
   },
   route: {
     pickup: 'Pickup',
-    pickupAway: 'Pickup · {{distance}} from you',
-    dropOff: 'Drop-off · {{distance}} trip',
+    away: '{{distance}} from you',
+    dropOff: 'Drop-off',
+    trip: '{{distance}} trip',
     erased: 'The customer’s address',
   },
-  times: { ready: 'Ready {{time}}', promised: 'Due {{time}}', trip: 'Whole trip', about: 'About {{duration}}' },
+  times: { ready: 'Ready at {{time}}', promised: 'Due {{time}}', trip: 'Whole trip', about: 'About {{duration}}' },
   steps: {
     title: 'Steps',
     toStore: 'To store',
@@ -162,7 +164,7 @@ export const delivery = {
     title: 'At the store for',
     spoken: 'At the store for {{time}}',
     notReady: 'Not ready yet',
-    told: 'Marked as not ready',
+    told: 'Delay noted',
     pay: 'Waiting pay so far',
     payFrom: 'After {{time}}, each minute pays you {{amount}}.',
   },

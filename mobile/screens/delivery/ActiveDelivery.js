@@ -24,7 +24,7 @@ import { Button, MenuCard, Row, Screen, TextLink } from '../../components/ui/ind
 import { useServices } from '../../context/ServicesContext.js';
 import { useContact } from '../../hooks/delivery/useContact.js';
 import { useTakeStep } from '../../hooks/delivery/useDelivery.js';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
+import { useIsDense } from '../../hooks/delivery/useIsDense.js';
 import { mayBeHandedOver } from '../../services/delivery/index.js';
 
 /** The pinned button. A change has to be acknowledged, and an order that is on hold has no next step. */
@@ -52,7 +52,7 @@ export function ActiveDelivery({ order, entries, ticked, offlineAfterOrder, onLe
   const { delivery } = useServices();
   const contact = useContact(order);
   const takeStep = useTakeStep();
-  const isShort = useIsShortScreen();
+  const isDense = useIsDense();
   const panel = useRef(null);
   const [isHandingBack, setIsHandingBack] = useState(false);
   const [wasHandedOver, setWasHandedOver] = useState(false);
@@ -63,8 +63,10 @@ export function ActiveDelivery({ order, entries, ticked, offlineAfterOrder, onLe
   const hasChanged = Boolean(order.changedFrom);
   useEffect(() => void panel.current?.scrollTo({ y: 0, animated: false }), [task, isRefused, hasChanged]);
 
-  const tiles = <ContactTiles order={order} contact={contact} dense={isShort} />;
+  const tiles = <ContactTiles order={order} contact={contact} dense={isDense} />;
   const note = rules.isBoundForCustomer(order) && Boolean(order.dropNote) && <DropNote note={order.dropNote} />;
+  // At the door, a long note must not push Call and the cash out of view.
+  const isNoteInCard = !isDense && task === 'picked_up';
   const handBack = () => setIsHandingBack(true);
 
   return (
@@ -86,24 +88,24 @@ export function ActiveDelivery({ order, entries, ticked, offlineAfterOrder, onLe
           onSupport={onSupport}
         />
       }
-      contentStyle={isShort ? { paddingTop: space.xs, gap: space.sm } : { paddingTop: space.md }}
+      contentStyle={isDense ? { paddingTop: space.xs, gap: space.sm } : { paddingTop: space.md }}
       scrollProps={{ ref: panel }}
     >
-      <Stepper stage={rules.stageOf(order)} entries={entries} dense={isShort} />
+      <Stepper stage={rules.stageOf(order)} entries={entries} dense={isDense} />
       <RefusedEntries onSupport={onSupport} />
       {hasChanged && <RevisionCard order={order} />}
       {(order.sentBack || order.returnDue || task === 'hold') && !wasHandedOver && <AdviceBanner order={order} />}
       {task === 'no_answer_wait' && (
         <DoorWaitCard
           order={order}
-          dense={isShort}
+          dense={isDense}
           onCall={contact.callCustomer}
           onReturn={() => takeStep({ status: 'returning' })}
         />
       )}
       {task === 'no_answer_wait' && tiles}
-      <TaskCard order={order} entryState={unsent?.state} dense={isShort}>
-        {!isShort && note}
+      <TaskCard order={order} entryState={unsent?.state} dense={isDense}>
+        {isNoteInCard && note}
       </TaskCard>
       {task === 'at_store' && order.arrivedAt && <StoreWaitCard order={order} />}
       {task !== 'at_store' && task !== 'no_answer_wait' && tiles}
@@ -127,7 +129,7 @@ export function ActiveDelivery({ order, entries, ticked, offlineAfterOrder, onLe
         )}
         <TextLink icon="flag-outline" color="quiet" label={t('reportProblem')} onPress={onReport} />
       </Row>
-      {isShort && note}
+      {!isNoteInCard && note}
       {task === 'at_store' && <ItemsCard order={order} ticked={ticked} onTick={delivery.toggleItem} />}
       {task === 'at_store' && tiles}
       <LocationProblem />

@@ -20,7 +20,7 @@ describe('at the store, with no signal', () => {
     ['A-1042', 'Mona Said', /each minute pays you 0.50/].forEach(sees);
     await tap('Not ready yet');
     await waitMinutes(16.5);
-    ['16:30', '+3 EGP', 'Marked as not ready'].forEach(sees);
+    ['16:30', '+3 EGP', 'Delay noted'].forEach(sees);
 
     await tapInTurn('Take pickup photo', 'I’m at the customer', 'Take drop-off photo', 'Confirm delivery');
     ['39 EGP', 'Waiting pay'].forEach(sees);

@@ -57,7 +57,7 @@ test('the money line shows on the next offer, and is still there once that is ac
   });
   await happen(() => server.setOrder(cancelled({ paidEgp: 18 })));
   await happen(() => server.socket.push('offer', offer));
-  sees(/Order A-1042 from Koshary El Nasr.*get your 200/);
+  sees(/Your earlier order: The order was cancelled.*get your 200/);
 
   await tapInTurn('Accept order');
   sees(/Order A-1042 from Koshary El Nasr.*get your 200/s);

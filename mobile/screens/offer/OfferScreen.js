@@ -15,7 +15,7 @@ import { Banner, Button, Card, IconButton, ModalLayer, Row, Screen } from '../..
 import { useServices } from '../../context/ServicesContext.js';
 import { makeStyles, useTheme } from '../../context/ThemeContext.js';
 import { useKmTo } from '../../hooks/delivery/usePosition.js';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
+import { useIsDense } from '../../hooks/delivery/useIsDense.js';
 import { ignore } from '../../utils/ignore.js';
 
 /**
@@ -28,7 +28,7 @@ export function OfferScreen({ offer, notice }) {
   const styles = useStyles();
   const { offers } = useServices();
   const { isAccepting, error } = useStore(offers.store);
-  const isShort = useIsShortScreen();
+  const isDense = useIsDense();
   const { order } = offer;
   const kmToStore = useKmTo(storeOf(order));
   const guarantee = useGuaranteeWarning();
@@ -37,7 +37,7 @@ export function OfferScreen({ offer, notice }) {
   const footer = (
     <>
       {error && <Banner tone="danger" text={error.offline ? t('noSignal') : error.message} />}
-      <CashTiles order={order} dense={isShort} />
+      <CashTiles order={order} dense={isDense} />
       <TapGuard>
         <Row>
           <IconButton
@@ -58,14 +58,14 @@ export function OfferScreen({ offer, notice }) {
     <ModalLayer label={t('title')} onDismiss={ignore}>
       <StatusBar style="light" />
       <Screen
-        header={<OfferHeader offer={offer} dense={isShort} />}
+        header={<OfferHeader offer={offer} dense={isDense} />}
         footer={footer}
-        contentStyle={isShort && styles.densePage}
+        contentStyle={isDense && styles.densePage}
       >
         <GuaranteeWarning />
         {notice && <NewsBanner order={notice} />}
-        <Card style={isShort && styles.denseCard}>
-          <OrderRoute order={order} kmToStore={kmToStore} dense={isShort} />
+        <Card style={isDense && styles.denseCard}>
+          <OrderRoute order={order} kmToStore={kmToStore} dense={isDense} />
         </Card>
         <ItemsCard order={order} />
       </Screen>

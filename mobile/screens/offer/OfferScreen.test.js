@@ -136,7 +136,7 @@ test('it shows when the order is ready and due, and a trip that includes the wai
   const order = { readyAt: inSeconds(3600), deliverBy: inSeconds(5400), distanceKm: 4 };
   await happen(() => server.socket.push('offer', anOffer({ order })));
   // An hour until it is ready, 2 minutes to leave, 12 to ride and 4 at the door.
-  for (const words of [/Ready 1:00\sPM/, /Due 1:30\sPM/, /About 1 h 18 min in all/]) {
+  for (const words of [/Ready at 1:00\sPM/, /Due 1:30\sPM/, /About 1 h 18 min in all/]) {
     expect(screen.getByText(words)).toBeOnTheScreen();
   }
 });
