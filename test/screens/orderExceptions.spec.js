@@ -77,6 +77,8 @@ walk(() => {
     await first.app.phone.set({ network: true });
     await app.button('delivery:gotIt').click();
     await shot('hold');
+    await expect(first.app.text('delivery:advice.yoursAgain.title')).toBeVisible();
+    await first.app.button('delivery:gotIt').click();
     await tapSteps(first.app, 'at_customer', 'delivered');
     await expect(first.app.text('delivery:outcome.inReview')).toBeVisible();
     await shot('in-review', first.app.page);
