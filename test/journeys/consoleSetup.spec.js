@@ -1,5 +1,5 @@
 import { errorMessage } from '@sekka/core/contract/index.js';
-import { AWAMIYA, chooseDistricts, KARNAK, QURNA } from '../browser/districts.js';
+import { AWAMIYA, chooseDistricts, DISTRICTS_AS_KML, KARNAK, QURNA } from '../browser/districts.js';
 import { expect, test } from '../browser/fixtures.js';
 import { postOrder } from '../support/orders.js';
 
@@ -42,7 +42,7 @@ test('two districts of a file become one area, which is then renamed, reshaped a
   await arabicName.fill('القرنة');
   await desk.button('save').click();
   await desk.link('areas:reshape').click();
-  await chooseDistricts(desk);
+  await chooseDistricts(desk, DISTRICTS_AS_KML);
   await desk.page.locator('path.leaflet-interactive').last().click();
   await desk.button('areas:import.replace').click();
   await expect.poll(() => areaServing(QURNA)).toBe(area.id);

@@ -11,6 +11,9 @@ const STROKE = { color: 'var(--accent)', weight: 2 };
 /** A real border can have thousands of corners, so only those nearest to the pointer get a handle. */
 const MOST_HANDLES = 80;
 
+// A handle can only be dragged, so it is no stop for the Tab key. A circle can be entered with the keyboard alone.
+L.Marker.mergeOptions({ keyboard: false });
+
 /** Lets the user click the corners of a new outline. Corners snap to the other outlines on the map. */
 export function NewOutline({ onDrawn }) {
   const map = useMap();
