@@ -26,6 +26,9 @@ walk(() => {
     const retry = desk.row(externalId).button('system:webhooks.retry');
     await retry.scrollIntoViewIfNeeded();
     await shot('failed-webhooks');
+    await desk.page.setViewportSize({ width: 362, height: 640 });
+    await desk.heading('system:webhooks.title').scrollIntoViewIfNeeded();
+    await shot('narrow');
     await retry.click();
     await expect(desk.text('system:webhooks.retried')).toBeVisible();
     receiver.answer = answering(200);
