@@ -69,6 +69,7 @@ test('each role is offered its own pages, and a new role or a deactivation holds
     'captains',
     'shifts',
     'cash',
+    'reports',
     'promotions',
   ];
   expect(await pagesOffered(mona)).toEqual(forSupport);
@@ -78,7 +79,7 @@ test('each role is offered its own pages, and a new role or a deactivation holds
   await admin.button('save').click();
   await expect
     .poll(() => pagesOffered(mona))
-    .toEqual(['alerts', 'support', 'orders', 'captains', 'shifts', 'payouts', 'cash', 'receipts']);
+    .toEqual(['alerts', 'support', 'orders', 'captains', 'shifts', 'payouts', 'cash', 'receipts', 'reports']);
 
   await menu.click();
   await admin.menuItem('staff:deactivate.action').click();
