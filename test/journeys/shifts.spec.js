@@ -149,10 +149,7 @@ test('the console refuses 9 to 5 and a repeat, calls several shifts off, and war
   const app = await open({ as: captain });
   await expect(app.text('shifts:next')).toBeVisible();
   await desk.page.goto(`${server.url}/console/areas`);
-  await desk.page
-    .getByRole('row', { name: server.homeArea.nameAr })
-    .getByText(desk.t('areas:open'), { exact: true })
-    .click();
+  await desk.page.getByRole('row', { name: server.homeArea.nameAr }).getByRole('switch').click();
   await expect(desk.page.getByRole('dialog')).toContainText(
     desk.t('shifts:closing.calledOff', { shifts: 1, bookings: 1 }),
   );
