@@ -1,6 +1,7 @@
 import { expect, inBothLanguages, test } from '../browser/fixtures.js';
 import { expectStripFromTheRight } from '../browser/strips.js';
-import { bookedShift, publishShift } from '../support/shifts.js';
+import { cancelOrder, postOrder } from '../support/orders.js';
+import { bookedShift, checkedIn, publishShift } from '../support/shifts.js';
 
 const CHANGES = [
   { startAt: '2027-04-29T10:00:00Z', start: '2027-04-29T20:00:00Z', hours: /10:00\sPM – 3:00\sAM/i },
@@ -156,4 +157,24 @@ test('the console refuses 9 to 5 and a repeat, calls several shifts off, and war
   await desk.dialog().button('confirm').click();
   await app.button('home:changeArea').click();
   await expect(app.text('areas:title')).toBeVisible();
+});
+
+test('only the decline that would cost the guarantee is warned of, and Home then says that it is lost', async ({
+  server,
+  open,
+}) => {
+  const captain = await server.newCaptain({ language: 'en' });
+  await checkedIn(server, captain, { maxPassedOffers: 1 });
+  const app = await open({ as: captain, language: 'en' });
+  await expect(app.text('shifts:used.passed', { used: 0, most: 1 })).toBeVisible();
+  const first = await postOrder(server);
+  await app.button('offer:decline').click();
+  await expect(app.text('shifts:used.passed', { used: 1, most: 1 })).toBeVisible();
+  await cancelOrder(server, first);
+
+  await postOrder(server);
+  await expect(app.shown(/you lose your 300\sEGP guarantee/)).toBeVisible();
+  await app.button('offer:decline').click();
+  await app.button('shifts:passing.yes').click();
+  await expect(app.text('shifts:progress.passedTooMany')).toBeVisible();
 });

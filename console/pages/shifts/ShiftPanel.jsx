@@ -1,6 +1,6 @@
 import { Button, Text } from '@mantine/core';
 import { hasConditions } from '@sekka/core/rules/guarantee.js';
-import { hasEnded } from '@sekka/core/rules/shifts.js';
+import { callOffBlocker, hasEnded } from '@sekka/core/rules/shifts.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoPeopleOutline } from 'react-icons/io5';
@@ -54,7 +54,7 @@ function Bookings({ shiftId }) {
       query={bookings}
       empty={{ icon: IoPeopleOutline, title: t('noBookings') }}
       columns={[
-        { accessor: 'captainName', title: t('captain'), render: captainOf },
+        { accessor: 'captainName', title: t('captain'), noWrap: true, render: captainOf },
         { accessor: 'status', title: t('status'), render: statusOf },
         figure('checkedInAt', format.time),
         figure('attendancePct', format.percent),
@@ -69,7 +69,7 @@ function Bookings({ shiftId }) {
   );
 }
 
-function ShiftActions({ shift: { id, capacity } }) {
+function ShiftActions({ shift: { id, capacity }, mayCallOff }) {
   const { t } = useTranslation('shifts');
   const [isResizing, setResizing] = useState(false);
   const callOff = useApiMutation('opsCancelShift', { done: t('callOff.done') });
@@ -84,9 +84,11 @@ function ShiftActions({ shift: { id, capacity } }) {
       <Button variant="default" onClick={() => setResizing(true)}>
         {t('resize')}
       </Button>
-      <Button variant="light" color="danger" loading={callOff.isPending} onClick={askToCallOff}>
-        {t('callOff.action')}
-      </Button>
+      {mayCallOff && (
+        <Button variant="light" color="danger" loading={callOff.isPending} onClick={askToCallOff}>
+          {t('callOff.action')}
+        </Button>
+      )}
       {isResizing && (
         <FormDialog
           route="opsResizeShift"
@@ -112,7 +114,7 @@ export function ShiftPanel({ shift }) {
   return (
     <Panel
       title={`${format.day(shift.start)} · ${format.timeRange(shift.start, shift.end)}`}
-      actions={mayChange && <ShiftActions shift={shift} />}
+      actions={mayChange && <ShiftActions shift={shift} mayCallOff={!callOffBlocker(shift, now)} />}
     >
       <Facts>
         <Fact label={t('field.guaranteedMinEgp')}>{format.money(shift.guaranteedMinEgp)}</Fact>

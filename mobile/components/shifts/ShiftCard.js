@@ -14,11 +14,12 @@ import { ShiftTotal } from './Statement.js';
 /** A shift that the captain has not booked. */
 export function ShiftCard({ shift, demand }) {
   const { t } = useTranslation('shifts');
+  const styles = useStyles();
   return (
-    <Card style={useStyles().card}>
+    <Card style={styles.card}>
       <ShiftHeading shift={shift} pill={<SpotsPill shift={shift} />} remark={demand && t(`demand.${demand}`)} />
       <DashedRule />
-      <ShiftPay shift={shift} trailing={<ShiftButton compact shift={shift} />} />
+      <ShiftPay shift={shift} trailing={<ShiftButton compact shift={shift} style={styles.book} />} />
     </Card>
   );
 }
@@ -55,4 +56,7 @@ export function BookingCard({ booking, carriesOn, checkInOnly, onOpen }) {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ card: { gap: space.sm, paddingVertical: space.md } }));
+const useStyles = makeStyles(({ space }) => ({
+  card: { gap: space.sm, paddingVertical: space.md },
+  book: { flexGrow: 1 },
+}));

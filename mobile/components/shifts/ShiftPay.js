@@ -44,4 +44,4 @@ export function ShiftPay({ shift, trailing }) {
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1 } });
+const styles = StyleSheet.create({ figure: { flexGrow: 4 } });

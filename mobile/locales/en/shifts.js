@@ -13,7 +13,7 @@ export const shifts = {
     pass_one: 'Pass 1 offer at most',
     pass_other: 'Pass {{count}} offers at most',
     explained:
-      'You attend while checked in, online and inside the area; trips, the ride back and breaks count. An offer that you decline or miss is passed. With no conditions, the guarantee needs one trip, or else a quarter of the shift attended and fewer than 3 offers passed.',
+      'You attend while checked in, online and inside the area; trips, the ride back and breaks count. An offer that you decline, miss or hand back is passed. With no conditions, the guarantee needs one trip, or else a quarter of the shift attended and fewer than 3 offers passed.',
   },
   used: { away: 'Away {{used}} of {{most}} min', passed: 'Passed {{used}} of {{most}}' },
   absence: {
