@@ -1,8 +1,11 @@
 import { toPiastres } from './money.js';
 import { reachKm } from './travel.js';
 
+const MAX_KG_SETTINGS = { bicycle: 'bicycleMaxKg', motorbike: 'motorbikeMaxKg', car: 'carMaxKg' };
+
 export const canCarry = (vehicleType, { weightKg, distanceKm }, settings) =>
-  weightKg <= settings[`${vehicleType}MaxKg`] && (vehicleType !== 'bicycle' || distanceKm <= settings.bicycleMaxKm);
+  weightKg <= settings[MAX_KG_SETTINGS[vehicleType]] &&
+  (vehicleType !== 'bicycle' || distanceKm <= settings.bicycleMaxKm);
 
 export const isAtCashLimit = (balancePiastres, { cashLimitEgp }) => balancePiastres <= -toPiastres(cashLimitEgp);
 

@@ -24,29 +24,39 @@ export function cheapestPairs(pickups, captains, { costOf, reachKm }) {
   const taken = new Set();
   const pairs = [];
 
+  /** `choices` has a queue of pickups for each of the captains. Only the head of each is ever compared. */
+  function takeCheapest(choices, free) {
+    const heads = new FlatQueue();
+    choices.forEach((queue, at) => queue.length && heads.push(at, queue.peekValue()));
+    while (heads.length) {
+      const at = heads.pop();
+      const [queue, captain] = [choices[at], free[at]];
+      const pickup = queue.peek();
+      if (taken.has(pickup)) {
+        while (taken.has(queue.peek())) queue.pop();
+        if (queue.length) heads.push(at, queue.peekValue());
+      } else {
+        taken.add(pickup).add(captain);
+        pairs.push({ pickup, captain, km: kmBetween(pickup, captain) });
+      }
+    }
+  }
+
   /** Gives the pickups that may still find a captain under a higher ceiling. */
   function pairUnder(ceiling, waiting, free) {
     const index = indexOf(free);
-    const queue = new FlatQueue();
+    const choices = free.map(() => new FlatQueue());
     const hopeful = waiting.filter((pickup) => {
       const radius = ceiling - pickup.leastCost;
       let hasDearerPairs = radius < reachKm;
-      for (const found of radius < 0 ? [] : index.search(...boxAround(pickup, Math.min(radius, reachKm)))) {
-        const km = kmBetween(pickup, free[found]);
-        const cost = costOf(pickup, free[found], km);
-        if (cost <= ceiling) queue.push({ pickup, captain: free[found], km }, cost);
+      for (const at of radius < 0 ? [] : index.search(...boxAround(pickup, Math.min(radius, reachKm)))) {
+        const cost = costOf(pickup, free[at], kmBetween(pickup, free[at]));
+        if (cost <= ceiling) choices[at].push(pickup, cost);
         else if (cost < Infinity) hasDearerPairs = true;
       }
       return hasDearerPairs;
     });
-
-    const most = pairs.length + Math.min(waiting.length, free.length);
-    while (queue.length && pairs.length < most) {
-      const pair = queue.pop();
-      if (taken.has(pair.pickup) || taken.has(pair.captain)) continue;
-      taken.add(pair.pickup).add(pair.captain);
-      pairs.push(pair);
-    }
+    takeCheapest(choices, free);
     return hopeful;
   }
 
