@@ -207,6 +207,7 @@ export const orders = {
       hint: 'Say how far a captain really got, or close an order that they cannot close. Their wallet goes up or down to match.',
       submit: 'Settle the wallet',
       done: "The captain's wallet is settled",
+      soFar: 'Last step: {{step}}. Paid so far: {{amount}}',
       stage: 'How far did they get?',
       expected: 'Expected: {{amount}}',
       stages: {
