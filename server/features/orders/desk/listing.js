@@ -19,11 +19,11 @@ export function createListing({ db }) {
 
   function filtered({ status, outcome, flag, from, to, ...exact }, timeColumn) {
     const query = db('orders').where(exact);
-    if (CLOSED_ORDER_STATUSES.includes(status)) query.where({ outcome: status });
-    else if (status) query.where({ status, closedAt: null });
-
-    if (outcome)
-      query.where(outcome === 'lost' ? { outcome: 'cancelled', cancelReason: NO_CAPTAIN_FOUND } : { outcome });
+    const wanted = outcome === 'lost' ? 'cancelled' : (outcome ?? status);
+    if (status && status !== wanted) return query.whereRaw('false');
+    if (CLOSED_ORDER_STATUSES.includes(wanted)) query.where({ outcome: wanted });
+    else if (wanted) query.where({ status: wanted, closedAt: null });
+    if (outcome === 'lost') query.where({ cancelReason: NO_CAPTAIN_FOUND });
     if (outcome === 'cancelled') query.whereRaw('cancel_reason is distinct from ?', [NO_CAPTAIN_FOUND]);
 
     if (flag) query.whereRaw("flags <> '{}'");
