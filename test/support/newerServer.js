@@ -29,7 +29,7 @@ export function fromNewerServer(wrapped, value, { name, kept = STEERING } = {}) 
   const { def, shape, element } = unwrapped(wrapped);
   if (value == null) return value;
   if (def.type === 'enum') return kept.includes(name) ? value : NOVELTY;
-  if (def.type === 'array') {
+  if (def.type === 'array' && element.def.type !== 'unknown') {
     const rows = value.map((row) => (unwrapped(element).shape ? { ...row, addedLater: true } : row));
     return value.length ? [...novelRows(element, value), ...rows] : [];
   }
