@@ -69,7 +69,7 @@ test('the app works with a server that adds unknown fields and values to every r
   await app.text('shifts:view.mine').click();
   await shows(neutral);
   await app.tab('shell:tabs.Wallet').click();
-  await shows(neutral);
+  await shows(app.text('wallet:rows.other.title'));
   await visit('transfers:title');
   await app.tab('shell:tabs.Account').click();
   await shows(neutral);

@@ -11,6 +11,6 @@ export function createShifts({ queries, realtime }) {
   // A trip's pay and a passed offer both move a running shift's figures.
   for (const frame of ['wallet', 'status', 'offer_expired'])
     realtime.on(frame, () => isOnShift() && queries.refresh(BOOKINGS));
-  queries.refreshOn('area_closed', ['getArea', 'listAreas', 'listShifts']);
+  realtime.on('area_closed', () => queries.refresh(['getArea', 'listAreas', 'listShifts']));
   return {};
 }
