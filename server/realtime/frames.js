@@ -18,9 +18,12 @@ function readFrame(bytes) {
 
 /** Two numbers on the socket: a limiter's promise and timer for each frame would cost more than a position does. */
 function countFrame(socket) {
-  const window = Math.floor(performance.now() / (RATE.windowSeconds * 1000));
-  socket.frameCount = socket.frameWindow === window ? socket.frameCount + 1 : 1;
-  socket.frameWindow = window;
+  // The time is read only as a count begins and once it has reached the limit.
+  const mayRestart =
+    socket.frameCount >= RATE.frames && performance.now() - socket.countedSince >= RATE.windowSeconds * 1000;
+  if (!socket.frameCount || mayRestart)
+    Object.assign(socket, { frameCount: 0, countedSince: Math.floor(performance.now()) });
+  socket.frameCount += 1;
   return socket.frameCount;
 }
 

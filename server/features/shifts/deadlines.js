@@ -47,7 +47,10 @@ export function createDeadlines(
     settleOne,
 
     /** Captains carry on first, because a settled shift no longer shows whether they were present at its end. */
-    settle: async (now) => (await checkIn.carryOn(now)) || settle(() => queries.endedBy(now), now),
+    async settle(now) {
+      if (!(await queries.anyEndingBy(addMinutes(now, 1)))) return 0;
+      return (await checkIn.carryOn(now)) || settle(() => queries.endedBy(now), now);
+    },
 
     remind: (now) =>
       db.transaction(async () => {

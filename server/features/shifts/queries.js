@@ -92,6 +92,7 @@ export function bookingQueries(db) {
       return db('shiftBookings').whereRaw('id = any(array ?)', [batch]).update({ reminded: true }, '*');
     },
 
+    anyEndingBy: db.prepare((time) => live().where('endsAt', '<=', time).orderBy('endsAt').first('id')),
     endedBy: (now) => live().where('endsAt', '<=', now),
     overBy: (now, id) => live().where({ id }).whereRaw('least(ends_at, cut_short_at) <= ?', [now]),
 
