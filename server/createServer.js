@@ -1,9 +1,9 @@
 import { once } from 'node:events';
-import http from 'node:http';
 import { routes } from '@sekka/core/contract/index.js';
 import * as features from './features/index.js';
 import { createAccess } from './http/access.js';
 import { createApp } from './http/createApp.js';
+import { createHttpServer, drain } from './http/httpServer.js';
 import { createDueWork } from './jobs/dueWork.js';
 import { createJobQueue } from './jobs/queue.js';
 import { composeFeatures } from './kernel/compose.js';
@@ -14,19 +14,6 @@ import { createVitals } from './kernel/vitals.js';
 import { createBus } from './realtime/bus.js';
 import { createHub } from './realtime/hub.js';
 import { serveSockets } from './realtime/sockets.js';
-
-const DRAIN_MS = 10_000;
-// Longer than the usual proxy's 60 s, so that the proxy is the one to close an idle connection.
-const KEEP_ALIVE_MS = 65_000;
-
-/** Lets requests in flight finish, and closes each connection as it falls idle. */
-async function drain(httpServer) {
-  const sweep = setInterval(() => httpServer.closeIdleConnections(), 50);
-  const deadline = setTimeout(() => httpServer.closeAllConnections(), DRAIN_MS);
-  await new Promise((resolve) => httpServer.close(resolve));
-  clearInterval(sweep);
-  clearTimeout(deadline);
-}
 
 /**
  * The composition root. An entry hands in the adapters and `options` (secret, publicUrl, trustProxy, metricsToken,
@@ -59,7 +46,7 @@ export function createServer({ db, clock, sms, mail, media, logger, options, ext
     access,
     services,
   });
-  const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
+  const httpServer = createHttpServer(app);
   const sockets = serveSockets(httpServer, { ...services, access, handlers: merged('frames') });
   const dueWork = createDueWork([...due, ...jobs.due], { clock, db, logger, vitals });
 

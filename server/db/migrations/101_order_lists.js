@@ -10,6 +10,10 @@ export const up = (knex) =>
   knex.raw(`
     alter table orders add customer_erased_at timestamptz, alter customer_phone drop not null;
     create index orders_to_erase on orders (closed_at) where closed_at is not null and customer_erased_at is null;
+    -- An upgrade erases nothing for 30 days, which leaves an admin time to choose the period.
+    insert into settings
+    select 'customerDays', to_jsonb(current_date - min(closed_at)::date + 30) from orders
+    having current_date - min(closed_at)::date > 60;
 
     create index orders_by_posting on orders (created_at, seq);
     create index orders_by_closing on orders (closed_at, seq) where closed_at is not null;
