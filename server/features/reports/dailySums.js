@@ -13,8 +13,17 @@ const GRACE_MINUTES = 15;
 const earlier = (one, other) => (one < other ? one : other);
 const later = (one, other) => (one > other ? one : other);
 
+/**
+ * How far back an order's new status changes the figures, if it does. An order closes at the captain's tap, which may
+ * reach the server days later. A hand-back, or another ending for a closed order, can touch any day since it was posted.
+ */
+function earliestTimeTouched({ order, from }) {
+  const isUndone = CLOSED_ORDER_STATUSES.includes(from) || (from && order.status === 'offered');
+  return isUndone ? order.createdAt : order.closedAt;
+}
+
 /** Figures by Cairo date. Finished days are summed once and stored, and the rest are counted when they are asked for. */
-export function createDailySums({ db, events, captains, dispatch, orders, settings, shifts, wallet }) {
+export function createDailySums({ db, clock, events, captains, dispatch, orders, settings, shifts, wallet }) {
   const progress = () => db('summedDays');
 
   /** The rows for the dates from `from` up to `until`, counted from the records themselves. */
@@ -52,10 +61,12 @@ export function createDailySums({ db, events, captains, dispatch, orders, settin
     return cairo.dateOf(at ?? now);
   }
 
-  // Operations has given a closed order another ending, so its days are counted afresh.
-  events.on('order.status_changed', async ({ order, from }) => {
-    if (!CLOSED_ORDER_STATUSES.includes(from)) return;
-    const until = db.raw('least(until, ?)', [cairo.dateOf(order.createdAt)]);
+  // A change that belongs to an earlier date has the days from then on counted afresh.
+  events.on('order.status_changed', async (change) => {
+    const time = earliestTimeTouched(change);
+    const date = time && cairo.dateOf(time);
+    if (!date || date >= cairo.dateOf(clock.now())) return;
+    const until = db.raw('least(until, ?)', [date]);
     await progress().whereNotNull('until').update({ until });
   });
 

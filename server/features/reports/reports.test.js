@@ -110,6 +110,19 @@ test('an order that is settled as delivered days later leaves the cancelled ones
   assert.deepEqual(await outcomes(), [0, 1]);
 });
 
+test('a delivery whose steps arrive after its day was stored is counted on that day', async () => {
+  const captain = await workingCaptain(server);
+  const order = await stepTo(captain, await acceptedOrder(server, captain), 'at_customer');
+  const occurredAt = server.now().toISOString();
+  await server.advance(2 * 24 * 3600);
+  await takeStep(captain, order, 'delivered', { occurredAt });
+
+  const query = { from: '2027-05-01', to: '2027-05-31', areaId: captain.area.id };
+  assert.equal((await server.ops.opsGetReport({ query })).totals.delivered, 1);
+  await server.advance(0);
+  assert.equal((await server.ops.opsGetReport({ query })).totals.delivered, 1);
+});
+
 test('dates in the wrong order, or too many, are refused by name', async () => {
   await assert.rejects(daysOf({ to: '2027-04-28' }), { status: 400, message: /before the first/ });
   await assert.rejects(daysOf({ from: '2020-01-01' }), { status: 400, message: /two years/ });
