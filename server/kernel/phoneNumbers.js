@@ -4,6 +4,8 @@ import { Refusal } from './refusal.js';
 
 // The library knows no short numbers, and Egypt's chains answer on five digits.
 const HOTLINE = /(?<!\d[ .-]?)1[5-9]\d{3}(?![ .-]?\d)/;
+// The library reads two numbers as one if only a comma or a dash comes between them.
+const BETWEEN_NUMBERS = /,|(?<=\d{5})-(?=0\d{8})|(?<=\d{8})-(?=\d{5})/g;
 const LOCAL_LANDLINE = /^[2-9]\d{6,7}$/;
 
 /** A text that is one number and nothing else, in E.164 or as a hotline. Otherwise null. */
@@ -22,7 +24,7 @@ export function parsePhone(text) {
 export function firstPhoneIn(typed) {
   const whole = parsePhone(typed);
   if (whole) return whole;
-  const text = tidy(typed);
+  const text = tidy(typed).replace(BETWEEN_NUMBERS, ' or ');
   const hotline = HOTLINE.exec(text);
   const first = findPhoneNumbersInText(text, 'EG').find(({ startsAt, endsAt }) =>
     parsePhone(text.slice(startsAt, endsAt)),

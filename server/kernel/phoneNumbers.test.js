@@ -17,6 +17,12 @@ test('the first number that can be dialled is read from what stores and customer
     '١٩٩٩١': '19991',
     'Hotline 19991 or 01012345678': '19991',
     '01012345678 - 19991': '+201012345678',
+    '01012345678-01112345678': '+201012345678',
+    '23456789-01012345678': '+201012345678',
+    '19991-01012345678': '19991',
+    '23456789, 01112345678': '+201112345678',
+    '123, 011 1234 5678': '+201112345678',
+    '010-19991-22': null,
     23456789: null,
     // A Giza number with no area code. With a 0 in front it would ring a stranger in Alexandria.
     35712345: null,
