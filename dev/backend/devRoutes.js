@@ -1,11 +1,12 @@
 import { SignedIn } from '@sekka/core/contract/auth.js';
 import { Captain } from '@sekka/core/contract/captain.js';
 import { id, instant, instantInput, mobile } from '@sekka/core/contract/fields.js';
-import { Refusal, found } from '@sekka/server/kernel/refusal.js';
+import { found } from '@sekka/server/kernel/refusal.js';
 import * as z from 'zod';
 import { PLATFORM_KEY, STAFF_LOGIN, TEST_CAPTAINS, VETERAN } from './logins.js';
 import { makeApplicant } from './makeApplicant.js';
 import { makeCaptain } from './makeCaptain.js';
+import { createMoveClock } from './moveClock.js';
 
 const route = (method, path, shapes) => ({
   method,
@@ -25,7 +26,7 @@ const CHOSEN_FIELDS = {
   theme: true,
 };
 
-const ClockMove = z.object({ keepPositions: z.boolean().optional() });
+const ClockMove = z.object({ keepPositions: z.boolean().optional(), nonStop: z.boolean().optional() });
 
 export const devRoutes = {
   devLogins: route('get', '/dev/logins'),
@@ -49,10 +50,8 @@ export const devRoutes = {
   }),
 };
 
-// A time that was "now" when the caller read it is a little behind by the time it arrives.
-const LATENESS_MS = 5000;
-
 const needs = [
+  'db',
   'clock',
   'events',
   'sms',
@@ -67,12 +66,13 @@ const needs = [
   'presence',
   'sharedClock',
   'terms',
+  'wallet',
 ];
 
 export const devFeature = (runDueWork) => ({ needs, create: (services) => createDevFeature(services, runDueWork) });
 
 function createDevFeature(services, runDueWork) {
-  const { clock, events, sms, mail, auth, captains, idempotency, presence, sharedClock } = services;
+  const { events, sms, mail, auth, captains } = services;
 
   // A real account gets its language from the phone that registers it. A test login gets it at its first sign-in.
   const unusedLogins = new Set([VETERAN, ...TEST_CAPTAINS].map(({ phone }) => phone));
@@ -83,28 +83,6 @@ function createDevFeature(services, runDueWork) {
   function sentSms() {
     const messages = sms.sent.map((sent) => ({ ...sent, code: /\d{6}/.exec(sent.text)?.[0] }));
     return { messages, items: messages.filter(({ code }) => code) };
-  }
-
-  async function move({ body: { now, advanceSeconds } }) {
-    const ms = now ? now - clock.now() : advanceSeconds * 1000;
-    if (ms < -LATENESS_MS) throw new Refusal('invalid_request', { detail: 'The clock only moves forward.' });
-    await sharedClock.advance(Math.max(0, Math.round(ms)));
-    return {};
-  }
-
-  /** As if every phone had gone on sending its position, so that the jump sets nobody offline. */
-  async function repeatPositions() {
-    const { positions } = presence;
-    for (const last of await positions.view().whereNotNull('lat')) positions.record(last.captainId, last);
-    await positions.flush();
-  }
-
-  /** The clock moves when its transaction commits, so the due work must run outside the one that remembers a key. */
-  async function moveClock(call) {
-    await (call.idempotencyKey ? idempotency.once('devMoveClock', call, move) : move(call));
-    if (call.body.keepPositions) await repeatPositions();
-    await runDueWork();
-    return { now: clock.now() };
   }
 
   return {
@@ -118,7 +96,7 @@ function createDevFeature(services, runDueWork) {
       devMakeCaptain: async ({ body }) =>
         auth.signIn(await (body.status === 'under_review' ? makeApplicant : makeCaptain)(services, body)),
       devSignIn: async ({ body }) => auth.signIn(found(await captains.findByPhone(body.phone)), body.language),
-      devMoveClock: moveClock,
+      devMoveClock: createMoveClock(services, runDueWork),
     },
   };
 }

@@ -80,8 +80,8 @@ export async function startTestServer({ databaseUrl: sharedUrl, adapters, ...opt
     homeArea: (await api.listAreas({ query: { limit: 1 } })).items[0],
 
     /** Both resolve once the work that fell due is done. */
-    advance: (advanceSeconds) => api.devMoveClock({ body: { advanceSeconds } }),
-    setClock: (now) => api.devMoveClock({ body: { now: new Date(now).toISOString() } }),
+    advance: (advanceSeconds) => api.devMoveClock({ body: { advanceSeconds, nonStop: true } }),
+    setClock: (now) => api.devMoveClock({ body: { now: new Date(now).toISOString(), nonStop: true } }),
 
     newCaptain: async (fields) =>
       captainClient(server, await api.devMakeCaptain({ body: { areaId: server.homeArea.id, ...fields } })),
