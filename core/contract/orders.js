@@ -112,6 +112,8 @@ export const Order = SharedOrder.extend({
   acceptedRevision: z.int().default(1),
   /** The old values of the details that have changed since the captain last acknowledged a revision. */
   changedFrom: orNull(OrderDetails.extend({ netEarningEgp: egp }).partial()),
+  /** The minutes already waited at the store when `readyAt` was changed. The wait counts as no less than that. */
+  waitedBeforeChangeMin: z.int().default(0),
   /** No position showed the captain at the store, so `waitPayEgp` is paid only if support agrees. */
   waitUnconfirmed: orFalse,
   /** An earlier captain was paid for handing this order back after a long wait. That is paid once for an order. */
@@ -121,7 +123,7 @@ export const Order = SharedOrder.extend({
   codeTriesLeft: z.int().default(0),
 });
 
-const typedCode = z.union([z.string().max(50), z.int().transform(String)]);
+const typedCode = z.union([z.string(), z.int().transform(String)]);
 
 const occurredAt = instantInput.nullish();
 

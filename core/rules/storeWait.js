@@ -9,10 +9,18 @@ const timeOf = (instant) => new Date(instant).getTime();
 export const storeWaitStart = ({ arrivedAt, readyAt }) =>
   arrivedAt ? new Date(Math.max(timeOf(arrivedAt), timeOf(readyAt ?? arrivedAt))) : null;
 
-/** The whole minutes waited by `now`, or by the pickup if there has been one. */
+/** The whole minutes waited by `now`, or by the pickup if there has been one. A new ready time never lowers them. */
 export function minutesWaited(order, now) {
   const start = storeWaitStart(order);
-  return start ? Math.max(0, Math.floor((timeOf(order.pickedUpAt ?? now) - start) / MINUTE)) : 0;
+  if (!start) return 0;
+  return Math.max(order.waitedBeforeChangeMin ?? 0, Math.floor((timeOf(order.pickedUpAt ?? now) - start) / MINUTE));
+}
+
+/** The most minutes that had been waited when the ready time was changed, for a wait that ended at `until`, if it has. */
+export function waitedBeforeChange({ revisions, arrivedAt }, until) {
+  const waitedAt = ({ at, from: { readyAt } }) =>
+    minutesWaited({ arrivedAt, readyAt }, Math.min(timeOf(at), timeOf(until ?? at)));
+  return Math.max(0, ...revisions.filter(({ from }) => 'readyAt' in from).map(waitedAt));
 }
 
 /** What the wait has earned so far. It is paid only for an order that the captain goes on to pick up. */

@@ -1,6 +1,6 @@
 import { inEgp } from '@sekka/core/rules/money.js';
 import { isActive, isBeforePickup } from '@sekka/core/rules/orderSteps.js';
-import { handBackTerms, minutesWaited } from '@sekka/core/rules/storeWait.js';
+import { handBackTerms, minutesWaited, waitedBeforeChange } from '@sekka/core/rules/storeWait.js';
 import { asSeenOn, paidFor } from '@sekka/core/rules/trips.js';
 import { Refusal, found } from '../../kernel/refusal.js';
 import { flagged, wasAtStore } from './evidence.js';
@@ -31,13 +31,14 @@ export function createAtStore(services, lifecycle) {
 
     const { captainId } = trip;
     const releasedAt = timeOfTap(tap, lastTapOf(trip), now);
-    const terms = handBackTerms(inEgp(seen), settings.current(), releasedAt);
+    const waited = { ...seen, waitedBeforeChangeMin: waitedBeforeChange(seen, releasedAt) };
+    const terms = handBackTerms(inEgp(waited), settings.current(), releasedAt);
     const isForWaiting = terms.isPaid && !order.goodsElsewhere;
     const { position } = parties.get(captainId);
     const waitUnconfirmed = isForWaiting && !(await wasAtStore(services, { order, trip, position }, releasedAt));
     const paid = paidFor(terms.isPaid && !waitUnconfirmed ? 'at_store' : 'accepted', order, trip, settings.current());
     const longWaitPaid = order.longWaitPaid || (isForWaiting && !waitUnconfirmed);
-    const doubts = { wait_unconfirmed: waitUnconfirmed && { minutes: minutesWaited(seen, releasedAt) } };
+    const doubts = { wait_unconfirmed: waitUnconfirmed && { minutes: minutesWaited(waited, releasedAt) } };
     return {
       order: flagged({ ...order, status: 'offered', captainId: null, longWaitPaid }, doubts),
       alert: terms.waitedLong && !order.goodsElsewhere && 'store_not_ready',

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { waitPayEgp } from '@sekka/core/rules/storeWait.js';
 import { MINUTE } from '@sekka/core/rules/time.js';
+import { addMinutes } from 'date-fns/addMinutes';
 import {
   acceptedOrder,
   answerOffer,
@@ -37,6 +39,33 @@ test('a wait counts from the ready time, and is paid with the delivery as a bonu
   assert.deepEqual([delivered.waitPayEgp, await amountsOf(captain)], [7, [40, -4, 7, -50]]);
   const [bonus] = (await captain.api.listTransactions({ query: { type: 'bonus' } })).items;
   assert.equal(bonus.reason, 'waiting');
+});
+
+const putReadyTimeBack = (params, minutes) =>
+  server.platform.platformChangeOrder({ params, body: { readyAt: addMinutes(server.now(), minutes).toISOString() } });
+
+test('a later ready time takes away nothing that the wait had already earned', async () => {
+  const [stays, leaves] = [await atStore(), await atStore()];
+  await server.advance(20 * 60);
+  for (const { order } of [stays, leaves]) await putReadyTimeBack(order, 10);
+  await server.advance(12 * 60);
+
+  const [onPhone, config] = [
+    await stays.captain.api.getOrder({ params: stays.order }),
+    server.services.settings.current(),
+  ];
+  assert.equal(waitPayEgp(onPhone, config, server.now()), 5);
+  assert.equal((await takeStep(stays.captain, stays.order, 'picked_up', { revision: 2 })).waitPayEgp, 5);
+  await handBack(leaves.captain, leaves.order);
+  assert.deepEqual(await amountsOf(leaves.captain), [20, -2]);
+});
+
+test('a later ready time moves the wait only for a captain who saw it', async () => {
+  const [saw, missed] = [await atStore(), await atStore()];
+  for (const { order } of [saw, missed]) await putReadyTimeBack(order, 10);
+  await server.advance(22.5 * 60);
+  assert.equal((await takeStep(saw.captain, saw.order, 'picked_up', { revision: 2 })).waitPayEgp, 1);
+  assert.equal((await takeStep(missed.captain, missed.order, 'picked_up', { revision: 1 })).waitPayEgp, 6);
 });
 
 test('a fix at the store during the wait bears it out', async () => {

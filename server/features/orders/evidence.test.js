@@ -58,6 +58,7 @@ test('a code sent with the step is checked, and a missing one only flags the ord
   for (const [deliveryCode, code, codeResult] of [
     ['4821', 4821, 'matched'],
     ['4821', undefined, 'skipped'],
+    ['4821', 'A whole message that was pasted in place of the delivery code', 'wrong'],
     [undefined, '4821', null],
   ]) {
     const { captain, order } = await tripAt('at_customer', { deliveryCode });

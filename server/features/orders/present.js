@@ -2,6 +2,7 @@ import { inEgp } from '@sekka/core/rules/money.js';
 import { commissionOn, keptOf } from '@sekka/core/rules/orderMoney.js';
 import { orderAtRevision, revisionsAfter } from '@sekka/core/rules/orderRevisions.js';
 import { instructionOf, isActive, stageOf } from '@sekka/core/rules/orderSteps.js';
+import { waitedBeforeChange } from '@sekka/core/rules/storeWait.js';
 import { NO_TRIP, asSeenOn, holds, reportedEndOf } from '@sekka/core/rules/trips.js';
 import { CODE_TRIES } from './evidence.js';
 import { likelyCash, stagesFor } from './settlement.js';
@@ -47,6 +48,7 @@ export function forCaptain(order) {
     customerPhone: isForCustomer ? order.customerPhone : null,
     changedFrom: isForCustomer ? changedFrom(order) : null,
     sentBack: (stageOf(order) === 'returning' || order.status === 'returned') && !order.steps.includes('returning'),
+    waitedBeforeChangeMin: waitedBeforeChange(order, order.pickedUpAt),
     deliveryCode: undefined,
     needsCode: Boolean(order.deliveryCode),
     codeTriesLeft: order.deliveryCode ? CODE_TRIES - order.codeTries : 0,

@@ -38,7 +38,8 @@ function checkAllowed(order, changes, now) {
     throw new Refusal('store_already_paid', {}, { fields: ['cashToStoreEgp'] });
   }
   if (touches('dropLat', 'dropLng', 'distanceKm')) checkDrop({ ...order, ...changes });
-  if (touches('readyAt', 'deliverBy')) checkTimes({ ...order, ...changes }, now);
+  // A store can run late past what the customer was promised, so only a new promise is held against the ready time.
+  if (touches('readyAt', 'deliverBy')) checkTimes({ readyAt: order.readyAt, ...changes }, now);
 }
 
 /** The named values as a revision keeps them. Of the delivery code it keeps only whether there is one. */

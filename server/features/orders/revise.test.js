@@ -73,6 +73,12 @@ test('what a captain has been promised, or has paid, cannot be changed under the
   await assert.rejects(change(order, { dropNote: 'x' }), { status: 409, code: 'order_closed' });
 });
 
+test('a store may run late past the promised time, but no new promise may come before the order is ready', async () => {
+  const order = await postOrder(server, { readyAt: '2027-03-02T09:00:00Z', deliverBy: '2027-03-02T09:30:00Z' });
+  assert.equal((await change(order, { readyAt: '2027-03-02T09:45:00Z' })).revision, 2);
+  await assert.rejects(change(order, { deliverBy: '2027-03-02T09:40:00Z' }), { code: 'promised_before_ready' });
+});
+
 test('a repeated change is one revision, simultaneous ones all count, and the first post still repeats', async () => {
   const body = orderBody({ readyAt: '2027-03-01T09:00:00+00:00' });
   const order = await postOrder(server, body);

@@ -1,9 +1,10 @@
 import { inEgp, toEgp, toPiastres } from '@sekka/core/rules/money.js';
 import * as rules from '@sekka/core/rules/orderSteps.js';
 import { cashOfStep, orderSeen } from '@sekka/core/rules/stepCash.js';
-import { minutesWaited, waitPayEgp } from '@sekka/core/rules/storeWait.js';
+import { minutesWaited, waitPayEgp, waitedBeforeChange } from '@sekka/core/rules/storeWait.js';
 import { holds, isInHand } from '@sekka/core/rules/trips.js';
 import { clamp } from 'date-fns/clamp';
+import { min } from 'date-fns/min';
 import { Refusal } from '../../kernel/refusal.js';
 import { afterCodeTry, doubtsAbout, flagged, showsAtStore, wasAtStore } from './evidence.js';
 
@@ -32,6 +33,12 @@ function stageBefore({ order, trip }, step) {
 const reopensSettlement = ({ settledAs }, { status }) =>
   (status === 'delivered' && settledAs !== 'delivered') || (status === 'picked_up' && !rules.isCompletion(settledAs));
 
+/** The wait that a pickup ended. A later ready time counts only if it had reached the phone. */
+function waitBefore(pickup, order, trip) {
+  const readyAt = min([order, orderSeen(order, trip, pickup)].map((version) => version.readyAt ?? trip.arrivedAt));
+  return { ...trip, readyAt, waitedBeforeChangeMin: waitedBeforeChange({ ...order, ...trip }, trip.pickedUpAt) };
+}
+
 /** What a captain reports of a delivery. Steps may come long after they happened, in a burst, and more than once. */
 export function createSteps(services, lifecycle) {
   const { settings, media } = services;
@@ -59,7 +66,7 @@ export function createSteps(services, lifecycle) {
       return { seenAtStore: showsAtStore(position, order, [trip.arrivedAt, trip.arrivedAt], config) };
     }
     if (step.status !== 'picked_up') return {};
-    const waitPayPiastres = toPiastres(waitPayEgp({ ...trip, readyAt: order.readyAt }, config));
+    const waitPayPiastres = toPiastres(waitPayEgp(waitBefore(step, order, trip), config));
     return {
       paidToStorePiastres: orderSeen(order, trip, step).cashToStorePiastres,
       waitPayPiastres,
@@ -106,7 +113,7 @@ export function createSteps(services, lifecycle) {
       ...doubtsAbout(step, { order, trip }, party, config),
       late_step: !isAskedFor && { step: status },
       cash_difference: cash && cash.confirmedPiastres !== cash.expectedPiastres && inEgp(cash),
-      wait_unconfirmed: trip.waitUnconfirmed && { minutes: minutesWaited({ ...trip, readyAt: order.readyAt }) },
+      wait_unconfirmed: trip.waitUnconfirmed && { minutes: minutesWaited(waitBefore(step, order, trip)) },
     };
     const movesOrder = isAskedFor && !before.returnDue;
     return {
