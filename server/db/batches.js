@@ -1,5 +1,7 @@
 /** Joins the writes of a transaction into as few statements as is safe. A write is `{ statement, values, expectsRow }`. */
 
+// A statement takes at most 65,535 values, and each connection keeps every statement that it has prepared.
+const MOST_PARTS = 20;
 const TARGET = /^\s*(insert into|update|delete from)\s+"?(\w+)/i;
 
 const ids = new Map();
@@ -46,7 +48,8 @@ function join(writes) {
 export function inBatches(writes) {
   const batches = [];
   for (const write of writes) {
-    if (!batches.length || batches.at(-1).some((earlier) => clash(earlier, write))) batches.push([]);
+    const last = batches.at(-1);
+    if (!last || last.length === MOST_PARTS || last.some((earlier) => clash(earlier, write))) batches.push([]);
     batches.at(-1).push(write);
   }
   return batches.map(join);

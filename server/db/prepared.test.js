@@ -98,3 +98,12 @@ test('a transaction that acted on a row which has since changed is run again, an
   ]);
   assert.deepEqual(await db('notes').where('id', '>', 40).pluck('id'), [42]);
 });
+
+test('a transaction may have more writes than one statement has room for', async () => {
+  const columns = Array.from({ length: 100 }, (_, at) => `c${at}`);
+  await db.raw(`create table wide (${columns.map((column) => `${column} int`).join()})`);
+  const insertWide = db.prepareWrite((row) => db('wide').insert(row));
+  const rows = Array(700).fill(Object.fromEntries(columns.map((column) => [column, 1])));
+  await db.transaction(() => rows.forEach((row) => insertWide(row)));
+  assert.deepEqual(await db('wide').count().first(), { count: rows.length });
+});
