@@ -94,7 +94,12 @@ const asReleased = (order) => ({
   customerPhone: null,
 });
 
-const takeOrder = (facts, order, stamp) => (isActive(order) ? takeOpenOrder : takeClosedOrder)(facts, order, stamp);
+function takeOrder(facts, order, stamp) {
+  if (!isActive(order)) return takeClosedOrder(facts, order, stamp);
+  // The captain may also hold the goods of an earlier order. Only the state says when that one's turn has come.
+  const { order: known, isOver } = facts.trip;
+  return known && !isOver && order.acceptedAt < known.acceptedAt ? facts : takeOpenOrder(facts, order, stamp);
+}
 
 const REDUCERS = {
   restored: (facts, { saved }) => restore(facts, saved ?? {}),

@@ -68,3 +68,18 @@ test('an order and a step that release 1.0.0 saved open with no signal', async (
   expect(services.availability.store.getState().availability).toBe('on_delivery');
   expect((await services.delivery.takeStep({ status: 'at_customer' })).request.body.revision).toBe(1);
 });
+
+test('reading an earlier order that has to be taken back does not displace the open one', () => {
+  const open = Order.parse(anOrder({ status: 'at_store' }));
+  const acceptedAt = new Date(Date.parse(open.acceptedAt) - 600_000).toISOString();
+  const earlier = { ...open, id: 'earlier', acceptedAt, status: 'cancelled', returnDue: true };
+  const facts = [
+    { type: 'stateRead', state: { order: open, news: [] }, stamp: stampAt(1) },
+    { type: 'itemToggled', index: 0 },
+    { type: 'orderRead', order: earlier, stamp: stampAt(2) },
+  ].reduce(reduce, NO_FACTS);
+  expect(present(facts)).toMatchObject({ order: { id: open.id }, ticked: [0] });
+
+  const afterwards = reduce(facts, { type: 'stateRead', state: { order: earlier, news: [] }, stamp: stampAt(3) });
+  expect(present(afterwards).order.id).toBe('earlier');
+});
