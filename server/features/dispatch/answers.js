@@ -1,3 +1,4 @@
+import { doorAsAt } from '@sekka/core/rules/orderRevisions.js';
 import { Refusal, found } from '../../kernel/refusal.js';
 
 /** Gives the function that takes a captain's answer to an offer. */
@@ -49,11 +50,9 @@ export function createAnswers({ db, clock, captains, orders }, parts) {
   async function takeAnswer(captainId, id, response, now) {
     const parties = await read(id, captainId, now);
     const { offer, order, captain, version } = parties;
-    const replyWith = (seen = orders.present.asOffered(order, offer.commissionPct)) => ({
-      ...offer,
-      response,
-      order: seen,
-    });
+    const asOffered = () =>
+      orders.present.asOffered({ ...order, ...doorAsAt(order, offer.sentAt) }, offer.commissionPct);
+    const replyWith = (seen = asOffered()) => ({ ...offer, response, order: seen });
 
     if (isOpen(offer, now)) {
       congestion.answeredInTime();

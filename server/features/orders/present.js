@@ -1,6 +1,6 @@
 import { inEgp } from '@sekka/core/rules/money.js';
 import { commissionOn, keptOf } from '@sekka/core/rules/orderMoney.js';
-import { orderAtRevision, revisionsAfter } from '@sekka/core/rules/orderRevisions.js';
+import { doorAsAt, orderAtRevision, revisionsAfter } from '@sekka/core/rules/orderRevisions.js';
 import { instructionOf, isActive, stageOf } from '@sekka/core/rules/orderSteps.js';
 import { waitedBeforeChange } from '@sekka/core/rules/storeWait.js';
 import { NO_TRIP, asSeenOn, holds, reportedEndOf } from '@sekka/core/rules/trips.js';
@@ -43,7 +43,8 @@ function changedFrom(order) {
 export function forCaptain(order) {
   const isInHand = isActive(order);
   const isForCustomer = isInHand && !order.returnDue;
-  return Object.assign(inFull(order), {
+  const leftAt = !isForCustomer && order.releasedAt && Math.max(order.releasedAt, order.stepAt);
+  return Object.assign(inFull(order), leftAt && doorAsAt(order, leftAt), {
     customerName: isInHand ? order.customerName : null,
     customerPhone: isForCustomer ? order.customerPhone : null,
     changedFrom: isForCustomer ? changedFrom(order) : null,

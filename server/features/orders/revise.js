@@ -5,6 +5,7 @@ import { dialable, firstPhoneIn } from '../../kernel/phoneNumbers.js';
 import { Refusal } from '../../kernel/refusal.js';
 import { checkDrop, checkTimes } from './plausibility.js';
 import { searchQueries } from './search.js';
+import { tripQueries } from './tripQueries.js';
 
 const FIXED_FIELD = /^(externalId|store)/;
 
@@ -51,6 +52,14 @@ const valuesOf = (order, names) =>
 /** Changes the details of an open order. Gives the `order`, and the `change` unless the values were the same already. */
 export function createRevising({ db, clock, events, captains }, lifecycle) {
   const search = searchQueries(db);
+  const trips = tripQueries(db);
+
+  /** The order's holder, and an earlier captain who is taking its goods to the customer. */
+  async function captainsToTell(order) {
+    const former = order.goodsElsewhere ? await trips.formerOf(order.id) : [];
+    const carrier = former.find((trip) => trip.strayGoodsAt && !trip.returnDue);
+    return [order.captainId, carrier?.captainId].filter(Boolean);
+  }
 
   return (id, body, actor) =>
     lifecycle.withOrder(id, async ({ order: before }) => {
@@ -73,9 +82,9 @@ export function createRevising({ db, clock, events, captains }, lifecycle) {
       await lifecycle.record(order, { kind: 'changed', actor });
       await search.reindex([order]);
       await events.emit('order.revised', { order, before, change });
-      if (order.captainId) {
-        await lifecycle.notify(order.captainId, order, changedNotice(order), 'delivery');
-        captains.announce(order.captainId);
+      for (const captainId of await captainsToTell(order)) {
+        await lifecycle.notify(captainId, order, changedNotice(order), 'delivery');
+        captains.announce(captainId);
       }
       return { order, change };
     });
