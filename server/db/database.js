@@ -134,6 +134,7 @@ export function openDatabase({ url, poolSize = 10, logger }) {
 
   const context = { runAsPrepared };
   const joining = (query) => (current() ? query.connection(current().asConnection) : query);
+  const from = (table) => joining(knex(table)).queryContext(context);
   const raw = (...sqlAndBindings) => joining(knex.raw(...sqlAndBindings));
   const lock = (name) => raw(LOCK, [name]);
 
@@ -148,11 +149,14 @@ export function openDatabase({ url, poolSize = 10, logger }) {
     return ran;
   }
 
-  return Object.assign((table) => joining(knex(table)).queryContext(context), {
+  return Object.assign(from, {
     connection,
     transaction,
     raw,
     rows: async (...sqlAndBindings) => (await raw(...sqlAndBindings)).rows,
+    /** Some columns of a table, for another feature to filter, select from or join as if they were the whole table. */
+    view: (table, columns) => from(from(table).select(columns).as(table)),
+
     /** `rows` as a prepared statement. `query.prepared()` does the same for a Knex query. */
     prepared: (...sqlAndBindings) => runAsPrepared(knex.raw(...sqlAndBindings)),
 

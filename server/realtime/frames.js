@@ -1,5 +1,6 @@
 import { framesToServer } from '@sekka/core/contract/index.js';
 import { RATE } from '@sekka/core/rules/limits.js';
+import { createTurns } from '@sekka/core/runtime/turns.js';
 import { Refusal, refusalFor } from '../kernel/refusal.js';
 import { validate } from '../kernel/validate.js';
 import { encodeFrame, sendText } from './hub.js';
@@ -34,6 +35,7 @@ function countFrame(socket) {
 export function createFrameListener({ handlers: featureHandlers, clock, logger }) {
   const pong = ({ socket }) => sendText(socket, encodeFrame('pong', { serverTime: clock.now() }));
   const handlers = { ...featureHandlers, ping: { immediate: true, captain: pong, staff: pong } };
+  const inTurn = createTurns();
 
   function refuse(socket, frame, error) {
     const ref = [frame?.data?.clientId, frame?.data?.offerId].find((value) => typeof value === 'string');
@@ -54,9 +56,7 @@ export function createFrameListener({ handlers: featureHandlers, clock, logger }
       const data = validate(framesToServer[frame.type], frame.data, this.language);
       const call = { caller: this.caller, data, socket: this };
       if (handler.immediate) return handle(call);
-      this.turn = Promise.resolve(this.turn)
-        .then(() => handle(call))
-        .catch((error) => refuse(this, frame, error));
+      inTurn(this, () => handle(call)).catch((error) => refuse(this, frame, error));
     } catch (error) {
       refuse(this, frame, error);
     }

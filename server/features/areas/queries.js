@@ -8,6 +8,7 @@ export const areaQueries = (db) => ({
     page(db('areas').select(polygons ? '*' : WITHOUT_SHAPE), paging, { direction: 'asc' }),
   find: (id) => db('areas').where({ id }).first(),
   findWithoutShape: (id) => db('areas').where({ id }).first(WITHOUT_SHAPE),
+  ids: () => db('areas').select('id'),
   allOpen: () => db('areas').where({ open: true }),
   insert: async (area) => (await db('areas').insert(area, '*'))[0],
   delete: async (id) => (await db('areas').where({ id }).delete(WITHOUT_SHAPE))[0],

@@ -27,6 +27,8 @@ export function createAreaService({ db, bus, events, settings }) {
     list: queries.list,
     get: async (id) => found(await queries.findWithoutShape(id)),
     getWithShape,
+    /** A subquery of the areas' ids, for another feature to join. */
+    view: queries.ids,
     create: (area) => changing(queries.insert(area)),
     update: (id, changes) =>
       db.transaction(async () => {

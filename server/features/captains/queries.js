@@ -13,6 +13,7 @@ export const captainQueries = (db) => ({
     (id, version) => db('captains').select('id').where({ id }).whereRaw('xmin = ?::xid', [version]).forNoKeyUpdate(),
     { expectsRow: true },
   ),
+  updateWithCommit: db.prepareWrite((id, changes) => db('captains').where({ id }).update(changes)),
   many: (ids, columns) => db('captains').whereRaw('id = any(?)', [ids]).select(columns).prepared(),
   setGovernorate: (areaId, governorateId) => db('captains').where({ areaId }).update({ governorateId }),
   insert: async (captain) => (await db('captains').insert(captain, '*').onConflict('inviteCode').ignore())[0],

@@ -69,6 +69,9 @@ export function createCaptainService({ db, clock, bus, events }) {
         return work(captain);
       }),
 
+    /** Sent with the transaction's other writes, so it gives no row. The caller announces the change. */
+    updateWithCommit: queries.updateWithCommit,
+
     async update(id, changes) {
       const captain = await queries.update(id, changes);
       if ('name' in changes || 'phone' in changes) await index(captain);

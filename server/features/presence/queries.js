@@ -71,7 +71,6 @@ export const trailQueries = (db) => ({
 
 /** The writes that start and finish a delivery. They go out in one statement with the order's own. */
 export const deliveryWrites = (db) => ({
-  setAvailability: db.prepareWrite((id, changes) => db('captains').where({ id }).update(changes)),
   setOrder: db.prepareWrite((captainId, orderId) =>
     db.raw('update positions set order_id = ? where captain_id = ?', [orderId, captainId]),
   ),

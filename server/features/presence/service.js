@@ -59,7 +59,7 @@ export function createPresenceService({
       availabilitySince: clock.now(),
       offlineAfterOrder: false,
     };
-    await deliveries.setAvailability(before.id, changes);
+    await captains.updateWithCommit(before.id, changes);
     await deliveries.setOrder(before.id, orderId);
     return tellOfChange(before, { ...before, ...changes });
   }
@@ -123,7 +123,7 @@ export function createPresenceService({
     sumOnlineTime: (now) =>
       db.transaction(async () => {
         await db.lock('online-time');
-        return spans.addToSums(startOfMinute(now), SPAN_BATCH);
+        return spans.addToSums(areas.view(), startOfMinute(now), SPAN_BATCH);
       }),
 
     async setIdleOffline(now) {

@@ -7,13 +7,13 @@ export const spanQueries = (db) => ({
       .update({ endedAt: db.raw('greatest(started_at, counted_until, ?)', [at]) }),
 
   sums: {
-    byDay: () => db('onlineDays'),
-    byHour: () => db('onlineHours'),
-    byCaptain: () => db('captainOnlineDays'),
+    byDay: () => db.view('onlineDays', ['cairoDate', 'areaId', 'seconds']),
+    byHour: () => db.view('onlineHours', ['cairoDate', 'hour', 'areaId', 'seconds']),
+    byCaptain: () => db.view('captainOnlineDays', ['cairoDate', 'areaId', 'captainId', 'seconds']),
   },
 
   /** Adds what has not been counted of some spans, up to `until`, to the sums. Gives how many spans that was. */
-  async addToSums(until, limit) {
+  async addToSums(areas, until, limit) {
     const addTo = (table, key) =>
       `insert into ${table} as counted (${key}, seconds) select ${key}, sum(seconds) from hours group by ${key}
        on conflict (${key}) do update set seconds = counted.seconds + excluded.seconds`;
@@ -32,12 +32,12 @@ export const spanQueries = (db) => ({
              - round(extract(epoch from greatest(since, hour_start))) as seconds
          from due, generate_series(date_trunc('hour', since, 'UTC'), until, interval '1 hour') hour_start,
            timezone('Africa/Cairo', hour_start) wall
-         where hour_start < until and exists (select from areas where areas.id = area_id)
+         where hour_start < until and exists (select from :areas area where area.id = area_id)
        ), by_hour as (${addTo('online_hours', 'area_id, cairo_date, hour')}
        ), by_day as (${addTo('online_days', 'area_id, cairo_date')}
        ), by_captain as (${addTo('captain_online_days', 'captain_id, area_id, cairo_date')})
        select count(*) from due`,
-      { until, limit },
+      { areas, until, limit },
     );
     return count;
   },

@@ -63,7 +63,7 @@ export const ledgerQueries = (db) => ({
       .where({ type: 'cash_adjust', reason: 'deposit' })
       .select('id', 'captainId', 'amountPiastres', 'createdAt'),
 
-  balances: () => db('wallets'),
+  balances: () => db.view('wallets', ['captainId', 'balancePiastres']),
   balanceOf: (captainId) => balanceIn(db('wallets').where({ captainId })),
   lockBalance: (captainId) => balanceIn(db('wallets').where({ captainId }).forUpdate()),
   lockCredits: (captainIds) =>
