@@ -48,3 +48,12 @@ test("an order's rows name its store, and are listed for its captain alone", asy
   );
   assert.deepEqual((await other.api.listTransactions({ query })).items, []);
 });
+
+test('an order that stayed open for weeks counts as a trip in the week that lists and pays it', async () => {
+  const captain = await workingCaptain(server);
+  const order = await acceptedOrder(server, captain);
+  await server.advance(20 * 24 * 3600);
+  await stepTo(captain, order, 'delivered');
+  const { earningsEgp, trips } = await captain.api.getEarnings();
+  assert.deepEqual([earningsEgp, trips], [36, 1]);
+});

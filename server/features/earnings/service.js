@@ -4,7 +4,6 @@ import { sundayOf } from '@sekka/core/rules/payouts.js';
 import { MINUTE, shiftDate } from '@sekka/core/rules/time.js';
 import { min } from 'date-fns/min';
 import { cairo } from '../../kernel/cairo.js';
-import { tripQueries } from './queries.js';
 
 function figuresOf(rows, trips, onlineMinutes) {
   const earningsPiastres = sumOf(rows, 'amountPiastres');
@@ -18,7 +17,6 @@ function figuresOf(rows, trips, onlineMinutes) {
 
 /** The wallet read together with the orders and the hours behind it. */
 export function createEarningsService({ clock, captains, orders, presence, wallet }) {
-  const queries = tripQueries(orders);
   return {
     async week(captainId, weeksAgo) {
       const now = clock.now();
@@ -28,7 +26,7 @@ export function createEarningsService({ clock, captains, orders, presence, walle
       const soFar = ([from, to]) => ({ captainId, from, to: min([to, now]) });
 
       const rows = await wallet.earnedBetween(captainId, range);
-      const trips = await queries.finishedBetween(captainId, range);
+      const trips = await orders.finishedBetween(captainId, range);
       const onlineMs = await presence.onlineMs(dates.map((date) => soFar(cairo.rangeOf(date))));
       const days = dates.map((date, index) => {
         const [from, to] = cairo.rangeOf(date);

@@ -64,6 +64,14 @@ export function tripQueries(db) {
   return {
     view,
     list,
+    finishedBetween: (captainId, [from, to]) =>
+      view()
+        .where({ captainId })
+        .whereIn('paidAs', ['delivered', 'returned'])
+        .whereBetween('acceptedAt', [new Date(from - LONGEST_TRIP_MS), to])
+        .where('closedAt', '>=', from)
+        .where('closedAt', '<', to)
+        .select('closedAt'),
     formerOf: (orderId) => db('formerTrips').where({ orderId }).orderBy('acceptedAt'),
 
     many: db.prepare((captainId, ids) =>

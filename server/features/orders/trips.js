@@ -48,6 +48,9 @@ export function createTrips({ db, events, alerts, presence, settings }) {
      */
     tripsView: queries.view,
 
+    /** The `closedAt` of each order that a captain delivered or returned in `[from, to)`. */
+    finishedBetween: queries.finishedBetween,
+
     async getOwn(captainId, id) {
       const order = forCaptain(asSeen(found((await queries.many(captainId, [id]))[0])));
       const times = statusTimes(await timeline.list({ orderId: id, captainId }));
