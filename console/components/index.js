@@ -1,4 +1,5 @@
 export { confirm, toast } from '../utils/messages.jsx';
+export { AreaFilter } from './AreaFilter.jsx';
 export { AreaSelect } from './AreaSelect.jsx';
 export { BilingualFields } from './BilingualFields.jsx';
 export { DateFilter } from './DateFilter.jsx';

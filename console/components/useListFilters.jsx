@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { IoSearch } from 'react-icons/io5';
-import { useAreas } from '../hooks/useAreas.js';
 import { useUrlParam } from '../hooks/useUrlParam.js';
+import { AreaFilter } from './AreaFilter.jsx';
 import { FilterSelect } from './FilterSelect.jsx';
 import { SearchField } from './SearchField.jsx';
 
 /** A list's search, status and area, kept in the address: their values, their `controls`, and the state for `noMatch`. */
 export function useListFilters(searchLabel, statusKind, statuses) {
   const { t } = useTranslation();
-  const { areas, areaName } = useAreas();
   const [search, setSearch] = useUrlParam('search');
   const [status, setStatus] = useUrlParam('status');
   const [areaId, setAreaId] = useUrlParam('area');
@@ -24,14 +23,7 @@ export function useListFilters(searchLabel, statusKind, statuses) {
         value={status}
         onChange={setStatus}
       />
-      <FilterSelect
-        label={t('area')}
-        all={t('anyArea')}
-        values={areas.map(({ id }) => id)}
-        wordsOf={areaName}
-        value={areaId}
-        onChange={setAreaId}
-      />
+      <AreaFilter value={areaId} onChange={setAreaId} />
     </>
   );
   const noMatch = (search || status || areaId) && {

@@ -1,4 +1,4 @@
-const KM_A_DEGREE = 111.195;
+import { KM_PER_DEGREE } from './geo.js';
 
 /** Every ring of a GeoJSON Polygon or MultiPolygon, holes included. */
 export const ringsOf = ({ type, coordinates }) => (type === 'Polygon' ? coordinates : coordinates.flat());
@@ -23,7 +23,7 @@ export function kmOutside(polygon, { lat, lng }) {
       leastSquare = Math.min(leastSquare, (x + along * dx) ** 2 + (y + along * dy) ** 2);
     }
   }
-  return isInside ? 0 : Math.sqrt(leastSquare) * KM_A_DEGREE;
+  return isInside ? 0 : Math.sqrt(leastSquare) * KM_PER_DEGREE;
 }
 
 const STEPS_ACROSS = 80;

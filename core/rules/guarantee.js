@@ -1,4 +1,4 @@
-import { MINUTE } from './time.js';
+import { MINUTE, msOf } from './time.js';
 import { rideMinutes } from './travel.js';
 
 /** Who earns a shift's guarantee, and what the shift pays. */
@@ -15,15 +15,14 @@ export const WITHOUT_A_TRIP = { minAttendancePct: 25, maxPassedOffers: 2 };
 /** Streets are longer than the straight line, and a drop-off's pin is often wrong. */
 const RIDE_BACK = { detour: 1.5, spareMinutes: 10 };
 
-const ms = (instant) => new Date(instant).getTime();
-const lengthOf = (shift) => ms(shift.end) - ms(shift.start);
+const lengthOf = (shift) => msOf(shift.end) - msOf(shift.start);
 
 export const hasConditions = (shift) => shift.minAttendancePct > 0 || shift.maxPassedOffers != null;
 
 /** Until when a captain counts as riding back from a trip that ended this far outside the area. */
 export const ridingBackUntil = ({ closedAt, km, vehicleType }, settings) =>
   new Date(
-    ms(closedAt) + (rideMinutes(km * RIDE_BACK.detour, vehicleType, settings) + RIDE_BACK.spareMinutes) * MINUTE,
+    msOf(closedAt) + (rideMinutes(km * RIDE_BACK.detour, vehicleType, settings) + RIDE_BACK.spareMinutes) * MINUTE,
   );
 
 /** Rounded down, so that the figure shown reaches a minimum only when the time does. */
@@ -51,7 +50,11 @@ export const isMendedByATrip = (loss) => Boolean(loss?.startsWith('no_trip'));
 
 /** What stands between the guarantee and a captain who checks in only now, or null. */
 export const lossIfJoiningAt = (shift, now) =>
-  guaranteeLoss(shift, { tripsCount: 0, passedOffers: 0, attendancePct: attendanceOf(shift, ms(shift.end) - ms(now)) });
+  guaranteeLoss(shift, {
+    tripsCount: 0,
+    passedOffers: 0,
+    attendancePct: attendanceOf(shift, msOf(shift.end) - msOf(now)),
+  });
 
 /** The loss that one more passed offer would bring on a running booking that has none yet for good, or null. */
 export function lossIfPassing(booking) {

@@ -1,25 +1,23 @@
 import { percentOf, toEgp, toPiastres } from './money.js';
-import { MINUTE } from './time.js';
+import { MINUTE, msOf } from './time.js';
 
 /** Waiting at the store, and handing an order back. An `order` is as the API gives it, and `config` is the app's. */
 
-const timeOf = (instant) => new Date(instant).getTime();
-
 /** When the wait starts to count: at arrival, or when the order was due if that is later. Null before arrival. */
 export const storeWaitStart = ({ arrivedAt, readyAt }) =>
-  arrivedAt ? new Date(Math.max(timeOf(arrivedAt), timeOf(readyAt ?? arrivedAt))) : null;
+  arrivedAt ? new Date(Math.max(msOf(arrivedAt), msOf(readyAt ?? arrivedAt))) : null;
 
 /** The whole minutes waited by `now`, or by the pickup if there has been one. A new ready time never lowers them. */
 export function minutesWaited(order, now) {
   const start = storeWaitStart(order);
   if (!start) return 0;
-  return Math.max(order.waitedBeforeChangeMin ?? 0, Math.floor((timeOf(order.pickedUpAt ?? now) - start) / MINUTE));
+  return Math.max(order.waitedBeforeChangeMin ?? 0, Math.floor((msOf(order.pickedUpAt ?? now) - start) / MINUTE));
 }
 
 /** The most minutes that had been waited when the ready time was changed, for a wait that ended at `until`, if it has. */
 export function waitedBeforeChange({ revisions, arrivedAt }, until) {
   const waitedAt = ({ at, from: { readyAt } }) =>
-    minutesWaited({ arrivedAt, readyAt }, Math.min(timeOf(at), timeOf(until ?? at)));
+    minutesWaited({ arrivedAt, readyAt }, Math.min(msOf(at), msOf(until ?? at)));
   return Math.max(0, ...revisions.filter(({ from }) => 'readyAt' in from).map(waitedAt));
 }
 

@@ -8,6 +8,9 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+/** An instant in milliseconds, whether it is a Date, as on the server, or an ISO string, as on the phone. */
+export const msOf = (instant) => new Date(instant).getTime();
+
 /** A calendar date is a 'YYYY-MM-DD' string, which belongs to no zone. */
 export const shiftDate = (date, days) => formatISO(addDays(parseISO(date), days), { representation: 'date' });
 
@@ -19,7 +22,7 @@ export const weekdayOf = (date) => new Date(date).getUTCDay();
  * `offsetAt(ms)` gives Cairo's offset from UTC in minutes.
  */
 export function cairoCalendar(offsetAt) {
-  const wallClock = (instant) => addMinutes(instant, offsetAt(new Date(instant).getTime()));
+  const wallClock = (instant) => addMinutes(instant, offsetAt(msOf(instant)));
 
   /** A time that the clocks skip moves forward with them; one that comes twice is its first coming. */
   function instantAt(date, hour = 0, minute = 0) {

@@ -1,9 +1,8 @@
-import { kmBetween } from '@sekka/core/rules/geo.js';
+import { KM_PER_DEGREE, kmBetween } from '@sekka/core/rules/geo.js';
 import { bbox } from '@turf/bbox';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 
 const GRID = 15;
-const KM_PER_DEGREE = 111.2;
 
 export const isInside = ({ lat, lng }, polygon) => booleanPointInPolygon([lng, lat], polygon);
 

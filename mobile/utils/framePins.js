@@ -1,4 +1,5 @@
-const KM_PER_DEGREE = 111.195;
+import { KM_PER_DEGREE } from '@sekka/core/rules/geo.js';
+
 /** Pins that are metres apart are not spread over the whole view. */
 const SMALLEST_SPAN_KM = 0.3;
 

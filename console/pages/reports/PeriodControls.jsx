@@ -2,15 +2,13 @@ import { Group, SegmentedControl } from '@mantine/core';
 import { errorMessage } from '@sekka/core/contract/index.js';
 import { shiftDate } from '@sekka/core/rules/time.js';
 import { useTranslation } from 'react-i18next';
-import { DateFilter, FilterSelect } from '../../components/index.js';
-import { useAreas } from '../../hooks/index.js';
+import { AreaFilter, DateFilter } from '../../components/index.js';
 
 const SPANS = { today: 1, week: 7, fourWeeks: 28, year: 365 };
 
 /** Its props are what `usePeriod` gives. */
 export function PeriodControls({ today, period: { from, to, areaId }, problem, setFrom, setTo, setAreaId }) {
   const { t, i18n } = useTranslation('reports');
-  const { areas, areaName } = useAreas();
   const spans = Object.entries(SPANS).map(([name, days]) => ({
     value: shiftDate(today, 1 - days),
     label: t(`spans.${name}`),
@@ -32,14 +30,7 @@ export function PeriodControls({ today, period: { from, to, areaId }, problem, s
         onChange={setTo}
         error={problem && errorMessage(problem, i18n.language)}
       />
-      <FilterSelect
-        label={t('area')}
-        all={t('anyArea')}
-        values={areas.map(({ id }) => id)}
-        wordsOf={areaName}
-        value={areaId}
-        onChange={setAreaId}
-      />
+      <AreaFilter value={areaId} onChange={setAreaId} />
     </Group>
   );
 }

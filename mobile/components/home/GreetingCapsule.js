@@ -1,3 +1,4 @@
+import { firstNameOf } from '@sekka/core/format/firstName.js';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useFormat } from '../../context/FormatContext.js';
@@ -6,8 +7,6 @@ import { useAreaName } from '../../hooks/useAreaName.js';
 import { useServerTime } from '../../hooks/useCountdown.js';
 import { Avatar, Icon, Row, Text, Touchable } from '../ui/index.js';
 
-// عبد الرحمن and أبو بكر are each one name.
-const FIRST_NAME = /^(?:(?:عبد|[أا]بو|abd(?: ?[ae]l)?|abdul|ab[ou]u?)\s+)?\S+/i;
 const isMorning = ({ hour }) => hour >= 4 && hour < 12;
 
 /** The captain's initial, a greeting, and the area that they work in, which a tap changes. */
@@ -19,7 +18,7 @@ export function GreetingCapsule({ captain, onPress }) {
   const hasRoomForInitial = width / fontScale >= 360;
   const timeOfDay = useServerTime((now) => (isMorning(calendar.timeOf(now)) ? 'morning' : 'evening'));
   const areaName = useAreaName(captain.areaId) || t('yourArea');
-  const greeting = t(`greeting.${timeOfDay}`, { name: FIRST_NAME.exec(captain.name ?? '')?.[0] });
+  const greeting = t(`greeting.${timeOfDay}`, { name: firstNameOf(captain.name) });
   return (
     <Touchable
       accessibilityHint={t('changeArea')}

@@ -1,13 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { makeStyles, useTheme } from '../../context/ThemeContext.js';
-import { Column, Icon, Money, Row, Text, tones } from '../ui/index.js';
-
-/** Half of a small phone holds four digits in large type, and 12,345.50 only in smaller type. */
-function variantFor(egp, dense) {
-  const { length } = egp.toFixed(Number.isInteger(egp) ? 0 : 2);
-  if (length > 6) return 'strong';
-  return dense || length > 4 ? 'heading' : 'headline';
-}
+import { Column, figureVariant, Icon, Money, Row, Text, tones } from '../ui/index.js';
 
 function Tile({ icon, tone, label, egp, dense }) {
   const { colors } = useTheme();
@@ -22,7 +15,7 @@ function Tile({ icon, tone, label, egp, dense }) {
           {label}
         </Text>
       </Row>
-      <Money egp={egp} variant={variantFor(egp, dense)} />
+      <Money egp={egp} variant={figureVariant(egp, dense)} />
     </Column>
   );
 }

@@ -3,7 +3,7 @@ import { makeStyles, useTheme } from '../../context/ThemeContext.js';
 import { Card } from './Card.js';
 import { IconTile } from './IconTile.js';
 import { Column } from './Layout.js';
-import { Money } from './Money.js';
+import { Money, figureVariant } from './Money.js';
 import { Hint, Text } from './Text.js';
 import { tones } from './tones.js';
 
@@ -27,13 +27,6 @@ export function StatTile({ icon, tone = 'accent', label, egp, value, hint, flat,
       </Column>
     </Card>
   );
-}
-
-/** Half of a small phone holds four digits in large type, and 12,345.50 only in smaller type. */
-function figureVariant(egp) {
-  const { length } = egp.toFixed(Number.isInteger(egp) ? 0 : 2);
-  if (length > 6) return 'strong';
-  return length > 4 ? 'heading' : 'headline';
 }
 
 const useStyles = makeStyles(({ colors, font, radius, space }) => ({

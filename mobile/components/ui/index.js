@@ -18,7 +18,7 @@ export { Column, Row } from './Layout.js';
 export { Mark } from './Mark.js';
 export { MenuCard, MenuRow, SwitchRow } from './Menu.js';
 export { ModalLayer } from './ModalLayer.js';
-export { Money } from './Money.js';
+export { figureVariant, Money } from './Money.js';
 export { PagedList } from './PagedList.js';
 export { Dot, Pill } from './Pill.js';
 export { ProgressBar } from './ProgressBar.js';

@@ -1,6 +1,6 @@
-import { LIMITS } from '@sekka/core/rules/limits.js';
 import { checkInBlocker, hasEnded, hasStarted } from '@sekka/core/rules/shifts.js';
 import { MINUTE } from '@sekka/core/rules/time.js';
+import { LIVE_BOOKINGS } from '../../services/work/shiftReminders.js';
 import { useApiQuery } from '../useApiQuery.js';
 import { useServerTime } from '../useCountdown.js';
 import { usePagedQuery } from '../usePagedQuery.js';
@@ -14,7 +14,7 @@ const KEPT_UP_TO_DATE = {
 
 /** Booked and checked-in, soonest first. */
 export const useLiveBookings = (options) =>
-  useApiQuery('listBookings', { query: { live: true, limit: LIMITS.pageRows } }, { ...KEPT_UP_TO_DATE, ...options });
+  useApiQuery('listBookings', LIVE_BOOKINGS, { ...KEPT_UP_TO_DATE, ...options });
 
 export const usePastBookings = () => usePagedQuery('listBookings', { query: { live: false } });
 

@@ -1,8 +1,8 @@
+import { firstNameOf } from '@sekka/core/format/firstName.js';
 import { isActive } from '@sekka/core/rules/orderSteps.js';
 import { expectedTimes } from '@sekka/core/rules/orderTimes.js';
 import { DAY } from '@sekka/core/rules/time.js';
 import { fontFile } from '../../pages/definePage.js';
-import { firstNameOf } from './firstName.js';
 import { createLinks } from './links.js';
 import { renderPage } from './page.js';
 import { viewOf } from './view.js';

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
+import { firstNameOf } from '@sekka/core/format/firstName.js';
 import { MINUTE } from '@sekka/core/rules/time.js';
 import { acceptedOrder, cancelOrder, postOrder, stepTo, workingCaptain } from '../../../test/support/orders.js';
 import { startTestServer } from '../../../test/support/server.js';
-import { firstNameOf } from './firstName.js';
 import { WORDS } from './words.js';
 
 const server = await startTestServer();
