@@ -11,7 +11,7 @@ export { PageHeader } from './PageHeader.jsx';
 export { Panel, StatTile } from './Panel.jsx';
 export { PrivatePhoto } from './PrivatePhoto.jsx';
 export { SearchField } from './SearchField.jsx';
-export { EmptyState, ErrorState, LoadingState, LoadMore, QueryView } from './States.jsx';
+export { EmptyState, LoadingState, LoadMore, QueryView } from './States.jsx';
 export { StatusBadge } from './StatusBadge.jsx';
 export { AmountField, DateField, DateTimeField, NumberField, TimeField, TypedField } from './TypedFields.jsx';
 export { Ago, CaptainLink, Fact, Facts, Money, Phone, UserText, When } from './Values.jsx';

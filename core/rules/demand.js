@@ -22,7 +22,7 @@ function cellsOf(weekdays, shift, calendar) {
 }
 
 /** How many captains an hour's orders keep busy. */
-export const captainsNeeded = (orders, { ordersPerCaptainHour }) => Math.ceil(orders / ordersPerCaptainHour);
+const captainsNeeded = (orders, { ordersPerCaptainHour }) => Math.ceil(orders / ordersPerCaptainHour);
 
 /** Enough spots for a shift's busiest hour, or null if none of its hours has any history. */
 export function suggestedSpots(grid, shift, calendar) {

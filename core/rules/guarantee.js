@@ -10,7 +10,7 @@ export const GUARANTEE_LOSSES = ['low_attendance', 'passed_offers', 'no_trip_low
 export const USUAL_CONDITIONS = { minAttendancePct: 80, maxPassedOffers: 3 };
 
 /** What a captain who made no trip must meet to have worked the shift at all. A stated condition takes its place. */
-export const WITHOUT_A_TRIP = { minAttendancePct: 25, maxPassedOffers: 2 };
+const WITHOUT_A_TRIP = { minAttendancePct: 25, maxPassedOffers: 2 };
 
 /** Streets are longer than the straight line, and a drop-off's pin is often wrong. */
 const RIDE_BACK = { detour: 1.5, spareMinutes: 10 };
@@ -37,7 +37,7 @@ export const minutesAwayAllowed = (shift) =>
   Math.floor((lengthOf(shift) * (100 - shift.minAttendancePct)) / 100 / MINUTE);
 
 /** Why these figures earn no guarantee, or null if they do. */
-export function guaranteeLoss({ minAttendancePct, maxPassedOffers }, { tripsCount, attendancePct, passedOffers }) {
+function guaranteeLoss({ minAttendancePct, maxPassedOffers }, { tripsCount, attendancePct, passedOffers }) {
   if (minAttendancePct && attendancePct < minAttendancePct) return 'low_attendance';
   if (maxPassedOffers != null && passedOffers > maxPassedOffers) return 'passed_offers';
   if (tripsCount > 0) return null;

@@ -17,12 +17,12 @@ export const nextPayoutAt = (now, hour, calendar) =>
 const NEAR_LIMIT = 0.75;
 
 /** How far a debt has gone toward the cash limit. `level` is 'clear', 'owing', 'near' or 'reached'. */
-export function cashStanding({ balanceEgp, cashLimitEgp }) {
+export function debtAgainstLimit({ balanceEgp, cashLimitEgp }) {
   const owed = Math.max(0, -toPiastres(balanceEgp));
   const limit = toPiastres(cashLimitEgp);
   const share = owed && Math.min(1, owed / limit);
-  const standing = { share, owedEgp: toEgp(owed), roomEgp: toEgp(Math.max(0, limit - owed)) };
-  if (owed === 0) return { ...standing, level: 'clear' };
-  if (isAtCashLimit(-owed, { cashLimitEgp })) return { ...standing, level: 'reached' };
-  return { ...standing, level: share >= NEAR_LIMIT ? 'near' : 'owing' };
+  const debt = { share, owedEgp: toEgp(owed), roomEgp: toEgp(Math.max(0, limit - owed)) };
+  if (owed === 0) return { ...debt, level: 'clear' };
+  if (isAtCashLimit(-owed, { cashLimitEgp })) return { ...debt, level: 'reached' };
+  return { ...debt, level: share >= NEAR_LIMIT ? 'near' : 'owing' };
 }

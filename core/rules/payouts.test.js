@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { blamesAccount, looksComplete, maskAccount, parseIban, parseInstapay, spellAccount } from './payoutAccounts.js';
-import { cashStanding } from './payouts.js';
+import { debtAgainstLimit } from './payouts.js';
 
 const IBAN = 'EG380019000500000000263180002';
 
@@ -48,7 +48,7 @@ test('a mask hides the middle of every kind of account, however short', () => {
 });
 
 test('a debt is near the cash limit from three quarters of it, and reaches it at the limit itself', () => {
-  const at = (balanceEgp, cashLimitEgp = 2000) => cashStanding({ balanceEgp, cashLimitEgp });
+  const at = (balanceEgp, cashLimitEgp = 2000) => debtAgainstLimit({ balanceEgp, cashLimitEgp });
   const levels = [10, 0, -1499.99, -1500, -1999.99, -2000].map((balance) => at(balance).level);
   assert.deepEqual(levels, ['clear', 'clear', 'owing', 'near', 'near', 'reached']);
   assert.equal(at(-1999.99).roomEgp, 0.01);

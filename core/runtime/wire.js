@@ -17,13 +17,13 @@ export function wire(factories, given) {
   const built = { ...given };
   const building = [];
   const onDemand = { ...given };
-  const offered = strictly(onDemand, (name) => `${building.at(-1) ?? 'A service'} needs "${name}", which is unknown`);
+  const available = strictly(onDemand, (name) => `${building.at(-1) ?? 'A service'} needs "${name}", which is unknown`);
 
   function build(name) {
     if (building.includes(name)) throw new Error(`Services need each other: ${[...building, name].join(' -> ')}`);
     if (!(name in built)) {
       building.push(name);
-      built[name] = factories[name](offered);
+      built[name] = factories[name](available);
       building.pop();
     }
     return built[name];

@@ -12,10 +12,10 @@ const taken = (width, height) => ({ canceled: false, assets: [{ uri: 'original',
 
 /** A camera whose JPEGs come out at these sizes in kilobytes, one after another. */
 function cameraGiving(...sizes) {
-  const seen = { resized: [], discarded: [], held: 0 };
+  const seen = { resized: [], discarded: [], unreleased: 0 };
   const hold = (methods) => {
-    seen.held += 1;
-    return { ...methods, release: () => (seen.held -= 1) };
+    seen.unreleased += 1;
+    return { ...methods, release: () => (seen.unreleased -= 1) };
   };
   async function saveAsync({ format }) {
     const kilobytes = sizes.shift();
@@ -33,7 +33,7 @@ test('shrinks the long edge, and frees the original and its bitmaps', async () =
 
   expect(await camera.capture({ facing: 'front', targetBytes })).toEqual({ uri: '180.jpeg' });
   expect(launchCameraAsync).toHaveBeenLastCalledWith({ mediaTypes: ['images'], cameraType: 'front' });
-  expect(seen).toEqual({ resized: [{ height: 1280 }], discarded: ['original'], held: 0 });
+  expect(seen).toEqual({ resized: [{ height: 1280 }], discarded: ['original'], unreleased: 0 });
 });
 
 test('compresses a grainy photo harder until it is small', async () => {
@@ -58,7 +58,7 @@ test('a photo that cannot be saved is an error, and its bitmaps are still freed'
   launchCameraAsync.mockResolvedValue(taken(4000, 3000));
   const { camera, seen } = cameraGiving();
   await expect(camera.capture({ targetBytes })).rejects.toThrow('No space');
-  expect(seen.held).toBe(0);
+  expect(seen.unreleased).toBe(0);
 });
 
 test('a cancelled capture gives nothing', async () => {

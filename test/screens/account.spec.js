@@ -14,7 +14,7 @@ walk((language) => {
     await server.ops.opsApproveCaptain({ params });
     const app = await open({ as: captain });
     await app.tab('shell:tabs.Account').click();
-    await expect(app.text('account:standing.active')).toBeVisible();
+    await expect(app.text('account:workStatus.active')).toBeVisible();
     await shot('account');
 
     await app.button('documents:title').click();
@@ -40,7 +40,7 @@ walk((language) => {
 
     await app.button('back').click();
     await server.ops.opsSuspendCaptain({ params, body: { reason } });
-    await app.text('account:standing.suspended').scrollIntoViewIfNeeded();
+    await app.text('account:workStatus.suspended').scrollIntoViewIfNeeded();
     await shot('suspended');
   });
 });

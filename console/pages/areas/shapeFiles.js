@@ -2,7 +2,7 @@ import { kml } from '@tmcw/togeojson';
 import { unzipSync } from 'fflate';
 import { feature as fromTopology } from 'topojson-client';
 
-export const MOST_FILE_MB = 50;
+const MOST_FILE_MB = 50;
 
 /** Why a file, or a shape in it, cannot be used. `code` names its words, and `values` fill them. */
 export class ShapesError extends Error {
@@ -62,8 +62,8 @@ export async function featuresIn(file) {
   try {
     return [parse(new Uint8Array(await file.arrayBuffer()))]
       .flat()
-      .flatMap((entry) => entry?.features ?? entry)
-      .map((entry) => (entry?.geometry ? entry : { geometry: entry }));
+      .flatMap((item) => item?.features ?? item)
+      .map((item) => (item?.geometry ? item : { geometry: item }));
   } catch (error) {
     throw error instanceof ShapesError ? error : new ShapesError('unreadable', { detail: error.message });
   }

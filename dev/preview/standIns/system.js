@@ -4,8 +4,8 @@ import { phone } from '../phone.js';
 import { showBanner } from './banners.js';
 
 /** Where a phone would switch to another app, this says so and keeps a note of it. */
-function handOver(list, title, entry, body = entry) {
-  phone.record(list, entry);
+function handOver(list, title, item, body = item) {
+  phone.record(list, item);
   showBanner({ id: 'another-app', title, body });
 }
 
@@ -48,8 +48,8 @@ export const permissions = {
   status: async (kind) => phone.get().permissions[kind],
 
   async request(kind) {
-    const { permissions: held, answers } = phone.get();
-    if (['granted', 'blocked'].includes(held[kind])) return held[kind];
+    const { permissions: statuses, answers } = phone.get();
+    if (['granted', 'blocked'].includes(statuses[kind])) return statuses[kind];
     phone.record('prompts', kind);
     phone.set({ permissions: { [kind]: answers[kind] } });
     return answers[kind];

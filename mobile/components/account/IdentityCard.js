@@ -5,7 +5,7 @@ import { Avatar, Card, Column, DashedRule, Pill, Row, Text } from '../ui/index.j
 
 const TONES = { active: 'success', training: 'warning', suspended: 'danger' };
 
-function standingOf({ status, trainingPassed }) {
+function workStatusOf({ status, trainingPassed }) {
   if (status === 'suspended') return 'suspended';
   return trainingPassed ? 'active' : 'training';
 }
@@ -14,7 +14,7 @@ export function IdentityCard({ captain }) {
   const { t } = useTranslation('account');
   const format = useFormat();
   const { name, phone, vehicleType } = captain;
-  const standing = standingOf(captain);
+  const workStatus = workStatusOf(captain);
   return (
     <Card>
       <Row gap="gap">
@@ -28,7 +28,7 @@ export function IdentityCard({ captain }) {
       </Row>
       <DashedRule />
       <Row wrap gap="sm">
-        <Pill tone={TONES[standing]} label={t(`standing.${standing}`)} />
+        <Pill tone={TONES[workStatus]} label={t(`workStatus.${workStatus}`)} />
         <Pill icon={VEHICLE_ICONS[vehicleType]} label={t(`signup:vehicle.${vehicleType}`)} />
       </Row>
     </Card>

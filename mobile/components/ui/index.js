@@ -1,5 +1,4 @@
 export { Avatar } from './Avatar.js';
-export { Badge } from './Badge.js';
 export { Banner } from './Banner.js';
 export { Button } from './Button.js';
 export { Card, CardHeading, Inset } from './Card.js';

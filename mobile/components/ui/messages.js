@@ -5,9 +5,9 @@ export function createMessages() {
   const store = createStore(() => ({ dialogs: [], toast: null, cover: null, layers: [] }));
   let toastCount = 0;
 
-  function add(list, entry) {
-    store.setState((state) => ({ [list]: [...state[list], entry] }));
-    return () => store.setState((state) => ({ [list]: state[list].filter((other) => other !== entry) }));
+  function add(list, item) {
+    store.setState((state) => ({ [list]: [...state[list], item] }));
+    return () => store.setState((state) => ({ [list]: state[list].filter((other) => other !== item) }));
   }
 
   const ask = (options) =>

@@ -1,4 +1,4 @@
-import { cashStanding } from '@sekka/core/rules/payouts.js';
+import { debtAgainstLimit } from '@sekka/core/rules/payouts.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
 import { useApiQuery } from '../useApiQuery.js';
@@ -17,7 +17,7 @@ export function useDebt() {
   const { data } = useWallet();
   const { cashLimitEgp } = useConfig();
   if (!(data?.balanceEgp < 0)) return null;
-  const debt = cashStanding({ ...data, cashLimitEgp });
+  const debt = debtAgainstLimit({ ...data, cashLimitEgp });
   const text = t(debt.level === 'reached' ? 'limit.noRoom' : 'limit.room', { limit: format.money(cashLimitEgp) });
   return { ...debt, text };
 }

@@ -1,5 +1,5 @@
 export const account = {
-  standing: { active: 'كابتن معتمد', training: 'في التدريب', suspended: 'موقوف' },
+  workStatus: { active: 'كابتن معتمد', training: 'في التدريب', suspended: 'موقوف' },
   weekEarnings: 'مكسب الأسبوع',
   weekTrips: 'مشاوير الأسبوع',
   money: 'الفلوس',

@@ -1,5 +1,5 @@
 export const account = {
-  standing: { active: 'Approved captain', training: 'In training', suspended: 'Suspended' },
+  workStatus: { active: 'Approved captain', training: 'In training', suspended: 'Suspended' },
   weekEarnings: 'Earned this week',
   weekTrips: 'Trips this week',
   money: 'Money',

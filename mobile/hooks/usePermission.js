@@ -1,4 +1,0 @@
-import { useServices } from '../context/ServicesContext.js';
-
-/** `const granted = await ask('camera')`. */
-export const usePermission = () => useServices().permissions.ask;
