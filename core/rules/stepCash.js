@@ -5,9 +5,13 @@ import { termsOf } from './trips.js';
 
 /** The cash of a step on an order that may have changed since the captain last saw it. Amounts are in piastres. */
 
+/** A step that was tapped with no signal cannot have seen the changes that were made after the tap. */
+const revisionAtTap = (order, { occurredAt }) =>
+  order.revision - order.revisions.filter(({ at }) => occurredAt && new Date(at) > occurredAt).length;
+
 /** The revision that a step names, held between the one that the captain accepted and the present one. */
 export const revisionSeen = (order, trip, step) =>
-  Math.min(Math.max(step.revision ?? order.revision, trip.acceptedRevision), order.revision);
+  Math.min(Math.max(step.revision ?? revisionAtTap(order, step), trip.acceptedRevision), order.revision);
 
 export const orderSeen = (order, trip, step) => orderAtRevision(order, revisionSeen(order, trip, step));
 

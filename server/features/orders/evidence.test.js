@@ -93,6 +93,15 @@ test("the store's cash follows the revision of the pickup", async () => {
   assert.deepEqual(await amountsOf(captain), [40, -4, -50]);
 });
 
+test('a pickup that names no revision follows the order as it was at the tap', async () => {
+  const [before, since] = [await tripAt('at_store'), await tripAt('at_store')];
+  const occurredAt = server.now().toISOString();
+  await server.advance(60);
+  for (const { order } of [before, since]) await change(order, { cashToStoreEgp: 150 });
+  assert.equal((await takeStep(before.captain, before.order, 'picked_up', { occurredAt })).cashToStoreEgp, 200);
+  assert.equal((await takeStep(since.captain, since.order, 'picked_up')).cashToStoreEgp, 150);
+});
+
 test('the captain has the old values of a change until they acknowledge it', async () => {
   const { captain, order } = await tripAt('at_store');
   await change(order, { dropAddress: 'Another street', deliveryCode: '9911' });
