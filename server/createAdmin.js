@@ -15,7 +15,7 @@ await runCommand(async () => {
   const env = readSettings(DATABASE_SETTINGS, process.env);
   const db = openDatabase({ url: env.DATABASE_URL, logger: createLogger('error') });
   await db.checkMigrated();
-  // Made here, so that no password passes through a shell's history.
+  // The password is generated here, so that it never appears in a shell's history.
   const password = randomToken(15);
   const staff = createStaffService({ db, clock: systemClock });
   const admin = await staff.create({ email: typed.data, name: name.join(' '), role: 'admin', password });

@@ -19,7 +19,7 @@ export function useApiMutation(routeName, { done, onSuccess, ...options } = {}) 
       return onSuccess?.(reply, request);
     },
     onError: (error) => toast(error.message, 'danger'),
-    // After a refusal too, since it often means that the page was out of date.
+    // The page is read again after a refusal too, since that often means that it was out of date.
     onSettled: () => void refresh(),
     ...options,
   });

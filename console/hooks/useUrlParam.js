@@ -6,7 +6,7 @@ export function useUrlParam(name, fallback = null) {
   const { state } = useLocation();
 
   function set(value) {
-    // From the address itself, so that two changes in one event both hold.
+    // The parameters are read from the address itself, so that a second change in the same event keeps the first.
     const next = new URLSearchParams(location.search);
     if (value && value !== fallback) next.set(name, value);
     else next.delete(name);

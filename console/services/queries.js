@@ -11,7 +11,7 @@ export const queryClient = new QueryClient({
 /** Reads again what is on screen, or only what is under one key. */
 export async function refresh(queryKey) {
   const filter = { queryKey, predicate: (query) => !query.isStatic() };
-  // A first load that is under way may have been read before the change.
+  // A first load that is still under way may bring data from before the change, so it is cancelled and made again.
   await queryClient.cancelQueries(filter);
   await queryClient.invalidateQueries(filter);
 }

@@ -49,7 +49,7 @@ function open() {
   });
   on('close', () => {
     setStatus('lost');
-    // A socket does not say why it was refused. A call does: the sign-in has ended, or the role has changed.
+    // A closed socket gives no reason, so a REST call finds out whether the sign-in has ended or the role has changed.
     refresh(['opsGetMe']);
   });
 

@@ -42,7 +42,7 @@ export function Landing() {
   return allowed.length ? <Navigate to={(own || allowed[0]).name} replace /> : <NoSuchPage />;
 }
 
-/** Also met after an upgrade, when a page's old file is gone. */
+/** Shown when a page throws. That also happens after an upgrade, when the page's old script is no longer served. */
 export function Crash() {
   const { t } = useTranslation();
   return (

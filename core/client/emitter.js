@@ -1,4 +1,4 @@
-/** One kind of event. `on` gives its own unsubscribe. */
+/** An emitter for one kind of event. `on` gives a function that removes the listener. */
 export function createEmitter() {
   const listeners = new Set();
   return {

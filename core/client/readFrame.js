@@ -6,7 +6,7 @@ export function readFrame(framesToApp, text) {
     const { type, data } = JSON.parse(text);
     return type in framesToApp ? { type, data: tolerant(framesToApp[type]).parse(data) } : null;
   } catch {
-    // Something was said that we could not read, and REST holds the truth.
+    // A known frame that cannot be read becomes a `resync`, so that the client reads the same news over REST.
     return { type: 'resync', data: {} };
   }
 }

@@ -25,7 +25,9 @@ export const Booking = z.object({
   cutShortAt: instant.nullable(),
   /** Why a checked-in captain's time is not counting as attendance now. */
   absence: z.enum(ABSENCES).nullable(),
-  /** From here on are the figures so far while checked in, and the statement once completed. */
+  /**
+   * The fields below are running figures while the captain is checked in, and final ones once the shift is completed.
+   */
   tripsCount: z.int(),
   earnedEgp: egp,
   attendancePct: z.int(),

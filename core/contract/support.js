@@ -89,7 +89,7 @@ export const ReportInput = Circumstances.extend({
   photoKey: fileKey.nullish(),
 }).refine((report) => report.note || !needsNote(report.category), { message: 'required', path: ['note'] });
 
-/** These say nothing by themselves. */
+/** These categories do not say what the problem is, so the captain has to describe it. */
 export const needsNote = (category) => ['other', 'question'].includes(category);
 
 export const ChatInput = z.object({

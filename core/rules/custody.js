@@ -11,7 +11,9 @@ const endOf = (trip) => trip.settledAs ?? reportedEndOf(trip);
 const hasGoods = (trip) => Boolean(trip.pickedUpAt) && !endOf(trip);
 export const hasHandedOver = (trip) => endOf(trip) === 'delivered';
 
-/** The trip whose goods have reached the customer or are meant to. The holder's comes first. */
+/**
+ * The trip of the captain who has delivered the goods, or is carrying them to the customer. The holder's is preferred.
+ */
 function carrierOf({ order, trips }) {
   const inTurn = trips.toSorted((a, b) => holds(order, b) - holds(order, a));
   const isWanted = !order.closedAt && !order.cancelledAt;
@@ -29,9 +31,9 @@ function orderAfter({ order, trips }, isBusy) {
 }
 
 /**
- * A delivery is paid on the captain's word only if it closed the order, so the customer's cash enters one ledger. A
- * return is too, unless a former captain was refunded another amount or had handed the order back themselves. A person
- * settles the rest.
+ * Whether a trip is paid for the ending that its captain reported, with no review. A delivery is only if it closed the
+ * order, so that the customer's cash enters one ledger. A return is, unless a former captain was refunded another
+ * amount or had handed the order back. Operations settles every other case.
  */
 function isPaidAsReported(order, trip) {
   const end = reportedEndOf(trip);

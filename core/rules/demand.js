@@ -4,7 +4,7 @@ export const DEMAND_LEVELS = ['quiet', 'steady', 'busy'];
 
 const mean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
-/** How a rate of orders stands among others. */
+/** Whether a rate of orders is 'busy', 'steady' or 'quiet', compared with the mean of `rates`. */
 export function demandLevel(rate, rates) {
   const share = rate / mean(rates);
   if (share >= 1.25) return 'busy';

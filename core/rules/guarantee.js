@@ -9,7 +9,7 @@ export const GUARANTEE_LOSSES = ['low_attendance', 'passed_offers', 'no_trip_low
 /** What the console's form starts from when staff choose to set conditions. */
 export const USUAL_CONDITIONS = { minAttendancePct: 80, maxPassedOffers: 3 };
 
-/** What a captain who made no trip must meet to have worked the shift at all. A stated condition takes its place. */
+/** The conditions for a captain who made no trip in the shift. Where the shift states its own, those apply instead. */
 const WITHOUT_A_TRIP = { minAttendancePct: 25, maxPassedOffers: 2 };
 
 /** Streets are longer than the straight line, and a drop-off's pin is often wrong. */
@@ -48,7 +48,7 @@ function guaranteeLoss({ minAttendancePct, maxPassedOffers }, { tripsCount, atte
 /** Whether one finished trip would bring the guarantee back. */
 export const isMendedByATrip = (loss) => Boolean(loss?.startsWith('no_trip'));
 
-/** What stands between the guarantee and a captain who checks in only now, or null. */
+/** Why a captain who checks in only now would not earn the guarantee, or null if they still could. */
 export const lossIfJoiningAt = (shift, now) =>
   guaranteeLoss(shift, {
     tripsCount: 0,
@@ -56,7 +56,9 @@ export const lossIfJoiningAt = (shift, now) =>
     attendancePct: attendanceOf(shift, msOf(shift.end) - msOf(now)),
   });
 
-/** The loss that one more passed offer would bring on a running booking that has none yet for good, or null. */
+/**
+ * Why passing one more offer would cost a running booking its guarantee. Null if it would not, or it is already lost.
+ */
 export function lossIfPassing(booking) {
   const { shift, tripsCount, passedOffers, guaranteeLoss: present } = booking;
   const next = guaranteeLoss(shift, { tripsCount, attendancePct: 100, passedOffers: passedOffers + 1 });

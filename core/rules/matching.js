@@ -84,7 +84,7 @@ export function matchOrders({ orders, captains, settings, now }) {
   const soonFree = captains.filter((captain) => freeIn(captain) <= FINISHING_MINUTES);
   const timed = pickups.some(isTimed) ? checkedInFirst(pickups, soonFree).filter(mustLeave) : [];
 
-  // A captain who is only pencilled in for a later order is still free for one that is wanted now.
+  // A captain who is paired with a later order but has not been offered it yet can still take one that is wanted now.
   const untimed = pickups.filter((pickup) => !isTimed(pickup));
   const atOnce = checkedInFirst(untimed, leftOver(captains, timed).filter(isFree));
   return [...timed, ...atOnce].map(({ pickup, captain, km }) => ({ order: pickup.order, captain, km }));

@@ -1,6 +1,9 @@
 import { DAY, HOUR, MINUTE, msOf } from './time.js';
 
-/** Elapsed time with both ends included, so a clock change moves none of them. A blocker is an error code, or null. */
+/**
+ * These windows are elapsed time with both ends included, so summer time moves none of them. Each `...Blocker` function
+ * below gives an error code, or null if the action is allowed.
+ */
 export const SHIFT_WINDOWS = { bookDays: 7, cancelHours: 12, checkInMinutes: 15 };
 
 export const lastBookableStart = (now) => new Date(msOf(now) + SHIFT_WINDOWS.bookDays * DAY);

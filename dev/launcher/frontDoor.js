@@ -16,7 +16,7 @@ const panelAtRoot = {
   },
 };
 
-/** A part that is restarting, or a page that reloads, is no news. */
+/** Vite's logger without the proxy errors that a restarting server or a reloading page causes. */
 function quietLogger() {
   const logger = createLogger('warn', { allowClearScreen: false });
   return { ...logger, error: (text, options) => /proxy (socket )?error/.test(text) || logger.error(text, options) };

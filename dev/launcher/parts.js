@@ -2,7 +2,7 @@ import { EXPO, ROOT, VITE } from '../tools.js';
 import { firstAnswer, freePort, LOOPBACK, startChild, stopChild } from './children.js';
 
 const METRO_CHATTER = [
-  // Its own address is behind the front door, and would only mislead.
+  // Metro's own address is hidden, because developers should use the shared one.
   /localhost:/,
   /^(Starting|Networking|Skipping|Logs for|Expo Autolinking|Web .*%|Web Bundled|› Stopped)/,
   // What the page logs, short of an error, is in the browser's console.

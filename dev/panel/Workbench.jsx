@@ -14,7 +14,7 @@ import { connectPhone } from './phoneLink.js';
 
 export function Workbench({ icon }) {
   const [hasLoaded, setHasLoaded] = useState(false);
-  // Only on a narrow window, where the app fills the page.
+  // Whether the panel is shown over the app. It matters only in a narrow window, where the app fills the page.
   const [isOpen, setIsOpen] = useState(false);
 
   function onLoad(event) {

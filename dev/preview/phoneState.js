@@ -42,7 +42,7 @@ export const NEW_PHONE = {
   camera: 'sample',
   photoToRecover: null,
 
-  /** Off, notifications still arrive and can be opened, but never cover the app. */
+  /** When this is false, notifications still arrive and can be opened, but never cover the app. */
   showsBanners: true,
   linksFail: false,
   secureStoreFails: false,

@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-// The first is sharp enough to read an ID card. At the last, not even pure noise comes near the limit of 1 MB.
+// Sizes to try in turn. The first keeps an ID card readable, and the last keeps any picture far below the 1 MB limit.
 const ATTEMPTS = [
   { longEdge: 1280, quality: 0.6 },
   { longEdge: 1152, quality: 0.45 },

@@ -5,7 +5,9 @@ import { storage } from './storage.js';
 const RELOADED_FOR = 'direction.reloadedFor';
 
 export const direction = {
-  /** The native direction changes only with a reload, and on some phones not even then, so each change gets just one. */
+  /**
+   * The native direction changes only with a reload. On some phones it never does, so each change reloads only once.
+   */
   async apply(isRtl) {
     // Without allowRTL(false), English would stay mirrored on a phone that is set to Arabic.
     I18nManager.allowRTL(isRtl);

@@ -111,7 +111,7 @@ export function createGps() {
     /** Android asks in a dialog, and rejects if the captain says no. iOS has only its settings. */
     enable: () => (Platform.OS === 'android' ? enableNetworkProviderAsync().catch(() => {}) : Linking.openSettings()),
 
-    /** The one listener that is awaited when a position comes for an app that was killed. */
+    /** Sets the listener that is called, and awaited, when Android delivers a position to an app that it had killed. */
     onInterrupted: (listener) => void (tellInterrupted = listener),
 
     start({ onPosition, onError, notice }) {

@@ -12,10 +12,10 @@ export const useLive = (select) => useStore(useServices().live.store, select);
 export const useHasOrder = () =>
   useStore(useServices().delivery.store, ({ phase, isOpenOnServer }) => isOpenOnServer || phase === 'active');
 
-/** Never null on a signed-in screen. */
+/** The signed-in captain. It is never null on a screen that needs a sign-in. */
 export const useCaptain = () => useLive((live) => live.captain);
 
-/** Never null on a screen. */
+/** The server's settings for the app. They are loaded before any screen is shown, so this is never null there. */
 export const useConfig = () => useStore(useServices().config.store, (state) => state.config);
 
 /** `{ language, theme }`. Change them with `preferences.choose`. */

@@ -1,4 +1,5 @@
-// One line a service. Its factory takes the other services by name, and may give the hooks that lifecycle.js lists.
+// Each service has one line here. Its factory takes the other services by name, and may give the hooks that
+// lifecycle.js lists.
 export { createApi as api } from './network/api.js';
 export { createAvailability as availability } from './work/availability.js';
 export { createCatchUp as catchUp } from './network/catchUp.js';

@@ -17,13 +17,18 @@ function factsOf(statement) {
   return facts.get(statement);
 }
 
-/** The parts of one statement cannot see each other's rows, so two that may meet in a table go separately. */
+/**
+ * Whether two writes need separate statements. Parts of one statement cannot see each other's rows in the same table.
+ */
 function clash(one, other) {
   const [a, b] = [factsOf(one.statement), factsOf(other.statement)];
   return a.table !== undefined && a.table === b.table && !(a.onlyAdds && b.onlyAdds);
 }
 
-/** Counting each part's rows makes PostgreSQL run the parts, and take their locks, in the order given. */
+/**
+ * Builds one statement from the writes. Counting each part's rows makes PostgreSQL run and lock them in the order
+ * given.
+ */
 function joinSql(writes) {
   let valuesBefore = 0;
   const parts = writes.map(({ statement, values }, at) => {

@@ -20,7 +20,7 @@ const ROW_NOT_AS_EXPECTED = '40001';
 const WORTH_RETRYING = [DEADLOCK, ROW_NOT_AS_EXPECTED, STALE_STATEMENT];
 const LOCK = 'select pg_advisory_xact_lock(hashtextextended(?, 0))';
 const MOST_TRIES = 4;
-// A new connection must prepare its statements again, and an offer would wait for that.
+// Idle connections are kept this long, because a new one has to prepare its statements again, which delays offers.
 const KEEP_IDLE_MS = 600_000;
 
 /**
@@ -202,7 +202,10 @@ export function openDatabase({ url, poolSize = 10, logger }) {
     /** How many queries and transactions are waiting for a connection. */
     queueLength: () => knex.client.pool.numPendingAcquires(),
 
-    /** Knex fails a second migrator; the lock makes it wait instead. Gives the names of the migrations it ran. */
+    /**
+     * Runs the pending migrations and gives their names. A second process waits for the first, where Knex would fail
+     * it.
+     */
     migrate,
 
     async checkMigrated() {

@@ -22,7 +22,7 @@ export function createDueWork(pieces, { clock, db, logger, vitals }) {
 
   function report(piece, err) {
     logger.error({ err, work: piece.name }, 'due work failed');
-    // An outage of the database has ended by the time that anyone could be alerted to it.
+    // A database outage raises no alert, because an alert could be stored only after the outage had ended.
     if (isOutage(err)) vitals.stumbled('jobs', err);
     else vitals.failed('jobs', err, piece.name);
   }

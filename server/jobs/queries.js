@@ -25,7 +25,10 @@ export function jobQueries(db) {
   return {
     insert: db.prepareWrite((job) => db('jobs').insert(job)),
 
-    /** Stores what became of the `taken` jobs, and leases as many due ones of each queue as there is `room` for. */
+    /**
+     * Stores the outcomes of the `taken` jobs, renews the leases of those still running, and leases due jobs up to each
+     * queue's `room`.
+     */
     exchange: ({ taken, room, ...times }) =>
       exchange({ taken: JSON.stringify(taken), room: JSON.stringify(room), ...times }),
 

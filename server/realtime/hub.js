@@ -40,7 +40,7 @@ export function createHub({ bus }) {
     const ended = socketsOf(kind, id).filter(({ caller }) => caller.session !== keepSession);
     for (const socket of ended) endSignIn(socket, reason);
   });
-  // Each of these frames brings a call, so they are spread out.
+  // Each phone answers this frame with a request, so the frames are spread over time.
   const resync = encodeFrame('resync', {});
   const askToCatchUp = paced((socket) => sendText(socket, resync));
   bus.subscribe(RESYNC, () => askToCatchUp([...allSockets('staff'), ...allSockets('captain')]));
@@ -58,7 +58,7 @@ export function createHub({ bus }) {
     signOut: ({ kind, id, keepSession, reason = 'unauthorized' }) =>
       bus.publish('sign-out', { kind, id, keepSession, reason }),
 
-    /** This process alone. */
+    /** These reach only the sockets of this process. */
     local: {
       allSockets,
       hasCaptain: (id) => connected.captain.has(id),

@@ -12,7 +12,7 @@ import { openSocket } from '../support/socketClient.js';
 
 const MB = 2 ** 20;
 const HUGE = 1024 * MB;
-// What the two ends' buffers may swallow between the refusal being written and being read.
+// How many bytes the sockets' buffers may take in between the server writing its refusal and the client reading it.
 const IN_FLIGHT = 64 * MB;
 const FILE_HEAD = '--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n';
 

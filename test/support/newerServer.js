@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-/** Outside a list these decide what the app does next, so a journey needs them as they are. */
+/** These fields decide what the app does next, so outside a list they are given no unknown values. */
 const STEERING = ['status', 'availability', 'response', 'news', 'refusal'];
 const NOVELTY = 'added_later';
 

@@ -1,4 +1,4 @@
-/** The far side of processes.js. */
+/** This file runs in the child process that processes.js starts. These are the functions that the parent may call. */
 
 const offered = {
   async start(moduleUrl, options) {
@@ -11,7 +11,7 @@ const offered = {
     };
   },
 
-  /** Of all threads, in the kernel too. */
+  /** The CPU time of all threads, in user and kernel mode. */
   cpuMicros() {
     const { user, system } = process.cpuUsage();
     return user + system;

@@ -27,7 +27,7 @@ export function square({ lat, lng }, half) {
   return { type: 'Polygon', coordinates: [[[-1, -1], [1, -1], [1, 1], [-1, 1], [-1, -1]].map(corner)] };
 }
 
-// So that no test meets midnight or a Sunday payout because of when it is run.
+// Tests start at a fixed time, so that none meets midnight or a Sunday payout because of when it is run.
 const MONDAY_MORNING = '2027-03-01T08:00:00Z';
 
 const QUIET = { samples: false, poolSize: 6, logger: createLogger('error') };
@@ -86,7 +86,7 @@ export async function startTestServer({ databaseUrl: sharedUrl, adapters, ...opt
     newCaptain: async (fields) =>
       captainClient(server, await api.devMakeCaptain({ body: { areaId: server.homeArea.id, ...fields } })),
 
-    /** Under review, with drawn documents. */
+    /** A new captain who is under review, with drawn documents. */
     newApplicant: (fields) => server.newCaptain({ ...fields, status: 'under_review' }),
 
     async newStaff(role) {

@@ -7,7 +7,7 @@ export const agentWrites = (server, { id }, body) => server.ops.opsSendChatMessa
 
 export const resolveTicket = (server, { id }) => server.ops.opsResolveTicket({ params: { id } });
 
-/** Oldest first. */
+/** The captain's chat messages, oldest first. */
 export const threadOf = async (captain) => (await captain.api.listChatMessages()).items.reverse();
 
 export const ticketsOf = async (server, captain, status) =>

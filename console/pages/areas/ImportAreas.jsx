@@ -67,7 +67,7 @@ export function ImportAreas() {
 
   function open(file) {
     if (file) read(file);
-    // Or the same file could not be chosen again once it has been mended.
+    // The input is reset so that the same file can be chosen again after it has been corrected.
     forgetFile.current();
   }
 

@@ -40,7 +40,7 @@ function ImportButton() {
 
   function read(file) {
     if (file) preview.mutate({ file });
-    // So that the same file can be chosen again once it has been mended.
+    // The input is reset so that the same file can be chosen again after it has been corrected.
     forgetFile.current();
   }
 

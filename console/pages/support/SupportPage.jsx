@@ -39,7 +39,9 @@ function OpenTicket({ id }) {
   );
 }
 
-/** With no ticket chosen, so that support can also write first. */
+/**
+ * A captain's conversation with no ticket chosen, so that support can write to a captain who has not asked anything.
+ */
 function CaptainThread({ id }) {
   const query = useApiQuery('opsGetCaptain', { params: { id } });
   if (!query.data)

@@ -27,7 +27,7 @@ export const routes = {
     status: 201,
     body: z.object({ name: text(80) }),
     response: PlatformKey.extend({ key: z.string() }),
-    // A remembered answer would be a stored copy of the key.
+    // The reply is not stored for repeats, because it holds the key, of which only a hash may be kept.
     ownIdempotency: true,
   },
   opsRevokePlatformKey: {

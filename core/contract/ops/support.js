@@ -14,7 +14,7 @@ export const OpsTicket = Ticket.extend({
   positionAt: instant.nullable(),
   /** The start of the last thing that was written. */
   preview: z.string(),
-  /** Earlier than `createdAt` where the phone had no signal. */
+  /** When the captain made the report. This is earlier than `createdAt` if the phone had no signal. */
   occurredAt: instant,
   /** Since when the captain has had no answer. */
   waitingSince: instant.nullable(),

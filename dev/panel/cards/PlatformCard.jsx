@@ -16,7 +16,7 @@ function CurlExample({ area, platformKey }) {
   ].join(' \\\n  ');
 
   function copyAndRenew() {
-    // The same externalId would give the same order again.
+    // A new sample is made after each copy, because posting the same externalId again would create no new order.
     setOrder(sampleOrder({ area }));
     return copy(command);
   }

@@ -9,7 +9,9 @@ import { Banner, Card, Text, ValueRow } from '../ui/index.js';
 
 const nameKey = ({ route, request }) => `entry.${request.body.status ?? route}`;
 
-/** What needs the captain's hand, for this order or an earlier one. */
+/**
+ * The queued requests that the server refused, for this order or an earlier one, which the captain has to deal with.
+ */
 export function RefusedEntries({ onSupport }) {
   const { t } = useTranslation('delivery');
   const { delivery, outbox } = useServices();

@@ -7,10 +7,10 @@ import { Dialog } from '../ui/Dialog.js';
 import { Banner } from '../ui/index.js';
 import { TapGuard } from './TapGuard.js';
 
-/** On the order's own screens. */
+/** Says what happened to an order and what to do about it, on that order's own screens. */
 export const AdviceBanner = ({ order, action }) => <Banner {...useAdvice(order)} action={action} />;
 
-/** On the offer of another order, where there is time to read only the gist. */
+/** The short form of the same advice, shown on the offer of another order, where there is little time to read. */
 export function NewsBanner({ order }) {
   const { t } = useTranslation('delivery');
   const { title, text, gist = text } = useAdvice(order);

@@ -84,7 +84,7 @@ export function TaskCard({ order, entryState, dense, children }) {
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   dense: { gap: space.sm, paddingTop: space.md, paddingBottom: space.sm },
   grow: { flex: 1 },
-  // As tall as its pill, so that nothing moves when that comes and goes.
+  // The row is always as tall as its pill, so that nothing moves when the pill appears or goes.
   meta: { minHeight: 28, marginVertical: -space.xs },
   heading: { rowGap: 0, columnGap: space.sm },
   ticket: { gap: 0, marginTop: space.xs, padding: space.xs, borderRadius: radius.panel, backgroundColor: colors.fill },

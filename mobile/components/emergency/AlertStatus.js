@@ -6,7 +6,7 @@ import { useAvailability, useHasNetwork } from '../../hooks/useAppData.js';
 import { EntryBanner } from '../outbox/EntryBanner.js';
 import { Banner } from '../ui/index.js';
 
-/** It says "sent" only on the server's word. */
+/** Says how far an emergency alert has got. It says "sent" only once the server has confirmed it. */
 export function AlertStatus({ entry, sentAt, hasOrder }) {
   const { t } = useTranslation('emergency');
   const format = useFormat();

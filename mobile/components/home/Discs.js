@@ -10,7 +10,7 @@ const circle = (size) => ({
   justifyContent: 'center',
 });
 
-/** Its halo is part of the target. */
+/** The round button for going online. The halo around it can be tapped too. */
 export function GoOnlineDisc({ label, busy, disabled, onPress }) {
   const { colors } = useTheme();
   const styles = useStyles();

@@ -12,7 +12,7 @@ export function PhoneCheckBanner() {
   const { location, phoneCheck } = useServices();
   const navigation = useNavigation();
   const results = useStore(phoneCheck.store, (state) => state.results);
-  // While the captain is online, Home has a line of its own for these.
+  // Location problems are left out here while Home shows its own line about them.
   const isLocationTold = useStore(location.store, (state) => state.problem !== null);
 
   const problem = Object.keys(results ?? {}).find(

@@ -11,7 +11,7 @@ const NARROW_WIDTH = 360;
 /** A finger that moves further than this is swiping. */
 const SLOP = 10;
 
-/** Up and down stays with the page. */
+/** The carousel takes only sideways swipes, so that the page can still be scrolled up and down. */
 function sidewaysOnly(pan) {
   pan.activeOffsetX([-SLOP, SLOP]).failOffsetY([-SLOP, SLOP]);
   pan.config.touchAction = 'pan-y';
@@ -25,7 +25,7 @@ function Slides({ promotions, isReversed, onOpen }) {
   const [current, setCurrent] = useState(0);
   const slides = useMemo(() => (isReversed ? [...promotions].reverse() : promotions), [isReversed, promotions]);
   const count = promotions.length;
-  /** From a promotion's place to its slide's, and back. */
+  /** Converts a promotion's index to its slide's, or the other way, since the slides may be in reverse order. */
   const turned = (index) => (isReversed ? count - 1 - index : index);
 
   // The card travels with the finger, so a browser takes the end of a swipe for a press on it.

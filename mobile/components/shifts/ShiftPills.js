@@ -30,7 +30,7 @@ export function SpotsPill({ shift }) {
   return <Pill label={t('spots', { count })} tone={count > FEW_SPOTS ? 'success' : 'warning'} />;
 }
 
-/** Nothing without a level: too little history is not the same as quiet. */
+/** It draws nothing when there is no level, because too little history does not mean that the shift is quiet. */
 export function DemandPill({ level }) {
   const { t } = useTranslation('shifts');
   return level ? <Pill label={t(`demand.${level}`)} {...DEMAND_LOOKS[level]} /> : null;

@@ -54,7 +54,7 @@ export function WeekChart({ days, today, chosen, onChoose }) {
 export const CHART_HEIGHT = BAR.tallest + 48;
 
 const useStyles = makeStyles(({ colors, space }) => ({
-  // Out to the card's edges, so that seven targets fit on a small phone.
+  // The chart reaches the card's edges, so that seven tap targets fit on a small phone.
   chart: { height: CHART_HEIGHT, flexDirection: 'row', marginHorizontal: -space.md },
   day: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: space.xs },
   track: {

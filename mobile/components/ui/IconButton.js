@@ -10,7 +10,7 @@ export function IconButton({ icon, label, variant = 'soft', size = 48, count, di
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  // The usual grey of a disabled button is stronger than a soft one, which therefore fades instead.
+  // A disabled soft button fades, because the usual disabled grey would look stronger than its enabled colour.
   const fades = disabled && variant === 'soft';
   const { fill, ink } = buttonColors(variant, disabled && !fades);
   return (

@@ -19,7 +19,7 @@ export function Sheet({ visible = true, title, hint, icon, tone, footer, onClose
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const rise = useMotion('rise');
-  // It would otherwise stay above the screen that an accepted offer or a notification opens.
+  // The sheet closes with its screen. Otherwise it would cover the one that an accepted offer or a notification opens.
   useOnLeave(() => visible && onClose());
   if (!visible) return null;
 

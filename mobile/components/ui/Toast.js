@@ -48,7 +48,7 @@ const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
     paddingVertical: space.sm,
     paddingHorizontal: space.sm,
     borderRadius: radius.card,
-    // Its own colour is also that of the dark cards that it appears over.
+    // The border sets the toast off from dark cards, which have the same colour.
     borderWidth: 2,
     borderColor: colors.page,
     backgroundColor: colors.second,

@@ -15,7 +15,7 @@ export function useVerify({ onResent }) {
   const sent = useStore(signIn.store, (state) => state.sent);
   const [code, setCode] = useState('');
 
-  // A code that the server never judged stays, to be sent again with one tap.
+  // With no signal the typed code is kept, so that it can be sent again with one tap.
   const verify = useMutation({ mutationFn: signIn.verify, onError: (error) => error.offline || setCode('') });
   const resend = useMutation({
     mutationFn: signIn.resendCode,

@@ -30,7 +30,7 @@ export function useDocumentPhoto(kind) {
     queries.client.setQueriesData({ queryKey: ['listDocuments'] }, withSaved);
     // The screen hears of the new file a moment later. Until then it would fall back to the old one, which is gone.
     await new Promise(notifyManager.schedule);
-    // After a cancellation the draft may already be another photo.
+    // A cancelled upload discards nothing, because the draft may already be a newer photo.
     if (!signal.aborted) await photo.discard();
   }
 

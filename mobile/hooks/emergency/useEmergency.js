@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext.js';
 import { useServerTime } from '../useCountdown.js';
 
-/** After this, an old alert must not pass for one about what is happening now. */
+/** An alert shows as sent for only this long, so that it is not mistaken for one about a new emergency. */
 const SENT_SHOWS_MS = 15 * MINUTE;
 
 /** `entry` is an alert that the server does not have yet, and `sentAt` the time of one that it lately confirmed. */

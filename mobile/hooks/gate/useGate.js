@@ -12,7 +12,7 @@ export function useGate() {
     hasConfig: settings !== null,
     block: settings && blockFor(settings, adapters.settings.appVersion),
     awaitsCode: useStore(signIn.store, (state) => state.sent !== null),
-    /** Why something that the app cannot open without, and has no copy of, could not be read. */
+    /** Why the settings or the captain's state could not be read, when there is no saved copy to open the app with. */
     error: configError ?? stateError,
     retry: () => Promise.all([config.refresh(), live.refresh()]),
   };

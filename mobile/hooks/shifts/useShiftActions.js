@@ -51,7 +51,7 @@ export function useCheckIn(booking) {
   const isCheckingIn = useIsMutating(CHECKING_IN) > 0;
   const isOffline = () => availability.store.getState().availability === 'offline';
 
-  // Going online takes Home's button away, so the check-in cannot wait in one of its callbacks.
+  // Going online unmounts Home's button and drops its callbacks, so the check-in awaits the promise instead.
   async function onPress() {
     if (isOffline()) await goOnline.mutateAsync().catch(ignore);
     if (!isOffline()) checkIn.mutate({ params: { id: booking.id } });

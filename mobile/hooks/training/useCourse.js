@@ -9,7 +9,7 @@ export function useCourse() {
   const { apiUrl } = useServices().adapters.settings;
 
   function present(lesson, place) {
-    // A video in the other language teaches more than none.
+    // A lesson with no video in the captain's language shows the one in the other language.
     const video = localized(lesson, 'video') ?? lesson.videoAr ?? lesson.videoEn;
     return {
       ...lesson,

@@ -22,7 +22,7 @@ export function useDebt() {
   return { ...debt, text };
 }
 
-/** Undefined where all that is saved is another day's figure. */
+/** Today's earnings in pounds. It is undefined while the only saved figure is from an earlier day. */
 export function useTodayEarnings() {
   const { data } = useWallet();
   const today = useToday();

@@ -10,7 +10,7 @@ import { useDocuments } from '../../hooks/documents/useDocuments.js';
 import { useCaptain } from '../../hooks/useAppData.js';
 import { useWayBack } from '../../hooks/useWayBack.js';
 
-/** Those with something to say come first, so that it is in view with no scrolling. */
+/** Documents that have a notice come first, so that the notice can be read without scrolling. */
 const noticesFirst = (documents) => [
   ...documents.filter(({ notice }) => notice),
   ...documents.filter(({ notice }) => !notice),
@@ -31,7 +31,7 @@ export function DocumentsScreen() {
     <SubmitFooter documents={documents.filter(({ editable }) => editable)} />
   );
 
-  // A new status starts at the top of the page, where it is told.
+  // The key makes a new status scroll back to the top of the page, where that status is explained.
   return (
     <Screen key={captain.status} form header={header} footer={footer}>
       <ApplicationStatus captain={captain} documents={documents} />

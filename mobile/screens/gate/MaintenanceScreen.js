@@ -19,7 +19,7 @@ export function MaintenanceScreen({ onRetry, onFinishDelivery }) {
   const backAt = useServerTime((now) => Date.parse(maintenanceUntil) > now && format.dateTime(maintenanceUntil, now));
   const retry = useMutation({ mutationFn: onRetry });
 
-  // A mutation's own callback is dropped once its screen has gone, so this is said only if the app is still closed.
+  // TanStack drops this callback once the screen has gone, so the toast shows only if maintenance is still going on.
   const check = () =>
     retry.mutate(null, { onSuccess: () => hasNetwork && toast(t('maintenance.still'), { tone: 'info' }) });
 

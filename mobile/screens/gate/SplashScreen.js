@@ -5,7 +5,7 @@ import { makeStyles, useTheme } from '../../context/ThemeContext.js';
 
 const MARK_SIZE = 120;
 
-/** Takes over from the system's splash, with the mark where that had it, when there is no saved copy to open from. */
+/** Follows the system's splash, with the mark in the same place, while the app has no saved data to open with. */
 export function SplashScreen({ error, onRetry }) {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -19,7 +19,7 @@ export function createSignIn({ adapters, api, clock, session, storage }) {
 
   async function sendCode(body) {
     let reply = await requestCode({ body });
-    // That was the answer to a try so long ago that its code has run out.
+    // A repeated request gets the first one's reply. If that code has already expired, a new one is asked for.
     if (Date.parse(reply.expiresAt) <= clock.now()) reply = await requestCode({ body });
     await keep({ ...body, ...reply, triesLeft: CODE.tries });
   }

@@ -24,7 +24,10 @@ export function createDelivery({ api, clock, config, connectivity, live, outbox,
   const inTurn = pLimit(1);
   const settings = () => config.store.getState().config;
 
-  /** One at a time, each on the order as the last one left it, so that two quick taps cannot save one step twice. */
+  /**
+   * Actions run one at a time, each on the order as the last one left it, so that two quick taps cannot save a step
+   * twice.
+   */
   function act(entryFor) {
     const tappedAt = new Date(clock.now()).toISOString();
     return inTurn(() => {
@@ -40,7 +43,7 @@ export function createDelivery({ api, clock, config, connectivity, live, outbox,
     return stepEntry({ ...seen, waitPayEgp: waitPayEgp(order, settings(), step.occurredAt) || 0 }, step);
   }
 
-  /** It never rejects. On a phone too full to save it, it still holds, so the captain is not stuck behind the news. */
+  /** It never rejects. If the phone is too full to save it, it still applies, so the captain can get past the news. */
   function acknowledge(order, body) {
     const entry = orderEntry(order, 'acknowledgeOrder', body);
     return outbox.add(entry).catch(() => {

@@ -28,7 +28,7 @@ export const NO_FACTS = {
   queued: [],
   /** The server's copy of the captain's choice. */
   offlineAfterOrder: false,
-  /** When the server last said which order is `open`, and when it last gave a `copy` of the trip's order. */
+  /** When the server last said which order is open (`open`), and when it last sent this trip's order (`copy`). */
   stamps: {},
 };
 

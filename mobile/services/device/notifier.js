@@ -3,7 +3,7 @@ import { ignore } from '../../utils/ignore.js';
 
 /** The phone's own notifications: their channels, showing one, and the tap on one. */
 export function createNotifier({ adapters: { appState, push }, i18n }) {
-  /** `tapped` waits here for the screens, which a tap that started the app is ahead of. */
+  /** A tap that starts the app comes before any screen exists, so it waits here as `tapped`. */
   const store = createStore(() => ({ tapped: null }));
   const shown = new Set();
   const topicsOnScreen = new Set();

@@ -16,7 +16,7 @@ const targetFor = (purpose) => PHOTO_TARGET_BYTES[purpose.startsWith('document:'
 export function createPhotos({ adapters, lifecycle, permissions, storage }) {
   const { camera, files, settings } = adapters;
   const store = createStore(() => ({
-    /** `{ name, uri }` by purpose. */
+    /** The photos that were taken and not yet used, as `{ name, uri }` by purpose. */
     drafts: {},
     /** The purpose for which the camera was open when the app was killed. With no draft, its photo was lost. */
     interrupted: null,

@@ -19,7 +19,7 @@ export function createCatchUp({ api, lifecycle, realtime }) {
       await api.catchUp();
       failures = 0;
     } catch {
-      // With the socket down, its return asks again.
+      // While the socket is down there is no retry, because reconnecting starts a catch-up anyway.
       if (realtime.store.getState().connected) retry.set(backoffMs(failures++), read);
     }
     isReading = false;

@@ -5,7 +5,7 @@ import { ignore } from '../../utils/ignore.js';
 import { backoffMs, createAlarm } from '../../utils/retry.js';
 import { startStopwatch } from '../../utils/stopwatch.js';
 
-/** A connection that is lost again sooner than this has relapsed. */
+/** Losing the connection again within this time counts as a relapse, which delays the next announcement. */
 const STEADY_MS = MINUTE;
 
 /** Whether the server can be reached. The system's word is only a hint: the server's answer, or its silence, decides. */
@@ -33,7 +33,8 @@ export function createConnectivity({ adapters, api, http, lifecycle }) {
     nextProbe.clear();
     if (store.getState().online) return;
     store.setState({ online: true });
-    // Listeners try again at once. If one request keeps failing while the others pass, that would be an endless loop.
+    // Listeners retry as soon as they are told. The delay stops one request that always fails from looping without a
+    // pause.
     if (relapses > 0) announcement.set(backoffMs(relapses - 1), announce);
     else announce();
   }

@@ -26,7 +26,7 @@ export function createQueries({ adapters, api, connectivity, lifecycle, realtime
 
   async function refresh(routeNames) {
     const filter = filterFor(routeNames);
-    // A first load that is under way may have been read before the change.
+    // A first load that is still under way may bring data from before the change.
     await client.cancelQueries(filter);
     // Every page that is held would be read again, so a list that nobody is looking at keeps only its first.
     for (const query of client.getQueryCache().findAll({ ...filter, type: 'inactive' })) {
@@ -43,14 +43,15 @@ export function createQueries({ adapters, api, connectivity, lifecycle, realtime
 
   const refreshAfterMissedNews = () => refresh([...toldByFrames]);
 
-  // News that cannot wait moves the balance or brings a notification. With neither, a screen is read when next shown.
+  // Urgent news always moves the balance or brings a notification. Without either, screens are read when next shown.
   api.onReply(({ name, data }) => {
     if (name !== 'catchUp') return;
     const wallet = client.getQueryData(['getWallet', {}]);
     if (wallet && wallet.balanceEgp !== data.balanceEgp) refreshAfterMissedNews();
     else client.invalidateQueries({ ...filterFor([...toldByFrames]), refetchType: 'none' });
   });
-  // With no network these can no longer be vouched for. The read fails, and their screens mark the data as saved.
+  // Frames cannot arrive with no network. Reading these queries now fails, which makes their screens mark them as
+  // saved.
   connectivity.store.subscribe(({ online }, before) => before.online && !online && refresh([...toldByFrames]));
   connectivity.onOnline(refetchOnScreen);
   lifecycle.onResume(refetchOnScreen);
@@ -75,7 +76,8 @@ export function createQueries({ adapters, api, connectivity, lifecycle, realtime
     },
 
     async close({ signedOut }) {
-      // Emptied while it is still being saved, so that a save which is waiting its turn holds nothing.
+      // The cache is emptied before saving stops, so that a save which is still queued writes nothing of this
+      // captain's.
       if (signedOut) client.clear();
       stopSaving();
       if (signedOut) await persistence?.persister.removeClient();

@@ -82,7 +82,7 @@ export function createRealtime({ adapters, api, clock, connectivity, lifecycle, 
     alarm.set(turnMs + backoffMs(failures++, LONGEST_WAIT_MS), connect);
     if (wasOpen && event?.code !== SOCKET_SIGNED_OUT) return;
 
-    // A socket does not say why it was refused. A call does: it renews the token, signs out, or finds no network.
+    // A refused socket gives no reason, so a REST call is made: it renews the token, signs out, or finds no network.
     await api.getMe().catch(ignore);
     if (!socket && session.accessToken() !== token) connect();
   }

@@ -1,8 +1,8 @@
 /**
- * Frames and replies cross on the network, so each is stamped: with the server's time `at` and, on the phone's monotonic
- * timer, with when it was `askedAt` and `heardAt`. Nobody asks for a frame.
+ * Frames and replies can arrive out of order, so each is stamped with the server's time `at`, and with `askedAt` and
+ * `heardAt` on the phone's monotonic timer. A frame is not asked for, so it has no real `askedAt`.
  */
 export const stampOf = (at, askedAt = -Infinity) => ({ at, askedAt, heardAt: performance.now() });
 
-/** What was asked for after the known value arrived is newer, whatever the server's clock did. */
+/** A reply is newer if its server time is not earlier, or if it was requested after the known value arrived. */
 export const isNewer = (stamp, known) => !known || stamp.at >= known.at || stamp.askedAt > known.heardAt;

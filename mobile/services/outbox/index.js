@@ -5,7 +5,7 @@ import { backoffMs, createAlarm } from '../../utils/retry.js';
 import { changing, createQueue, without } from './queue.js';
 import { createSender } from './sender.js';
 
-/** Requests that must reach the server once, in order, whatever the signal does. docs/offline.md is its manual. */
+/** Requests that must reach the server once, in order, whatever the signal does. docs/change/offline.md is its manual. */
 export function createOutbox({ adapters, api, clock, connectivity, i18n, lifecycle, realtime }) {
   const { files, network, newId, storage } = adapters;
   const store = createStore(() => ({
@@ -127,7 +127,7 @@ export function createOutbox({ adapters, api, clock, connectivity, i18n, lifecyc
       const closing = queue?.close();
       stopListening();
       nextLoad.clear();
-      // A closed queue is empty, so this ends every wait.
+      // A closed queue has no entries, so draining it cancels every retry timer.
       sender?.drain();
       queue = sender = null;
       publish();

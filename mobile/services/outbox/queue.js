@@ -25,7 +25,7 @@ export function createQueue({ storage, captainId, onChange }) {
     hasUnreadable: () => Boolean(saved?.hasUnreadable),
     load: () => inTurn(ignore),
 
-    /** For what the captain does: it holds only once it is saved. */
+    /** Makes a change that the captain asked for. It takes effect only once it has been saved. */
     change: (edit) =>
       inTurn(async () => {
         const entries = edit(saved.entries);
@@ -34,8 +34,8 @@ export function createQueue({ storage, captainId, onChange }) {
       }),
 
     /**
-     * For what the server answered. It holds even where the save rejects, so a full phone still empties its queue:
-     * after a restart the request is repeated, and gets the same answer.
+     * Records what the server answered. It takes effect even if saving fails, so a full phone still empties its queue.
+     * After a restart the request is then repeated, and gets the same answer.
      */
     note: (edit) =>
       inTurn(() => {

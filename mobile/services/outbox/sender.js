@@ -75,8 +75,8 @@ export function createSender({ api, files, i18n, queue, onChange, onConfirmed })
     isSending: (id) => Boolean(attempts.get(id)?.isSending),
     sendNow: () => [...attempts.values()].forEach((tries) => endWait(tries)),
     /**
-     * Like `sendNow`, but a request whose last wait was cut short sits out this one. Otherwise a line that carries small
-     * calls but no photo would use up the captain's data.
+     * Like `sendNow`, but skips a request that was already retried early last time. Otherwise a connection that carries
+     * small calls but no photo would use up the captain's data.
      */
     hurry: () => [...attempts.values()].forEach((tries) => tries.wasHurried || endWait(tries, { wasHurried: true })),
     sendIfDue: () => [...attempts.values()].forEach(({ alarm }) => alarm.ringIfDue()),

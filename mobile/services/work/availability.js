@@ -39,7 +39,7 @@ export function createAvailability({ adapters, api, config, connectivity, delive
       await api.setAvailability({ body: { availability: 'offline' } });
     } catch (error) {
       if (error.code !== 'on_delivery') throw error;
-      // The order comes first, unless it closes between these two calls.
+      // The captain goes offline after the order instead. If it closed between the two calls, the first is made again.
       const captain = await api.updateMe({ body: { offlineAfterOrder: true } });
       if (captain.availability === 'online') await tellServer();
     }

@@ -129,7 +129,10 @@ export function createLive({ api, clock, connectivity, lifecycle, realtime, stor
     onState: stateRead.on,
     /** Reads the state again. It never rejects: a failure is in the store, and is retried. */
     refresh,
-    /** For after a write that changed the captain's availability, of which only the socket would tell us. */
+    /**
+     * Call this after a write that changed the captain's availability. Without a socket, no frame would bring the new
+     * state.
+     */
     refreshUnlessConnected,
     /** For an offer that was answered or has ended. No late state brings it back. */
     dropOffer,

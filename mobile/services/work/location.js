@@ -72,7 +72,7 @@ export function createLocation({ adapters, availability, clock, i18n, lifecycle,
     update(run, { isRough: (await permissions.status('location').catch(ignore)) === 'approximate' });
   }
 
-  /** Also after each return to the app, whose window Android may have made anew. */
+  /** This also runs after each return to the app, because Android may have recreated its window. */
   function attend(run) {
     keepAwake.on();
     awaitFix(run);
@@ -119,7 +119,7 @@ export function createLocation({ adapters, availability, clock, i18n, lifecycle,
 
   return {
     store,
-    /** For after the captain may have mended a problem, so that they need not wait for the next fix. */
+    /** Call this when the captain may have put a problem right, so that they need not wait for the next fix. */
     recheck,
   };
 }

@@ -11,7 +11,7 @@ export function createOffers({ api, clock, delivery, lifecycle, live, outbox, re
   const store = createStore(() => ({ isAccepting: false, error: null }));
   const lost = createEmitter();
   const expiry = createAlarm();
-  /** The offer whose end the captain has neither chosen nor been told of. */
+  /** The current offer, until the captain has answered it or been told that it has ended. */
   let untold = null;
 
   function end(id, news) {

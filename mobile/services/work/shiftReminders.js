@@ -8,7 +8,7 @@ import { ignore } from '../../utils/ignore.js';
 /** The request that Home makes too, so that one read serves both. */
 export const LIVE_BOOKINGS = { query: { live: true, limit: LIMITS.pageRows } };
 
-/** An open app gets the server's own reminder first, which calls this one off. */
+/** The phone's reminder comes this much later than the server's, so that an open app shows only the server's. */
 const AFTER_SERVERS_MS = MINUTE;
 
 /** Has the phone itself remind the captain of each booked shift, so that the reminder comes with the app closed. */

@@ -10,7 +10,7 @@ export function createDeletion({ clock, events, captains, alerts, wallet }) {
   async function erase(captain, signOutReason) {
     await events.emit('captain.erasure_checking', { captain });
     await events.emit('captain.erasing', { captain, signOutReason });
-    // Read last, so that it counts anything that a listener has just settled.
+    // The balance is read last, so that it includes anything that a listener has just paid or settled.
     const balance = await wallet.balanceOf(captain.id);
     if (balance !== 0) throw new Refusal('balance_not_zero', { balanceEgp: toEgp(balance) });
     await closeAlert(captain.id);

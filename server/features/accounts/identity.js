@@ -26,7 +26,7 @@ export function createIdentity(services) {
     for (const side of ID_SIDES) await documents.record(await documents.find(captain, side), { expiresOn });
   }
 
-  // An applicant's new photo may be of another card.
+  // The recorded ID number is cleared, because an applicant's new photo may be of another card.
   events.on('document.photographed', async ({ captain, document }) => {
     if (ID_SIDES.includes(document.kind)) await recordId(captain, { nationalId: null, expiresOn: null });
   });

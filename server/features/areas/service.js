@@ -46,7 +46,8 @@ export function createAreaService({ db, bus, events, settings }) {
 
     /** The id of the open area that serves a store. */
     async locate(point) {
-      // If an area changes during the read, the old shapes go into this cache, which the change has already replaced.
+      // An area change replaces `cache`. Shapes that were read before the change go into the old one, and are not used
+      // again.
       const cacheBefore = cache;
       cacheBefore.locate ??= createLocator(await queries.allOpen());
       const id = cacheBefore.locate(point, settings.current().areaMarginMeters);

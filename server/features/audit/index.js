@@ -3,7 +3,7 @@ import { cairo } from '../../kernel/cairo.js';
 import { describeAct } from './describe.js';
 import { auditQueries } from './queries.js';
 
-// Secrets, what is personal to a customer or a chat, and bulk.
+// The log leaves out secrets, a customer's details, chat messages and bulky fields.
 const LEFT_OUT = /password|phone$|^drop|^customer|^(deliveryCode|nationalId|body|polygon|items|shifts|textAr|textEn)$/i;
 
 export const needs = ['db', 'clock', 'events', 'hub', 'captains', 'staff'];

@@ -10,7 +10,9 @@ const BATCH = 200;
 export function createBreakService({ db, clock, eachApart, events, settings, captains, presence, notifications }) {
   const queries = breakQueries(db);
 
-  /** Derived from the day's rows: Cairo has dates with no midnight, on which a reset job would never run. */
+  /**
+   * The allowance is worked out from the day's rows. A midnight reset would be skipped when Cairo's clocks go forward.
+   */
   async function allowance(captainId, now = clock.now()) {
     const today = await queries.onDate(captainId, cairo.dateOf(now));
     return {

@@ -14,8 +14,8 @@ export function createCaptainService({ db, clock, bus, events }) {
   const search = wordSearch(db, 'captainSearch');
 
   /**
-   * Has the captain's phone sent a fresh `status` frame after the commit. A change that touched only the captain and the
-   * order in their hands can spare that a read by giving `{ captain, order, loadedAt }`, with `performance.now()`'s time.
+   * Sends the captain's phone a new `status` frame after the commit. If only the captain and their order changed, the
+   * caller may give `{ captain, order, loadedAt }` to save a read. `loadedAt` is from `performance.now()`.
    */
   const announce = (id, inHand) => bus.publishSoon('captain.changed', id, inHand);
 

@@ -6,7 +6,7 @@ const SECONDS_AN_HOUR = 3600;
 const byWeekdayAndHour = (cell) =>
   Array.from({ length: 7 }, (_, weekday) => Array.from({ length: 24 }, (_, hour) => cell(weekday, hour)));
 
-/** How often each weekday's hours came round, from a date up to an hour of another. */
+/** How many times each hour of each weekday occurs from the date `from` up to `until`, which is `{ date, hour }`. */
 function timesSeen(from, until) {
   const times = byWeekdayAndHour(() => 0);
   for (let date = from; date <= until.date; date = shiftDate(date, 1)) {

@@ -30,7 +30,7 @@ export function demandQueries(db) {
 export function gridQueries({ db, presence }) {
   const inArea = (table, areaId) => (areaId ? table.where({ areaId }) : table);
 
-  /** A column's sum for each weekday and hour, from a date up to an hour of another. */
+  /** A column's sum for each weekday and hour, from the date `from` up to `until`, which is `{ date, hour }`. */
   const sums = (table, column, { areaId, from, until }) =>
     inArea(table, areaId)
       .whereBetween('cairoDate', [from, until.date])

@@ -20,7 +20,10 @@ export function createDemandService({ db, clock, orders }) {
   }
 
   return {
-    /** Off the path of a new order, and a minute behind, by when every earlier order has committed. */
+    /**
+     * Orders are counted here so that posting one stays quick. It runs a minute behind, so every earlier order has
+     * committed.
+     */
     count: (now) => queries.count(orders.view, new Date(now - MINUTE)),
 
     async ofAreas() {

@@ -76,7 +76,7 @@ export function createDispatcher({ db, clock, eachApart, settings, uptime }, { m
     /** Has an area, or only a new order in it, served as soon as the present transaction commits. */
     wake: (areaId, newOrder) => db.afterCommit(() => serve(areaId, newOrder)),
 
-    /** For what no event announces: an order that falls due, the end of maintenance, a process that died. */
+    /** Looks for matches that no event announces: when an order falls due, maintenance ends, or a process has died. */
     async sweep(now) {
       const isDue = ({ areaId, isUrgent }) => isUrgent || now - (sweptAt.get(areaId) ?? 0) >= UNHURRIED_MS;
       await eachApart((await market.areasWaiting(limitsAt(now))).filter(isDue), ({ areaId }) => {

@@ -25,8 +25,8 @@ const IS_WAITING = `
   and not ${hasOffer('order_id', 'o.id')}`;
 
 /**
- * The narrow positions are sorted first, and `offset 0` keeps the planner from looking up any captain beyond the
- * limit. Neither list is read unless the other has someone in it.
+ * Positions are sorted first because their rows are small, and `offset 0` keeps the planner from looking up any captain
+ * beyond the limit. Orders are read only if a captain is free, and captains only if an order waits.
  */
 const market = (whichOrders) => `
   with waiting as materialized (

@@ -112,7 +112,9 @@ export function createDispatchService(services) {
       return row && present(row);
     },
 
-    /** It locks no captain and no order, so a lock that is never let go holds no offer open. */
+    /**
+     * Expires the offers whose time is up. It locks no captain and no order, so a stuck lock cannot keep an offer open.
+     */
     async expireRunOut(now) {
       const runOut = await queries.runOut(now);
       if (!runOut.length) return 0;

@@ -4,7 +4,7 @@ export function documentQueries(db, captains) {
   const ofCaptains = (statuses) =>
     db('documents as d').join(captains.view().as('c'), 'c.id', 'd.captainId').whereIn('c.status', statuses);
 
-  // The licence of a vehicle that the captain used before stays on file, and may expire there.
+  // This leaves out the licence of a vehicle that the captain no longer uses, which stays on file and may expire.
   const inUse = () => ofCaptains(['approved']).whereRaw('(d.vehicle_type is null or d.vehicle_type = c.vehicle_type)');
 
   const unreviewed = () =>

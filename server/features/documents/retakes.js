@@ -47,7 +47,7 @@ export function createRetakes({ db, clock, captains, notifications }, documents)
     async review(captain, photographed, verdict) {
       if (photographed.status !== 'uploaded') throw new Refusal('captain_status_changed');
       const isAccepted = verdict.status === 'approved';
-      // Otherwise the captain would be asked for the same document again at once.
+      // A new photo needs a later expiry date, or the captain would be asked for the same document again at once.
       if (isAccepted && photographed.earlierFileKey && isDueForRenewal(photographed, today())) {
         throw new Refusal('expiry_not_renewed');
       }

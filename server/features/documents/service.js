@@ -64,7 +64,7 @@ export function createDocumentService({ db, clock, events, captains, media }) {
 
   events.on('captain.erasing', ({ captain }) => drop(captain.id, () => true));
 
-  // Each was accepted as showing the person of the old name.
+  // Accepted documents go back for review, because they were checked against the old name.
   events.on('applicant.renamed', ({ captain }) =>
     queries.update({ captainId: captain.id, status: 'approved' }, UNREVIEWED),
   );

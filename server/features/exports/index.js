@@ -34,7 +34,7 @@ export function create(services) {
 
   const exporting = (name, action) =>
     async function send({ caller, query = {}, language }) {
-      // A search may hold a customer's phone.
+      // The search text is left out of the log, because it may be a customer's phone number.
       await audit.record({ staffId: caller.id, action, details: { ...query, q: undefined } });
       const sheet = sheets[name];
       const dates = [query.from, query.to ?? cairo.dateOf(clock.now())].filter((date) => typeof date === 'string');

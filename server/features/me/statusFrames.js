@@ -20,7 +20,10 @@ export function sendStatusFrames({ clock, bus, hub }, read) {
     if (reading.has(captainId)) reading.get(captainId).isOvertaken = true;
   }
 
-  /** One read at a time. A read that a change or an offer overtook is made again, or it could wipe that from the screen. */
+  /**
+   * Reads the state and sends it. If a change or an offer comes during the read, it reads again, so as not to send old
+   * data.
+   */
   async function readAndSend(captainId) {
     const attempt = {};
     reading.set(captainId, attempt);
@@ -39,9 +42,9 @@ export function sendStatusFrames({ clock, bus, hub }, read) {
   }
 
   /**
-   * The last state with what a change to its order already had in hand, or null if the state has to be read: another
-   * change was heard of since that one loaded its rows, the order has become news, or the hour has turned, which
-   * may have renewed the day's break allowance.
+   * The last state, updated with the rows that the caller already had. It is null if the state must be read instead:
+   * another change came after those rows were loaded, the order closed with news, or a new hour has begun, which may
+   * have renewed the day's break allowance.
    */
   function patched({ state, heardAt }, { loadedAt, captain, order }) {
     const at = clock.now();

@@ -23,7 +23,9 @@ export function createAtStore(services, lifecycle) {
     };
   }
 
-  /** A long wait that no position bears out costs the captain nothing, but support decides whether it is paid. */
+  /**
+   * If no position confirms a long wait, the hand-back does not count against the captain, and support decides its pay.
+   */
   async function handBack({ order, trip, parties }, { reason, note, ...tap }, now) {
     const seen = asSeenOn(order, trip);
     if (!isActive(seen) && !trip.pickedUpAt) return null;

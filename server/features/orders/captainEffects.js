@@ -10,7 +10,7 @@ export function createCaptainEffects({ db, clock, events, hub, captains, notific
   const notify = (captainId, order, text, to = 'trip') =>
     notifications.send({ captainId, kind: 'order', text, link: { to, id: order.id } });
 
-  /** The rows of one `occasion` are posted once. */
+  /** Posts ledger rows. Their source keys include the `occasion`, so the same occasion is never paid twice. */
   const pay = (captainId, { id: orderId, storeName }, rows, occasion) =>
     wallet.postWithCommit(
       rows.map((row) => ({

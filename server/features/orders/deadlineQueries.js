@@ -1,6 +1,6 @@
 import { orderQueries } from './queries.js';
 
-/** Each passes over what is locked, and leaves it for the next run. */
+/** Each of these queries skips rows that are locked, and leaves them for the next run. */
 export function deadlineQueries({ db, captains, presence }) {
   const { open, searching } = orderQueries(db);
   const searchedSince = 'greatest(status_at, ready_at)';

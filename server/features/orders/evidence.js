@@ -28,7 +28,7 @@ export function flagged(order, raised) {
   };
 }
 
-/** The order after one try at its delivery code. A match stands, and so does the last of the wrong tries. */
+/** The order after one try at its delivery code. Once it has matched or the tries are used up, nothing changes. */
 export function afterCodeTry(order, typed) {
   if (!order.deliveryCode || order.codeResult === 'matched' || order.codeTries >= CODE_TRIES) return order;
   if (!typed?.trim()) return { ...order, codeResult: order.codeResult ?? 'skipped' };
@@ -36,7 +36,10 @@ export function afterCodeTry(order, typed) {
   return { ...order, codeResult, codeTries: order.codeTries + 1 };
 }
 
-/** Whether a real fix puts the captain at the store between two times. A parked phone's last fix may be a little older. */
+/**
+ * Whether a fix that is not mocked puts the captain at the store between two times. A parked phone's may be a little
+ * older.
+ */
 export const showsAtStore = (fix, order, [from, to], { farArrivalMeters }) =>
   Boolean(fix) &&
   !fix.mocked &&
@@ -44,7 +47,10 @@ export const showsAtStore = (fix, order, [from, to], { farArrivalMeters }) =>
   fix.seenAt - to <= SAME_MOMENT_MS &&
   metersBetween(fix, storeOf(order)) <= farArrivalMeters;
 
-/** Whether any fix bears out a wait at the store that lasted until the given time. The trail is read only if needed. */
+/**
+ * Whether any position shows the captain at the store between their arrival and `until`. The trail is read only if
+ * needed.
+ */
 export async function wasAtStore({ presence, settings }, { order, trip, position }, until) {
   const shows = (fix) => showsAtStore(fix, order, [trip.arrivedAt, until], settings.current());
   if (trip.seenAtStore || shows(position)) return true;
@@ -53,7 +59,10 @@ export async function wasAtStore({ presence, settings }, { order, trip, position
   return trail.slice(Math.max(0, atArrival)).some(shows);
 }
 
-/** How far from its pin an arrival was, if that is far. Pins are often wrong. */
+/**
+ * The metres between an arrival and its pin, or null if they are close. A far arrival often means that the pin is
+ * wrong.
+ */
 function metersIfFar(order, step, position, { farArrivalMeters }) {
   const placeOf = PLACE_OF_ARRIVAL[step.status];
   if (!placeOf || !position || Math.abs(position.seenAt - step.occurredAt) > SAME_MOMENT_MS) return null;

@@ -77,7 +77,10 @@ export function createLifecycle(services) {
     return { ...after, order: rowOf(after), outcomes };
   }
 
-  /** An event that led straight to the order's new status is kept as that status, and any other under its own kind. */
+  /**
+   * Writes the timeline. An event that directly caused the new status shares its row, and any other gets a row of its
+   * own.
+   */
   async function recordChange(before, { order }, event) {
     const hasNewStatus = order.statusCount > before.order.statusCount;
     const isThatStatus = hasNewStatus && event?.status === order.status && event.kind !== 'late_step';

@@ -13,7 +13,7 @@ import { settle } from './settlement.js';
 import { createSteps } from './steps.js';
 import { createTrips } from './trips.js';
 
-/** What is meant for a captain is given in the API's shape, and everything else as rows. */
+/** Functions that answer a captain give the order in the API's shape. All the others give database rows. */
 export function createOrderService(services) {
   const { db, clock, events, presence, settings } = services;
   const queries = orderQueries(db);

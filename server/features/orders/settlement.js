@@ -32,7 +32,10 @@ function cashFor(facts, trip, { stage, cashEgp }) {
   return cash;
 }
 
-/** A delivery makes the order that captain's, whatever became of it meanwhile. A return closes only their own. */
+/**
+ * Settling as delivered gives the order to that captain and closes it. Settling as returned closes it only if they hold
+ * it.
+ */
 function orderAfter(order, trip, stage, now) {
   const closes = stage === 'delivered' ? order.status !== 'delivered' : holds(order, trip) && !order.closedAt;
   return closes ? { ...order, status: stage, captainId: trip.captainId, closedAt: now } : order;

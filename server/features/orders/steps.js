@@ -8,12 +8,12 @@ import { min } from 'date-fns/min';
 import { Refusal } from '../../kernel/refusal.js';
 import { afterCodeTry, doubtsAbout, flagged, showsAtStore, wasAtStore } from './evidence.js';
 
-/** The time of a tap, held between the moment before which it cannot have been and now. */
+/** The time of a tap as the phone reported it, but no earlier than `start` and no later than now. */
 export const timeOfTap = ({ occurredAt }, start, now) => clamp(occurredAt ?? now, { start, end: now });
 
 export const lastTapOf = (trip) => trip.stepAt ?? trip.acceptedAt;
 
-/** Where the trip stands on a phone that has heard of nothing but its own steps. */
+/** The status that the captain's phone shows if it has heard nothing from the server since they accepted. */
 const ownStageOf = (trip) => trip.steps.at(-1) ?? 'accepted';
 
 const isToldToReturn = (order, trip) => trip.returnDue || (holds(order, trip) && order.status === 'returning');
@@ -29,7 +29,9 @@ function stageBefore({ order, trip }, step) {
   return step.status === 'returned' && (isToldToReturn(order, trip) || mayThinkSo) ? 'returning' : own;
 }
 
-/** Operations settled without knowing of this pickup or handover, so the goods are followed again. */
+/**
+ * Whether this is a pickup or a handover that operations did not know of when it settled, which undoes the settlement.
+ */
 const reopensSettlement = ({ settledAs }, { status }) =>
   (status === 'delivered' && settledAs !== 'delivered') || (status === 'picked_up' && !rules.isCompletion(settledAs));
 
@@ -58,7 +60,7 @@ export function createSteps(services, lifecycle) {
     if (blocker) throw new Refusal(blocker);
   }
 
-  /** What the step fixes of the trip's money. `trip` already has the step. */
+  /** The amounts that this step records on the trip. `trip` already includes the step. */
   async function moneyOf(order, trip, step, cash, position) {
     const config = settings.current();
     if (cash) return { cashExpectedPiastres: cash.expectedPiastres, cashConfirmedPiastres: cash.confirmedPiastres };

@@ -65,7 +65,7 @@ export function createStore({ db, captains, presence }) {
     return rows;
   }
 
-  /** Locks the captains and then the order. A captain who accepted in between is locked out of turn. */
+  /** Locks the order's captains and then the order. If a captain accepted it in between, they are locked afterwards. */
   async function lock(id) {
     let locked = await lockCaptains(id);
     const order = found(await lockOrder(id));

@@ -8,8 +8,8 @@ const REMEMBER_MS = 15 * MINUTE;
 
 /**
  * Collects fixes, judges them together, and writes each captain's newest believed one in a single statement. A fix is
- * checked against the stored position only when memory cannot vouch for it: it is the first that this process hears, or
- * it looks like a jump. The captain may have been on another process meanwhile, or offline.
+ * compared with the stored position only if it is the first that this process hears or looks like a jump, since the
+ * captain may have been offline or connected to another process.
  */
 export function createPositions({ db, clock, events, settings }) {
   const queries = positionQueries(db);

@@ -10,7 +10,7 @@ export function createReferralService({ db, clock, events, secrets, settings, ca
   const queries = referralQueries(db);
   const hashOf = (phone) => secrets.keyedHash('invitee', phone);
 
-  /** The reward is the one on offer when the invite is taken up. */
+  /** An invite keeps the reward that the settings gave when it was taken up. */
   const invite = (fields) =>
     queries.insert({
       ...fields,

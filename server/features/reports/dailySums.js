@@ -4,7 +4,7 @@ import { MINUTE, shiftDate } from '@sekka/core/rules/time.js';
 import { cairo } from '../../kernel/cairo.js';
 import { AREA_FACTS, CAPTAIN_FACTS } from './facts.js';
 
-// By then every write that began before midnight has committed, and every offer of that day has its answer.
+// A day is summed this long after midnight, by when its last writes have committed and its last offers are answered.
 const SETTLING_MS = 15 * MINUTE;
 const DAYS_AT_ONCE = 7;
 // A delivery is on time if it takes this much longer than its ride.

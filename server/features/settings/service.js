@@ -15,7 +15,7 @@ export function createSettingsService({ db, bus, hub, clock }) {
     current = await read();
   });
 
-  // The change holds at once; the reload settles the order of two that crossed.
+  // The change applies at once. Reloading then corrects the result if two changes arrived out of order.
   bus.subscribe('settings.changed', (changes) => {
     current = { ...current, ...changes };
     return reload();

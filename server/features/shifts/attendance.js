@@ -45,7 +45,7 @@ export function createAttendance(services, tell) {
     return backBy > now ? { absence: null, since } : { absence: 'outside', since: max([since, backBy ?? 0]) };
   }
 
-  /** Gives the booking as it then is. A change that another process has overtaken is left to the next look. */
+  /** Records a change of absence and gives the booking. If another process changed it first, the next check decides. */
   async function record(booking, { absence, since }) {
     if (absence === booking.absence) return booking;
     const at = max([since, booking.absenceChangedAt ?? booking.checkedInAt]);

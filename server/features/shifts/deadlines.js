@@ -46,7 +46,10 @@ export function createDeadlines(
   return {
     settleOne,
 
-    /** Captains carry on first, because a settled shift no longer shows whether they were present at its end. */
+    /**
+     * Captains are checked in to their next shift first, because a settled one no longer shows who was present at its
+     * end.
+     */
     async settle(now) {
       if (!(await queries.anyEndingBy(addMinutes(now, 1)))) return 0;
       return (await checkIn.carryOn(now)) || settle(() => queries.endedBy(now), now);

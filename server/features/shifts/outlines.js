@@ -14,7 +14,8 @@ export function createOutlines({ bus, areas }) {
 
   return {
     async polygonOf(areaId) {
-      // An outline that was read before a change goes into the map that the change has dropped.
+      // An area change replaces `known`. An outline that was read before the change goes into the old map, and is not
+      // used again.
       const outlines = known;
       if (!outlines.has(areaId)) outlines.set(areaId, await read(areaId));
       return outlines.get(areaId).polygon;

@@ -58,7 +58,7 @@ export function createSchedule({ db, clock, areas, captains }, bookings) {
         return queries.update(id, { capacity });
       }),
 
-    /** All of them or none. */
+    /** Calls off all of these shifts, or none if any of them is refused. */
     callOffMany: (ids) =>
       db.transaction(async () => {
         const items = [];

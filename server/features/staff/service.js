@@ -70,7 +70,8 @@ export function createStaffService({ db, clock, events, hub, secrets }) {
     async signIn({ email, password, browserKey }, address) {
       const isKnownBrowser = secrets.keyedHash(browserKey) === secrets.keyedHash(browserKeyOf(email));
       const source = secrets.keyedHash(isKnownBrowser ? browserKey : address);
-      // A try counts until it proves right, so right ones that were judged side by side would use up the limit.
+      // Tries from one source take turns. Each counts as wrong until it is checked, so several at once could use up the
+      // limit.
       const member = await inTurn(source, () => checkPassword({ email, password, source }, 'wrong_password'));
       await events.emit('staff.signed_in', member);
       return signInOf(member);

@@ -21,7 +21,8 @@ export function createChat({ db, hub, captains }, thread, tickets) {
       captains.withLock(captainId, async (captain) => {
         const sent = await thread.findSent(captainId, message.clientId);
         if (!sent) return write(captain, { ...message, sender: 'captain' });
-        // The echo is the only receipt that a frame gets, and the first one may have been lost.
+        // The message is echoed even for a repeat, because the echo is the phone's only receipt and the first may have
+        // been lost.
         hub.toCaptain(captainId, 'chat', sent);
         return sent;
       }),

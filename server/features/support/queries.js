@@ -27,7 +27,7 @@ export function ticketQueries(db, captains) {
 
     insert: async (ticket) => (await db('tickets').insert(ticket, '*'))[0],
     update: async (id, changes) => (await db('tickets').where({ id }).update(changes, '*'))[0],
-    /** Their messages go with them. */
+    /** Deleting a ticket also deletes its messages. */
     deleteAll: (captainId) => db('tickets').where({ captainId }).delete(),
   };
 }

@@ -12,7 +12,7 @@ export function create({ db, clock, logger, sms, alerts, settings }) {
 
   async function spend(date) {
     const budget = settings.current().smsPerDay;
-    // The key holds the budget, so one that was raised during the day alerts again.
+    // The alert's key includes the budget, so a budget that is raised during the day can alert again.
     const alert = (kind) => alerts.raise({ kind, key: `${kind}:${date}:${budget}` });
     const sent = await queries.spend(date, budget);
     if (sent === 1) await alerts.resolve(['sms_budget_low', 'sms_budget_spent'], {});

@@ -3,7 +3,8 @@ import { WORDS } from './words.js';
 
 const render = definePage(new URL('page/', import.meta.url), {
   scriptFile: 'refresh.js',
-  // The address is the secret, so it goes to no map site and into no search engine.
+  // The address is the only secret, so it is not sent to other sites as a referrer, and search engines may not index
+  // it.
   headers: { 'Referrer-Policy': 'no-referrer', 'X-Robots-Tag': 'noindex' },
 });
 

@@ -11,7 +11,7 @@ function lessonsToRewatch(missed) {
 export function createQuiz({ db, captains }, lessons) {
   const queries = questionQueries(db);
 
-  /** With its answers, which the contract keeps from every reply to a phone. */
+  /** The quiz with its right answers. The contract removes them from every reply to a phone. */
   async function current() {
     const questions = await queries.all();
     const version = questions.reduce((sum, { edits }) => sum + edits, 1);

@@ -64,7 +64,7 @@ export const transferQueries = (db) => ({
       .where({ ...where, status: 'requested' })
       .update({ status: 'failed', calledOff: true, settledAt: now }, '*'),
 
-  /** The latest transfer on which the bank has had its say. */
+  /** The captain's latest transfer that the bank has paid or failed. */
   lastSettled: (captainId) =>
     db('transfers').where({ captainId, calledOff: false }).whereNotNull('settledAt').orderBy('seq', 'desc').first(),
 

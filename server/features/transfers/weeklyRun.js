@@ -37,7 +37,7 @@ export function createWeeklyRun({ db, settings, wallet }, transfers) {
       const sunday = lastPayoutSunday(now, settings.current().weeklyPayoutHour, cairo);
       const latest = await runs.latest();
       if (!latest) {
-        // A new database has missed no Sunday.
+        // A new database has no earlier run, so the last Sunday is marked as done without paying anyone.
         await runs.save({ sunday, finishedAt: now });
         return 0;
       }

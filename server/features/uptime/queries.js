@@ -1,7 +1,10 @@
 export const uptimeQueries = (db) => ({
   beat: (now) => db.prepared('update heartbeat set beat_at = greatest(beat_at, ?)', [now]),
 
-  /** Beats, and records an outage if no process has beaten since `silentSince`. It began no earlier than `awaySince`. */
+  /**
+   * Writes the heartbeat. If no process has written one since `silentSince`, it also records an outage, which starts no
+   * earlier than `awaySince`.
+   */
   beatAfterAbsence: (times) =>
     db.raw(
       `with beaten as (

@@ -15,13 +15,13 @@ export function createUptimeService({ db, clock }) {
   let recorded = [];
   let ownLastBeat = null;
 
-  /** Since when this process has failed to beat, or null while it is beating. */
+  /** The time of this process's last heartbeat if that was too long ago, and otherwise null. */
   function awaySince(now) {
     const gapMs = ownLastBeat === null ? 0 : performance.now() - ownLastBeat;
     return gapMs > SHORTEST_OUTAGE_MS ? new Date(now - gapMs) : null;
   }
 
-  /** Newest first. Until its next beat, a process that was away assumes that the others were too. */
+  /** The outages, newest first. Until its next heartbeat, a process that was away assumes that the others were too. */
   function outages() {
     const now = clock.now();
     const startedAt = awaySince(now);
@@ -34,7 +34,7 @@ export function createUptimeService({ db, clock }) {
   return {
     async beat() {
       const [now, began] = [clock.now(), performance.now()];
-      // No outage can begin while this process is beating, so it reads them only when it has been away itself.
+      // No outage can begin while this process keeps up its heartbeat, so it reads them only after it was away itself.
       if (ownLastBeat === null || awaySince(now)) {
         const silentSince = new Date(now - SHORTEST_OUTAGE_MS);
         await queries.beatAfterAbsence({ now, awaySince: awaySince(now), silentSince });
@@ -46,7 +46,7 @@ export function createUptimeService({ db, clock }) {
     wasDown: (from, to) => downMs(from, to) > 0,
     listenedMs: (from, to) => Math.max(0, to - from - downMs(from, to)),
 
-    /** The time since which servers have listened for this many minutes. */
+    /** The time that was this many minutes before `now`, not counting the time when no server was listening. */
     cutoff(now, minutes) {
       let time = now - minutes * MINUTE;
       for (const { startedAt, endedAt } of outages()) {

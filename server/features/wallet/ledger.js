@@ -21,10 +21,10 @@ export function createLedger({ db, clock, bus, events, hub }) {
     /** The stored row with these values, if there is one. */
     findRow: queries.find,
 
-    /** In piastres. */
+    /** A captain's balance in piastres. */
     balanceOf: queries.balanceOf,
 
-    /** The same, and no row can be posted to that wallet until the transaction ends. */
+    /** Gives the balance too, and no row can be posted to that wallet until the transaction ends. */
     lockBalance: queries.lockBalance,
 
     /** Locks the wallets in credit among these captains', and gives each one's `captainId` and `balancePiastres`. */

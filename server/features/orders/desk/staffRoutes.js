@@ -18,7 +18,7 @@ export function staffRoutes(services, list) {
     opsCreateOrder: inDetail(({ body }) => orders.create(body, 'staff')),
     opsChangeOrder: inDetail(async ({ params, body, note }) => {
       const { order, change } = await orders.revise(params.id, body, 'staff');
-      // The log keeps no values that are the customer's, so it is told the names of the fields as well.
+      // The audit log drops the customer's values, so the names of the changed fields are noted as well.
       if (change) note({ changed: Object.keys(inEgp(change.to)), was: inEgp({ ...change.from, hasCode: undefined }) });
       return order;
     }),
