@@ -103,7 +103,9 @@ function effectOf(order, step) {
     const handedOverFirst = order.sentBack && order.status === 'returning' && status === 'delivered';
     return canStep(order, status) || handedOverFirst ? onTime(step) : null;
   }
-  if (order.released && status === 'picked_up') return { status, released: false, cancelledAt: null, closedAt: null };
+  if (order.released && status === 'picked_up') {
+    return { status, released: false, underReview: false, cancelledAt: null, closedAt: null };
+  }
   return { underReview: status !== 'returned', returnDue: status !== 'at_store' && !isCompletion(status) };
 }
 

@@ -67,7 +67,7 @@ walk(() => {
   });
 
   test('two captains on one order', async ({ server, open, shot }) => {
-    const first = await openDelivery({ server, open }, 'at_store', ORDER);
+    const first = await openDelivery({ server, open }, 'at_store');
     const { app } = await openOnline({ server, open });
     await first.app.phone.set({ network: false });
     await tapSteps(first.app, 'picked_up');

@@ -151,8 +151,8 @@ export const delivery = {
       text: 'They picked it up before you. Do not pay the store or collect from the customer. If you already paid, tell support and you will get it back.',
     },
     review: {
-      title: 'Do not go back to the store',
-      text: 'Your steps reached us after the order had changed, and are kept. Keep what you have with you. Support will settle your pay and the cash.',
+      title: 'Your steps are kept',
+      text: 'They reached us after the order had changed. Hold on to any cash: support will settle it together with your pay.',
     },
     settled: { title: 'Support has settled this order' },
     yoursAgain: {

@@ -94,12 +94,14 @@ describe('steps that are still on the phone decide the instruction', () => {
   });
 
   test('a pickup outranks a release', async () => {
-    const { server } = await renderDelivery({ status: 'at_store', steps: ['at_store'] });
-    stallUploads(server);
-    await tapInTurn('Take pickup photo');
+    const { server } = await renderDelivery();
+    server.on('takeStep', () => Promise.reject(lostReply()));
+    await tapInTurn('I’m at the store', 'Take pickup photo');
     await happen(() => server.setOrder(cancelled({ released: true, news: 'released', customerPhone: null })));
     ['Go to the customer', 'Call customer'].forEach(sees);
     seesNo('Support took this order off you');
+    await tapInTurn('I’m at the customer', 'Take drop-off photo', 'Confirm delivery');
+    sees('Order delivered');
   });
 });
 
