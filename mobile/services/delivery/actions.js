@@ -1,4 +1,4 @@
-import { applyStep, cashDiffers, isBeforePickup } from '@sekka/core/rules/orderSteps.js';
+import { applyStep, cashDiffers, isBeforePickup, isBoundForCustomer } from '@sekka/core/rules/orderSteps.js';
 
 /** What a captain does during an order, as entries of the outbox, and the order as those entries leave it. */
 
@@ -66,7 +66,11 @@ const applyEntry = (order, { lane, route, request, meta }) =>
   (lane === laneOf(order) && EFFECTS[route]?.(order, request.body, meta)) || order;
 
 /** Entries of other orders are passed over. */
-export const orderAfter = (order, entries) => entries.reduce(applyEntry, order);
+export function orderAfter(order, entries) {
+  const after = entries.reduce(applyEntry, order);
+  // A step on a closed order drops the customer's number, which a later pickup makes necessary again.
+  return isBoundForCustomer(after) ? { ...after, customerPhone: order.customerPhone } : after;
+}
 
 /** Undefined if the captain has not chosen during this order. */
 export const chosenOfflineAfter = (entries) =>
