@@ -7,7 +7,7 @@ export const CAPTIONS = {
     endBreak: "End it early, and the unused minutes return to today's.",
     offer: 'An offer shows what you keep. You have 30 seconds to answer.',
     offerCash: 'Check the cash you will pay the store, and what you will collect.',
-    accept: 'One tap accepts it. Declining costs you nothing.',
+    accept: 'One tap accepts. In a shift, declining can cost your guarantee.',
 
     navigate: 'Navigate opens your maps app and leads you to the store.',
     pickup: 'Check the items and pay the store. Then photograph the order.',
@@ -33,7 +33,7 @@ export const CAPTIONS = {
     endBreak: 'لو نهيتها بدري، الدقايق الباقية بترجع لدقايق النهارده.',
     offer: 'الطلب بيوريك مكسبك كام. ومعاك 30 ثانية عشان ترد.',
     offerCash: 'شوف هتدفع للمحل كام، وهتحصّل من العميل كام.',
-    accept: 'دوسة واحدة وتقبله. ولو رفضت مفيش عليك حاجة.',
+    accept: 'دوسة واحدة وتقبله. الرفض الكتير في الشيفت بيضيّع الحد الأدنى.',
 
     navigate: 'الزرار ده بيفتح الخرايط ويوصّلك لحد المحل.',
     pickup: 'راجع الأصناف وادفع للمحل، وبعدين صوّر الطلب.',

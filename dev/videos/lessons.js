@@ -14,8 +14,9 @@ const VIDEOS = new URL('../../server/features/training/videos/', import.meta.url
 
 const NAMES = { ar: 'أحمد سمير', en: 'Ahmed Samir' };
 const ORDERS = {
-  ar: {},
+  ar: { customerName: 'منى سعيد' },
   en: {
+    customerName: 'Mona Said',
     storeName: 'Koshary El Hara',
     storeAddress: '12 Abbas El Akkad St',
     dropAddress: '45 Makram Ebeid St, 3rd floor',
@@ -70,7 +71,7 @@ inBothLanguages((language) => {
   });
 
   test('delivery', async ({ server, open, filmOf }) => {
-    const { app } = await openDelivery({ server, open }, 'accepted', order);
+    const { app } = await openDelivery({ server, open }, 'accepted', { ...order, externalId: 'A-1042' });
     const film = filmOf(app);
     const next = (status) => app.button(`delivery:next.${status}`);
     await film.takePoster();
