@@ -110,7 +110,7 @@ test('from an empty database, the production entry and the docs lead to a delive
   (await captain.connect()).send('location', HOME_POSITION);
 
   const { key } = await ops.opsCreatePlatformKey({ body: { name: 'Shop' } });
-  const [post, read] = (await readFile(`${ROOT}docs/platform.md`, 'utf8')).match(/^curl [^`]+/gm);
+  const [post, read] = (await readFile(`${ROOT}docs/integrate/platform.md`, 'utf8')).match(/^curl [^`]+/gm);
   const curl = async (command, ORDER_ID) => {
     const env = { PATH: process.env.PATH, SEKKA_URL: url, SEKKA_KEY: key, ORDER_ID };
     return JSON.parse(await finished(startProgram(t, 'sh', ['-c', command], { env })));
@@ -120,7 +120,7 @@ test('from an empty database, the production entry and the docs lead to a delive
   assert.equal((await curl(read, order.id)).status, 'delivered');
   assert.equal((await captain.api.getWallet()).balanceEgp, -10);
 
-  const [backUp, restore] = (await readFile(`${ROOT}docs/production.md`, 'utf8')).match(/^setting\(\)[^`]+/gm);
+  const [backUp, restore] = (await readFile(`${ROOT}docs/run/production.md`, 'utf8')).match(/^setting\(\)[^`]+/gm);
   await finished(run.shell(backUp));
 
   server.child.kill('SIGTERM');
