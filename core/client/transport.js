@@ -4,7 +4,7 @@ import { createEmitter } from './emitter.js';
 import { tolerant } from './tolerant.js';
 
 const fileOf = ({ data, headers }) =>
-  new File([data], /filename="(.+?)"/.exec(headers['content-disposition'])?.[1] ?? 'file', { type: data.type });
+  new File([data], /filename="?([^";]+)/.exec(headers['content-disposition'])?.[1] ?? 'file', { type: data.type });
 
 /**
  * One exchange with the server, for the phone and the console. It knows nothing of who is signed in, and never tries

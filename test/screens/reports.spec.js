@@ -36,6 +36,7 @@ walk(() => {
       desk.page.waitForEvent('download'),
       desk.button('reports:exports.debtors').click(),
     ]);
+    expect(file.suggestedFilename()).toMatch(/^sekka-debtors_[\d-]+\.csv$/);
     expect(await text(await file.createReadStream())).toContain(captain.name);
     await shot('exports');
     await lost.click();
