@@ -1,9 +1,17 @@
 import { Button, Textarea } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { mayCarryDeposit } from '@sekka/core/rules/deposits.js';
+import { sumEgp } from '@sekka/core/rules/money.js';
 import { useTranslation } from 'react-i18next';
 import { FormDialog } from '../../components/index.js';
 import { useApiQuery, useFormat, useStaff } from '../../hooks/index.js';
 import { useBalanceAfter } from './useBalanceAfter.js';
+
+/** The balance once the transfers that the reversal stops are back in the wallet. */
+function withStoppedTransfers(balanceEgp, deposit, transfers) {
+  const stopped = transfers.filter((transfer) => balanceEgp < deposit.amountEgp && mayCarryDeposit(transfer, deposit));
+  return sumEgp([balanceEgp, ...stopped.flatMap(({ amountEgp, feeEgp }) => [amountEgp, feeEgp])]);
+}
 
 function ReverseDialog({ deposit: { id, amountEgp }, balanceEgp, onClose }) {
   const { t } = useTranslation('money');
@@ -29,14 +37,23 @@ function ReverseDialog({ deposit: { id, amountEgp }, balanceEgp, onClose }) {
 export function ReverseButton({ deposit }) {
   const { t } = useTranslation('money');
   const [isOpen, { open, close }] = useDisclosure();
-  const { data: captain } = useApiQuery('opsGetCaptain', { params: { id: deposit.captainId } }, { enabled: isOpen });
+  const { captainId } = deposit;
+  const captain = useApiQuery('opsGetCaptain', { params: { id: captainId } }, { enabled: isOpen });
+  const transfers = useApiQuery('opsListTransfers', { query: { captainId, status: 'requested' } }, { enabled: isOpen });
+  const openAfresh = () => Promise.all([captain.refetch(), transfers.refetch()]).then(open);
   if (!useStaff().can('opsReverseDeposit')) return null;
   return (
     <>
-      <Button size="xs" variant="default" onClick={open}>
+      <Button size="xs" variant="default" onClick={openAfresh}>
         {t('reverse.action')}
       </Button>
-      {isOpen && captain && <ReverseDialog deposit={deposit} balanceEgp={captain.balanceEgp} onClose={close} />}
+      {isOpen && captain.data && transfers.data && (
+        <ReverseDialog
+          deposit={deposit}
+          balanceEgp={withStoppedTransfers(captain.data.balanceEgp, deposit, transfers.data.items)}
+          onClose={close}
+        />
+      )}
     </>
   );
 }

@@ -51,7 +51,7 @@ export function createDeposits({ db, captains, notifications, transfers, wallet 
       return captains.withAccount(captainId, async () => {
         const earlier = await wallet.findRow({ sourceKey });
         if (earlier) return earlier;
-        await transfers.keepBack(captainId, amountPiastres);
+        await transfers.keepBack(deposit);
         const row = { captainId, receipt, type, sourceKey, reason: 'deposit_reversal', note: note || null };
         const [reversal] = await wallet.post([{ ...row, amountPiastres: -amountPiastres }]);
         return tell(reversal, depositReversed);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { balanceOf, captainWith, deposit, erase, sendPayIn } from '../../../test/support/money.js';
+import { balanceOf, captainWith, correct, deposit, erase, sendPayIn } from '../../../test/support/money.js';
 import { startTestServer } from '../../../test/support/server.js';
 
 const server = await startTestServer();
@@ -63,6 +63,16 @@ test('a reversal leaves a transfer alone when the wallet still holds the deposit
   await reverse(await deposit(server, captain, 80));
   assert.equal((await captain.api.getTransfer({ params: transfer })).status, 'requested');
   assert.equal(await balanceOf(captain), 0);
+});
+
+test('a reversal leaves alone a transfer that was asked for before the deposit', async () => {
+  const captain = await captainWith(server, 500);
+  const transfer = await captain.api.requestTransfer();
+  await correct(server, captain, -300);
+  await server.advance(60);
+  await reverse(await deposit(server, captain, 3000));
+  assert.equal((await captain.api.getTransfer({ params: transfer })).status, 'requested');
+  assert.equal(await balanceOf(captain), -300);
 });
 
 test("a captain's receipt moves the wallet once, when finance confirms it", async () => {

@@ -45,13 +45,14 @@ test("orders follow the list's filters, and hold nothing about the customer", as
   assert.doesNotMatch(Object.values(row).join(), /customer_changed_mind|1112345678|مكرم/);
 });
 
-test('a debt is as old as the last time that the wallet went below zero', async () => {
+test('a debt is as old as the last time that the wallet went below zero, whatever was deposited by mistake', async () => {
   const captain = await captainWith(server, -100);
   await server.advance(24 * 3600);
   await deposit(server, captain, 100);
   await correct(server, captain, -30);
   await server.advance(3 * 24 * 3600);
   await correct(server, captain, -12.5);
+  await server.ops.opsReverseDeposit({ params: await deposit(server, captain, 4250) });
 
   const own = async (route) => (await rowsOf(route)).find((row) => row.captain_id === captain.id);
   const debt = await own('opsExportDebtors');

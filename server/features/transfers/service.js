@@ -1,3 +1,4 @@
+import { mayCarryDeposit } from '@sekka/core/rules/deposits.js';
 import { inEgp, toEgp, toPiastres } from '@sekka/core/rules/money.js';
 import { shiftDate } from '@sekka/core/rules/time.js';
 import { cairo } from '../../kernel/cairo.js';
@@ -92,11 +93,15 @@ export function createTransferService({ db, clock, events, hub, settings, captai
       return { ...inEgp(terms), destination, lastFailure, pending: pending.map(presentTransfer) };
     },
 
-    /** Before an amount is taken back: if the wallet no longer holds it, stops the transfers that are in no batch yet. */
-    async keepBack(captainId, amountPiastres) {
+    /** Before a deposit is reversed: if the wallet no longer holds it, stops the transfers that may carry it. */
+    async keepBack(deposit) {
+      const { captainId, amountPiastres } = deposit;
       await db.lock('payouts');
       if ((await wallet.lockBalance(captainId)) >= amountPiastres) return;
-      const stopped = await callOff({ captainId });
+      const stopped = [];
+      for (const transfer of await queries.pendingOf(captainId)) {
+        if (mayCarryDeposit(transfer, deposit)) stopped.push(...(await callOff({ id: transfer.id })));
+      }
       await notifications.send(stopped.map((transfer) => noticeOf(transfer, 'calledOff')));
     },
 

@@ -12,15 +12,17 @@ const INSERT = `
      note text, "storeName" text, "orderId" uuid, "bookingId" uuid, "transferId" uuid, "referralId" uuid)
   on conflict (source_key) do nothing`;
 
+const IS_REVERSED_DEPOSIT = `reason is not distinct from 'deposit' and (
+  select count(*) > 0 from wallet_transactions as reversal
+  where reversal.source_key = 'deposit_reversal:' || wallet_transactions.id)`;
+
 export const ledgerQueries = (db) => ({
   /** These two take the rows as JSON. */
   insert: db.prepare((now, rows) => db.raw(`${INSERT} returning *`, [now, rows])),
   insertWithCommit: db.prepareWrite((now, rows) => db.raw(INSERT, [now, rows])),
   find: (where) => db('walletTransactions').where(where).first(),
   list(where, paging, present) {
-    const reversed = db.raw(`reason is not distinct from 'deposit' and (
-      select count(*) > 0 from wallet_transactions as reversal
-      where reversal.source_key = 'deposit_reversal:' || wallet_transactions.id) as reversed`);
+    const reversed = db.raw(`${IS_REVERSED_DEPOSIT} as reversed`);
     return page(db('walletTransactions').where(where).select('*', reversed), paging, { present });
   },
   eraseNotes: (captainId) => db('walletTransactions').where({ captainId }).whereNotNull('note').update({ note: null }),
@@ -42,12 +44,15 @@ export const ledgerQueries = (db) => ({
 
   pageOfBalances: (paging) => page(db('wallets'), paging, { by: ['captainId'] }),
 
-  /** A debt dates from the latest row before which the balance was not negative. */
+  /** A debt dates from the latest row before which the balance was not negative. A reversed deposit never paid it. */
   pageOfDebts(paging) {
     const owingSince = db.raw(`(
       select created_at from (
         select created_at, sum(amount_piastres) over (order by seq desc) as since_then
-        from wallet_transactions where captain_id = wallets.captain_id order by seq desc
+        from wallet_transactions
+        where captain_id = wallets.captain_id
+          and reason is distinct from 'deposit_reversal' and not (${IS_REVERSED_DEPOSIT})
+        order by seq desc
       ) newest_first
       where since_then <= wallets.balance_piastres limit 1) as owing_since`);
     return page(db('wallets').where('balancePiastres', '<', 0).select('*', owingSince), paging, { by: ['captainId'] });
