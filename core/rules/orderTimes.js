@@ -32,11 +32,13 @@ export function expectedTimes(order, { position, vehicleType }, settings, now) {
   return times(atStore, leavesStore + rideMs(order.distanceKm));
 }
 
-/** When the present stage of an order in hand should end. `kmToStore` is how far the captain was when it was offered. */
+/** When the present stage of an open order should end. `kmToStore` is how far the captain was when it was offered. */
 function stageEndsAt(order, { vehicleType, kmToStore }, settings) {
   const after = (minutes) => msOf(order.statusAt) + minutes * MINUTE;
   const afterRiding = (km) => after(rideMinutes(km, vehicleType, settings));
   const ends = {
+    // A long search has an alert of its own.
+    offered: Infinity,
     accepted: Math.max(afterRiding(kmToStore), msOf(order.readyAt)),
     at_store: Math.max(after(0), msOf(order.readyAt)) + STOP_MS,
     picked_up: afterRiding(order.distanceKm),
@@ -49,10 +51,10 @@ function stageEndsAt(order, { vehicleType, kmToStore }, settings) {
 
 /** A promise to the customer no longer applies once the captain has reached their door. */
 const promiseOf = ({ status, deliverBy }) =>
-  deliverBy && ['accepted', 'at_store', 'picked_up'].includes(status) ? msOf(deliverBy) : Infinity;
+  deliverBy && ['offered', 'accepted', 'at_store', 'picked_up'].includes(status) ? msOf(deliverBy) : Infinity;
 
 /**
- * 'late' when an order in hand has missed its promised time, or has overrun its stage by more than the settings allow.
+ * 'late' when an open order has missed its promised time, or has overrun its stage by more than the settings allow.
  * 'soon' when that is minutes away, or the captain can no longer keep the promise. Otherwise null.
  */
 export function latenessOf(order, captain, settings, now) {

@@ -1,6 +1,6 @@
 import { ColorSwatch, Group } from '@mantine/core';
 import { dropOf, storeOf } from '@sekka/core/rules/orderSteps.js';
-import { Fragment } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoStorefront } from 'react-icons/io5';
 import { Panel } from '../../components/index.js';
@@ -28,7 +28,11 @@ export function BoardMap({ board: { areaId, captains, orders }, pointedAt, onCho
   const { localized } = useFormat();
   const shape = useAreaShape(areaId);
   const openAreas = useOpenShapes({ enabled: !areaId });
-  const shapes = areaId || !openAreas ? [shape] : openAreas.map(({ polygon }) => polygon);
+  // The view of all areas opens on those with work in them, since one idle city far away would shrink them to a dot.
+  const [busyIds] = useState(() => new Set([...captains, ...orders].map((each) => each.areaId)));
+  const busyAreas = openAreas?.filter(({ id }) => busyIds.has(id));
+  const shapes =
+    areaId || !openAreas ? [shape] : (busyAreas.length ? busyAreas : openAreas).map(({ polygon }) => polygon);
   const fewInTrouble = orders.filter((order) => orderTone(order) === 'danger').length <= MOST_NAMED;
   const standsOut = (id, tone) => captains.length + orders.length <= CROWD || tone === 'danger' || id === pointedAt;
 

@@ -96,7 +96,7 @@ function Board({ board, onChooseArea }) {
       <BoardLists board={board} onPoint={setPointedAt} />
       <Stack gap="md">
         <Counts counts={board.counts} />
-        <BoardMap board={board} pointedAt={pointedAt} onChooseArea={onChooseArea} />
+        <BoardMap key={board.areaId} board={board} pointedAt={pointedAt} onChooseArea={onChooseArea} />
       </Stack>
     </div>
   );

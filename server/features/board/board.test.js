@@ -98,6 +98,19 @@ test('an order that cannot keep its promise comes before an older one, and is la
   assert.deepEqual(await server.db('alerts').where({ areaId: area.id }).pluck('order_id'), [promised.id]);
 });
 
+test('an order that nobody has taken is also held to its promise', async () => {
+  const area = await server.newArea();
+  await postOrder(server, { at: area.centre });
+  await postOrder(server, { at: area.centre, deliverBy: addMinutes(server.now(), 2).toISOString() });
+  async function read() {
+    const { orders, counts } = await support.opsGetBoard({ params: area });
+    return [...orders.map(({ lateness }) => lateness), counts.stuck];
+  }
+  assert.deepEqual(await read(), ['soon', null, 0]);
+  await spend(2);
+  assert.deepEqual(await read(), ['late', null, 1]);
+});
+
 test('scheduled orders are listed apart, a backlog is counted but cut short, and all areas can be read at once', async () => {
   const [area, other] = [await server.newArea(), await server.newArea()];
   const readyAt = addMinutes(server.now(), 90).toISOString();

@@ -4,10 +4,10 @@ import { addMinutes } from 'date-fns/addMinutes';
 /** After an outage, phones have this long to send the steps that they were holding. */
 const CATCH_UP_MINUTES = 2;
 
-/** Judges orders in hand, each read with its captain's vehicle and position. */
+/** Judges open orders, each read with its captain's vehicle and position. One with no captain gets a motorbike's pace. */
 export function createLateness({ eachApart, settings, orders, uptime }, queries) {
   function of(order, now) {
-    const { vehicleType, kmToStore, lat, lng } = order;
+    const { vehicleType = 'motorbike', kmToStore, lat = null, lng } = order;
     const captain = { vehicleType, kmToStore: kmToStore ?? 0, position: lat === null ? null : { lat, lng } };
     return order.lateAt ? 'late' : latenessOf(order, captain, settings.current(), now);
   }

@@ -41,10 +41,7 @@ export function createLiveBoard({ clock, settings, areas }, queries, lateness) {
     const searching = await queries.searching(areaId, now, MOST.searching);
     const inHand = await queries.ordersInHand(areaId, MOST.inHand);
     return worstFirst(
-      [
-        ...searching.map((order) => ({ ...order, lateness: order.lateAt && 'late' })),
-        ...inHand.map((order) => ({ ...order, lateness: lateness.of(order, now) })),
-      ],
+      [...searching, ...inHand].map((order) => ({ ...order, lateness: lateness.of(order, now) })),
       (order) => order.emergency,
       (order) => order.stuckAt !== null || order.lateness === 'late',
       (order) => order.lateness === 'soon',

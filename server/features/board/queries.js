@@ -90,7 +90,7 @@ export function boardQueries({ db, alerts, captains, dispatch, orders, presence 
               scheduled: 'captain_id is null and ready_at > :now',
               searching: 'captain_id is null and coalesce(ready_at <= :now, true)',
               active: 'captain_id is not null',
-              stuck: 'stuck_at is not null or late_at is not null',
+              stuck: 'stuck_at is not null or late_at is not null or (captain_id is null and deliver_by <= :now)',
             },
             { now },
           ),
