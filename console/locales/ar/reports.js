@@ -1,6 +1,7 @@
 export const reports = {
   title: 'التقارير',
   subtitle: 'بالمقارنة مع {{dates}}. دوس على أي رقم تشوف طلباته.',
+  unfinished: 'النهارده لسه مخلصش، فبنقارن المتوسطات بس مع {{dates}}. دوس على أي رقم تشوف طلباته.',
   span: 'الفترة',
   spans: { today: 'النهارده', week: '7 أيام', fourWeeks: '4 أسابيع', year: 'سنة' },
   figure: 'البند',
@@ -8,7 +9,7 @@ export const reports = {
   before: 'اللي قبلها',
   change: 'الفرق',
   noArea: 'من غير منطقة',
-  units: { minutes: '{{value}} د', hours: '{{value}} س' },
+  units: { seconds: '{{value}} ث', minutes: '{{value}} د', hours: '{{value}} س' },
   figures: {
     posted: 'طلبات جت',
     delivered: 'اتسلّمت',

@@ -1,6 +1,7 @@
 export const reports = {
   title: 'Reports',
   subtitle: 'Compared with {{dates}}. Click a figure to see its orders.',
+  unfinished: 'Today is not over, so only averages are compared with {{dates}}. Click a figure to see its orders.',
   span: 'Period',
   spans: { today: 'Today', week: '7 days', fourWeeks: '4 weeks', year: 'Year' },
   figure: 'Figure',
@@ -8,7 +9,7 @@ export const reports = {
   before: 'Before',
   change: 'Change',
   noArea: 'No area',
-  units: { minutes: '{{value}} min', hours: '{{value}} h' },
+  units: { seconds: '{{value}} sec', minutes: '{{value}} min', hours: '{{value}} h' },
   figures: {
     posted: 'Posted',
     delivered: 'Delivered',

@@ -63,6 +63,7 @@ export function PayChart({ days, period }) {
       h={150}
       series={series}
       valueFormatter={money}
+      curveType="linear"
       withDots={days.length < 32}
       areaChartProps={{ onClick: openDay }}
     />

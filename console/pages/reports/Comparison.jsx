@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Change, Figure } from './figures.jsx';
 
 /** Figures beside those of the period before. A row is `{ label, name, read?, isTotal? }`. */
-export function Comparison({ rows, report: { totals, before }, period }) {
+export function Comparison({ rows, report: { totals, before, isUnfinished }, period }) {
   const { t } = useTranslation('reports');
   return (
     <Table.ScrollContainer minWidth={300} type="native">
@@ -31,7 +31,7 @@ export function Comparison({ rows, report: { totals, before }, period }) {
                 <Figure name={name} value={read(before)} period={{ ...period, ...before }} />
               </Table.Td>
               <Table.Td>
-                <Change name={name} value={read(totals)} before={read(before)} />
+                <Change name={name} value={read(totals)} before={read(before)} isUnfinished={isUnfinished} />
               </Table.Td>
             </Table.Tr>
           ))}

@@ -16,7 +16,7 @@ import { usePeriod } from './usePeriod.js';
 const HEADLINES = ['posted', 'delivered', 'returned', 'cancelled', 'lost'];
 const TIMES = ['acceptMinutes', 'storeMinutes', 'doorMinutes', 'onlineHours', 'busyPct'];
 
-function Headline({ name, report: { totals, before }, period }) {
+function Headline({ name, report: { totals, before, isUnfinished }, period }) {
   const { t } = useTranslation('reports');
   return (
     <Panel role="group" aria-label={t(`figures.${name}`)} gap={0} p="md">
@@ -25,7 +25,7 @@ function Headline({ name, report: { totals, before }, period }) {
       </Text>
       <Group gap="0 8px" align="baseline" fz="h1" fw={800}>
         <Figure name={name} value={totals[name]} period={period} />
-        <Change name={name} value={totals[name]} before={before[name]} />
+        <Change name={name} value={totals[name]} before={before[name]} isUnfinished={isUnfinished} />
       </Group>
       <Text c="dimmed" size="xs">
         {t('before')}: <Figure name={name} value={before[name]} period={{ ...period, ...before }} fw={700} />
@@ -108,15 +108,19 @@ export function Page() {
   const options = { live: false, enabled: !problem, placeholderData: keepPreviousData };
   const report = useApiQuery('opsGetReport', { query: period }, options);
   const before = report.data?.before;
+  const isUnfinished = period.to >= choice.today;
 
   return (
     <>
-      <PageHeader title={t('title')} subtitle={before && t('subtitle', { dates: dateRange(before.from, before.to) })} />
+      <PageHeader
+        title={t('title')}
+        subtitle={before && t(isUnfinished ? 'unfinished' : 'subtitle', { dates: dateRange(before.from, before.to) })}
+      />
       <PeriodControls {...choice} />
       {!problem && (
         <Stack opacity={report.isPlaceholderData ? 0.6 : 1}>
           <QueryView query={report}>
-            {(data) => <Report report={data} period={period} onArea={choice.setAreaId} />}
+            {(data) => <Report report={{ ...data, isUnfinished }} period={period} onArea={choice.setAreaId} />}
           </QueryView>
           <Exports period={period} />
         </Stack>

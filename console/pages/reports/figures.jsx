@@ -21,12 +21,22 @@ const FIGURES = {
   costPerOrderEgp: { unit: 'money', rise: -1 },
 };
 
+const AVERAGES = ['acceptMinutes', 'storeMinutes', 'doorMinutes', 'busyPct', 'costPerOrderEgp'];
+
 /** A figure in its unit, as a link to the orders behind it. */
 export function Figure({ name, value, period, ...props }) {
   const { t } = useTranslation('reports');
   const format = useFormat();
   const { unit = 'number', orders } = FIGURES[name];
   if (value === null) return '–';
+
+  function inWords() {
+    if (unit === 'minutes' && value < 1) return t('units.seconds', { value: format.number(Math.round(60 * value)) });
+    return ['minutes', 'hours'].includes(unit)
+      ? t(`units.${unit}`, { value: format.number(value) })
+      : format[unit](value);
+  }
+
   return (
     <Anchor
       component={Link}
@@ -38,16 +48,16 @@ export function Figure({ name, value, period, ...props }) {
       style={{ whiteSpace: 'nowrap' }}
       {...props}
     >
-      {['minutes', 'hours'].includes(unit) ? t(`units.${unit}`, { value: format.number(value) }) : format[unit](value)}
+      {inWords()}
     </Anchor>
   );
 }
 
-/** How far a figure has moved since the period before. */
-export function Change({ name, value, before }) {
+/** How far a figure has moved since the period before. A sum over days that are not over yet would always seem to fall. */
+export function Change({ name, value, before, isUnfinished }) {
   const { percent, ltr } = useFormat();
   const change = before && value !== null ? Math.round((100 * (value - before)) / before) : 0;
-  if (!change) return null;
+  if (!change || (isUnfinished && !AVERAGES.includes(name))) return null;
   const Arrow = change > 0 ? IoArrowUp : IoArrowDown;
   const tone = { 1: 'success', '-1': 'danger' }[Math.sign(change) * FIGURES[name].rise] ?? 'dimmed';
   return (

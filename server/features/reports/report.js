@@ -7,12 +7,14 @@ const OUTCOMES = ['posted', 'delivered', 'returned', 'cancelled', 'lost'];
 const PAY = PAY_KINDS.map((kind) => `${kind}_piastres`).join(' + ');
 
 const tenths = (value) => Math.round(value * 10) / 10;
+/** Under a minute, a time keeps its seconds. */
+const inMinutes = (seconds) => (seconds < 60 ? Math.round(seconds / 0.6) / 100 : tenths(seconds / 60));
 const dayCount = ({ from, to }) => (Date.parse(to) - Date.parse(from)) / DAY + 1;
 
 /** The figures of the API from sums by area and seconds online by area. */
 function figuresOf(sums, online) {
   const total = (figure) => sumOf(sums, figure);
-  const minutesOf = (figure) => (total('timed') ? tenths(total(figure) / total('timed') / 60) : null);
+  const minutesOf = (figure) => (total('timed') ? inMinutes(total(figure) / total('timed')) : null);
   const onlineSeconds = sumOf(online, 'seconds');
   const trips = total('delivered') + total('returned');
   return {
