@@ -5,6 +5,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoCalendarOutline, IoTimeOutline } from 'react-icons/io5';
 import { useFormat } from '../hooks/useFormat.js';
+import { serverNow } from '../services/api.js';
 import { mistyped } from '../utils/formErrors.js';
 import { parseDate, parseDateTime, parseNumber, parseTime, writeDate, writeDateTime } from '../utils/typed.js';
 
@@ -95,7 +96,7 @@ export function DateTimeField(props) {
     <PickedField
       type="datetime-local"
       words="dateTime"
-      read={(text) => parseDateTime(text, calendar)}
+      read={(text) => parseDateTime(text, calendar, serverNow())}
       write={(instant) => writeDateTime(instant, calendar)}
       echo={(instant) => t('form.inCairo', { time: dateTime(instant) })}
       {...props}

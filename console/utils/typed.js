@@ -1,4 +1,5 @@
-import { tidy } from '@sekka/core/rules/typing.js';
+import { HOUR } from '@sekka/core/rules/time.js';
+import { searchKey, tidy } from '@sekka/core/rules/typing.js';
 
 /** Readers of what staff type or paste. Each gives the clean value, or null. */
 
@@ -13,9 +14,21 @@ export function parseNumber(text) {
 
 const twoDigits = (value) => String(value).padStart(2, '0');
 
-/** 'YYYY-MM-DD' from that, or from day/month/year as Egypt writes it. */
+const MONTHS = ['en', 'ar-EG'].flatMap((language) => {
+  const { format } = new Intl.DateTimeFormat(language, { month: 'long', timeZone: 'UTC' });
+  return Array.from({ length: 12 }, (_, month) => searchKey(format(Date.UTC(2027, month))));
+});
+
+/** 1 to 12 from a month's name or its beginning, and 0 from any other word. */
+const monthNamed = (word) => (MONTHS.findIndex((name) => name.startsWith(word)) % 12) + 1;
+
+/** 'YYYY-MM-DD' from that, from day/month/year as Egypt writes it, or from a date with its month in words. */
 export function parseDate(text) {
-  const parts = /^(\d{4}|\d\d?) ?[-/.] ?(\d\d?) ?[-/.] ?(\d{4}|\d\d?)$/.exec(tidy(text))?.slice(1);
+  const inFigures = searchKey(text)
+    .replace(/[\s/\\.,،٫]+/g, ' ')
+    .replace(/^(\p{L}+) (\d+)/u, '$2 $1')
+    .replace(/(?<= )\p{L}{3,}(?= )/u, monthNamed);
+  const parts = /^(\d{4}|\d\d?) (\d\d?) (\d{4}|\d\d?)$/.exec(inFigures)?.slice(1);
   if (!parts) return null;
   const [year, month, day] = parts[0].length === 4 ? parts : parts.toReversed();
   const date = `${year.length === 2 ? `20${year}` : year}-${twoDigits(month)}-${twoDigits(day)}`;
@@ -31,11 +44,16 @@ export function parseTime(text) {
   return `${twoDigits(am || pm ? (hour % 12) + (pm ? 12 : 0) : hour)}:${twoDigits(minute)}`;
 }
 
-/** An ISO instant from a date and a time on Cairo's clock. */
-export function parseDateTime(text, calendar) {
-  const [, day = '', clock = ''] = /^([\d/.-]+)[\sT,،]+(.+)$/.exec(tidy(text)) ?? [];
-  const [date, time] = [parseDate(day), parseTime(clock)];
-  return date && time && calendar.instantAt(date, ...time.split(':').map(Number)).toISOString();
+/**
+ * An ISO instant from a date and a time on Cairo's clock. A time alone is today's. One that is long past is refused,
+ * since 2:30 typed at noon may mean this afternoon or tonight.
+ */
+export function parseDateTime(text, calendar, now) {
+  const instantOf = (date, time) => date && time && calendar.instantAt(date, ...time.split(':').map(Number));
+  const today = instantOf(calendar.dateOf(now), parseTime(text));
+  if (today) return today > now - HOUR ? today.toISOString() : null;
+  const [, day = '', clock = ''] = /^(.+\d)[\sT,،]+([\d:.٫]+\D*)$/.exec(tidy(text)) ?? [];
+  return instantOf(parseDate(day), parseTime(clock))?.toISOString() ?? null;
 }
 
 export const writeDate = (date) => date.split('-').toReversed().join('/');

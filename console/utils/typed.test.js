@@ -17,7 +17,8 @@ test('numbers', () => {
 
 test('dates have the day first, and must exist', () => {
   reads(parseDate, '2027-02-01', '1/2/2027', '01-02-27', '٢٠٢٧/٢/١', '1.2.2027', '2027-02-01');
-  reads(parseDate, null, '30/2/2027', '2/13/2027', '1/2', '1/2/7', 'tomorrow');
+  reads(parseDate, '2027-04-01', '1 Apr 2027', '01-Apr-27', 'April 1, 2027', '١ ابريل ٢٠٢٧', '1\\4\\2027', '1 4 2027');
+  reads(parseDate, null, '1 Ju 2027', '1 Smarch 2027', '30/2/2027', '2/13/2027', '1/2', '1/2/7', 'tomorrow');
 });
 
 test('times', () => {
@@ -32,10 +33,11 @@ test("a date and time are on Cairo's clock, in winter and in summer", () => {
     { from: '2027-01-01T00:00:00Z', offsetMinutes: 120 },
     { from: '2027-04-29T22:00:00Z', offsetMinutes: 180 },
   ]);
-  const parse = (text) => parseDateTime(text, calendar);
+  const parse = (text) => parseDateTime(text, calendar, Date.parse('2027-01-25T10:00:00Z'));
+  reads(parse, '2027-01-25T12:30:00.000Z', '14:30', '٢:٣٠ م', '25 Jan 2027, 2:30 pm');
   reads(parse, '2027-01-25T12:30:00.000Z', '25/1/2027 14:30', '٢٥/١/٢٠٢٧، ٢:٣٠ م', '2027-01-25T14:30');
   reads(parse, '2027-06-30T22:00:00.000Z', '1/7/2027 1 am', writeDateTime('2027-06-30T22:00:00Z', calendar));
-  reads(parse, null, '25/1/2027', '14:30');
+  reads(parse, null, '25/1/2027', '25 1 2027', '2:30');
 });
 
 test('a place is read from coordinates and from map links, where the pin comes before the view', () => {

@@ -74,7 +74,10 @@ export const common = {
     pick: 'Open the picker',
     date: { shape: 'day/month/year', problem: 'Write a real date as day/month/year, such as 25/1/2027.' },
     time: { shape: '14:30', problem: 'Write a time as 14:30 or 2:30 pm.' },
-    dateTime: { shape: 'day/month/year 14:30', problem: 'Write the date and then the time, such as 25/1/2027 14:30.' },
+    dateTime: {
+      shape: 'Time, or date and time',
+      problem: 'Write a time later today, such as 2:30 pm, or a date and a time, such as 25/1/2027 14:30.',
+    },
     inCairo: '{{time}}, Cairo time',
     inArabic: '{{label}} in Arabic',
     inEnglish: '{{label}} in English',
