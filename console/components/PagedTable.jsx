@@ -23,7 +23,7 @@ export function PagedTable({ query, empty, onOpen, ...props }) {
     <Stack opacity={query.isPlaceholderData ? 0.6 : 1}>
       <DataTable
         records={rows}
-        verticalSpacing="sm"
+        verticalSpacing={8}
         scrollAreaProps={{ type: 'auto', viewportProps: { tabIndex: 0 } }}
         emptyState={<span />}
         {...opening}

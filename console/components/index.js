@@ -3,6 +3,7 @@ export { AreaFilter } from './AreaFilter.jsx';
 export { AreaSelect } from './AreaSelect.jsx';
 export { BilingualFields } from './BilingualFields.jsx';
 export { DateFilter } from './DateFilter.jsx';
+export { Filters } from './Filters.jsx';
 export { FilterSelect } from './FilterSelect.jsx';
 export { Form, FormDialog, LeaveGuard } from './Form.jsx';
 export { ListRow } from './ListRow.jsx';

@@ -45,7 +45,29 @@ td .userText {
   max-width: 44ch;
   overflow-wrap: break-word;
   vertical-align: top;
+  text-align: -webkit-match-parent;
+  text-align: match-parent;
   text-decoration: inherit;
+}
+
+.filters {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: flex-start;
+  gap: 8px;
+
+  & > * {
+    flex: 1 1 140px;
+    min-width: 0;
+  }
+
+  & > :has([type='search']) {
+    flex-basis: 270px;
+  }
+
+  & select {
+    text-overflow: ellipsis;
+  }
 }
 
 .dot {

@@ -41,6 +41,11 @@ body {
   --input-bd: var(--outline);
 }
 
+/* A phone number runs left to right, at the side where the language starts. */
+[dir='rtl'] .mantine-Input-input[type='tel'] {
+  text-align: right;
+}
+
 /* In red, an example such as 14:30 reads as the value that was refused. */
 :root .mantine-Input-wrapper[data-error] {
   --input-placeholder-color: var(--quiet);

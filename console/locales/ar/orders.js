@@ -18,12 +18,12 @@ export const orders = {
   times: { title: 'المواعيد' },
   filters: {
     flag: 'العلامة',
-    flaggedOrNot: 'بعلامة أو من غير',
-    from: 'من',
-    to: 'لحد',
+    flaggedOrNot: 'كل الطلبات',
+    from: 'من يوم',
+    to: 'لحد يوم',
     dated: 'على حسب يوم',
-    posted: 'وصول الطلب',
-    closed: 'قفل الطلب',
+    posted: 'يوم ما جه',
+    closed: 'يوم ما اتقفل',
     endsFirst: 'اليوم ده قبل يوم البداية.',
   },
   tooHeavy: {

@@ -18,12 +18,12 @@ export const orders = {
   times: { title: 'Times' },
   filters: {
     flag: 'Flag',
-    flaggedOrNot: 'Flagged or not',
-    from: 'From',
-    to: 'To',
+    flaggedOrNot: 'All orders',
+    from: 'From date',
+    to: 'To date',
     dated: 'Dates are of',
-    posted: 'Posting',
-    closed: 'Closing',
+    posted: 'Day posted',
+    closed: 'Day closed',
     endsFirst: 'This is before the first day.',
   },
   tooHeavy: {

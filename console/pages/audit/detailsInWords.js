@@ -29,7 +29,10 @@ function valueInWords(name, value, tools) {
 /** The fields of an entry that have a label. A setting that was emptied is a change; an empty reason is not. */
 export function detailsInWords({ was = {}, ...details }, tools) {
   const labelIn = (key) => tools.t(key, { defaultValue: '' });
-  return Object.entries(details).flatMap(([name, value]) => {
+  // The database does not keep the order of an entry's fields, so they follow the order of their labels.
+  const order = Object.keys(tools.t('audit:fields', { returnObjects: true }));
+  const fields = Object.entries(details).sort(([one], [other]) => order.indexOf(one) - order.indexOf(other));
+  return fields.flatMap(([name, value]) => {
     const isGiven = (value ?? '') !== '';
     const label =
       labelIn(`settings:fields.${name}.label`) ||

@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { PageHeader, Phone, StatusBadge, UserText } from '../../components/index.js';
 import { useAreas } from '../../hooks/index.js';
 
-export function CaptainBadges({ captain: { status, availability, deletionRequestedAt, erasedAt } }) {
+/** `brief` leaves out "Approved" for a captain at work, so that a table's row keeps to one badge. */
+export function CaptainBadges({ captain: { status, availability, deletionRequestedAt, erasedAt }, brief }) {
   const { t } = useTranslation('captains');
   if (erasedAt) return <StatusBadge>{t('erased')}</StatusBadge>;
+  const isWorking = availability !== 'offline';
   return (
     <Group gap={4}>
-      <StatusBadge kind="captainStatus" value={status} />
-      {availability !== 'offline' && <StatusBadge kind="availability" value={availability} />}
+      {!(brief && isWorking && status === 'approved') && <StatusBadge kind="captainStatus" value={status} />}
+      {isWorking && <StatusBadge kind="availability" value={availability} />}
       {deletionRequestedAt && <StatusBadge tone="warning">{t('leaving')}</StatusBadge>}
     </Group>
   );

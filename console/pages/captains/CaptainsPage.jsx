@@ -1,11 +1,11 @@
-import { Button, Checkbox, Group, TextInput } from '@mantine/core';
+import { Button, Checkbox, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { CAPTAIN_STATUSES } from '@sekka/core/contract/enums.js';
 import { CAPTAIN_SORTS } from '@sekka/core/contract/ops/captains.js';
 import { useTranslation } from 'react-i18next';
 import { IoPeopleOutline, IoStorefrontOutline } from 'react-icons/io5';
 import { Route, Routes } from 'react-router';
-import { FilterSelect, FormDialog, Money, PagedTable, PageHeader, Panel } from '../../components/index.js';
+import { Filters, FilterSelect, FormDialog, Money, PagedTable, PageHeader, Panel } from '../../components/index.js';
 import { useListFilters } from '../../components/useListFilters.jsx';
 import { useOpen, usePagedQuery, useUrlParam } from '../../hooks/index.js';
 import { CaptainBadges } from './CaptainHeader.jsx';
@@ -59,7 +59,7 @@ function CaptainList() {
         </Button>
       </PageHeader>
       <Panel>
-        <Group gap="xs">
+        <Filters>
           {controls}
           <FilterSelect
             label={t('sort.label')}
@@ -70,11 +70,13 @@ function CaptainList() {
             onChange={setSort}
           />
           <Checkbox
+            flex="none"
+            my={11}
             label={t('leaving')}
             checked={Boolean(deletionRequested)}
             onChange={({ target }) => setDeletionRequested(target.checked)}
           />
-        </Group>
+        </Filters>
         <PagedTable
           query={usePagedQuery('opsListCaptains', { query: { ...filters, deletionRequested, sort } })}
           empty={noMatch || { icon: IoPeopleOutline, title: t(`${emptyWords}.title`), text: t(`${emptyWords}.text`) }}
@@ -82,7 +84,7 @@ function CaptainList() {
           columns={[
             identity,
             area,
-            { accessor: 'status', title: t('status'), render: (captain) => <CaptainBadges captain={captain} /> },
+            { accessor: 'status', title: t('status'), render: (captain) => <CaptainBadges captain={captain} brief /> },
             ...figures,
             { accessor: 'balanceEgp', title: t('balance'), render: balanceOf },
           ]}

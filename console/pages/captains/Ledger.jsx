@@ -28,7 +28,7 @@ export function Ledger({ query: { captainId: id } }) {
     <>
       {causeOf(row)}
       <Text size="xs" c="dimmed">
-        <UserText>{row.note}</UserText>
+        <UserText>{row.note ?? row.storeName}</UserText>
       </Text>
     </>
   );

@@ -1,10 +1,10 @@
-import { Button, Group, NativeSelect } from '@mantine/core';
+import { Button, SegmentedControl } from '@mantine/core';
 import { ORDER_STATUSES } from '@sekka/core/contract/enums.js';
 import { ORDER_FLAGS, ORDER_OUTCOMES } from '@sekka/core/contract/ops/orders.js';
 import { useTranslation } from 'react-i18next';
 import { IoAdd, IoSearch } from 'react-icons/io5';
 import { Link } from 'react-router';
-import { DateFilter, PageHeader, Panel } from '../../components/index.js';
+import { DateFilter, Filters, FilterSelect, PageHeader, Panel } from '../../components/index.js';
 import { useListFilters } from '../../components/useListFilters.jsx';
 import { useStaff, useUrlParam } from '../../hooks/index.js';
 import { ExportButton } from '../reports/ExportButton.jsx';
@@ -31,6 +31,7 @@ export function OrderList() {
     title: t('noMatch.title'),
     text: t('noMatch.text'),
   };
+  const named = (end) => ({ 'aria-label': t(`filters.${end}`), placeholder: t(`filters.${end}`), radius: 'xl' });
 
   return (
     <>
@@ -45,31 +46,33 @@ export function OrderList() {
         )}
       </PageHeader>
       <Panel>
-        <Group gap="xs">{controls}</Group>
-        <Group gap="xs" align="flex-start">
-          <DateFilter label={t('filters.from')} value={from} onChange={setFrom} />
+        <Filters>
+          {controls}
+          <FilterSelect
+            label={t('filters.flag')}
+            all={t('filters.flaggedOrNot')}
+            values={['any', ...ORDER_FLAGS]}
+            wordsOf={(each) => t(`flags.${each}`)}
+            value={flag}
+            onChange={setFlag}
+          />
+          <DateFilter {...named('from')} value={from} onChange={setFrom} />
           <DateFilter
-            label={t('filters.to')}
+            {...named('to')}
             value={to}
             onChange={setTo}
             error={from && to && to < from && t('filters.endsFirst')}
           />
-          <NativeSelect
-            label={t('filters.dated')}
-            data={['posted', 'closed'].map((value) => ({ value, label: t(`filters.${value}`) }))}
-            value={dated}
-            onChange={({ target }) => setDated(target.value)}
-          />
-          <NativeSelect
-            label={t('filters.flag')}
-            data={[
-              { value: '', label: t('filters.flaggedOrNot') },
-              ...['any', ...ORDER_FLAGS].map((value) => ({ value, label: t(`flags.${value}`) })),
-            ]}
-            value={flag ?? ''}
-            onChange={({ target }) => setFlag(target.value)}
-          />
-        </Group>
+          {(from || to) && (
+            <SegmentedControl
+              flex="none"
+              aria-label={t('filters.dated')}
+              data={['posted', 'closed'].map((value) => ({ value, label: t(`filters.${value}`) }))}
+              value={dated}
+              onChange={setDated}
+            />
+          )}
+        </Filters>
         <OrderTable query={{ ...filters, dated }} empty={noMatch} />
       </Panel>
     </>

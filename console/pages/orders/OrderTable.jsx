@@ -54,22 +54,28 @@ export function OrderTable({ query, empty }) {
       empty={empty || { icon: IoCubeOutline, title: t('empty.title'), text: t('empty.text') }}
       onOpen={({ id }) => open(`/orders/${id}`)}
       columns={[
-        { accessor: 'storeName', title: t('order'), render: OrderName, width: '18%' },
+        { accessor: 'storeName', title: t('order'), render: OrderName, cellsStyle: () => ({ minWidth: 190 }) },
         { accessor: 'areaId', title: t('area'), render: ({ areaId }) => areaName(areaId) },
-        { accessor: 'status', title: t('status'), render: badgesOf, width: '20%' },
+        { accessor: 'status', title: t('status'), render: badgesOf },
         {
           accessor: 'cancelReason',
           title: t('whyCancelled'),
           render: ({ cancelReason }) => cancelReason && <CancelReason reason={cancelReason} />,
           hidden: !items.some(({ cancelReason }) => cancelReason),
         },
-        { accessor: 'captainId', title: t('captain'), render: captainOf, hidden: Boolean(query.captainId) },
+        {
+          accessor: 'captainId',
+          title: t('captain'),
+          render: captainOf,
+          cellsStyle: () => ({ minWidth: 130 }),
+          hidden: Boolean(query.captainId),
+        },
         {
           accessor: 'cash',
           title: t('fields.cashToCollectEgp'),
           render: (row) => <Money egp={row.cashToCollectEgp} />,
         },
-        { accessor: 'createdAt', title: t('time'), render: ({ createdAt }) => <When at={createdAt} /> },
+        { accessor: 'createdAt', title: t('time'), noWrap: true, render: ({ createdAt }) => <When at={createdAt} /> },
       ]}
     />
   );

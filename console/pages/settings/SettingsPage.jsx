@@ -10,10 +10,24 @@ import { SettingField } from './SettingField.jsx';
 
 const isNewer = (version, other) => version?.localeCompare(other, 'en', { numeric: true }) > 0;
 
+/** The page is several screens long, so it starts with a way to each group. */
+function Contents() {
+  const { t } = useTranslation('settings');
+  return (
+    <Group gap={6}>
+      {Object.keys(GROUPS).map((group) => (
+        <Button key={group} size="xs" variant="default" onClick={() => document.getElementById(group).scrollIntoView()}>
+          {t(`groups.${group}.title`)}
+        </Button>
+      ))}
+    </Group>
+  );
+}
+
 function SettingGroup({ group, form }) {
   const { t } = useTranslation('settings');
   return (
-    <Panel>
+    <Panel id={group} style={{ scrollMarginTop: 'calc(var(--app-shell-header-offset) + 16px)' }}>
       <Grid gap="lg">
         <Grid.Col span={{ base: 12, lg: 3 }}>
           <Title order={2} size="h3">
@@ -96,6 +110,7 @@ export function Page() {
       <QueryView query={useApiQuery('opsGetSettings', {}, { gcTime: 0 })}>
         {(settings) => (
           <>
+            <Contents />
             <Maintenance settings={settings} />
             <SettingsForm settings={settings} />
           </>

@@ -5,7 +5,6 @@ export const GROUPS = {
     minVersion: 'text',
     androidStoreUrl: 'text',
     iosStoreUrl: 'text',
-    privacyEmail: 'text',
   },
   money: {
     commissionPct: 'percent',
@@ -72,5 +71,6 @@ export const GROUPS = {
     photoDays: 'days',
     customerDays: 'days',
     notificationDays: 'days',
+    privacyEmail: 'text',
   },
 };
