@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { MINUTE } from '@sekka/core/rules/time.js';
+import { MINUTE, SECOND } from '@sekka/core/rules/time.js';
 import { middleOf, moved, toward } from '../simulators/geometry.js';
 import { doorOf, storeOf } from '../simulators/riders.js';
 import { sampleOrder } from '../simulators/sampleOrder.js';
@@ -8,7 +8,7 @@ import { sampleOrder } from '../simulators/sampleOrder.js';
 const ROUNDS = [
   { storeMinutes: 4 },
   { storeMinutes: 7, mishap: 'returned' },
-  { storeMinutes: 3, payment: 'prepaid', tipEgp: 10 },
+  { storeMinutes: 3, payment: 'prepaid', tipEgp: 10, mishap: 'wrongPin' },
   { storeMinutes: 13, mishap: 'cancelled' },
 ];
 
@@ -38,14 +38,24 @@ export async function playFirstDay({ services, platform, runDueWork }, riders) {
       riders.map((rider) => rider.become('online').then(() => rider.moveTo(middleOf(rider.area.polygon)))),
     );
     await Promise.all(riders.map((rider) => post(rider, rider.owes && !index ? 'collect' : payment)));
+    const offers = await Promise.all(riders.map(offerTo));
+    await sharedClock.advance((6 + 2 * index) * SECOND);
     const trips = await Promise.all(
-      riders.map(async (rider) => ({ rider, ...(await rider.answer(await offerTo(rider), 'accepted')) })),
+      riders.map(async (rider, at) => ({ rider, ...(await rider.answer(offers[at], 'accepted')) })),
     );
 
     async function after(minutes, act) {
       await sharedClock.advance(minutes * MINUTE);
       const open = trips.filter(({ order }) => !order.closedAt);
       await Promise.all(open.map(async (trip) => (trip.order = (await act(trip.rider, trip.order)) ?? trip.order)));
+    }
+
+    async function handOver(rider, order, kmFromPin) {
+      await rider.moveTo(moved(doorOf(order), kmFromPin, 1));
+      const delivered = await rider.takeStep(await rider.takeStep(order, 'at_customer'), 'delivered');
+      if (tipEgp && riders.indexOf(rider) % 2)
+        await platform.platformTip({ params: order, body: { amountEgp: tipEgp } });
+      return delivered;
     }
 
     await after(5, (rider, order) => rider.moveTo(storeOf(order)).then(() => rider.takeStep(order, 'at_store')));
@@ -58,12 +68,10 @@ export async function playFirstDay({ services, platform, runDueWork }, riders) {
     });
     await after(7, async (rider, order) => {
       if (meets('returned', rider)) return rider.moveTo(storeOf(order)).then(() => rider.takeStep(order, 'returned'));
-      await rider.moveTo(doorOf(order));
-      const delivered = await rider.takeStep(await rider.takeStep(order, 'at_customer'), 'delivered');
-      if (tipEgp && riders.indexOf(rider) % 2)
-        await platform.platformTip({ params: order, body: { amountEgp: tipEgp } });
-      return delivered;
+      if (!meets('wrongPin', rider)) return handOver(rider, order, 0.01 + 0.03 * Math.random());
     });
+    // The real door is some streets from the pin, so these orders end late and flagged.
+    if (mishap === 'wrongPin') await after(19, (rider, order) => handOver(rider, order, 0.7));
     for (const { rider, order } of trips.filter((trip) => trip.order.status !== 'delivered')) {
       await rider.acknowledge(await rider.api.getOrder({ params: order }));
     }
@@ -71,8 +79,8 @@ export async function playFirstDay({ services, platform, runDueWork }, riders) {
 
   for (const [index, round] of ROUNDS.entries()) await playRound(round, index);
   await Promise.all(riders.map((rider) => rider.become('offline')));
-  // Nobody is left to take this one.
-  await post(riders.at(-1));
+  // Nobody is left to take these.
+  await Promise.all(Array.from({ length: 6 }, () => post(riders.at(-1))));
   await sharedClock.advance(21 * MINUTE);
   await runDueWork();
   return [...(await orders.byIds(ids)).values()];

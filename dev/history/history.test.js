@@ -28,8 +28,13 @@ test('the history fills the reports and one wallet, adds up, and ends in the pre
   const to = cairo.dateOf(server.now());
   const { totals, days } = await server.ops.opsGetReport({ query: { from: shiftDate(to, -28), to } });
   assert.ok(days.slice(0, -1).every(({ delivered }) => delivered > 20));
-  for (const figure of ['returned', 'cancelled', 'lost', 'onlineHours']) assert.ok(totals[figure] > 0, figure);
+  for (const figure of ['returned', 'cancelled', 'lost', 'onlineHours', 'acceptMinutes'])
+    assert.ok(totals[figure] > 0, figure);
   for (const kind of ['bonus', 'guarantee', 'waiting', 'tips']) assert.ok(totals.payEgp[kind] > 0, kind);
+
+  const { onTimePct, flagged } = await veteran.api.getRecord();
+  assert.ok(onTimePct > 85);
+  assert.ok((await server.ops.opsListOrders({ query: { flag: 'far_arrival', limit: 100 } })).items.length > flagged);
 
   const rows = await allOf(veteran.api.listTransactions);
   assert.equal(await balanceOf(veteran), sumEgp(rows.map(({ amountEgp }) => amountEgp)));

@@ -38,8 +38,9 @@ export function planDays({ dates, riders, originals, now, owingFrom }) {
       owedPiastres += (collects ? cashToCollectPiastres : 0) - earningPiastres / 2;
       if (collects) return local.find(leavesCash);
     }
-    const goesWell = Math.random() > 0.05;
-    return oneOf(local.filter((order) => !leavesCash(order) && (order.status === 'delivered') === goesWell));
+    const goesWell = Math.random() > (rider.declines ? 0.2 : 0.07);
+    const wentWell = ({ status, flags }) => status === 'delivered' && !flags.length;
+    return oneOf(local.filter((order) => !leavesCash(order) && wentWell(order) === goesWell));
   }
 
   function work(rider, date, hours) {
@@ -56,7 +57,7 @@ export function planDays({ dates, riders, originals, now, owingFrom }) {
     }
   }
 
-  const lost = originals.find(({ captainId }) => !captainId);
+  const lost = originals.filter(({ captainId }) => !captainId);
   for (const date of dates) {
     for (const [index, rider] of riders.entries()) {
       const isBooked = hasShift(date) && rider.areaName === SHIFT.areaName;
@@ -66,7 +67,7 @@ export function planDays({ dates, riders, originals, now, owingFrom }) {
       if (isBooked && rider.hours[1] <= SHIFT.hours[0]) work(rider, date, rider.hours);
     }
     for (const hour of [19, 20, 20, 21, 21, 22]) {
-      if (Math.random() < 0.7) plan(lost, cairo.instantAt(date, hour, Math.floor(60 * Math.random())).getTime());
+      if (Math.random() < 0.7) plan(oneOf(lost), cairo.instantAt(date, hour, Math.floor(60 * Math.random())).getTime());
     }
   }
   return { spans, copies: copies.sort((one, other) => one.startsAt - other.startsAt) };

@@ -52,9 +52,12 @@ function momentsOf({ ops, runDueWork }, { dates, riders, bookings, owingFrom, no
     await each(items.map(paid), (result) => ops.opsRecordTransferResult(result));
   }
 
-  async function cashOut() {
-    if (!(await debtor.api.getTransferQuote()).refusal) await debtor.api.requestTransfer({ body: {} });
+  async function cashOut({ api }) {
+    if (!(await api.getTransferQuote()).refusal) await api.requestTransfer({ body: {} });
   }
+
+  const askSupport = ({ api, id }) =>
+    api.sendChatMessage({ body: { clientId: id, body: 'لو سمحت، طلبت تحويل من شوية. هيوصل إمتى؟' } });
 
   async function sendReceipt() {
     const { fileKey } = await debtor.api.uploadPhoto({ file: await drawDocument('receipt') });
@@ -64,7 +67,9 @@ function momentsOf({ ops, runDueWork }, { dates, riders, bookings, owingFrom, no
   return [
     ...dates.filter(hasShift).flatMap(shiftOn),
     ...dates.filter((date) => weekdayOf(date) === 0).map((date) => [cairo.instantAt(date, 7), payOut]),
-    [owingFrom, cashOut],
+    [owingFrom, () => cashOut(debtor)],
+    [owingFrom + DAY, payOut],
+    [now - 2 * HOUR, () => cashOut(riders.at(-1)).then(() => askSupport(riders.at(-1)))],
     [now - HOUR, sendReceipt],
     [now, () => each(present, (rider) => showUp(rider).then(() => rider.become('offline')))],
   ];
