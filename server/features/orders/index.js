@@ -25,6 +25,11 @@ export const emits = [
   'order.status_changed',
 ];
 
+/**
+ * `intake/` creates an order and changes its details. `moves/` holds each thing that can then be done to it.
+ * `lifecycle.js` runs a move and saves the result, and `effects/` pays and tells everyone whom it concerns. `desk/` has
+ * the routes of the platform and of staff.
+ */
 export function create(services) {
   const service = createOrderService(services);
   return {

@@ -4,11 +4,11 @@ import { isCompletion } from '@sekka/core/rules/orderSteps.js';
 import { bookingIdAt } from '@sekka/core/rules/shifts.js';
 import { NO_TRIP, asSeenOn } from '@sekka/core/rules/trips.js';
 import { Refusal, found } from '../../kernel/refusal.js';
-import { createCaptainEffects } from './captainEffects.js';
-import { flagged } from './evidence.js';
+import { createCaptainEffects } from './effects/captainEffects.js';
+import { flagged } from './moves/evidence.js';
 import { forCaptain } from './present.js';
 import { eventQueries, orderQueries } from './queries.js';
-import { createStaffEffects } from './staffEffects.js';
+import { createStaffEffects } from './effects/staffEffects.js';
 import { createStore, rowOf } from './store.js';
 
 export const tripOf = ({ trips }, captainId) => trips.find((trip) => trip.captainId === captainId);

@@ -4,8 +4,8 @@ import { doorAsAt, orderAtRevision, revisionsAfter } from '@sekka/core/rules/ord
 import { instructionOf, isActive, stageOf } from '@sekka/core/rules/orderSteps.js';
 import { waitedBeforeChange } from '@sekka/core/rules/storeWait.js';
 import { NO_TRIP, asSeenOn, holds, reportedEndOf } from '@sekka/core/rules/trips.js';
-import { CODE_TRIES } from './evidence.js';
-import { likelyCash, stagesFor } from './settlement.js';
+import { CODE_TRIES } from './moves/evidence.js';
+import { likelyCash, stagesFor } from './moves/settlement.js';
 
 const UNTAKEN = {
   ...NO_TRIP,

@@ -1,16 +1,16 @@
 import { isActive } from '@sekka/core/rules/orderSteps.js';
 import { found } from '../../kernel/refusal.js';
-import { createAtStore } from './atStore.js';
+import { createAtStore } from './moves/atStore.js';
 import { createCashDifferences } from './cashDifferences.js';
 import { createDeadlines } from './deadlines.js';
-import { createIntake } from './intake.js';
-import { createInterventions } from './interventions.js';
+import { createIntake } from './intake/intake.js';
+import { createInterventions } from './moves/interventions.js';
 import { createLifecycle } from './lifecycle.js';
 import { asOffered, inFull } from './present.js';
 import { eventQueries, orderQueries } from './queries.js';
-import { createRevising } from './revise.js';
-import { settle } from './settlement.js';
-import { createSteps } from './steps.js';
+import { createRevising } from './intake/revise.js';
+import { settle } from './moves/settlement.js';
+import { createSteps } from './moves/steps.js';
 import { createTrips } from './trips.js';
 
 /** Functions that answer a captain give the order in the API's shape. All the others give database rows. */

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { orderAtRevision } from '@sekka/core/rules/orderRevisions.js';
-import { eventually } from '../../../test/support/eventually.js';
+import { eventually } from '../../../../test/support/eventually.js';
 import {
   acceptedOrder,
   answerOffer,
@@ -10,8 +10,8 @@ import {
   postOrder,
   stepTo,
   workingCaptain,
-} from '../../../test/support/orders.js';
-import { startTestServer } from '../../../test/support/server.js';
+} from '../../../../test/support/orders.js';
+import { startTestServer } from '../../../../test/support/server.js';
 
 const server = await startTestServer();
 after(server.stop);

@@ -2,10 +2,10 @@ import { inEgp } from '@sekka/core/rules/money.js';
 import { isActive, isBeforePickup } from '@sekka/core/rules/orderSteps.js';
 import { handBackTerms, minutesWaited, waitedBeforeChange } from '@sekka/core/rules/storeWait.js';
 import { asSeenOn, paidFor } from '@sekka/core/rules/trips.js';
-import { Refusal, found } from '../../kernel/refusal.js';
+import { Refusal, found } from '../../../kernel/refusal.js';
 import { flagged, wasAtStore } from './evidence.js';
-import { tripOf, withTrip } from './lifecycle.js';
-import { waitRefused } from './messages.js';
+import { tripOf, withTrip } from '../lifecycle.js';
+import { waitRefused } from '../messages.js';
 import { lastTapOf, timeOfTap } from './steps.js';
 
 /** An order that the store does not have ready: saying so, handing it back, and support's word on the wait. */

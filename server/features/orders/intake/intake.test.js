@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { PLATFORM_KEY } from '../../../dev/backend/logins.js';
-import { cancelOrder, orderBody, postOrder } from '../../../test/support/orders.js';
-import { startTestServer } from '../../../test/support/server.js';
-import { formats } from '../../kernel/formats.js';
+import { PLATFORM_KEY } from '../../../../dev/backend/logins.js';
+import { cancelOrder, orderBody, postOrder } from '../../../../test/support/orders.js';
+import { startTestServer } from '../../../../test/support/server.js';
+import { formats } from '../../../kernel/formats.js';
 
 const server = await startTestServer();
 after(server.stop);

@@ -12,8 +12,8 @@ import {
   stepTo,
   takeStep,
   workingCaptain,
-} from '../../../test/support/orders.js';
-import { startTestServer } from '../../../test/support/server.js';
+} from '../../../../test/support/orders.js';
+import { startTestServer } from '../../../../test/support/server.js';
 
 const server = await startTestServer();
 after(server.stop);

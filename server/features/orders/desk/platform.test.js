@@ -8,8 +8,8 @@ import {
   postOrder,
   stepTo,
   workingCaptain,
-} from '../../../test/support/orders.js';
-import { square, startTestServer } from '../../../test/support/server.js';
+} from '../../../../test/support/orders.js';
+import { square, startTestServer } from '../../../../test/support/server.js';
 
 const server = await startTestServer();
 after(server.stop);

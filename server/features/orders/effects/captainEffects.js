@@ -1,7 +1,7 @@
 import { shortfallRows } from '@sekka/core/rules/orderMoney.js';
 import { isActive, isCompletion } from '@sekka/core/rules/orderSteps.js';
-import * as messages from './messages.js';
-import { cashQueries } from './queries.js';
+import * as messages from '../messages.js';
+import { cashQueries } from '../queries.js';
 
 /** What a change to an order does to one of its captains: their ledger, their tickets, their phone and their day. */
 export function createCaptainEffects({ db, clock, events, hub, captains, notifications, presence, wallet }) {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { acceptedOrder, ledgerOf, stepTo, takeStep, workingCaptain } from '../../../test/support/orders.js';
-import { startTestServer } from '../../../test/support/server.js';
+import { acceptedOrder, ledgerOf, stepTo, takeStep, workingCaptain } from '../../../../test/support/orders.js';
+import { startTestServer } from '../../../../test/support/server.js';
 
 const server = await startTestServer();
 after(server.stop);

@@ -5,7 +5,7 @@ import { minutesWaited, waitPayEgp, waitedBeforeChange } from '@sekka/core/rules
 import { holds, isInHand } from '@sekka/core/rules/trips.js';
 import { clamp } from 'date-fns/clamp';
 import { min } from 'date-fns/min';
-import { Refusal } from '../../kernel/refusal.js';
+import { Refusal } from '../../../kernel/refusal.js';
 import { afterCodeTry, doubtsAbout, flagged, showsAtStore, wasAtStore } from './evidence.js';
 
 /** The time of a tap as the phone reported it, but no earlier than `start` and no later than now. */

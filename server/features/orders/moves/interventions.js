@@ -1,6 +1,6 @@
 import { isBeforePickup, isBoundForCustomer } from '@sekka/core/rules/orderSteps.js';
 import { holds, paidFor } from '@sekka/core/rules/trips.js';
-import { Refusal } from '../../kernel/refusal.js';
+import { Refusal } from '../../../kernel/refusal.js';
 
 /** What the platform, operations and the server's own deadlines do to an order. Each gives the order's row. */
 export function createInterventions({ settings }, lifecycle) {

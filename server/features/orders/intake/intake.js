@@ -1,12 +1,12 @@
 import { randomInt } from 'node:crypto';
 import { inPiastres } from '@sekka/core/rules/money.js';
 import { storeOf } from '@sekka/core/rules/orderSteps.js';
-import { dialable, firstPhoneIn } from '../../kernel/phoneNumbers.js';
-import { Refusal } from '../../kernel/refusal.js';
-import { fingerprint } from '../../kernel/secrets.js';
+import { dialable, firstPhoneIn } from '../../../kernel/phoneNumbers.js';
+import { Refusal } from '../../../kernel/refusal.js';
+import { fingerprint } from '../../../kernel/secrets.js';
 import { checkDrop, checkTimes, swapped } from './plausibility.js';
-import { orderQueries } from './queries.js';
-import { createInsertion } from './search.js';
+import { orderQueries } from '../queries.js';
+import { createInsertion } from '../search.js';
 
 /** Orders from before these four fields existed were hashed without them, so they count only where they are set. */
 function hashOf({ customerName, readyAt, deliverBy, deliveryCode, ...fields }) {

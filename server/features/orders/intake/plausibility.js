@@ -1,7 +1,7 @@
 import { kmBetween } from '@sekka/core/rules/geo.js';
 import { dropOf, storeOf } from '@sekka/core/rules/orderSteps.js';
 import { DAY } from '@sekka/core/rules/time.js';
-import { Refusal } from '../../kernel/refusal.js';
+import { Refusal } from '../../../kernel/refusal.js';
 
 /** Checks of an order whose fields are each valid, but may not all be true together. */
 

@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { inPiastres, toEgp } from '@sekka/core/rules/money.js';
 import { isBeforePickup } from '@sekka/core/rules/orderSteps.js';
-import { dialable, firstPhoneIn } from '../../kernel/phoneNumbers.js';
-import { Refusal } from '../../kernel/refusal.js';
+import { dialable, firstPhoneIn } from '../../../kernel/phoneNumbers.js';
+import { Refusal } from '../../../kernel/refusal.js';
 import { checkDrop, checkTimes } from './plausibility.js';
-import { searchQueries } from './search.js';
-import { tripQueries } from './tripQueries.js';
+import { searchQueries } from '../search.js';
+import { tripQueries } from '../tripQueries.js';
 
 const FIXED_FIELD = /^(externalId|store)/;
 
