@@ -43,10 +43,10 @@ export function createBus({ db, logger }) {
     db.raw('select pg_notify(?, piece) from unnest(?::text[]) piece', [CHANNEL, pieces]),
   );
 
-  function notify(batch) {
+  function notify(batch, sender = origin) {
     const text = Buffer.from(JSON.stringify(batch)).toString('base64');
     const count = Math.ceil(text.length / PIECE_LENGTH);
-    const piece = (_, at) => `${origin} ${count - at - 1} ${text.slice(at * PIECE_LENGTH, (at + 1) * PIECE_LENGTH)}`;
+    const piece = (_, at) => `${sender} ${count - at - 1} ${text.slice(at * PIECE_LENGTH, (at + 1) * PIECE_LENGTH)}`;
     return sendPieces(Array.from({ length: count }, piece));
   }
 
@@ -82,9 +82,12 @@ export function createBus({ db, logger }) {
         return send([topic, message]);
       }),
 
-    /** For a rare message that must not be late or lost: PostgreSQL sends it as part of the commit. */
+    /**
+     * For a rare message that must not be late or lost: PostgreSQL sends it as part of the commit. This process hears it
+     * twice, at once and again from PostgreSQL, in case the answer to its commit was lost.
+     */
     async publishWithCommit(topic, message) {
-      await notify([[topic, message]]);
+      await notify([[topic, message]], 'commit');
       deliver([topic, message]);
     },
 

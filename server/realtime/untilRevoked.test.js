@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import pg from 'pg';
 import { apiClient } from '../../test/support/apiClient.js';
 import { eventually } from '../../test/support/eventually.js';
 import { postOrder } from '../../test/support/orders.js';
@@ -58,4 +59,24 @@ test('a process that missed a sign-out while it was not listening still refuses 
   await assert.rejects(there(), { status: 401 });
   await eventually(() => assert.ok(other.services.bus.isListening()));
   await assert.rejects(there(), { status: 401 });
+});
+
+test('a process that revoked a key but never heard its own commit succeed refuses the key too', async (t) => {
+  await eventually(() => assert.ok(server.services.bus.isListening()));
+  const { id, key } = await server.ops.opsCreatePlatformKey({ body: { name: 'Leaked key' } });
+  const params = await postOrder(server);
+  const { here } = await usedOnBoth(key, (api) => api.platformGetOrder({ params }));
+
+  const { query } = pg.Client.prototype;
+  let revoker;
+  t.mock.method(pg.Client.prototype, 'query', function loseAnswerToCommit(sql, ...rest) {
+    if (sql.text?.startsWith('update "platform_keys"')) revoker = this;
+    const answer = query.call(this, sql, ...rest);
+    if (sql !== 'commit' || this !== revoker) return answer;
+    return answer.then(() => Promise.reject(new Error('Connection terminated unexpectedly')));
+  });
+  t.mock.method(server.services.logger, 'error', () => {});
+
+  await assert.rejects(server.ops.opsRevokePlatformKey({ params: { id } }), { status: 503 });
+  await eventually(() => assert.rejects(here(), { status: 401 }));
 });
