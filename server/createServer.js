@@ -16,8 +16,8 @@ import { createHub } from './realtime/hub.js';
 import { serveSockets } from './realtime/sockets.js';
 
 /**
- * The composition root. An entry hands in the adapters and `options` (secret, publicUrl, trustProxy, metricsToken,
- * webhook), and may add routes, features and a middleware of its own as `extension`. The entry closes `db`.
+ * The composition root. An entry point hands in the adapters and `options` (secret, publicUrl, trustProxy,
+ * metricsToken, webhook), and may add routes, features and a middleware of its own as `extension`. It also closes `db`.
  */
 export function createServer({ db, clock, sms, mail, media, logger, options, extension = {} }) {
   const metrics = createMetrics();

@@ -5,7 +5,9 @@ import { DateField } from './TypedFields.jsx';
 
 const isDate = (value) => dateInput.safeParse(value).success;
 
-/** While its text is not a date, it filters nothing, and says so once the focus has left it. */
+/**
+ * A date field for a list. Text that is not a date filters nothing, and shows an error once the field loses the focus.
+ */
 export function DateFilter({ value, onChange, error, ...props }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(null);

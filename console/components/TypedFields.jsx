@@ -61,7 +61,7 @@ export function NumberField(props) {
   return <TypedField inputMode="decimal" read={parseNumber} problem={t('form.number')} {...props} />;
 }
 
-/** Typed, or chosen in the browser's own picker of this `type`. */
+/** A field whose value can be typed, or chosen in the browser's own picker of this `type`. */
 function PickedField({ type, words, icon: Icon = IoCalendarOutline, ...props }) {
   const { t } = useTranslation();
   const picker = useRef(null);

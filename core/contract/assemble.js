@@ -1,8 +1,8 @@
 function collect(features, part) {
   const collected = Object.create(null);
-  for (const [name, entry] of features.flatMap((feature) => Object.entries(feature[part] ?? {}))) {
+  for (const [name, definition] of features.flatMap((feature) => Object.entries(feature[part] ?? {}))) {
     if (name in collected) throw new Error(`The contract names "${name}" twice in its ${part}`);
-    collected[name] = entry;
+    collected[name] = definition;
   }
   return collected;
 }

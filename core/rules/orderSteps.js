@@ -1,5 +1,5 @@
 import { toPiastres } from './money.js';
-import { MINUTE } from './time.js';
+import { MINUTE, msOf } from './time.js';
 
 /**
  * The steps of a delivery, for the server and for the phone's queue alike. An `order` is as the API gives it, a `step`
@@ -43,7 +43,7 @@ export const isBoundForCustomer = (order) => order.status === 'picked_up' || AT_
 export const expectedCashEgp = (order, status) => (isCompletion(status) ? order[CASH_FIELDS[status]] : null);
 
 /** The cash that a step confirms: the expected amount unless it names another. */
-export const confirmedCashEgp = (order, { status, cashEgp }) =>
+const confirmedCashEgp = (order, { status, cashEgp }) =>
   isCompletion(status) ? (cashEgp ?? expectedCashEgp(order, status)) : null;
 
 export const cashDiffers = (order, step) =>
@@ -51,7 +51,7 @@ export const cashDiffers = (order, step) =>
 
 /** A Date, or null before the wait has started. */
 export const waitEndsAt = ({ waitStartedAt }, { waitMinutes }) =>
-  waitStartedAt ? new Date(new Date(waitStartedAt).getTime() + waitMinutes * MINUTE) : null;
+  waitStartedAt ? new Date(msOf(waitStartedAt) + waitMinutes * MINUTE) : null;
 
 export const callsMissing = ({ callsCount }, { minCalls }) => Math.max(0, minCalls - callsCount);
 

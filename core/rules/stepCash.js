@@ -9,7 +9,10 @@ import { termsOf } from './trips.js';
 const revisionAtTap = (order, { occurredAt }) =>
   order.revision - order.revisions.filter(({ at }) => occurredAt && new Date(at) > occurredAt).length;
 
-/** The revision that a step names, held between the one that the captain accepted and the present one. */
+/**
+ * The revision that a step names, but no earlier than the one that the captain accepted and no later than the present
+ * one.
+ */
 export const revisionSeen = (order, trip, step) =>
   Math.min(Math.max(step.revision ?? revisionAtTap(order, step), trip.acceptedRevision), order.revision);
 

@@ -127,6 +127,6 @@ export async function seedHistory({ databaseUrl = devDatabaseUrl(), ...options }
     });
     await playWeeks({ ...server, ...clientsOf(server) }, dates).finally(server.stop);
   }
-  // Also when the history was cut short, the clock comes back to the present.
+  // The clock returns to the present even if seeding failed halfway.
   await query('update dev_clock set ahead_ms = 0 where ahead_ms < 0');
 }

@@ -1,6 +1,6 @@
 import { PostgresUnreachable } from '../backend/postgres.js';
 
-/** Ends a dev entry, in one line where the cause is one that the developer can put right. */
+/** Ends a dev command that could not start. A cause that the developer can put right is printed as one line. */
 export function failToStart(error) {
   const isPortTaken = error.code === 'EADDRINUSE' || /^Port \d+ is already in use/.test(error.message);
   if (isPortTaken) console.error(`Port ${error.port ?? process.env.PORT} is taken. Set PORT to another.`);

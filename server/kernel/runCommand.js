@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 
-/** Runs an entry, with the settings of .env where the environment has none. A failure is one plain message. */
+/** Runs a command, with the settings of .env where the environment has none. A failure is one plain message. */
 export async function runCommand(command) {
   if (existsSync('.env')) process.loadEnvFile();
   try {

@@ -50,8 +50,8 @@ export function createBus({ db, logger }) {
     return sendPieces(Array.from({ length: count }, piece));
   }
 
-  async function send(...entries) {
-    outgoing.push(...entries);
+  async function send(...messages) {
+    outgoing.push(...messages);
     clearTimeout(lingering);
     lingering = null;
     if (sending) return;

@@ -1,9 +1,9 @@
 /** This file runs in the child process that processes.js starts. These are the functions that the parent may call. */
 
-const offered = {
+const callable = {
   async start(moduleUrl, options) {
     const { start } = await import(moduleUrl);
-    const entries = Object.entries(Object.assign(offered, await start(options)));
+    const entries = Object.entries(Object.assign(callable, await start(options)));
     const isFunction = ([, value]) => typeof value === 'function';
     return {
       fields: Object.fromEntries(entries.filter((entry) => !isFunction(entry))),
@@ -28,7 +28,7 @@ const offered = {
 process.on('disconnect', () => process.exit());
 process.on('message', async ({ id, name, values }) => {
   try {
-    process.send({ id, result: await offered[name](...values) });
+    process.send({ id, result: await callable[name](...values) });
   } catch (error) {
     process.send({ id, error });
   }

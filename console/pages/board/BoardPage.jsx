@@ -39,7 +39,7 @@ function Shortcut({ id, chosen, onChoose, ...props }) {
   );
 }
 
-/** All areas at once, and then those where most is going on, the ones in trouble first. */
+/** Shortcuts to the whole country and to the busiest areas. Areas with orders in trouble come first. */
 function BusyAreas({ summaries, ...choice }) {
   const { t } = useTranslation('board');
   const { areaName } = useAreas();

@@ -33,7 +33,7 @@ function ReverseDialog({ deposit: { id, amountEgp }, balanceEgp, onClose }) {
   );
 }
 
-/** For a deposit's row in the ledger. */
+/** The button that reverses a deposit, shown on that deposit's row of the ledger. */
 export function ReverseButton({ deposit }) {
   const { t } = useTranslation('money');
   const [isOpen, { open, close }] = useDisclosure();

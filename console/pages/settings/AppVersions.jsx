@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView, StatusBadge } from '../../components/index.js';
 import { useApiQuery } from '../../hooks/index.js';
 
-/** The only version that does not name itself. */
+/** An app that sends no version number is this release, since every later one sends its own. */
 const FIRST_VERSION = '1.0.0';
 
 function Counts({ versions, minVersion }) {

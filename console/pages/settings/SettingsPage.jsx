@@ -61,7 +61,9 @@ function SettingsForm({ settings }) {
     done: t('saved'),
   });
 
-  /** Only these are sent, so that a colleague's change to another setting is not undone. */
+  /**
+   * Gives the settings that were edited. Only these are sent, so that a colleague's change to another is not undone.
+   */
   function changesIn(values) {
     const before = form.getInitialValues();
     return Object.fromEntries(Object.entries(values).filter(([name, value]) => String(value) !== String(before[name])));

@@ -110,7 +110,7 @@ const SETTINGS = {
   alertEmails: [z.array(z.email()).max(20), []],
 };
 
-const column = (index) => Object.fromEntries(Object.entries(SETTINGS).map(([name, entry]) => [name, entry[index]]));
+const column = (index) => Object.fromEntries(Object.entries(SETTINGS).map(([name, pair]) => [name, pair[index]]));
 
 export const Settings = z.object(column(0));
 export const DEFAULT_SETTINGS = column(1);

@@ -24,7 +24,10 @@ export function stepEntry(seen, { photoUri, ...step }) {
   };
 }
 
-/** It carries its number, so that a call which the server has counted but not yet confirmed is not counted twice. */
+/**
+ * The entry holds the call's number, so that a call which the server has counted but not confirmed is not counted
+ * twice.
+ */
 export const callEntry = (order, occurredAt) =>
   orderEntry(order, 'recordCall', { occurredAt }, { callsCount: order.callsCount + 1 });
 

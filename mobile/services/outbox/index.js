@@ -5,7 +5,10 @@ import { backoffMs, createAlarm } from '../../utils/retry.js';
 import { changing, createQueue, without } from './queue.js';
 import { createSender } from './sender.js';
 
-/** Requests that must reach the server once, in order, whatever the signal does. docs/change/offline.md is its manual. */
+/**
+ * Requests that must reach the server once, in order, whatever the signal does. Throughout the app, an `entry` is one of
+ * these queued requests. docs/change/offline.md describes the outbox.
+ */
 export function createOutbox({ adapters, api, clock, connectivity, i18n, lifecycle, realtime }) {
   const { files, network, newId, storage } = adapters;
   const store = createStore(() => ({

@@ -6,7 +6,7 @@ const ORDER_COLUMNS = [
   ...['createdAt', 'readyAt', 'deliverBy'],
 ].map((column) => `o.${column}`);
 
-/** A query that takes an `areaId` covers every area without one. */
+/** Each query here that takes an `areaId` covers all areas when it is given none. */
 export function boardQueries({ db, alerts, captains, dispatch, orders, presence }) {
   const within = (areaId, query) => (areaId ? query.where({ areaId }) : query);
   const emergencies = () => alerts.view().whereIn('kind', EMERGENCY_KINDS);

@@ -43,7 +43,7 @@ export function createDeposits({ db, captains, notifications, transfers, wallet 
         return tell(deposit, depositRecorded);
       }),
 
-    /** A repeat gives the first reversal. */
+    /** Reversing a deposit a second time changes nothing, and gives the first reversal. */
     async reverse(id, note) {
       const deposit = found(await wallet.findRow({ id, reason: 'deposit' }));
       const { captainId, receipt, type, amountPiastres } = deposit;

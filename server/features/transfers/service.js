@@ -52,7 +52,7 @@ export function createTransferService({ db, clock, events, hub, settings, captai
     return stopped;
   }
 
-  // A lost number goes to a stranger, and so would anything paid to a wallet on it.
+  // The old number may be given to a stranger, so nothing more may be paid to a mobile wallet on it.
   events.on('captain.phone_changed', async ({ captain: { id: captainId }, from: account }) => {
     await db.lock('payouts');
     const stopped = await callOff({ captainId, account });
@@ -62,7 +62,7 @@ export function createTransferService({ db, clock, events, hub, settings, captai
   });
 
   events.on('captain.erasure_checking', async ({ captain }) => {
-    // Held to the end of the erasure, so that no transfer opens or fails beside it.
+    // The wallet stays locked until the erasure ends, so that no transfer is opened or failed meanwhile.
     await wallet.lockBalance(captain.id);
     if ((await queries.pendingOf(captain.id)).length) throw new Refusal('transfer_pending');
   });
