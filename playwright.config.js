@@ -5,6 +5,8 @@ export default defineConfig({
   testDir: 'test',
   testMatch: '**/*.spec.js',
   fullyParallel: true,
+  // Each worker has a server, and together with the other suites they stay within PostgreSQL's default 100 connections.
+  workers: 4,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 180_000,
