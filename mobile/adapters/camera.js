@@ -1,4 +1,4 @@
-import { CameraType, getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
+import { CameraType, getPendingResultAsync, launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { compressPhoto } from './compressPhoto.js';
 
 /** Expo drops its launcher when Android makes the activity anew, and only a reload is sure to bring it back. */
@@ -18,6 +18,12 @@ export function createCamera({ discard, findCapture }) {
     async capture({ facing, targetBytes }) {
       const cameraType = facing === 'front' ? CameraType.front : CameraType.back;
       const { assets } = await launchCameraAsync({ mediaTypes: ['images'], cameraType }).catch(markIfStuck);
+      return compressed(assets?.[0], targetBytes);
+    },
+
+    /** As `capture`, for a picture that is already on the phone. The system's picker needs no permission, and gives a copy. */
+    async choose({ targetBytes }) {
+      const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] }).catch(markIfStuck);
       return compressed(assets?.[0], targetBytes);
     },
 

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
+import { getPendingResultAsync, launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { createCamera } from './camera.js';
 import { findCapture } from './files.js';
 
@@ -59,6 +59,13 @@ test('a photo that cannot be saved is an error, and its bitmaps are still freed'
   const { camera, seen } = cameraGiving();
   await expect(camera.capture({ targetBytes })).rejects.toThrow('No space');
   expect(seen.unreleased).toBe(0);
+});
+
+test('a screenshot that is chosen is shrunk to a JPEG too', async () => {
+  launchImageLibraryAsync.mockResolvedValue(taken(1080, 2400));
+  const { camera, seen } = cameraGiving(90);
+  expect(await camera.choose({ targetBytes })).toEqual({ uri: '90.jpeg' });
+  expect(seen.resized).toEqual([{ height: 1280 }]);
 });
 
 test('a cancelled capture gives nothing', async () => {

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useDialog } from '../context/DialogContext.js';
 import { useServices } from '../context/ServicesContext.js';
 
-/** The camera and its draft for one purpose. `take` gives the draft, or null; a failure has then been shown. */
+/** The camera and its draft for one purpose. `take` and `choose` give the draft, or null; a failure has then been shown. */
 export function usePhoto(purpose) {
   const { t } = useTranslation('outside');
   const { photos } = useServices();
@@ -13,9 +13,9 @@ export function usePhoto(purpose) {
   const draft = useStore(photos.store, ({ drafts }) => drafts[purpose] ?? null);
   const wasInterrupted = useStore(photos.store, ({ interrupted }) => interrupted === purpose);
 
-  async function take(options) {
+  async function follow(taking) {
     setIsTaking(true);
-    const taken = await photos.take(purpose, options).catch(() => {
+    const taken = await taking.catch(() => {
       dialog.alert({ tone: 'danger', icon: 'camera', title: t('camera.title'), text: t('camera.text') });
       return null;
     });
@@ -23,5 +23,12 @@ export function usePhoto(purpose) {
     return taken;
   }
 
-  return { draft, isTaking, wasInterrupted, take, discard: () => photos.discard(purpose) };
+  return {
+    draft,
+    isTaking,
+    wasInterrupted,
+    take: (options) => follow(photos.take(purpose, options)),
+    choose: () => follow(photos.choose(purpose)),
+    discard: () => photos.discard(purpose),
+  };
 }

@@ -8,13 +8,13 @@ export const nativeTexts = {
     camera: 'بنستخدم الكاميرا عشان تصوّر أوراقك، وتصوّر الطلب وقت الاستلام والتسليم.',
     location: 'بنستخدم موقعك وانت أونلاين بس، عشان نبعتلك أقرب الطلبات ونتابع التوصيل.',
     motion: 'التطبيق مش بيطلب بيانات حركتك. هي جزء من خدمة الموقع اللي بنتابع بيها التوصيل.',
-    photos: 'التطبيق مش بيفتح صورك. صور أوراقك والطلبات بتتاخد بالكاميرا بس.',
+    photos: 'التطبيق مبيشوفش من صورك غير صورة الإيصال اللي تختارها بنفسك.',
   },
   en: {
     name: 'Sekka Captain',
     camera: 'The camera is used to photograph your documents, and each order at pickup and drop-off.',
     location: 'Your location is used only while you are online, to send you the nearest orders and track the delivery.',
     motion: 'The app does not ask for your motion data. It is part of the location service that tracks a delivery.',
-    photos: 'The app does not open your photo library. Documents and orders are photographed with the camera alone.',
+    photos: 'Of your photos, the app sees only the receipt that you choose to send.',
   },
 };

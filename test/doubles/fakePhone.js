@@ -93,6 +93,7 @@ export function createFakePhone({ permissions, ...settings } = {}) {
     },
     camera: {
       capture: async () => ({ uri: `file:///cache/${randomUUID()}.jpg` }),
+      choose: async () => ({ uri: `file:///cache/${randomUUID()}.jpg` }),
       recover: async () => phone.pendingPhoto,
     },
     files: {

@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { expect, test } from '../browser/fixtures.js';
 import { openWallet } from '../browser/wallet.js';
 import { balanceOf, captainWith, tip } from '../support/money.js';
@@ -86,7 +87,10 @@ test('a receipt sent with no signal reaches finance, who confirms it with one cl
   await app.field('wallet:payIn.amount').fill('١٬٥٠٠');
   await app.button('wallet:payIn.send').click();
   await expect(app.text('wallet:payIn.noPhoto')).toBeVisible();
-  await app.holding(app.t('wallet:payIn.photo')).click();
+  const screenshot = sharp({ create: { width: 720, height: 1600, channels: 3, background: 'white' } }).png();
+  const picker = app.page.waitForEvent('filechooser');
+  await app.holding(app.t('wallet:payIn.screenshot')).click();
+  await (await picker).setFiles({ name: 'transfer.png', mimeType: 'image/png', buffer: await screenshot.toBuffer() });
   await expect(app.button('outbox:retake')).toBeVisible();
   await app.button('wallet:payIn.send').click();
   await expect(app.text('wallet:youOwe')).toBeVisible();

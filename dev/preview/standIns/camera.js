@@ -38,6 +38,7 @@ const MODES = {
 
 export const camera = {
   capture: (options) => MODES[phone.get().camera](options),
+  choose: chooser.choose,
 
   async recover({ targetBytes }) {
     const scene = phone.get().photoToRecover;

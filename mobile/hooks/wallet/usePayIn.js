@@ -56,7 +56,7 @@ export function usePayInForm(onSaved) {
     send,
     isSaving: stage === 'saving',
     amount: { value: text, onChangeText: type, error: wasTried && error && errorMessage(error, i18n.language) },
-    photoError: wasTried && !photo.draft && t('payIn.noPhoto'),
+    photoError: wasTried && !photo.draft && !photo.isTaking && t('payIn.noPhoto'),
   };
 }
 

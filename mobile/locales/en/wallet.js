@@ -43,6 +43,8 @@ export const wallet = {
     amount: 'How much did you pay?',
     photo: 'Photograph the receipt',
     photoHint: 'The amount and the date must be readable',
+    screenshot: 'Choose a screenshot',
+    screenshotHint: 'If you paid from this phone',
     noPhoto: 'Add a photo of the receipt.',
     send: 'Send the receipt',
     saved: 'We will tell you once it is checked',

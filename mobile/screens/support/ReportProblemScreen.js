@@ -23,7 +23,7 @@ export function ReportProblemScreen({ navigation, route: { params: subject = NO_
     <Button
       icon="send"
       label={t('report.send')}
-      disabled={!category}
+      disabled={!category || photo.isTaking}
       busy={form.isSubmitting}
       onPress={form.submitForm}
     />

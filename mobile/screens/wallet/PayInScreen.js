@@ -32,9 +32,20 @@ export function PayInScreen({ navigation }) {
       <SectionTitle title={t('payIn.tell')} />
       <Card>
         <Field ltr label={t('payIn.amount')} inputMode="decimal" prefix={format.currency} {...form.amount} />
-        <PhotoField photo={form.photo} label={t('payIn.photo')} hint={t('payIn.photoHint')} />
+        <PhotoField
+          photo={form.photo}
+          label={t('payIn.photo')}
+          hint={t('payIn.photoHint')}
+          gallery={{ label: t('payIn.screenshot'), hint: t('payIn.screenshotHint') }}
+        />
         <FieldError>{form.photoError}</FieldError>
-        <Button icon="send" label={t('payIn.send')} busy={form.isSaving} onPress={form.send} />
+        <Button
+          icon="send"
+          label={t('payIn.send')}
+          busy={form.isSaving}
+          disabled={form.photo.isTaking}
+          onPress={form.send}
+        />
       </Card>
     </Screen>
   );

@@ -63,6 +63,14 @@ export function createPhotos({ adapters, lifecycle, permissions, storage }) {
     throw error;
   }
 
+  async function obtain(purpose, launch) {
+    awaited = purpose;
+    openedAt = Date.now();
+    store.setState({ interrupted: null });
+    await save();
+    return keep(purpose, launch({ targetBytes: targetFor(purpose) }).catch(reloadIfStuck));
+  }
+
   // On iOS the camera is part of the app, so there a return to the app does not mean that it has closed.
   lifecycle.onResume(() => awaited && settings.platform === 'android' && resultOverdue.set(RESULT_MS, reload));
   lifecycle.onHide(resultOverdue.clear);
@@ -73,12 +81,11 @@ export function createPhotos({ adapters, lifecycle, permissions, storage }) {
     /** Asks for the permission, and gives `{ uri }`, or null if the captain turned back. It rejects if the camera failed. */
     async take(purpose, { facing } = {}) {
       if (!(await permissions.ask('camera'))) return null;
-      awaited = purpose;
-      openedAt = Date.now();
-      store.setState({ interrupted: null });
-      await save();
-      return keep(purpose, camera.capture({ facing, targetBytes: targetFor(purpose) }).catch(reloadIfStuck));
+      return obtain(purpose, (options) => camera.capture({ facing, ...options }));
     },
+
+    /** As `take`, from the phone's own pictures. Proof of a step and documents always come from the camera. */
+    choose: (purpose) => obtain(purpose, camera.choose),
 
     /** Deletes a draft that has been used, or is no longer wanted. */
     discard: (purpose) => setDraft(purpose, null),
