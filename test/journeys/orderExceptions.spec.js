@@ -126,6 +126,13 @@ test.describe('the delivery code', () => {
     await expect.poll(onServer).toMatchObject({ status: 'delivered', codeResult: 'matched' });
   });
 
+  test('does not hide the question about missing cash under the button', async ({ server, open }) => {
+    const { app, enter } = await atTheDoor({ server, open });
+    await app.field('delivery:confirm.delivered.amount').fill('230');
+    await enter('4827');
+    await expectInView(app.field('delivery:confirm.why'));
+  });
+
   test('never holds a delivery back', async ({ server, open }) => {
     const { app, onServer, enter } = await atTheDoor({ server, open });
     await enter('1111');
