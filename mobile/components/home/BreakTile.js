@@ -6,8 +6,10 @@ import { StatTile, Text } from '../ui/index.js';
 /** Set like the money beside it: a large figure and a quiet unit. */
 export function BreakTile({ captain }) {
   const { t } = useTranslation('home');
+  const format = useFormat();
+  const minutes = breakMinutesLeft(captain);
   // Arabic says one and two minutes in a word, which then stands as the figure.
-  const [figure, unit = ''] = useFormat().minutes(breakMinutesLeft(captain)).split(/\s/);
+  const [figure, unit = ''] = minutes ? format.minutes(minutes).split(/\s/) : [t('break.spent')];
   const value = (
     <Text variant="headline">
       {figure}
@@ -16,5 +18,5 @@ export function BreakTile({ captain }) {
       </Text>
     </Text>
   );
-  return <StatTile icon="cafe" tone="info" label={t('break.tile')} value={value} />;
+  return <StatTile icon="cafe" tone="info" label={t(minutes ? 'break.tile' : 'break.today')} value={value} />;
 }

@@ -12,7 +12,10 @@ export function FrontLimit({ captain: { maxFrontEgp = null } }) {
   const { t } = useTranslation('home');
   const format = useFormat();
   const [isOpen, setIsOpen] = useState(false);
-  const hint = maxFrontEgp === null ? t('front.none') : t('front.upTo', { amount: format.money(maxFrontEgp) });
+  const hint =
+    maxFrontEgp === null
+      ? t('front.none')
+      : t(maxFrontEgp ? 'front.upTo' : 'front.nothing', { amount: format.money(maxFrontEgp) });
   return (
     <>
       <MenuCard>
@@ -57,6 +60,7 @@ function FrontLimitSheet({ maxFrontEgp, onClose }) {
       <Field
         ltr
         label={t('front.amount')}
+        prefix={format.currency}
         inputMode="decimal"
         value={typed}
         error={isChecked && error ? errorMessage(error, i18n.language) : update.error?.message}

@@ -12,13 +12,14 @@ function toneOf(used, most) {
 /** How much of each of its conditions a running shift has used up. */
 export function Allowances({ booking: { shift, minutesAway, passedOffers } }) {
   const { t } = useTranslation('shifts');
-  const pill = (name, icon, used, most) => (
-    <Pill icon={icon} tone={toneOf(used, most)} label={t(`used.${name}`, { used, most })} />
+  const pill = (words, icon, used, most) => (
+    <Pill icon={icon} tone={toneOf(used, most)} label={t(words, { used, most })} />
   );
+  const passedWords = shift.maxPassedOffers ? 'used.passed' : 'conditions.pass_zero';
   return (
     <Row wrap gap="sm">
-      {shift.minAttendancePct > 0 && pill('away', 'timer', minutesAway, minutesAwayAllowed(shift))}
-      {shift.maxPassedOffers != null && pill('passed', 'close-circle', passedOffers, shift.maxPassedOffers)}
+      {shift.minAttendancePct > 0 && pill('used.away', 'timer', minutesAway, minutesAwayAllowed(shift))}
+      {shift.maxPassedOffers != null && pill(passedWords, 'close-circle', passedOffers, shift.maxPassedOffers)}
     </Row>
   );
 }

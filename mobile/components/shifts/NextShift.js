@@ -37,7 +37,7 @@ export function NextShift() {
   if (!all || present.length) return null;
 
   if (!all.length) {
-    const arrow = <Icon name="chevron-forward" color="quiet" />;
+    const arrow = <Icon name="chevron-forward" size={18} color="outline" />;
     return (
       <Card onPress={() => openLink({ to: 'shifts' })}>
         <CardHeading icon="calendar" title={t('invite.title')} meta={t('invite.text')} trailing={arrow} />

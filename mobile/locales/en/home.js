@@ -37,9 +37,10 @@ export const home = {
   front: {
     title: 'Cash for stores',
     none: 'No limit',
+    nothing: 'Nothing from your own pocket',
     upTo: 'Up to {{amount}} an order',
     how: 'We skip orders where you would pay the store more than this.',
-    amount: 'The most you can pay, in EGP',
+    amount: 'The most you can pay',
     inShift: 'During a shift, orders of up to {{amount}} still come to you.',
     remove: 'Remove the limit',
   },
@@ -48,6 +49,8 @@ export const home = {
   break: {
     open: 'Break',
     title: 'Take a break',
+    today: 'Today’s break',
+    spent: 'Used up',
     tile: 'Break left today',
     left_one: '1 minute left today',
     left_other: '{{count}} minutes left today',

@@ -31,7 +31,7 @@ export const shifts = {
   },
   needsATrip: 'This late, the guarantee needs one finished trip.',
   elsewhere: 'Change your area back to {{area}} to check in.',
-  carriesOn: 'Stay online in the area, and you are checked in automatically.',
+  carriesOn: 'Keep working here, and we check you in.',
   outOfReach:
     'The guarantee needs {{percent}} of the shift, and less than that is left. The bonus and priority still apply.',
   full: 'Full',
@@ -113,7 +113,7 @@ export const shifts = {
     cancelUntil: 'Cancel until',
     checkedInAt: 'Checked in at',
     attendance: 'Attendance',
-    attendanceSoFar: 'Attendance so far',
+    attendanceSoFar: 'Attended, of the whole shift',
     passed: 'Offers passed',
     allowed: '{{most}} at most for the guarantee',
     needed: '{{percent}} needed for the guarantee',

@@ -59,9 +59,9 @@ export function HomeScreen({ navigation }) {
       {WorkCard && <WorkCard captain={captain} hasNetwork={hasNetwork} />}
       {isShiftDue && <PresentShifts />}
       <CashLimitWarning />
+      <PhoneCheckBanner />
       {!isShiftDue && <PresentShifts />}
       {['offline', 'online'].includes(availability) && <BusierArea captain={captain} />}
-      <PhoneCheckBanner />
       <DocumentsBanner />
       <SavedDataLine />
       <Row gap="gap" align="stretch">

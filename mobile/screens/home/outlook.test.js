@@ -59,7 +59,7 @@ test('a captain sets the most cash to front in Arabic digits, and Home says what
   await tap(/Cash for stores/);
   await tap('Save');
   expect(server.callsTo('updateMe')).toEqual([]);
-  await type('The most you can pay, in EGP', '٣٥٠');
+  await type('The most you can pay', '٣٥٠');
   await tap('Save');
   expectText(/pay the store up to 350\sEGP/);
 
@@ -81,7 +81,7 @@ test.each([
 test('with two shifts back to back, Home shows where the first stands and the check-in of the second', async () => {
   const first = aBooking(-3000, { status: 'checked_in', minutesAway: 4, passedOffers: 2 });
   await renderApp({ captain: ONLINE, handlers: { ...places, listBookings: pageOf(first, aBooking(600)) } });
-  for (const text of ['Away 4 of 12 min', 'Passed 2 of 3', 'Check in', /checked in automatically/]) expectText(text);
+  for (const text of ['Away 4 of 12 min', 'Passed 2 of 3', 'Check in', /we check you in/]) expectText(text);
 });
 
 test('leaving the area of a booking asks first, and its card then says where it is', async () => {
