@@ -21,9 +21,9 @@ function InHand({ order, pill, onOpen }) {
     <Card>
       <CardHeading icon="bag-handle" tone="accent" title={t(`task.${taskOf(order)}`)} meta={number} trailing={pill} />
       {order.changedFrom && <Banner tone="accent" icon="create" text={t('revision.unseen')} />}
+      <Button icon="arrow-forward" label={t('resume')} onPress={onOpen} />
       <OrderRoute order={order} dense={isDense} />
       <CashDue order={order} />
-      <Button icon="arrow-forward" label={t('resume')} onPress={onOpen} />
     </Card>
   );
 }

@@ -10,7 +10,7 @@ import { useDeliveryCode } from '../../hooks/delivery/useDeliveryCode.js';
 import { useIsDense } from '../../hooks/delivery/useIsDense.js';
 import { useValidate } from '../../hooks/useValidate.js';
 import { cashForm, typedEgp } from '../../services/delivery/cash.js';
-import { Button, Column, FormField, IconButton, Money, Row, Sheet, Text, TextLink } from '../ui/index.js';
+import { Banner, Button, Column, FormField, IconButton, Money, Row, Sheet, Text, TextLink } from '../ui/index.js';
 import { cashAt } from './CashDue.js';
 import { ChangeCalculator } from './ChangeCalculator.js';
 import { CodeField } from './CodeField.js';
@@ -41,7 +41,7 @@ function PhotoAndCash({ order, status, photoUri, onRetake }) {
 
 /**
  * The photo of a step, with the cash that changed hands and the customer's code where there are any. What was typed
- * stays when the sheet is closed.
+ * stays when the sheet is closed. A change that arrives now may come after the handover, so it need not be acknowledged.
  */
 export function ConfirmSheet({ order, status, photoUri, visible, onRetake, onConfirm, onClose }) {
   const { t } = useTranslation('delivery');
@@ -53,6 +53,7 @@ export function ConfirmSheet({ order, status, photoUri, visible, onRetake, onCon
   const schema = cashForm(order, status);
   const form = useFormik({
     initialValues: { cashEgp: format.amount(expectedEgp ?? 0), note: '' },
+    enableReinitialize: true,
     validate: useValidate(schema),
     async onSubmit(values) {
       if (asksCode && !skipsCode.current && !(await code.check())) return;
@@ -73,7 +74,7 @@ export function ConfirmSheet({ order, status, photoUri, visible, onRetake, onCon
   }
 
   const footer = (
-    <TapGuard>
+    <TapGuard key={order.revision}>
       <Button
         icon="checkmark-sharp"
         label={t(`confirm.${status}.action`)}
@@ -86,6 +87,14 @@ export function ConfirmSheet({ order, status, photoUri, visible, onRetake, onCon
   return (
     <FormikProvider value={form}>
       <Sheet visible={visible} title={t(`confirm.${status}.title`)} footer={footer} onClose={onClose}>
+        {order.changedFrom && (
+          <Banner
+            tone="accent"
+            icon="create"
+            text={t('revision.late')}
+            action={{ label: t('revision.show'), onPress: onClose }}
+          />
+        )}
         <PhotoAndCash order={order} status={status} photoUri={photoUri} onRetake={onRetake} />
         {asksCode && (
           <Column gap="xxs">

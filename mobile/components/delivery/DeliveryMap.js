@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormat } from '../../context/FormatContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { makeStyles, useTheme } from '../../context/ThemeContext.js';
-import { useKmTo, usePosition } from '../../hooks/delivery/usePosition.js';
+import { NEARBY_KM, useKmTo, usePosition } from '../../hooks/delivery/usePosition.js';
 import { useIsDense } from '../../hooks/delivery/useIsDense.js';
 import { Button, IconButton, Row, Text } from '../ui/index.js';
 import { MapPin } from './MapPin.js';
@@ -15,7 +15,6 @@ import { PinPlan } from './PinPlan.js';
 const LIP = 28;
 const LOW_HEIGHT = 172;
 const ON_THE_ROAD = ['accepted', 'picked_up', 'returning'];
-const NEARBY_KM = 0.1;
 
 /** Our own plan shows until the tiles have loaded, and again if they fail. */
 function Pins({ order, targetId, padding }) {

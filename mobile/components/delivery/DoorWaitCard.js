@@ -12,7 +12,7 @@ import { CountdownRing } from './CountdownRing.js';
 
 /**
  * The wait for a customer who does not answer. The return opens when it ends, and asks first for any missing call.
- * It shows the cash too, because it pushes the task's card out of view.
+ * It shows the cash, because it pushes the task's card out of view.
  */
 export function DoorWaitCard({ order, dense, onCall, onReturn }) {
   const { t } = useTranslation('delivery');

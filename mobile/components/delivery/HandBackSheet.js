@@ -25,10 +25,15 @@ function Terms({ order }) {
   const lostEgp = waitPayEgp(order, config, now);
   const freeFrom =
     countsAsPassed && order.arrivedAt && storeWaitStart(order).getTime() + config.longWaitMinutes * MINUTE;
+  const laterPayEgp = freeFrom && handBackTerms(order, config, freeFrom).payEgp;
 
   const sentences = [
     t(countsAsPassed ? 'handBack.counts' : 'handBack.free'),
-    freeFrom && t('handBack.freeFrom', { time: clockTime(Math.ceil(freeFrom / MINUTE) * MINUTE) }),
+    freeFrom &&
+      t(laterPayEgp ? 'handBack.paidFrom' : 'handBack.freeFrom', {
+        time: clockTime(Math.ceil(freeFrom / MINUTE) * MINUTE),
+        amount: money(laterPayEgp),
+      }),
     lostEgp > 0 && t('handBack.losesWait', { amount: money(lostEgp) }),
     order.arrivedAt && order.cashToStoreEgp > 0 && t('advice.getCashBack', { amount: money(order.cashToStoreEgp) }),
   ];
@@ -37,7 +42,7 @@ function Terms({ order }) {
       <Banner
         tone={countsAsPassed ? 'warning' : 'success'}
         title={payEgp > 0 ? t('handBack.pays', { amount: money(payEgp) }) : t('handBack.paysNothing')}
-        text={sentences.filter(Boolean).join(' ')}
+        text={sentences.filter(Boolean).join('\n')}
       />
       {countsAsPassed && <GuaranteeWarning />}
     </>

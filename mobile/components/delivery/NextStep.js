@@ -2,13 +2,13 @@ import { expectedCashEgp, needsPhoto } from '@sekka/core/rules/orderSteps.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePhoto } from '../../hooks/usePhoto.js';
-import { photoPurpose } from '../../services/delivery/index.js';
+import { asLastSeen, photoPurpose } from '../../services/delivery/index.js';
 import { Button, FieldError } from '../ui/index.js';
 import { ConfirmSheet } from './ConfirmSheet.js';
 import { TapGuard } from './TapGuard.js';
 
 /** The photo alone completes a pickup. A step with cash, and a photo kept from before a restart, are confirmed first. */
-function PhotoStep({ order, status, onStep }) {
+function PhotoStep({ order, status, firstButton, onStep }) {
   const { t } = useTranslation('delivery');
   const photo = usePhoto(photoPurpose(order, status));
   const [isConfirming, setIsConfirming] = useState(Boolean(photo.draft));
@@ -31,15 +31,17 @@ function PhotoStep({ order, status, onStep }) {
   return (
     <>
       {lack && !photo.draft && <FieldError>{t(`photo.${lack}`)}</FieldError>}
-      <TapGuard>
-        {photo.draft ? (
-          <Button icon="image" label={t('photo.review')} onPress={() => setIsConfirming(true)} />
-        ) : (
-          <Button icon="camera" label={t(`next.${status}`)} busy={photo.isTaking} onPress={takePhoto} />
-        )}
-      </TapGuard>
+      {firstButton || (
+        <TapGuard>
+          {photo.draft ? (
+            <Button icon="image" label={t('photo.review')} onPress={() => setIsConfirming(true)} />
+          ) : (
+            <Button icon="camera" label={t(`next.${status}`)} busy={photo.isTaking} onPress={takePhoto} />
+          )}
+        </TapGuard>
+      )}
       <ConfirmSheet
-        order={order}
+        order={asLastSeen(order)}
         status={status}
         photoUri={photo.draft?.uri}
         visible={isConfirming}
@@ -51,11 +53,15 @@ function PhotoStep({ order, status, onStep }) {
   );
 }
 
-/** The pinned button that takes the order to `status`. Key it by that status, so that each step has its own guard. */
+/**
+ * The pinned button that takes the order to `status`. Key it by that status, so that each step has its own guard.
+ * A `firstButton` takes its place for as long as it is given, but leaves an open confirmation as it is.
+ */
 export function NextStep(props) {
   const { t } = useTranslation('delivery');
-  const { status, onStep } = props;
+  const { status, firstButton, onStep } = props;
   if (needsPhoto(status)) return <PhotoStep {...props} />;
+  if (firstButton) return firstButton;
   return (
     <TapGuard>
       <Button icon="location" label={t(`next.${status}`)} onPress={() => onStep({ status })} />

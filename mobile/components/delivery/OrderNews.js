@@ -4,7 +4,7 @@ import { useServices } from '../../context/ServicesContext.js';
 import { useAdvice } from '../../hooks/delivery/useAdvice.js';
 import { useDelivery } from '../../hooks/delivery/useDelivery.js';
 import { Dialog } from '../ui/Dialog.js';
-import { Banner } from '../ui/index.js';
+import { Banner, Text } from '../ui/index.js';
 import { TapGuard } from './TapGuard.js';
 
 /** Says what happened to an order and what to do about it, on that order's own screens. */
@@ -21,7 +21,7 @@ export function NewsBanner({ order }) {
 export function NewsDialog({ order }) {
   const { t } = useTranslation('delivery');
   const { delivery } = useServices();
-  const { title, text, icon, tone } = useAdvice(order);
+  const { title, lines, gist, icon, tone } = useAdvice(order);
   const name = t('orderFrom', { number: useFormat().ltr(order.externalId), store: order.storeName });
   const inHand = useDelivery().order;
   // "The order was cancelled" must not be taken for the one that the captain has just accepted.
@@ -31,7 +31,12 @@ export function NewsDialog({ order }) {
       icon={icon}
       tone={tone}
       title={isEarlier ? t('earlierOrder') : title}
-      text={isEarlier ? `${name}\n${title}. ${text}` : `${name}\n${text}`}
+      text={name}
+      body={(isEarlier ? [`${title}.`, ...lines] : lines).map((line) => (
+        <Text key={line} variant={line === gist ? 'bodyBold' : 'body'} align="center">
+          {line}
+        </Text>
+      ))}
       confirmLabel={t('gotIt')}
       Guard={TapGuard}
       onAnswer={(isConfirmed) => isConfirmed && delivery.acknowledgeNews(order)}

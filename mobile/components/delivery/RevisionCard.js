@@ -43,6 +43,7 @@ function useChanges(order) {
 function Change({ field, was, now }) {
   const { t } = useTranslation('delivery');
   const styles = useStyles();
+  const isMoney = field.endsWith('Egp');
   const words = {
     label: t(`revision.fields.${field}`),
     was: was || t('revision.none'),
@@ -52,12 +53,12 @@ function Change({ field, was, now }) {
     <Column accessible role="listitem" aria-label={t('revision.spoken', words)} gap="xxs">
       <DashedRule style={styles.rule} />
       <Hint variant="tag">{words.label}</Hint>
-      <Row gap="sm">
+      <Row gap="sm" align={isMoney ? 'center' : 'flex-start'}>
         <Text variant="small" color="quiet" style={styles.was}>
           {words.was}
         </Text>
         <Icon name="arrow-forward" size={18} color="accentIcon" />
-        <Text variant={field.endsWith('Egp') ? 'heading' : 'label'} style={styles.now}>
+        <Text variant={isMoney ? 'heading' : 'label'} style={styles.now}>
           {words.now}
         </Text>
       </Row>
@@ -97,6 +98,6 @@ export function RevisionCard({ order }) {
 const useStyles = makeStyles(({ colors, space }) => ({
   card: { gap: space.sm, borderWidth: 2, borderColor: colors.accent },
   rule: { marginBottom: space.xs },
-  was: { flex: 2, textDecorationLine: 'line-through' },
-  now: { flex: 3 },
+  was: { flex: 1, textDecorationLine: 'line-through' },
+  now: { flex: 1 },
 }));

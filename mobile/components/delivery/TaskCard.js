@@ -76,7 +76,7 @@ export function TaskCard({ order, entryState, dense, children }) {
         {task === 'at_store' ? <CounterTicket order={order} /> : <Place order={order} dense={dense} />}
       </Column>
       {children}
-      <CashDue order={order} />
+      {task !== 'no_answer_wait' && <CashDue order={order} />}
     </Card>
   );
 }

@@ -11,10 +11,14 @@ import { Text } from './Text.js';
 import { tones } from './tones.js';
 import { useMotion } from './useMotion.js';
 
-/** Screens open it through `useDialog()`. Its children are further buttons, and `Guard` wraps the main one. */
+/**
+ * Screens open it through `useDialog()`. A `body` goes under its text, its children are further buttons, and `Guard`
+ * wraps the main one.
+ */
 export function Dialog({
   title,
   text,
+  body,
   tone = 'accent',
   icon,
   confirmLabel,
@@ -41,6 +45,7 @@ export function Dialog({
               {text}
             </Text>
           )}
+          {body}
         </ScrollView>
         <Column gap="sm">
           <Guard>

@@ -3,21 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { outcomeOf } from '../../components/delivery/outcome.js';
 import { useFormat } from '../../context/FormatContext.js';
 
-const sentences = (...parts) => parts.filter(Boolean).join(' ');
+function sentences(...parts) {
+  const lines = parts.filter(Boolean);
+  return { lines, text: lines.join(' ') };
+}
 
 /**
  * What someone else did to an order, and what the captain should now do with its goods and cash, as
- * `{ icon, tone, title, text }`, with a shorter `gist` where there is one. Every dialog and banner takes its words from
- * here, so that no two disagree.
+ * `{ icon, tone, title, text }`. `lines` are the parts of that text, and `gist` is the one that matters most, if any
+ * does. Every dialog and banner takes its words from here, so that no two disagree.
  */
 export function useAdvice(order) {
   const { t } = useTranslation('delivery');
   const { money } = useFormat();
   const about = (key, egp) => egp > 0 && t(key, { amount: money(egp) });
-  const titled = (name, icon, tone, text = t(`advice.${name}.text`)) => ({
+  const titled = (name, icon, tone, words = sentences(t(`advice.${name}.text`))) => ({
     icon,
     tone,
-    text,
+    ...words,
     title: t(`advice.${name}.title`),
   });
 
@@ -25,23 +28,23 @@ export function useAdvice(order) {
     case 'leave': {
       const { name, ...look } = outcomeOf(order);
       const moneyLine = about('advice.getCashBack', order.cashToStoreEgp);
-      const text = sentences(t('advice.leave'), moneyLine, about('advice.paid', order.paidEgp));
-      return { ...look, text, title: t(`outcome.${name}`), gist: moneyLine || t('advice.leave') };
+      const words = sentences(t('advice.leave'), moneyLine, about('advice.paid', order.paidEgp));
+      return { ...look, ...words, title: t(`outcome.${name}`), gist: moneyLine || t('advice.leave') };
     }
     case 'take_back': {
-      const text = sentences(
+      const words = sentences(
         t('advice.takeBack'),
         about('advice.refund', order.cashToStoreEgp),
         about('advice.fullPay', order.netEarningEgp),
       );
-      return titled(order.cancelledAt && !order.released ? 'cancelled' : 'sentBack', 'arrow-undo', 'warning', text);
+      return titled(order.cancelledAt && !order.released ? 'cancelled' : 'sentBack', 'arrow-undo', 'warning', words);
     }
     case 'hold':
       return titled('hold', 'hand-left', 'danger');
     case 'await_review':
       return titled('review', 'headset', 'info');
     case 'none':
-      return titled('settled', 'receipt', 'info', about('advice.paid', order.paidEgp) || t('pay.none'));
+      return titled('settled', 'receipt', 'info', sentences(about('advice.paid', order.paidEgp) || t('pay.none')));
     default:
       return titled('yoursAgain', 'bag-check', 'success');
   }

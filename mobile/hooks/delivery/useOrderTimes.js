@@ -15,12 +15,15 @@ export function useClockTime() {
     format.calendar.dateOf(instant) === today ? format.time(instant) : format.dateTime(instant, today);
 }
 
-/** When the order is `ready` and when it is `promised`, in words. They are times of day, as a countdown would hurry a rider. */
-export function useOrderTimes({ readyAt, deliverBy }) {
+/**
+ * When the order is `ready`, while it is still to be picked up, and when it is `promised`, in words. They are times of
+ * day, as a countdown would hurry a rider.
+ */
+export function useOrderTimes({ readyAt, deliverBy, pickedUpAt, closedAt }) {
   const { t } = useTranslation('delivery');
   const clockTime = useClockTime();
   return {
-    ready: readyAt && t('times.ready', { time: clockTime(readyAt) }),
+    ready: readyAt && !pickedUpAt && !closedAt ? t('times.ready', { time: clockTime(readyAt) }) : null,
     promised: deliverBy && t('times.promised', { time: clockTime(deliverBy) }),
   };
 }

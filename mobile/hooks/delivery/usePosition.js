@@ -2,6 +2,9 @@ import { kmBetween } from '@sekka/core/rules/geo.js';
 import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext.js';
 
+/** Under this, a distance is told in words, since it would round to nothing. */
+export const NEARBY_KM = 0.1;
+
 /** The captain's `{ lat, lng }`, or null while it is not known. */
 export const usePosition = () => useStore(useServices().location.store, (state) => state.position);
 

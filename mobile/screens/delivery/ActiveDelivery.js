@@ -27,7 +27,7 @@ import { useTakeStep } from '../../hooks/delivery/useDelivery.js';
 import { useIsDense } from '../../hooks/delivery/useIsDense.js';
 import { mayBeHandedOver } from '../../services/delivery/index.js';
 
-/** The pinned button. A change has to be acknowledged, and an order that is on hold has no next step. */
+/** The pinned button. An order that is on hold has no next step. */
 function MainAction({ order, status, onStep, onHandBack, onSupport }) {
   const { t } = useTranslation('delivery');
   const { delivery } = useServices();
@@ -37,11 +37,17 @@ function MainAction({ order, status, onStep, onHandBack, onSupport }) {
     </TapGuard>
   );
 
-  if (order.changedFrom) {
-    const onPress = () => delivery.acknowledgeChange(order);
-    return guarded(order.revision, { icon: 'checkmark-sharp', label: t('revision.action'), onPress });
+  const acknowledgement =
+    order.changedFrom &&
+    guarded(order.revision, {
+      icon: 'checkmark-sharp',
+      label: t('revision.action'),
+      onPress: () => delivery.acknowledgeChange(order),
+    });
+  if (taskOf(order) !== 'hold') {
+    return <NextStep key={status} order={order} status={status} firstButton={acknowledgement} onStep={onStep} />;
   }
-  if (taskOf(order) !== 'hold') return <NextStep key={status} order={order} status={status} onStep={onStep} />;
+  if (acknowledgement) return acknowledgement;
   return rules.isBeforePickup(order)
     ? guarded('handBack', { icon: 'swap-horizontal', label: t('handBack.open'), onPress: onHandBack })
     : guarded('support', { icon: 'chatbubbles', label: t('outbox:support'), onPress: onSupport });

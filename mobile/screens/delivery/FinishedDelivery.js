@@ -29,6 +29,7 @@ import { moneyOf } from '../../services/delivery/cash.js';
 function payWordsFor(order, phase, keptEgp) {
   const instruction = instructionOf(order);
   if (phase === 'ending') return 'ending';
+  if (instruction === 'await_review' && order.paidEgp) return 'restToBeSettled';
   if (instruction === 'await_review' || (order.waitUnconfirmed && !keptEgp)) return 'toBeSettled';
   if (phase === 'uploading' && instruction === 'none') return order.handBackReason ? 'handingBack' : 'uploading';
   return keptEgp ? 'closed' : 'none';

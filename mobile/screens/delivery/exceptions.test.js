@@ -32,6 +32,7 @@ describe('at the store, with no signal', () => {
     const { server, setSignal, waitMinutes } = await arrived();
     await tapInTurn('Hand it back', 'Give it to another captain');
     ['You get no pay for it', /It counts as an order you declined/, 'Choose the reason'].forEach(sees);
+    sees(/it will not count and you get 18\sEGP/);
     await waitMinutes(15);
     [/You get 18\sEGP/, /It does not count against you/, /2.50\sEGP of waiting pay comes only/].forEach(sees);
 
@@ -72,6 +73,29 @@ describe('a change', () => {
     phone.adapters.camera.capture = (options) => server.revise({ cashToStoreEgp: 220 }) && capture(options);
     await tapInTurn('Take pickup photo');
     expect(stepsOn(server)).toMatchObject([{ status: 'picked_up', revision: 1 }]);
+  });
+
+  describe('that arrives after the drop-off photo', () => {
+    async function changedAtTheDoor() {
+      const app = await renderDelivery({ status: 'at_customer', needsCode: true, codeTriesLeft: 5 });
+      await tapInTurn('Take drop-off photo');
+      await type('Customer’s delivery code', RIGHT_CODE);
+      await happen(() => app.server.revise({ cashToCollectEgp: 300 }));
+      return app;
+    }
+
+    test('costs nothing to a captain who has already taken the cash', async () => {
+      const { server } = await changedAtTheDoor();
+      await tapInTurn('Confirm delivery');
+      expect(stepsOn(server)).toMatchObject([{ cashEgp: 250, revision: 1, code: RIGHT_CODE }]);
+      seesNo('Missing cash');
+    });
+
+    test('can still be followed, with the typed code kept', async () => {
+      const { server } = await changedAtTheDoor();
+      await tapInTurn('See what changed', 'I have seen the change', 'Check photo and confirm', 'Confirm delivery');
+      expect(stepsOn(server)).toMatchObject([{ cashEgp: 300, revision: 2, code: RIGHT_CODE }]);
+    });
   });
 
   test('that never reached the phone shows no missing cash', async () => {

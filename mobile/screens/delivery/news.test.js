@@ -60,7 +60,7 @@ test('the money line shows on the next offer, and is still there once that is ac
   sees(/Your earlier order: The order was cancelled.*get your 200/);
 
   await tapInTurn('Accept order');
-  sees(/Order A-1042 from Koshary El Nasr.*get your 200/s);
+  [/Order A-1042 from Koshary El Nasr/, MONEY_LINE].forEach(sees);
   expect(screen.getByRole('button', { name: 'Got it' })).toBeOnTheScreen();
 });
 

@@ -11,6 +11,9 @@ const CODE_CHECK_MS = 5 * SECOND;
 
 export const photoPurpose = (order, status) => `${laneOf(order)}:${status}`;
 
+/** The order without the changes that the captain has yet to acknowledge. */
+export const asLastSeen = (order) => ({ ...order, ...order.changedFrom });
+
 /** An order that is called back from the customer's door may already be in the customer's hands. */
 export const mayBeHandedOver = (order) =>
   stageOf(order) === 'returning' &&
@@ -39,7 +42,7 @@ export function createDelivery({ api, clock, config, connectivity, live, outbox,
 
   function entryForStep(order, step) {
     if (!canStep(order, step.status) && !(step.status === 'delivered' && mayBeHandedOver(order))) return null;
-    const seen = { ...order, ...order.changedFrom, revision: store.getState().seenRevision };
+    const seen = { ...asLastSeen(order), revision: store.getState().seenRevision };
     return stepEntry({ ...seen, waitPayEgp: waitPayEgp(order, settings(), step.occurredAt) || 0 }, step);
   }
 
