@@ -110,7 +110,7 @@ test('the money line of a cancellation outlasts the next offer, its acceptance a
   await app.button('offer:accept').click();
   await expect(app.button('delivery:gotIt')).toBeVisible();
   await app.restart();
-  await expect(moneyLine).toContainText(order.externalId);
+  await expect(app.page.getByRole('dialog').filter({ has: moneyLine })).toContainText(order.externalId);
   await app.button('delivery:gotIt').click();
   await expectTask(app, 'accepted');
   await expect.poll(onServer).toMatchObject({ news: null });
