@@ -1,4 +1,4 @@
-// One line a feature. docs/app.md says what its file may export.
+// One line a feature. docs/change/app.md says what its file may export.
 export * as auth from './features/auth.js';
 export * as delivery from './features/delivery.js';
 export * as home from './features/home.js';
