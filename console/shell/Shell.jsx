@@ -36,7 +36,7 @@ export function Shell() {
       </AppShell.Header>
 
       <AppShell.Navbar className={classes.navbar} aria-label={t('menu')}>
-        <AppShell.Section visibleFrom="sm" p="md" pb={4}>
+        <AppShell.Section visibleFrom="sm" className={classes.brand}>
           <Brand />
         </AppShell.Section>
         <Navigation onNavigate={menu.close} />

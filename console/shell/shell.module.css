@@ -87,6 +87,30 @@
   background: rgb(255 255 255 / 5%);
 }
 
+.brand {
+  padding: 16px 16px 4px;
+}
+
+/* The browser's own bars leave a window about 620 pixels tall on a screen of 768. */
+@media (min-width: 48em) and (max-height: 700px) and (not (pointer: coarse)) {
+  .brand {
+    padding-block: 8px 2px;
+  }
+
+  .links {
+    padding-bottom: 0;
+  }
+
+  .group {
+    margin-block: 2px;
+  }
+
+  .account {
+    margin-block: 2px 6px;
+    padding-block: 3px;
+  }
+}
+
 .signIn {
   display: grid;
   grid-template-rows: auto 1fr;

@@ -54,5 +54,9 @@ walk(() => {
     await desk.text('areas:draw.ways.circle').click();
     await desk.field('areas:draw.centre').fill('30.08, 31.38');
     await shot('circle');
+
+    // This is what the browser's own bars leave of that laptop's screen.
+    await desk.page.setViewportSize({ ...LAPTOP, height: 620 });
+    await expect(desk.link('system:title')).toBeInViewport({ ratio: 1 });
   });
 });
