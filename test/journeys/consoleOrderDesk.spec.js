@@ -56,6 +56,7 @@ test("support corrects an address and raises the pay, without undoing the platfo
   await expect(desk.page.locator('del', { hasText: order.dropAddress })).toBeVisible();
   const now = { dropAddress: '7 شارع الطيران', dropLat: 30.07, earningEgp: 55, cashToCollectEgp: 270, needsCode: true };
   expect((await captain.api.getState()).order).toMatchObject(now);
+  expect((await captain.api.getState()).order.distanceKm).toBeGreaterThan(order.distanceKm);
   await desk.goTo('audit');
   await expect(desk.row(desk.t('audit:did.opsChangeOrder')).scope).toContainText(desk.t('orders:fields.dropAddress'));
 });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Navigate, useLocation, useParams } from 'react-router';
 import { Form, LeaveGuard, PageHeader, QueryView, toast } from '../../components/index.js';
 import { useApiForm } from '../../hooks/index.js';
-import { bodyOf, OrderFields, pinErrors } from './OrderFields.jsx';
+import { bodyOf, OrderFields, MOST_ASSUMED_KM, pinErrors, straightKm } from './OrderFields.jsx';
 import { PinPicker } from './PinPicker.jsx';
 import { useOrder } from './useOrder.js';
 
@@ -47,6 +47,12 @@ function ChangeForm({ order }) {
       else toast(t('change.nothing'), 'warning');
       setSaved(true);
     },
+  });
+  // Arrival and lateness are judged by the distance, so it grows or shrinks with the pin.
+  form.watch('drop', ({ value: drop }) => {
+    const km = straightKm({ ...initialValues, drop });
+    const detourKm = Math.max(0, initialValues.distanceKm - straightKm(initialValues));
+    if (km) form.setFieldValue('distanceKm', km > MOST_ASSUMED_KM ? null : Number((km + detourKm).toFixed(1)));
   });
   const orderPage = `/orders/${order.id}`;
   if (isSaved) return <Navigate to={state?.back ?? orderPage} replace />;

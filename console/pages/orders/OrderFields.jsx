@@ -11,12 +11,12 @@ import { TooHeavyWarning } from './TooHeavyWarning.jsx';
 export const NO_ITEM = { name: '', qty: 1 };
 
 /** A straight line longer than this is more likely a misplaced pin than a delivery, so staff must type the distance. */
-const MOST_ASSUMED_KM = 30;
+export const MOST_ASSUMED_KM = 30;
 
 /** Keeps an Arabic address's numbers in their places when the console is in English. */
 export const OWN_DIRECTION = { input: { unicodeBidi: 'plaintext' } };
 
-function straightKm(values) {
+export function straightKm(values) {
   const { store, drop } = pinsOf(values);
   return store && drop ? Number(kmBetween(store, drop).toFixed(1)) : 0;
 }
