@@ -3,7 +3,7 @@ import L from 'leaflet';
 import { useEffect, useMemo, useState } from 'react';
 import { createPortal } from 'react-dom';
 import classes from './map.module.css';
-import { useLayer } from './mapContext.js';
+import { useLayer, useMap } from './mapContext.js';
 import { useLeafletEvent } from './useLeafletEvent.js';
 
 /** Leaflet reads a string as HTML, so a name is handed to it inside an element. */
@@ -20,6 +20,33 @@ export function Outline({ shape, name, chosen = true, onClick }) {
   useLayer(layer);
   useLeafletEvent(layer, 'click', onClick);
   return null;
+}
+
+const NARROWEST_NAMED_PIXELS = 48;
+
+/** Names an outline at its northern edge, while it is large enough on screen to carry a name. */
+export function OutlineName({ shape, children }) {
+  const map = useMap();
+  const [element] = useState(() => document.createElement('div'));
+  const [zoom, setZoom] = useState(() => map.getZoom());
+  useLeafletEvent(map, 'zoomend', () => setZoom(map.getZoom()));
+  const bounds = useMemo(() => L.geoJSON(shape).getBounds(), [shape]);
+  const marker = useMemo(() => {
+    const icon = L.divIcon({ html: element, className: '', iconSize: [0, 0] });
+    return L.marker([bounds.getNorth(), bounds.getCenter().lng], { icon, interactive: false, keyboard: false });
+  }, [bounds, element]);
+  useLayer(marker);
+
+  const pixels = map.project(bounds.getNorthEast(), zoom).x - map.project(bounds.getNorthWest(), zoom).x;
+  return (
+    pixels >= NARROWEST_NAMED_PIXELS &&
+    createPortal(
+      <bdi className={classes.outlineName} style={{ width: pixels }}>
+        {children}
+      </bdi>,
+      element,
+    )
+  );
 }
 
 export function Line({ through, dashed }) {

@@ -77,6 +77,20 @@
   stroke-width: 2;
 }
 
+.outlineName {
+  position: absolute;
+  min-width: min-content;
+  color: var(--text);
+  font-size: 11px;
+  font-weight: 700;
+  line-height: 1.3;
+  text-align: center;
+  text-shadow:
+    0 0 3px var(--card),
+    0 0 3px var(--card);
+  translate: -50% -100%;
+}
+
 .line {
   stroke: var(--info);
 }

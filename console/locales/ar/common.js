@@ -103,5 +103,6 @@ export const common = {
     returned: 'رجع للمحل',
     cancelled: 'اتلغى',
     lost: 'محدش أخده',
+    scheduled: 'بميعاد',
   },
 };

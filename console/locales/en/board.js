@@ -9,7 +9,7 @@ export const board = {
   stuck: 'Late or stuck',
   allAreas: 'All areas',
   mocked: 'Mock location',
-  lateness: { late: 'Late', soon: 'Soon late' },
+  lateness: { late: 'Late', soon: 'Running late' },
   ready: 'Ready {{time}}',
   promised: 'due {{time}}',
   cutShort: 'These are the first {{listed}} of {{all}}.',

@@ -104,5 +104,6 @@ export const common = {
     returned: 'Returned',
     cancelled: 'Cancelled',
     lost: 'Found no captain',
+    scheduled: 'Scheduled',
   },
 };

@@ -1,7 +1,7 @@
 export const orders = {
   title: 'Orders',
   subtitle: 'Every order, newest first.',
-  search: 'Number, store, name or phone',
+  search: 'Order, store, name or phone',
   empty: { title: 'No orders yet', text: 'Orders come from the delivery platform, or are created by hand.' },
   open: 'Open the order',
   store: 'Store',

@@ -1,10 +1,10 @@
-import { Button, TextInput } from '@mantine/core';
+import { Button, Text, TextInput } from '@mantine/core';
 import { LICENCE } from '@sekka/core/rules/documents.js';
 import { birthDateOf, parseNationalId } from '@sekka/core/rules/identity.js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField, Form, LeaveGuard, Panel } from '../../components/index.js';
-import { useApiForm, useFormat } from '../../hooks/index.js';
+import { useApiForm, useFormat, useNow } from '../../hooks/index.js';
 
 const valuesOf = ({ idExpiresOn, plate, licenceExpiresOn }) => ({
   nationalId: '',
@@ -15,7 +15,8 @@ const valuesOf = ({ idExpiresOn, plate, licenceExpiresOn }) => ({
 
 function Fields({ application: { id, identity, documents }, onUnsaved, onSaved }) {
   const { t } = useTranslation('applications');
-  const { fullDate } = useFormat();
+  const { calendar, fullDate } = useFormat();
+  const today = calendar.dateOf(useNow(60));
   const initialValues = valuesOf(identity);
   const changedIn = (values) => Object.keys(values).filter((name) => values[name] !== initialValues[name]);
   const form = useApiForm('opsRecordIdentity', {
@@ -31,7 +32,17 @@ function Fields({ application: { id, identity, documents }, onUnsaved, onSaved }
 
   const number = parseNationalId(form.values.nationalId);
   const aboutNumber = identity.hasNationalId ? 'identity.recorded' : 'identity.notRecorded';
-  const dateField = (name) => <DateField label={t(`identity.${name}`)} echo={fullDate} {...form.getInputProps(name)} />;
+  const expiryInWords = (date) =>
+    date < today ? (
+      <Text span inherit c="danger" fw={700}>
+        {t('statuses.lapsed')} · {fullDate(date)}
+      </Text>
+    ) : (
+      fullDate(date)
+    );
+  const dateField = (name) => (
+    <DateField label={t(`identity.${name}`)} echo={expiryInWords} {...form.getInputProps(name)} />
+  );
   const save = (
     <Button type="submit" color="neutral" disabled={!isUnsaved} loading={form.busy}>
       {t('identity.save')}

@@ -36,7 +36,7 @@ export function AuditTable({ query }) {
       <Text size="sm" fw={700}>
         {t([`did.${action}`, 'other'])}
       </Text>
-      <Group gap="0 14px" fz="xs" maw={460}>
+      <Group gap="0 14px" fz="xs" miw={260} maw={460}>
         {detailsInWords(details, { t, format, areaName }).map(({ name, label, value, before }) => (
           <span key={name}>
             <Text span inherit c="dimmed">

@@ -1,3 +1,5 @@
+const DATE_FIELD = /^(from|to|.+On)$/;
+const DATE = /^\d{4}-\d\d-\d\d$/;
 const INSTANT = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 
 /** Where the words of each enum that a request may hold are kept. */
@@ -23,6 +25,7 @@ function valueInWords(name, value, tools) {
   if (name.endsWith('Pct')) return format.percent(value);
   if (typeof value === 'boolean') return t(value ? 'yes' : 'no');
   if (INSTANT.test(value) && Date.parse(value)) return format.dateTime(value);
+  if (DATE_FIELD.test(name) && DATE.test(value) && Date.parse(value)) return format.fullDate(value);
   return String(value);
 }
 

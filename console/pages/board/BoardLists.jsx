@@ -108,7 +108,13 @@ export const BoardLists = memo(function BoardLists({ board, onPoint }) {
   return (
     <Panel p="sm" gap="xs" className={classes.lists}>
       <SegmentedControl flex="none" aria-label={t('show')} data={tabs} value={list} onChange={choose} />
-      <ScrollArea flex="1 1 auto" scrollbars="y" type="auto" onMouseLeave={() => onPoint(null)}>
+      <ScrollArea
+        flex="1 1 auto"
+        scrollbars="y"
+        type="auto"
+        offsetScrollbars="present"
+        onMouseLeave={() => onPoint(null)}
+      >
         {board[list].slice(0, shown).map((record) => (
           <Row
             key={record.id}

@@ -4,7 +4,7 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoStorefront } from 'react-icons/io5';
 import { Panel } from '../../components/index.js';
-import { Line, Outline, Pin } from '../../components/map/Layers.jsx';
+import { Line, Outline, OutlineName, Pin } from '../../components/map/Layers.jsx';
 import { OutlineMap } from '../../components/map/OutlineMap.jsx';
 import { useAreaShape, useFormat, useOpen } from '../../hooks/index.js';
 import { useOpenShapes } from '../areas/useOpenShapes.js';
@@ -49,7 +49,10 @@ export function BoardMap({ board: { areaId, captains, orders }, pointedAt, onCho
         <Outline shape={shape} />
         {!areaId &&
           openAreas?.map((area) => (
-            <Outline key={area.id} shape={area.polygon} name={localized(area)} onClick={() => onChooseArea(area.id)} />
+            <Fragment key={area.id}>
+              <Outline shape={area.polygon} name={localized(area)} onClick={() => onChooseArea(area.id)} />
+              <OutlineName shape={area.polygon}>{localized(area)}</OutlineName>
+            </Fragment>
           ))}
         {orders.map((order) => (
           <Fragment key={order.id}>
@@ -87,6 +90,10 @@ export function BoardMap({ board: { areaId, captains, orders }, pointedAt, onCho
             {t(words)}
           </Group>
         ))}
+        <Group gap={5}>
+          <IoStorefront />
+          {t('orders:store')}
+        </Group>
       </Group>
     </Panel>
   );

@@ -102,7 +102,7 @@ function Exports({ period: { from, to } }) {
 
 export function Page() {
   const { t } = useTranslation('reports');
-  const { dateRange } = useFormat();
+  const { fullDate } = useFormat();
   const choice = usePeriod();
   const { period, problem } = choice;
   const options = { live: false, enabled: !problem, placeholderData: keepPreviousData };
@@ -114,7 +114,12 @@ export function Page() {
     <>
       <PageHeader
         title={t('title')}
-        subtitle={before && t(isUnfinished ? 'unfinished' : 'subtitle', { dates: dateRange(before.from, before.to) })}
+        subtitle={
+          before &&
+          t(isUnfinished ? 'unfinished' : 'subtitle', {
+            dates: [...new Set([before.from, before.to])].map((date) => fullDate(date)).join(' – '),
+          })
+        }
       />
       <PeriodControls {...choice} />
       {!problem && (
