@@ -24,7 +24,7 @@ export function Outline({ shape, name, chosen = true, onClick }) {
 
 const NARROWEST_NAMED_PIXELS = 48;
 
-/** Names an outline at its northern edge, while it is large enough on screen to carry a name. */
+/** Names an outline in its middle, under any pins, while it is large enough on screen to carry a name. */
 export function OutlineName({ shape, children }) {
   const map = useMap();
   const [element] = useState(() => document.createElement('div'));
@@ -33,7 +33,7 @@ export function OutlineName({ shape, children }) {
   const bounds = useMemo(() => L.geoJSON(shape).getBounds(), [shape]);
   const marker = useMemo(() => {
     const icon = L.divIcon({ html: element, className: '', iconSize: [0, 0] });
-    return L.marker([bounds.getNorth(), bounds.getCenter().lng], { icon, interactive: false, keyboard: false });
+    return L.marker(bounds.getCenter(), { icon, interactive: false, keyboard: false });
   }, [bounds, element]);
   useLayer(marker);
 

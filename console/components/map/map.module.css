@@ -88,7 +88,7 @@
   text-shadow:
     0 0 3px var(--card),
     0 0 3px var(--card);
-  translate: -50% -100%;
+  translate: -50% -50%;
 }
 
 .line {
