@@ -39,4 +39,5 @@ const projectFor = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
 });
 
-export default { projects: Object.keys(TESTS).map(projectFor), testTimeout: 120_000 };
+// With an empty cache every worker compiles the same modules, so more workers only add work.
+export default { projects: Object.keys(TESTS).map(projectFor), testTimeout: 120_000, maxWorkers: 2 };

@@ -56,6 +56,7 @@ test('what operations does in the console reaches the phone beside it, with no r
       guaranteedMinEgp: '300',
       perTripBonusEgp: '10',
     });
+    await desk.page.getByRole('radio', { name: desk.t('shifts:conditions.none') }).check();
     await desk.button('shifts:week.submit').click();
     await expect(app.text('shifts:spots', { count: 5 })).toBeVisible();
   });

@@ -91,7 +91,10 @@ export async function startTestServer({ databaseUrl: sharedUrl, adapters, ...opt
 
     async newStaff(role) {
       const email = `${role}-${randomUUID()}@sekka.test`;
-      return staffClient(await services.staff.create({ email, role, name: role, password: STAFF_LOGIN.password }));
+      // Hashing a password is slow on purpose, so the new member gets a copy of the admin's.
+      const admin = await services.db('staff').where({ id: server.ops.member.id }).first('passwordHash', 'createdAt');
+      const [member] = await services.db('staff').insert({ ...admin, email, role, name: role }, '*');
+      return staffClient(member);
     },
 
     /** An open area of its own, about 10 km across, so that a test's captains and orders meet no others. */
