@@ -19,7 +19,8 @@ export function BookingDetails({ booking }) {
   const areaName = useAreaName(shift.areaId);
   const Pay = PAY_BY_STATUS[status];
   const needed = shift.minAttendancePct ? t('facts.needed', { percent: format.percent(shift.minAttendancePct) }) : '';
-  const allowed = shift.maxPassedOffers == null ? '' : t('facts.allowed', { most: shift.maxPassedOffers });
+  const allowedWords = shift.maxPassedOffers ? 'facts.allowed' : 'conditions.pass_zero';
+  const allowed = shift.maxPassedOffers == null ? '' : t(allowedWords, { most: shift.maxPassedOffers });
 
   return (
     <>

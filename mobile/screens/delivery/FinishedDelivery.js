@@ -48,6 +48,8 @@ export function FinishedDelivery({ order, phase, entries, notices, offlineAfterO
   const keptEgp = showsMoney ? moneyOf(order, isPosted).keptEgp : 0;
   // The next offer may come at once, and a notification would cover its pay and its countdown.
   useMutedTopic('trip');
+  // Until the last step has reached it, the server may still ask for the order to be taken back.
+  useMutedTopic('delivery');
 
   async function finish() {
     if (notices.some(({ id }) => id === order.id)) await delivery.acknowledgeNews(order);

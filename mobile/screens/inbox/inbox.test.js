@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { happen, renderApp, tap, wait } from '../../../test/doubles/renderApp.js';
 import { aNotification, feedHandlers } from '../../../test/doubles/supportRecords.js';
@@ -14,6 +15,15 @@ async function openApp(items = []) {
 
 const titlesOn = (phone) => [...phone.notifications.values()].map(({ title }) => title);
 const heading = (name) => screen.getByRole('heading', { name });
+
+test('newer word of an order takes its older instruction off the phone, and leaves that of another', async () => {
+  const { phone, notify } = await openApp([]);
+  const [first, second] = [randomUUID(), randomUUID()];
+  await notify({ kind: 'order', title: 'Get your money back', link: { to: 'trip', id: first } });
+  await notify({ kind: 'order', title: 'Take it back', link: { to: 'delivery', id: second } });
+  await notify({ kind: 'order', title: 'Nothing to take back', link: { to: 'trip', id: second } });
+  expect(titlesOn(phone)).toEqual(['Get your money back', 'Nothing to take back']);
+});
 
 test('what came while the socket was down is shown once on return, and what was there at launch is only counted', async () => {
   const { phone, setSignal, notify } = await openApp([aNotification({ title: 'Old' })]);

@@ -6,9 +6,15 @@ export const INBOX_LINK = { to: 'inbox' };
 export function createInbox(services) {
   const { notifier, queries } = services;
   const announced = new Set();
+  /** The id of the last notification about each order. Only that one stays up, as an older instruction may be wrong now. */
+  const latestOfOrder = new Map();
 
-  function announce({ id, title, body, link }) {
+  function announce({ id, kind, title, body, link }) {
     if (link?.to === 'documents') queries.refresh(['listDocuments']);
+    if (kind === 'order' && link?.id) {
+      if (latestOfOrder.has(link.id)) notifier.dismiss(latestOfOrder.get(link.id));
+      latestOfOrder.set(link.id, id);
+    }
     announced.add(id);
     notifier.show({ id, title, body, link: link ?? INBOX_LINK });
   }
