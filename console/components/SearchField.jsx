@@ -2,7 +2,7 @@ import { TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { IoSearch } from 'react-icons/io5';
 
-/** Calls `onSearch(text)` when the typing pauses. */
+/** Calls `onSearch(text)` when the typing pauses, or the focus leaves. */
 export function SearchField({ label, defaultValue, onSearch, ...props }) {
   const search = useDebouncedCallback(onSearch, 250);
   return (
@@ -17,6 +17,7 @@ export function SearchField({ label, defaultValue, onSearch, ...props }) {
       defaultValue={defaultValue ?? ''}
       leftSection={<IoSearch size={18} />}
       onChange={({ target }) => search(target.value.trim())}
+      onBlur={() => search.flush()}
       {...props}
     />
   );

@@ -19,6 +19,6 @@ export function useUrlParam(name, fallback = null) {
 /** Gives a function that opens a record's page, whose back button then leads here, filters and all. */
 export function useOpen() {
   const navigate = useNavigate();
-  const { pathname, search } = useLocation();
-  return (path) => navigate(path, { state: { back: pathname + search } });
+  const { pathname } = useLocation();
+  return (path) => navigate(path, { state: { back: pathname + location.search } });
 }
