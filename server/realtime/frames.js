@@ -7,9 +7,9 @@ import { encodeFrame, sendText } from './hub.js';
 
 const POLICY_VIOLATION = 1008;
 
-function readFrame(bytes) {
+function readFrame(text) {
   try {
-    const frame = JSON.parse(bytes.toString());
+    const frame = JSON.parse(text);
     if (typeof frame.type === 'string' && frame.type in framesToServer) return frame;
   } catch {
     // Refused below, like a frame of an unknown type.
@@ -29,7 +29,7 @@ function countFrame(socket) {
 }
 
 /**
- * The `message` listener that all sockets share. A feature's `frames` are `{ [type]: { [caller kind]: handler } }`.
+ * Gives the function that handles a frame from any socket. A feature's `frames` are `{ [type]: { [caller kind]: handler } }`.
  * A socket's frames are handled one after another, but for those marked `immediate`, whose handlers do not wait.
  */
 export function createFrameListener({ handlers: featureHandlers, clock, logger }) {
@@ -43,22 +43,22 @@ export function createFrameListener({ handlers: featureHandlers, clock, logger }
     sendText(socket, encodeFrame('error', { code, message, frame: frame?.type, ref }));
   }
 
-  return function onMessage(bytes) {
-    const count = countFrame(this);
-    if (count > 2 * RATE.frames) return this.close(POLICY_VIOLATION, 'rate_limited');
+  return function onFrame(socket, text) {
+    const count = countFrame(socket);
+    if (count > 2 * RATE.frames) return socket.close(POLICY_VIOLATION, 'rate_limited');
     let frame;
     try {
-      frame = readFrame(bytes);
+      frame = readFrame(text);
       if (count > RATE.frames) throw new Refusal('rate_limited');
       const handler = handlers[frame.type];
-      const handle = handler?.[this.caller.kind];
-      if (!handle || this.signedOut) throw new Refusal('forbidden');
-      const data = validate(framesToServer[frame.type], frame.data, this.language);
-      const call = { caller: this.caller, data, socket: this };
+      const handle = handler?.[socket.caller.kind];
+      if (!handle || socket.signedOut) throw new Refusal('forbidden');
+      const data = validate(framesToServer[frame.type], frame.data, socket.language);
+      const call = { caller: socket.caller, data, socket: socket };
       if (handler.immediate) return handle(call);
-      inTurn(this, () => handle(call)).catch((error) => refuse(this, frame, error));
+      inTurn(socket, () => handle(call)).catch((error) => refuse(socket, frame, error));
     } catch (error) {
-      refuse(this, frame, error);
+      refuse(socket, frame, error);
     }
   };
 }

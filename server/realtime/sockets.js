@@ -5,6 +5,7 @@ import { bearerOf } from '../http/access.js';
 import { languageOf } from '../http/language.js';
 import { Refusal, refusalFor } from '../kernel/refusal.js';
 import { createFrameListener } from './frames.js';
+import { batchPositions } from './positionBatches.js';
 
 const HEARTBEAT_MS = 45_000;
 const CLOSING_MS = 1000;
@@ -37,7 +38,9 @@ export function serveSockets(httpServer, { access, appVersions, hub, handlers, c
     closeTimeout: CLOSING_MS,
     handleProtocols: (protocols) => protocols.has('bearer') && 'bearer',
   });
-  const onFrame = createFrameListener({ handlers, clock, logger });
+  const frames = batchPositions(createFrameListener({ handlers, clock, logger }));
+  // A request, such as a check-in, must find the positions that were sent before it.
+  httpServer.prependListener('request', frames.release);
   const everySocket = () => [...hub.local.allSockets('captain'), ...hub.local.allSockets('staff')];
 
   function onPong() {
@@ -45,7 +48,7 @@ export function serveSockets(httpServer, { access, appVersions, hub, handlers, c
   }
   function onMessage(bytes) {
     this.heard = true;
-    onFrame.call(this, bytes);
+    frames.take(this, bytes.toString());
   }
   function onClose() {
     hub.local.remove(this);

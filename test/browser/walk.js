@@ -14,6 +14,7 @@ async function onSmallerPhones(page, sizes, look) {
     await look(size);
   }
   await becomePhone(page, own);
+  await settle(page);
 }
 
 async function check(page, name) {

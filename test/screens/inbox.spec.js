@@ -7,7 +7,8 @@ walk((language) => {
   test('the inbox', async ({ server, open, shot }) => {
     const captain = await server.newCaptain();
     await captain.api.updateMe({ body: { language } });
-    await cancelOrder(server, await acceptedOrder(server, captain));
+    const cancelled = await cancelOrder(server, await acceptedOrder(server, captain));
+    await captain.api.acknowledgeOrder({ params: cancelled, body: { news: 'cancelled' } });
     await captain.api.readNotifications();
     await captain.api.setPayoutMethod({ body: { kind: 'instapay', handle: 'ahmed@instapay' } });
     await agentWrites(server, captain, '?');

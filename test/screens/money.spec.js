@@ -31,6 +31,7 @@ async function busyWeek(server) {
   await recordResult(server, await captain.api.requestTransfer(), { status: 'failed', reason: 'المحفظة وصلت لحدها' });
   const stopped = await acceptedOrder(server, captain, { storeName: 'Corner Bakery' });
   await cancelOrder(server, await stepTo(captain, stopped, 'at_store'));
+  await captain.api.acknowledgeOrder({ params: stopped, body: { news: 'cancelled' } });
   await tip(server, await trip(), 15);
   await captain.goOffline();
   return captain;
