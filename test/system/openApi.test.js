@@ -60,3 +60,7 @@ test('a field that disappears is noticed', () => {
   delete schemaOf(without.paths['/wallet'].get.responses[200]).properties.balanceEgp;
   assert.deepEqual(lostBetween(committed, without), ['get /wallet 200.balanceEgp']);
 });
+
+test('the committed document is up to date', () => {
+  assert.deepEqual(lostBetween(current, committed), [], 'Run `npm run openapi`');
+});
