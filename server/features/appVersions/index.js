@@ -7,6 +7,6 @@ export function create(services) {
   return {
     service: { note },
     routes: { opsListAppVersions: async () => ({ versions: await count() }) },
-    due: [{ name: 'save-app-versions', everySeconds: 30, run: save }],
+    due: [{ name: 'save-app-versions', everySeconds: 5, run: save }],
   };
 }

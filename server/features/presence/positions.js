@@ -7,7 +7,7 @@ import { positionQueries } from './queries.js';
 const REMEMBER_MS = 15 * MINUTE;
 
 /**
- * Collects fixes, judges them together, and writes each captain's newest believed one in a single statement. A fix is
+ * Judges fixes as they come, and writes all captains' newest believed ones in a single statement. A fix is
  * compared with the stored position only if it is the first that this process hears or looks like a jump, since the
  * captain may have been offline or connected to another process.
  */
@@ -15,7 +15,8 @@ export function createPositions({ db, clock, events, settings }) {
   const queries = positionQueries(db);
   const believed = new Map();
   const doubted = new Map();
-  let heard = [];
+  const undecided = [];
+  let undecidedIds = new Set();
   let unsaved = [];
 
   function remember({ captainId, lat, lng, mocked, takenAt, heardAt }) {
@@ -36,21 +37,15 @@ export function createPositions({ db, clock, events, settings }) {
     doubted.delete(fix.captainId);
   }
 
-  /** Gives the fixes that it could not decide. */
-  function judgeFromMemory(fixes) {
-    const undecided = [];
-    const undecidedIds = new Set();
-    for (const fix of fixes) {
-      // A captain's later fixes wait behind an undecided one, so that they are judged in order.
-      const latest = !undecidedIds.has(fix.captainId) && believed.get(fix.captainId);
-      const verdict = judgeFix(fix, latest);
-      if (latest && verdict === 'believed') believe(fix, latest);
-      else if (verdict !== 'vague') {
-        undecided.push(fix);
-        undecidedIds.add(fix.captainId);
-      }
+  /** A captain's later fixes wait behind an undecided one, so that they are judged in order. */
+  function judgeFromMemory(fix) {
+    const latest = !undecidedIds.has(fix.captainId) && believed.get(fix.captainId);
+    const verdict = judgeFix(fix, latest);
+    if (latest && verdict === 'believed') believe(fix, latest);
+    else if (verdict !== 'vague') {
+      undecided.push(fix);
+      undecidedIds.add(fix.captainId);
     }
-    return undecided;
   }
 
   async function judgeAgainstStored(fixes) {
@@ -66,9 +61,8 @@ export function createPositions({ db, clock, events, settings }) {
   }
 
   async function save() {
-    const undecided = judgeFromMemory(heard);
-    heard = [];
-    if (undecided.length) await judgeAgainstStored(undecided);
+    if (undecided.length) await judgeAgainstStored(undecided.splice(0));
+    undecidedIds = new Set(undecided.map(({ captainId }) => captainId));
     if (!unsaved.length) return;
 
     // Two processes then lock the rows in the same order.
@@ -84,7 +78,7 @@ export function createPositions({ db, clock, events, settings }) {
     record(captainId, { lat, lng, accuracy, mocked, ageMs }) {
       const heardAt = clock.now().getTime();
       const takenAt = heardAt - Math.round(Math.max(0, ageMs ?? 0));
-      heard.push({ captainId, lat, lng, accuracy, mocked, heardAt, takenAt });
+      judgeFromMemory({ captainId, lat, lng, accuracy, mocked, heardAt, takenAt });
     },
     flush: coalesce(save),
 
