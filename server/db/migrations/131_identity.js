@@ -29,14 +29,21 @@ export const up = (knex) =>
     );
     create index on national_ids (number_hash);
 
-    create index on payout_methods (account);
-    create index on transfers (account);
+    -- Every account that a captain has named for their pay, so that changing it does not hide a match.
+    create table payout_accounts (
+      captain_id uuid not null references captains,
+      account text not null,
+      primary key (captain_id, account)
+    );
+    insert into payout_accounts
+    select captain_id, account from payout_methods union select captain_id, account from transfers where account is not null;
+    create index on payout_accounts (account);
   `);
 
 export const down = (knex) =>
   knex.raw(`
-    drop index payout_methods_account_idx, transfers_account_idx, documents_uploaded_at_idx;
-    drop table national_ids;
+    drop index documents_uploaded_at_idx;
+    drop table national_ids, payout_accounts;
     delete from documents using captains
     where captains.id = captain_id and documents.vehicle_type <> captains.vehicle_type;
     alter table documents

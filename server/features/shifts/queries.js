@@ -21,6 +21,8 @@ export function shiftQueries(db) {
     comingIn: (areaId, now) =>
       inArea(areaId)
         .where('endsAt', '>', now)
+        // No shift is longer than a day, and the index is on the start.
+        .whereRaw("starts_at > cast(? as timestamptz) - interval '24 hours'", [now])
         .first(
           db.raw(
             `count(*) as shifts, coalesce(sum(booked), 0) as bookings, coalesce(sum((
@@ -102,7 +104,10 @@ export function bookingQueries(db) {
      */
     lockSettleable: (bookings, { trips, captains }, limit) =>
       bookings
-        .whereNotExists(db(trips.as('trip')).whereRaw('shift_booking_id = shift_bookings.id and closed_at is null'))
+        // `offset 0` has each booking's trips looked up by index. As a join, all trips could be read for each booking.
+        .whereNotExists(
+          db(trips.as('trip')).whereRaw('shift_booking_id = shift_bookings.id and closed_at is null offset 0'),
+        )
         .whereExists(captains.whereRaw('id = shift_bookings.captain_id').forShare().skipLocked())
         .orderBy('endsAt')
         .limit(limit)

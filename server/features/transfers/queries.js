@@ -3,9 +3,12 @@ import { page } from '../../db/paging.js';
 
 export const methodQueries = (db) => ({
   find: (captainId) => db('payoutMethods').where({ captainId }).first(),
-  accounts: () =>
-    db('payoutMethods').select('captainId', 'account').unionAll(db('transfers').select('captainId', 'account')),
-  save: (method) => db('payoutMethods').insert(method).onConflict('captainId').merge(),
+  accounts: () => db('payoutAccounts'),
+  async save(method) {
+    await db('payoutMethods').insert(method).onConflict('captainId').merge();
+    await db('payoutAccounts').insert({ captainId: method.captainId, account: method.account }).onConflict().ignore();
+  },
+  forgetAccounts: (captainId) => db('payoutAccounts').where({ captainId }).delete(),
   delete: (captainId) => db('payoutMethods').where({ captainId }).delete(),
   /** Deletes the methods that still name these transfers' accounts, and gives their captains' ids. */
   deleteUsedBy: async (transfers) => {

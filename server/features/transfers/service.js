@@ -68,6 +68,7 @@ export function createTransferService({ db, clock, events, hub, settings, captai
   });
   events.on('captain.erasing', async ({ captain }) => {
     await methods.delete(captain.id);
+    await methods.forgetAccounts(captain.id);
     await queries.erasePersonal(captain.id);
   });
 
