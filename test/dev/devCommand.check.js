@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { expect, test } from '@playwright/test';
 import { dropDatabase } from '../../dev/backend/postgres.js';
@@ -100,7 +101,8 @@ async function tryEverything(page, url) {
 test('one address gives the app, the dev panel and the console, and Ctrl-C ends it', async ({ context }) => {
   const guard = createGuard();
   guard.watch(context);
-  const [port, databaseUrl] = [await freePort(), throwawayDatabaseUrl()];
+  // The port is opened only after the bundling, so it lies below the range that the system hands out meanwhile.
+  const [port, databaseUrl] = [randomInt(26_000, 32_000), throwawayDatabaseUrl()];
   const url = `http://127.0.0.1:${port}`;
   const dev = runDev({ PORT: port, DATABASE_URL: databaseUrl });
   try {
