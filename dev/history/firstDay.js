@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { dropOf, storeOf } from '@sekka/core/rules/orderSteps.js';
 import { MINUTE, SECOND } from '@sekka/core/rules/time.js';
 import { middleOf, moved, toward } from '../simulators/geometry.js';
-import { doorOf, storeOf } from '../simulators/riders.js';
 import { sampleOrder } from '../simulators/sampleOrder.js';
 
 /** Everyone takes one order in each round. Only the first rider of each area meets the round's mishap. */
@@ -51,7 +51,7 @@ export async function playFirstDay({ services, platform, runDueWork }, riders) {
     }
 
     async function handOver(rider, order, kmFromPin) {
-      await rider.moveTo(moved(doorOf(order), kmFromPin, 1));
+      await rider.moveTo(moved(dropOf(order), kmFromPin, 1));
       const delivered = await rider.takeStep(await rider.takeStep(order, 'at_customer'), 'delivered');
       if (tipEgp && riders.indexOf(rider) % 2)
         await platform.platformTip({ params: order, body: { amountEgp: tipEgp } });
@@ -63,7 +63,7 @@ export async function playFirstDay({ services, platform, runDueWork }, riders) {
       meets('cancelled', rider) ? cancel(order) : rider.takeStep(order, 'picked_up'),
     );
     await after(4, async (rider, order) => {
-      await rider.moveTo(moved(toward(storeOf(order), doorOf(order), 0.8), 0.25, 0));
+      await rider.moveTo(moved(toward(storeOf(order), dropOf(order), 0.8), 0.25, 0));
       if (meets('returned', rider)) await cancel(order);
     });
     await after(7, async (rider, order) => {

@@ -1,9 +1,9 @@
 import { kmBetween } from '@sekka/core/rules/geo.js';
-import { nextSteps } from '@sekka/core/rules/orderSteps.js';
+import { dropOf, nextSteps, storeOf } from '@sekka/core/rules/orderSteps.js';
 import { HOUR, MINUTE, SECOND } from '@sekka/core/rules/time.js';
 import { coalesce } from '@sekka/server/kernel/coalesce.js';
 import { middleOf, moved, toward } from './geometry.js';
-import { FLEET, doorOf, signInRider, storeOf } from './riders.js';
+import { FLEET, signInRider } from './riders.js';
 import { sampleOrder } from './sampleOrder.js';
 
 const OWN_NUMBERS = 'FL-';
@@ -25,7 +25,7 @@ export async function simulatedFleet({ server, platform, isOn }) {
   }
 
   async function deliver(rider, order, km) {
-    const place = ['accepted', 'at_store', 'returning'].includes(order.status) ? storeOf(order) : doorOf(order);
+    const place = ['accepted', 'at_store', 'returning'].includes(order.status) ? storeOf(order) : dropOf(order);
     await rider.moveTo(toward(rider.position, place, km));
     const isWaiting = order.status === 'at_store' && clock.now() - Date.parse(order.arrivedAt) < AT_STORE_MS;
     if (kmBetween(rider.position, place) < 0.01 && !isWaiting) await rider.takeStep(order, nextSteps(order)[0]);

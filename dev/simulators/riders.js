@@ -18,9 +18,6 @@ export const FLEET = [
 
 export const isSimulated = ({ phone }) => FLEET.some((member) => member.phone === phone);
 
-export const storeOf = ({ storeLat, storeLng }) => ({ lat: storeLat, lng: storeLng });
-export const doorOf = ({ dropLat, dropLng }) => ({ lat: dropLat, lng: dropLng });
-
 let parcel;
 
 /** Signs a member of the fleet in, after creating them if need be. A rider calls the same routes as the app. */

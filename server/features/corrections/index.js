@@ -6,7 +6,6 @@ export const needs = ['captains', 'notifications', 'orders', 'shifts', 'wallet']
 export function create(services) {
   const service = createCorrections(services);
   return {
-    service,
     routes: {
       opsPostCorrection: ({ params, body }) => service.correct(params.id, body),
       platformTip: ({ params, body }) => service.tip(params.id, body.amountEgp),

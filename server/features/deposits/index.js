@@ -9,7 +9,6 @@ export function create(services) {
   const deposits = createDeposits(services);
   const payIns = createPayIns(services, deposits);
   return {
-    service: { record: deposits.record },
     routes: {
       opsRecordDeposit: ({ params, body }) => deposits.record(params.id, body).then(inEgp),
       opsReverseDeposit: ({ params, body }) => deposits.reverse(params.id, body.note).then(inEgp),
