@@ -23,8 +23,11 @@ const wire = connectGlobalsTo(server, 'https://api.sekka.test');
 keepOnlyIntlOfHermes();
 I18nManager.isRTL = true;
 
+const registered = jest.fn();
+const registry = { ...AppRegistry, registerComponent: registered };
+jest.spyOn(jest.requireActual('react-native'), 'AppRegistry', 'get').mockReturnValue(registry);
+
 // Loaded only now, so that the app and its libraries start among the globals that a phone has.
-const registered = jest.spyOn(AppRegistry, 'registerComponent');
 jest.requireActual('./index.js');
 const { Providers } = jest.requireActual('./components/shell/Providers.js');
 const { happen, tap } = jest.requireActual('../test/doubles/renderApp.js');

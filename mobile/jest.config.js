@@ -23,6 +23,15 @@ const TESTS = {
   ],
 };
 
+const SWC_OPTIONS = {
+  jsc: {
+    parser: { syntax: 'flow', jsx: true, components: true, enums: true, patternMatching: true },
+    transform: { useDefineForClassFields: false, react: { runtime: 'automatic' } },
+  },
+  sourceMaps: true,
+  inputSourceMap: false,
+};
+
 const projectFor = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -31,10 +40,10 @@ const projectFor = (platform) => ({
   // Tests move time themselves, so none waits for a real timer or depends on the machine's speed.
   fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
   transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
-    ],
+    // Libraries are three quarters of what is compiled, and SWC is many times quicker than Babel. Expo's own packages
+    // and the app need Expo's preset.
+    '/node_modules/(?!(@|jest-)?expo).*\\.js$': ['@swc/jest', SWC_OPTIONS],
+    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform } }],
   },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
 });

@@ -1,14 +1,23 @@
-import { spawnSync } from 'node:child_process';
+import concurrently from 'concurrently';
 import { globSync } from 'tinyglobby';
 
-// Node 20's runner takes no patterns. Four files at a time stay within PostgreSQL's default 100 connections.
+// `node --test` starts a process for each file, and loading the server into it takes longer than most files' tests.
+// So the files are dealt to a few processes. Four stay within PostgreSQL's default 100 connections.
+const PROCESSES = 4;
+
 const folders = process.argv.slice(2);
 const files = folders.length
   ? globSync(folders.map((folder) => `${folder}/**/*.test.js`))
   : globSync('{core,server,console,dev,bench,test}/**/*.test.js', {
       ignore: ['**/node_modules', 'test/{services,faults}'],
     });
-
-const flags = ['--test', '--test-concurrency=4', '--test-reporter=spec'];
 if (!files.length) throw new Error(`No tests under ${folders.join(', ')}`);
-process.exitCode = spawnSync(process.execPath, [...flags, ...files.sort()], { stdio: 'inherit' }).status ?? 1;
+
+const commands = [];
+files
+  .sort()
+  .forEach((file, at) => (commands[at % PROCESSES] ??= ['node --test-reporter=spec test/runFiles.js']).push(file));
+await concurrently(
+  commands.map((words) => words.join(' ')),
+  { group: true, prefix: 'none' },
+).result.catch(() => (process.exitCode = 1));

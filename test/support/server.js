@@ -43,8 +43,6 @@ async function seedTemplate(databaseUrl) {
   await stop();
 }
 
-let areasMade = 0;
-
 /**
  * The real server, through the dev entry, on a throwaway database with the basic seed. Give `databaseUrl` to start a
  * second server beside the first, which keeps the job of dropping the database. Its clock starts at `startAt`.
@@ -61,6 +59,7 @@ export async function startTestServer({ databaseUrl: sharedUrl, adapters, ...opt
   });
   const { url, services } = running;
   const api = apiClient(url);
+  let areasMade = 0;
 
   function staffClient(member) {
     const token = () => services.staff.tokenFor(member);

@@ -4,7 +4,7 @@ import { MINUTE, shiftDate } from '@sekka/core/rules/time.js';
 import { startTestServer } from '../../../test/support/server.js';
 import { cairo } from '../../kernel/cairo.js';
 
-const server = await startTestServer({ startAt: '2027-03-01T08:00:00Z' });
+const server = await startTestServer();
 after(server.stop);
 
 const onlineCaptain = async () => (await server.newCaptain()).goOnline();

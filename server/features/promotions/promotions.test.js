@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { SAMPLE_PROMOTIONS } from '../../../dev/backend/seeds/promotions.js';
 import { startTestServer } from '../../../test/support/server.js';
 
-const server = await startTestServer({ startAt: '2027-03-01T08:00:00Z' });
+const server = await startTestServer();
 after(server.stop);
 
 const march = (day) => `2027-03-0${day}T00:00:00Z`;

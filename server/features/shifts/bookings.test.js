@@ -6,7 +6,7 @@ import { offerOf, postOrder, workingCaptain } from '../../../test/support/orders
 import { startTestServer } from '../../../test/support/server.js';
 import { bookedShift, bookShift, checkedIn, publishShift } from '../../../test/support/shifts.js';
 
-const server = await startTestServer({ startAt: '2027-03-01T08:00:00Z' });
+const server = await startTestServer();
 after(server.stop);
 
 const cancel = (captain, { id }) => captain.api.cancelBooking({ params: { id } });
