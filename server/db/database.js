@@ -23,6 +23,9 @@ const MOST_TRIES = 4;
 // Idle connections are kept this long, because a new one has to prepare its statements again, which delays offers.
 const KEEP_IDLE_MS = 600_000;
 
+// PostgreSQL compiles a query to machine code when it guesses a high cost. That takes far longer than ours take to run.
+const switchOffJit = (client, done) => client.query('set jit = off', done);
+
 /**
  * `db('table')` is a Knex query. Inside `db.transaction(work)` every query, in any service, joins that transaction,
  * and so does a nested `db.transaction`. Names are camelCase, except in Knex's `pluck`, which needs the column's own.
@@ -33,13 +36,15 @@ export function openDatabase({ url, poolSize = 10, logger }) {
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
+    // PostgreSQL would compile a query whose cost it overestimates, and spend up to a second on a millisecond's work.
+    options: '-c jit=off',
     ...TIMEOUTS_MS,
   };
   const warn = (message) => logger.warn(String(message));
   const config = {
     client: 'pg',
     connection: { ...connection },
-    pool: { min: 0, max: poolSize, idleTimeoutMillis: KEEP_IDLE_MS },
+    pool: { min: 0, max: poolSize, idleTimeoutMillis: KEEP_IDLE_MS, afterCreate: switchOffJit },
     acquireConnectionTimeout: 15_000,
     compileSqlOnError: false,
     migrations: { directory: fileURLToPath(new URL('migrations', import.meta.url)) },

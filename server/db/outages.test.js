@@ -21,6 +21,11 @@ function open(parameters = {}, base = url) {
 }
 const statusOf = (work) => work.then(assert.fail, (error) => refusalFor(error, logger).status);
 
+test('a query that PostgreSQL takes to be costly is not compiled first', async () => {
+  const plan = await open().rows('explain select count(*) from generate_series(1, 100000000)');
+  assert.doesNotMatch(JSON.stringify(plan), /JIT/);
+});
+
 test('every connection has the timeouts, unless its address lifts them', async () => {
   const read = async (db) => {
     const rows = await db('pgSettings').whereIn('name', Object.keys(TIMEOUTS_MS));
