@@ -1,4 +1,4 @@
-import { needsPhoto } from '@sekka/core/rules/orderSteps.js';
+import { needsPhoto } from '@sekka/core/rules/orders/orderSteps.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { startHostilePhone } from '../test/doubles/hostilePhone.js';

@@ -1,5 +1,5 @@
 import { routes } from '@sekka/core/contract/index.js';
-import { hasRole } from '@sekka/core/rules/roles.js';
+import { hasRole } from '@sekka/core/rules/accounts/roles.js';
 import { createContext, useContext } from 'react';
 
 export const StaffContext = createContext(null);

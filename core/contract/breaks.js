@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { BREAK_OPTIONS } from '../rules/breaks.js';
+import { BREAK_OPTIONS } from '../rules/shifts/breaks.js';
 import { id, instant } from './fields.js';
 
 export const Break = z.object({

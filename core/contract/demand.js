@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { DEMAND_LEVELS } from '../rules/demand.js';
+import { DEMAND_LEVELS } from '../rules/dispatch/demand.js';
 import { byId, id, latitude, longitude } from './fields.js';
 
 export const routes = {

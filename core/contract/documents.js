@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { DOCUMENT_KINDS } from '../rules/documents.js';
+import { DOCUMENT_KINDS } from '../rules/accounts/documents.js';
 import { Captain } from './captain.js';
 import { id, instant, pageOf, pageQuery } from './fields.js';
 import { fileKey } from './media.js';

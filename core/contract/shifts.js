@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { ABSENCES, GUARANTEE_LOSSES } from '../rules/guarantee.js';
+import { ABSENCES, GUARANTEE_LOSSES } from '../rules/shifts/guarantee.js';
 import { byId, egp, id, instant, pageOf, pageQuery } from './fields.js';
 
 export const Shift = z.object({

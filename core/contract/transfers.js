@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { parseIban, parseInstapay } from '../rules/payoutAccounts.js';
+import { parseIban, parseInstapay } from '../rules/wallet/payoutAccounts.js';
 import { byId, dateInput, egp, id, instant, mobile, optionalText, pageOf, pageQuery, typed } from './fields.js';
 
 export const PAYOUT_KINDS = ['instapay', 'mobile_wallet', 'bank'];

@@ -1,4 +1,4 @@
-import { requiredDocuments } from '@sekka/core/rules/documents.js';
+import { requiredDocuments } from '@sekka/core/rules/accounts/documents.js';
 import { drawDocument } from './drawDocument.js';
 import { makeCaptain } from './makeCaptain.js';
 

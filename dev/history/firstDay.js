@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { dropOf, storeOf } from '@sekka/core/rules/orderSteps.js';
+import { dropOf, storeOf } from '@sekka/core/rules/orders/orderSteps.js';
 import { MINUTE, SECOND } from '@sekka/core/rules/time.js';
 import { middleOf, moved, toward } from '../simulators/geometry.js';
 import { sampleOrder } from '../simulators/sampleOrder.js';

@@ -1,5 +1,5 @@
-import { kmBetween } from '@sekka/core/rules/geo.js';
-import { dropOf, nextSteps, storeOf } from '@sekka/core/rules/orderSteps.js';
+import { kmBetween } from '@sekka/core/rules/places/geo.js';
+import { dropOf, nextSteps, storeOf } from '@sekka/core/rules/orders/orderSteps.js';
 import { HOUR, MINUTE, SECOND } from '@sekka/core/rules/time.js';
 import { coalesce } from '@sekka/server/kernel/coalesce.js';
 import { middleOf, moved, toward } from './geometry.js';

@@ -1,4 +1,4 @@
-import { KM_PER_DEGREE, kmBetween } from '@sekka/core/rules/geo.js';
+import { KM_PER_DEGREE, kmBetween } from '@sekka/core/rules/places/geo.js';
 import { bbox } from '@turf/bbox';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 

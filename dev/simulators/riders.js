@@ -1,4 +1,4 @@
-import { needsPhoto } from '@sekka/core/rules/orderSteps.js';
+import { needsPhoto } from '@sekka/core/rules/orders/orderSteps.js';
 import { DAY } from '@sekka/core/rules/time.js';
 import { apiClient } from '../../test/support/apiClient.js';
 import { drawDocument } from '../backend/drawDocument.js';

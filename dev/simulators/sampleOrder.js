@@ -1,4 +1,4 @@
-import { kmBetween } from '@sekka/core/rules/geo.js';
+import { kmBetween } from '@sekka/core/rules/places/geo.js';
 import { CUSTOMERS, DOOR_NOTES, STORES, STREETS, STREETS_ANYWHERE } from './catalogue.js';
 import { isInside, middleOf, moved } from './geometry.js';
 

@@ -1,4 +1,4 @@
-import { KM_PER_DEGREE } from '@sekka/core/rules/geo.js';
+import { KM_PER_DEGREE } from '@sekka/core/rules/places/geo.js';
 
 /** Pins that are metres apart are not spread over the whole view. */
 const SMALLEST_SPAN_KM = 0.3;

@@ -1,4 +1,4 @@
-import { kmBetween } from '@sekka/core/rules/geo.js';
+import { kmBetween } from '@sekka/core/rules/places/geo.js';
 import { framePins } from './framePins.js';
 
 const frame = (pins) => framePins(pins, { width: 390, height: 280 }, { top: 40, right: 90, bottom: 80, left: 90 });

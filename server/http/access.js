@@ -1,5 +1,5 @@
 import { RATE } from '@sekka/core/rules/limits.js';
-import { hasRole } from '@sekka/core/rules/roles.js';
+import { hasRole } from '@sekka/core/rules/accounts/roles.js';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Refusal } from '../kernel/refusal.js';
 import { networkOf } from './network.js';

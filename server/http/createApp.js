@@ -1,5 +1,5 @@
 import { SERVER_TIME_HEADER } from '@sekka/core/contract/general.js';
-import { tileSourceOf } from '@sekka/core/rules/mapTiles.js';
+import { tileSourceOf } from '@sekka/core/rules/places/mapTiles.js';
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';

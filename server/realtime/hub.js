@@ -1,6 +1,6 @@
 import { SOCKET_SIGNED_OUT } from '@sekka/core/contract/general.js';
 import { framesToApp } from '@sekka/core/contract/index.js';
-import { hasRole } from '@sekka/core/rules/roles.js';
+import { hasRole } from '@sekka/core/rules/accounts/roles.js';
 import { conform } from '../kernel/conform.js';
 import { RESYNC } from './bus.js';
 import { paced } from './pacing.js';

@@ -1,5 +1,5 @@
 import { Order } from '@sekka/core/contract/orders.js';
-import { applyCall, applyStep, isActive } from '@sekka/core/rules/orderSteps.js';
+import { applyCall, applyStep, isActive } from '@sekka/core/rules/orders/orderSteps.js';
 import { createMemoryServer } from './memoryServer.js';
 import { anOrder } from './records.js';
 

@@ -1,6 +1,6 @@
 import { errorMessage } from '@sekka/core/contract/index.js';
-import { kmBetween } from '@sekka/core/rules/geo.js';
-import { storeOf } from '@sekka/core/rules/orderSteps.js';
+import { kmBetween } from '@sekka/core/rules/places/geo.js';
+import { storeOf } from '@sekka/core/rules/orders/orderSteps.js';
 import { HOME_POSITION } from '../../dev/backend/seeds/areas.js';
 import { busyArea } from '../browser/busyArea.js';
 import { expect, test } from '../browser/fixtures.js';

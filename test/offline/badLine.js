@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { buffer } from 'node:stream/consumers';
-import { needsPhoto } from '@sekka/core/rules/orderSteps.js';
+import { needsPhoto } from '@sekka/core/rules/orders/orderSteps.js';
 import sharp from 'sharp';
 import { samplePhoto } from '../support/photos.js';
 import { startTestServer } from '../support/server.js';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { instructionOf } from '@sekka/core/rules/orderSteps.js';
+import { instructionOf } from '@sekka/core/rules/orders/orderSteps.js';
 import { createI18n } from '@sekka/mobile/locales/i18n.js';
 import { createServices } from '@sekka/mobile/services/createServices.js';
 import { callEntry, stepEntry } from '@sekka/mobile/services/delivery/actions.js';

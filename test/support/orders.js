@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomInt } from 'node:crypto';
-import { needsPhoto, nextSteps } from '@sekka/core/rules/orderSteps.js';
+import { needsPhoto, nextSteps } from '@sekka/core/rules/orders/orderSteps.js';
 import { HOME_POSITION } from '../../dev/backend/seeds/areas.js';
 import { eventually } from './eventually.js';
 

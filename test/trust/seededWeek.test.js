@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { kmBetween } from '@sekka/core/rules/geo.js';
-import { judgeFix } from '@sekka/core/rules/positions.js';
+import { kmBetween } from '@sekka/core/rules/places/geo.js';
+import { judgeFix } from '@sekka/core/rules/places/positions.js';
 import { HOUR, MINUTE, SECOND } from '@sekka/core/rules/time.js';
 import { answerOffer, cancelOrder, offerOf, postOrder, stepTo } from '../support/orders.js';
 import { startTestServer } from '../support/server.js';

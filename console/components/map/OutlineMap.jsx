@@ -1,6 +1,6 @@
 import { ActionIcon } from '@mantine/core';
 import { useElementSize } from '@mantine/hooks';
-import { polygonsOf } from '@sekka/core/rules/outlines.js';
+import { polygonsOf } from '@sekka/core/rules/places/outlines.js';
 import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useCallback, useEffect, useState } from 'react';

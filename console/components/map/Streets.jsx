@@ -1,6 +1,6 @@
 import { Anchor, useComputedColorScheme } from '@mantine/core';
 import { useWindowEvent } from '@mantine/hooks';
-import { tileSourceOf } from '@sekka/core/rules/mapTiles.js';
+import { tileSourceOf } from '@sekka/core/rules/places/mapTiles.js';
 import L from 'leaflet';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
 import { Button, Group, SimpleGrid, Stack, Text, Textarea } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { hasJoined, hasLapsed } from '@sekka/core/rules/documents.js';
+import { hasJoined, hasLapsed } from '@sekka/core/rules/accounts/documents.js';
 import { useTranslation } from 'react-i18next';
 import { IoCameraOutline } from 'react-icons/io5';
 import { EmptyState, FormDialog, Panel, PrivatePhoto, StatusBadge, UserText } from '../../components/index.js';

@@ -1,6 +1,6 @@
 import { Button, Text, TextInput } from '@mantine/core';
-import { LICENCE } from '@sekka/core/rules/documents.js';
-import { birthDateOf, parseNationalId } from '@sekka/core/rules/identity.js';
+import { LICENCE } from '@sekka/core/rules/accounts/documents.js';
+import { birthDateOf, parseNationalId } from '@sekka/core/rules/accounts/identity.js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField, Form, LeaveGuard, Panel } from '../../components/index.js';

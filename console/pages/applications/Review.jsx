@@ -1,6 +1,6 @@
 import { Button, Textarea } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { needsPhoto } from '@sekka/core/rules/documents.js';
+import { needsPhoto } from '@sekka/core/rules/accounts/documents.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate, useParams } from 'react-router';

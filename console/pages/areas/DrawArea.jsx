@@ -1,6 +1,6 @@
 import { Alert, Button, Grid, SegmentedControl, Text } from '@mantine/core';
 import { errorMessage } from '@sekka/core/contract/index.js';
-import { circleAround, crossesItself } from '@sekka/core/rules/outlines.js';
+import { circleAround, crossesItself } from '@sekka/core/rules/places/outlines.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LeaveGuard, NumberField, PageHeader, Panel, QueryView } from '../../components/index.js';

@@ -1,4 +1,4 @@
-import { crossesItself } from '@sekka/core/rules/outlines.js';
+import { crossesItself } from '@sekka/core/rules/places/outlines.js';
 import { union } from '@turf/union';
 import { isInEgypt } from '../../utils/places.js';
 import { featuresIn, ShapesError } from './shapeFiles.js';

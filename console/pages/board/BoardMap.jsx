@@ -1,5 +1,5 @@
 import { ColorSwatch, Group } from '@mantine/core';
-import { dropOf, storeOf } from '@sekka/core/rules/orderSteps.js';
+import { dropOf, storeOf } from '@sekka/core/rules/orders/orderSteps.js';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoStorefront } from 'react-icons/io5';

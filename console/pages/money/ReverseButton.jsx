@@ -1,6 +1,6 @@
 import { Button, Textarea } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { mayCarryDeposit } from '@sekka/core/rules/deposits.js';
+import { mayCarryDeposit } from '@sekka/core/rules/wallet/deposits.js';
 import { sumEgp } from '@sekka/core/rules/money.js';
 import { useTranslation } from 'react-i18next';
 import { FormDialog } from '../../components/index.js';

@@ -1,5 +1,5 @@
 import { Button, Grid, Stack } from '@mantine/core';
-import { dropOf, isBeforePickup, storeOf } from '@sekka/core/rules/orderSteps.js';
+import { dropOf, isBeforePickup, storeOf } from '@sekka/core/rules/orders/orderSteps.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Navigate, useLocation, useParams } from 'react-router';

@@ -1,5 +1,5 @@
 import { Button, Textarea } from '@mantine/core';
-import { isBeforePickup, isBoundForCustomer } from '@sekka/core/rules/orderSteps.js';
+import { isBeforePickup, isBoundForCustomer } from '@sekka/core/rules/orders/orderSteps.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormDialog } from '../../components/index.js';

@@ -1,6 +1,6 @@
 import { SimpleGrid, Stack, Text } from '@mantine/core';
-import { kmBetween } from '@sekka/core/rules/geo.js';
-import { dropOf } from '@sekka/core/rules/orderSteps.js';
+import { kmBetween } from '@sekka/core/rules/places/geo.js';
+import { dropOf } from '@sekka/core/rules/orders/orderSteps.js';
 import { useTranslation } from 'react-i18next';
 import { Fact, Facts, Panel, PrivatePhoto } from '../../components/index.js';
 import { useFormat, useStaff } from '../../hooks/index.js';

@@ -1,5 +1,5 @@
 import { ActionIcon, Button, Group, SimpleGrid, TextInput } from '@mantine/core';
-import { kmBetween } from '@sekka/core/rules/geo.js';
+import { kmBetween } from '@sekka/core/rules/places/geo.js';
 import { useTranslation } from 'react-i18next';
 import { IoAdd, IoTrashOutline } from 'react-icons/io5';
 import { AmountField, DateTimeField, NumberField, Panel } from '../../components/index.js';

@@ -1,5 +1,5 @@
 import { Alert, Text } from '@mantine/core';
-import { dropOf, storeOf } from '@sekka/core/rules/orderSteps.js';
+import { dropOf, storeOf } from '@sekka/core/rules/orders/orderSteps.js';
 import { SECOND } from '@sekka/core/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { IoFlag, IoNavigate } from 'react-icons/io5';

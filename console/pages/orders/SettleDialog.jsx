@@ -1,5 +1,5 @@
 import { NativeSelect, Radio, Stack, Text, Textarea } from '@mantine/core';
-import { isCompletion } from '@sekka/core/rules/orderSteps.js';
+import { isCompletion } from '@sekka/core/rules/orders/orderSteps.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountField, FormDialog } from '../../components/index.js';

@@ -1,6 +1,6 @@
 import { Alert } from '@mantine/core';
 import { VEHICLE_TYPES } from '@sekka/core/contract/enums.js';
-import { canCarry } from '@sekka/core/rules/candidates.js';
+import { canCarry } from '@sekka/core/rules/dispatch/candidates.js';
 import { useTranslation } from 'react-i18next';
 import { IoWarning } from 'react-icons/io5';
 import { useApiQuery, useFormat } from '../../hooks/index.js';

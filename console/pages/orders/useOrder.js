@@ -1,4 +1,4 @@
-import { isActive } from '@sekka/core/rules/orderSteps.js';
+import { isActive } from '@sekka/core/rules/orders/orderSteps.js';
 import { SECOND } from '@sekka/core/rules/time.js';
 import { useApiQuery, useFrame } from '../../hooks/index.js';
 import { refresh } from '../../services/queries.js';

@@ -1,6 +1,6 @@
 import { Button, Text } from '@mantine/core';
-import { hasConditions } from '@sekka/core/rules/guarantee.js';
-import { callOffBlocker, hasEnded } from '@sekka/core/rules/shifts.js';
+import { hasConditions } from '@sekka/core/rules/shifts/guarantee.js';
+import { callOffBlocker, hasEnded } from '@sekka/core/rules/shifts/shifts.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoPeopleOutline } from 'react-icons/io5';

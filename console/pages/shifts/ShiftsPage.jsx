@@ -1,5 +1,5 @@
 import { ActionIcon, Alert, Button } from '@mantine/core';
-import { callOffBlocker } from '@sekka/core/rules/shifts.js';
+import { callOffBlocker } from '@sekka/core/rules/shifts/shifts.js';
 import { shiftDate } from '@sekka/core/rules/time.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { ActionIcon, Button, Fieldset, Group, Radio, SimpleGrid, Stack, Text } from '@mantine/core';
-import { suggestedSpots } from '@sekka/core/rules/demand.js';
+import { suggestedSpots } from '@sekka/core/rules/dispatch/demand.js';
 import { useTranslation } from 'react-i18next';
 import { IoTrashOutline } from 'react-icons/io5';
 import { AmountField, NumberField, TimeField } from '../../components/index.js';

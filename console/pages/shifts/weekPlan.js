@@ -1,5 +1,5 @@
 import { ShiftTerms } from '@sekka/core/contract/ops/shifts.js';
-import { USUAL_CONDITIONS, hasConditions } from '@sekka/core/rules/guarantee.js';
+import { USUAL_CONDITIONS, hasConditions } from '@sekka/core/rules/shifts/guarantee.js';
 import { sumEgp } from '@sekka/core/rules/money.js';
 import { HOUR, shiftDate } from '@sekka/core/rules/time.js';
 import * as z from 'zod';

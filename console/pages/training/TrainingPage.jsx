@@ -1,6 +1,6 @@
 import { Button, Group, List, Text } from '@mantine/core';
 import { linesOf } from '@sekka/core/format/prose.js';
-import { passMark } from '@sekka/core/rules/training.js';
+import { passMark } from '@sekka/core/rules/accounts/training.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoAdd } from 'react-icons/io5';

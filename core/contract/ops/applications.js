@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { parseNationalId, parsePlate } from '../../rules/identity.js';
+import { parseNationalId, parsePlate } from '../../rules/accounts/identity.js';
 import { Document, documentKind } from '../documents.js';
 import { byId, dateInput, id, instant, optionalText, pageOf, pageQuery, typed } from '../fields.js';
 import { CaptainFile, decision, reason, support } from './captains.js';

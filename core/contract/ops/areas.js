@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../../rules/limits.js';
-import { crossesItself } from '../../rules/outlines.js';
+import { crossesItself } from '../../rules/places/outlines.js';
 import { Area } from '../areas.js';
 import { byId, done, latitude, longitude, text } from '../fields.js';
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { parseDeliveryCode } from '../../rules/deliveryCode.js';
+import { parseDeliveryCode } from '../../rules/orders/deliveryCode.js';
 import { LIMITS } from '../../rules/limits.js';
 import { ORDER_STATUSES, VEHICLE_TYPES } from '../enums.js';
 import {

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { parseInstapay } from '../../rules/payoutAccounts.js';
+import { parseInstapay } from '../../rules/wallet/payoutAccounts.js';
 import { parseMobile, tidy } from '../../rules/typing.js';
 import { STAFF_ROLES } from '../enums.js';
 import { egpInput, instantText, text } from '../fields.js';

@@ -1,5 +1,5 @@
 import { sumEgp } from '@sekka/core/rules/money.js';
-import { dropOf, isBeforePickup, isBoundForCustomer } from '@sekka/core/rules/orderSteps.js';
+import { dropOf, isBeforePickup, isBoundForCustomer } from '@sekka/core/rules/orders/orderSteps.js';
 import { useState } from 'react';
 import { IoFlash } from 'react-icons/io5';
 import { moved } from '../../simulators/geometry.js';

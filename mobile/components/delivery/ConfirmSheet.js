@@ -1,5 +1,5 @@
 import { LIMITS } from '@sekka/core/rules/limits.js';
-import { cashDiffers, expectedCashEgp } from '@sekka/core/rules/orderSteps.js';
+import { cashDiffers, expectedCashEgp } from '@sekka/core/rules/orders/orderSteps.js';
 import { Image } from 'expo-image';
 import { FormikProvider, useFormik } from 'formik';
 import { useRef } from 'react';

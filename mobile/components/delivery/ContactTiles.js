@@ -1,4 +1,4 @@
-import { isBoundForCustomer } from '@sekka/core/rules/orderSteps.js';
+import { isBoundForCustomer } from '@sekka/core/rules/orders/orderSteps.js';
 import { useTranslation } from 'react-i18next';
 import { makeStyles } from '../../context/ThemeContext.js';
 import { Card, Icon, Row, Text } from '../ui/index.js';

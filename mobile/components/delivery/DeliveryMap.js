@@ -1,4 +1,4 @@
-import { destinationOf, dropOf, stageOf, storeOf } from '@sekka/core/rules/orderSteps.js';
+import { destinationOf, dropOf, stageOf, storeOf } from '@sekka/core/rules/orders/orderSteps.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { callsMissing, waitEndsAt } from '@sekka/core/rules/orderSteps.js';
+import { callsMissing, waitEndsAt } from '@sekka/core/rules/orders/orderSteps.js';
 import { MINUTE, SECOND } from '@sekka/core/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../context/DialogContext.js';

@@ -1,6 +1,6 @@
 import { HAND_BACK_REASONS } from '@sekka/core/contract/orders.js';
 import { LIMITS } from '@sekka/core/rules/limits.js';
-import { handBackTerms, storeWaitStart, waitPayEgp } from '@sekka/core/rules/storeWait.js';
+import { handBackTerms, storeWaitStart, waitPayEgp } from '@sekka/core/rules/orders/storeWait.js';
 import { MINUTE, SECOND } from '@sekka/core/rules/time.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { expectedCashEgp, needsPhoto } from '@sekka/core/rules/orderSteps.js';
+import { expectedCashEgp, needsPhoto } from '@sekka/core/rules/orders/orderSteps.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePhoto } from '../../hooks/usePhoto.js';

@@ -1,5 +1,5 @@
-import { kmBetween } from '@sekka/core/rules/geo.js';
-import { dropOf } from '@sekka/core/rules/orderSteps.js';
+import { kmBetween } from '@sekka/core/rules/places/geo.js';
+import { dropOf } from '@sekka/core/rules/orders/orderSteps.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
 import { makeStyles } from '../../context/ThemeContext.js';

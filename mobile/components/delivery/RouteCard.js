@@ -1,4 +1,4 @@
-import { isBoundForCustomer, stageOf } from '@sekka/core/rules/orderSteps.js';
+import { isBoundForCustomer, stageOf } from '@sekka/core/rules/orders/orderSteps.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
 import { useTripMinutes } from '../../hooks/delivery/useOrderTimes.js';

@@ -1,4 +1,4 @@
-import { storeWaitStart, waitPayEgp } from '@sekka/core/rules/storeWait.js';
+import { storeWaitStart, waitPayEgp } from '@sekka/core/rules/orders/storeWait.js';
 import { MINUTE, SECOND } from '@sekka/core/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';

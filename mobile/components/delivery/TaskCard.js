@@ -1,4 +1,4 @@
-import { instructionOf, isBoundForCustomer, stageOf } from '@sekka/core/rules/orderSteps.js';
+import { instructionOf, isBoundForCustomer, stageOf } from '@sekka/core/rules/orders/orderSteps.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
 import { makeStyles } from '../../context/ThemeContext.js';

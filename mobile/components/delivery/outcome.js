@@ -1,4 +1,4 @@
-import { instructionOf } from '@sekka/core/rules/orderSteps.js';
+import { instructionOf } from '@sekka/core/rules/orders/orderSteps.js';
 import { endingOf } from '../../services/delivery/cash.js';
 
 const LOOKS = {

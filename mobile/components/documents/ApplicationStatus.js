@@ -1,4 +1,4 @@
-import { needsPhoto } from '@sekka/core/rules/documents.js';
+import { needsPhoto } from '@sekka/core/rules/accounts/documents.js';
 import { useTranslation } from 'react-i18next';
 import { StepTitle } from '../signup/StepHeader.js';
 import { Banner, EmptyState } from '../ui/index.js';

@@ -1,4 +1,4 @@
-import { needsPhoto } from '@sekka/core/rules/documents.js';
+import { needsPhoto } from '@sekka/core/rules/accounts/documents.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { LICENCE } from '@sekka/core/rules/documents.js';
+import { LICENCE } from '@sekka/core/rules/accounts/documents.js';
 import { HOUR } from '@sekka/core/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { useDocuments } from '../../hooks/documents/useDocuments.js';

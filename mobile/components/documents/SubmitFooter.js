@@ -1,4 +1,4 @@
-import { needsPhoto } from '@sekka/core/rules/documents.js';
+import { needsPhoto } from '@sekka/core/rules/accounts/documents.js';
 import { useTranslation } from 'react-i18next';
 import { useHasUnsentPhoto } from '../../hooks/documents/useDocumentPhoto.js';
 import { useApiMutation } from '../../hooks/useApiMutation.js';

@@ -1,4 +1,4 @@
-import { ringsOf } from '@sekka/core/rules/areaShape.js';
+import { ringsOf } from '@sekka/core/rules/places/areaShape.js';
 import { useMemo } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useStore } from 'zustand';

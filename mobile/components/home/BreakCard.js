@@ -1,4 +1,4 @@
-import { minutesCharged } from '@sekka/core/rules/breaks.js';
+import { minutesCharged } from '@sekka/core/rules/shifts/breaks.js';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../context/DialogContext.js';
 import { useFormat } from '../../context/FormatContext.js';

@@ -1,4 +1,4 @@
-import { BREAK_OPTIONS } from '@sekka/core/rules/breaks.js';
+import { BREAK_OPTIONS } from '@sekka/core/rules/shifts/breaks.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../hooks/useApiMutation.js';

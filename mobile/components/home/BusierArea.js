@@ -1,5 +1,5 @@
-import { kmOutside } from '@sekka/core/rules/areaShape.js';
-import { reachKm } from '@sekka/core/rules/travel.js';
+import { kmOutside } from '@sekka/core/rules/places/areaShape.js';
+import { reachKm } from '@sekka/core/rules/places/travel.js';
 import { useTranslation } from 'react-i18next';
 import { useOpenLink } from '../../context/LinkContext.js';
 import { useOwnArea } from '../../hooks/areas/useOwnArea.js';

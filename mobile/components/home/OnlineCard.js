@@ -1,4 +1,4 @@
-import { breakMinutesLeft } from '@sekka/core/rules/breaks.js';
+import { breakMinutesLeft } from '@sekka/core/rules/shifts/breaks.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';

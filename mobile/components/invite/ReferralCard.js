@@ -1,4 +1,4 @@
-import { maskAccount } from '@sekka/core/rules/payoutAccounts.js';
+import { maskAccount } from '@sekka/core/rules/wallet/payoutAccounts.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
 import { Card, CardHeading, Money, Pill } from '../ui/index.js';

@@ -1,4 +1,4 @@
-import { minutesAwayAllowed } from '@sekka/core/rules/guarantee.js';
+import { minutesAwayAllowed } from '@sekka/core/rules/shifts/guarantee.js';
 import { useTranslation } from 'react-i18next';
 import { Pill, Row } from '../ui/index.js';
 

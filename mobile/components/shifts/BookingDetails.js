@@ -1,4 +1,4 @@
-import { cancelDeadline, checkInOpensAt } from '@sekka/core/rules/shifts.js';
+import { cancelDeadline, checkInOpensAt } from '@sekka/core/rules/shifts/shifts.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
 import { useAreaName } from '../../hooks/useAreaName.js';

@@ -1,4 +1,4 @@
-import { demandLevel } from '@sekka/core/rules/demand.js';
+import { demandLevel } from '@sekka/core/rules/dispatch/demand.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../context/FormatContext.js';

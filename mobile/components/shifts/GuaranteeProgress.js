@@ -1,5 +1,5 @@
-import { hasConditions, isMendedByATrip } from '@sekka/core/rules/guarantee.js';
-import { hasEnded, hasStarted } from '@sekka/core/rules/shifts.js';
+import { hasConditions, isMendedByATrip } from '@sekka/core/rules/shifts/guarantee.js';
+import { hasEnded, hasStarted } from '@sekka/core/rules/shifts/shifts.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../context/FormatContext.js';

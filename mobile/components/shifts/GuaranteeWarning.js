@@ -1,4 +1,4 @@
-import { isMendedByATrip, lossIfPassing } from '@sekka/core/rules/guarantee.js';
+import { isMendedByATrip, lossIfPassing } from '@sekka/core/rules/shifts/guarantee.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
 import { useRunningBooking } from '../../hooks/shifts/useBookings.js';

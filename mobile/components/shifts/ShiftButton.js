@@ -1,4 +1,4 @@
-import { checkInBlocker, spotsLeft } from '@sekka/core/rules/shifts.js';
+import { checkInBlocker, spotsLeft } from '@sekka/core/rules/shifts/shifts.js';
 import { useTranslation } from 'react-i18next';
 import { useOpenLink } from '../../context/LinkContext.js';
 import { useShiftActions } from '../../hooks/shifts/useShiftActions.js';

@@ -1,4 +1,4 @@
-import { shiftDemand } from '@sekka/core/rules/demand.js';
+import { shiftDemand } from '@sekka/core/rules/dispatch/demand.js';
 import { weekdayOf } from '@sekka/core/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';

@@ -1,4 +1,4 @@
-import { hasConditions, lossIfJoiningAt } from '@sekka/core/rules/guarantee.js';
+import { hasConditions, lossIfJoiningAt } from '@sekka/core/rules/shifts/guarantee.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../context/FormatContext.js';

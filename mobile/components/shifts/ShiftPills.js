@@ -1,4 +1,4 @@
-import { spotsLeft } from '@sekka/core/rules/shifts.js';
+import { spotsLeft } from '@sekka/core/rules/shifts/shifts.js';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../ui/index.js';
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isApplying } from '@sekka/core/rules/documents.js';
+import { isApplying } from '@sekka/core/rules/accounts/documents.js';
 import { useTranslation } from 'react-i18next';
 import { VEHICLE_ICONS } from '../../constants/vehicles.js';
 import { DashedRule, MenuRow } from '../ui/index.js';

@@ -1,6 +1,6 @@
 import { EARNING_TYPES } from '@sekka/core/contract/enums.js';
 import { sumEgp } from '@sekka/core/rules/money.js';
-import { instructionOf, isActive } from '@sekka/core/rules/orderSteps.js';
+import { instructionOf, isActive } from '@sekka/core/rules/orders/orderSteps.js';
 import { MINUTE } from '@sekka/core/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';

@@ -1,4 +1,4 @@
-import { isActive } from '@sekka/core/rules/orderSteps.js';
+import { isActive } from '@sekka/core/rules/orders/orderSteps.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { makeStyles } from '../../context/ThemeContext.js';
 import { countedAt } from '../../hooks/trips/useTrips.js';

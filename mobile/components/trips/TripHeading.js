@@ -1,4 +1,4 @@
-import { isActive } from '@sekka/core/rules/orderSteps.js';
+import { isActive } from '@sekka/core/rules/orders/orderSteps.js';
 import { useTranslation } from 'react-i18next';
 import { outcomeOf } from '../delivery/outcome.js';
 import { CardHeading, Pill } from '../ui/index.js';

@@ -1,4 +1,4 @@
-import { PHOTO_FIELDS } from '@sekka/core/rules/orderSteps.js';
+import { PHOTO_FIELDS } from '@sekka/core/rules/orders/orderSteps.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';

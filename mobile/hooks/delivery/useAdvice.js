@@ -1,4 +1,4 @@
-import { instructionOf } from '@sekka/core/rules/orderSteps.js';
+import { instructionOf } from '@sekka/core/rules/orders/orderSteps.js';
 import { useTranslation } from 'react-i18next';
 import { outcomeOf } from '../../components/delivery/outcome.js';
 import { useFormat } from '../../context/FormatContext.js';

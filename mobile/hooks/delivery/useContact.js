@@ -1,4 +1,4 @@
-import { destinationOf } from '@sekka/core/rules/orderSteps.js';
+import { destinationOf } from '@sekka/core/rules/orders/orderSteps.js';
 import { SECOND } from '@sekka/core/rules/time.js';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { parseDeliveryCode } from '@sekka/core/rules/deliveryCode.js';
+import { parseDeliveryCode } from '@sekka/core/rules/orders/deliveryCode.js';
 import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext.js';
 import { haptics } from '../../utils/haptics.js';

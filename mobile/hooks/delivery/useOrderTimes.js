@@ -1,4 +1,4 @@
-import { expectedTimes } from '@sekka/core/rules/orderTimes.js';
+import { expectedTimes } from '@sekka/core/rules/orders/orderTimes.js';
 import { MINUTE } from '@sekka/core/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';

@@ -1,4 +1,4 @@
-import { kmBetween } from '@sekka/core/rules/geo.js';
+import { kmBetween } from '@sekka/core/rules/places/geo.js';
 import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext.js';
 

@@ -1,4 +1,4 @@
-import { hasLapsed, isRetakeWanted, mayReplace } from '@sekka/core/rules/documents.js';
+import { hasLapsed, isRetakeWanted, mayReplace } from '@sekka/core/rules/accounts/documents.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
 import { useApiQuery } from '../useApiQuery.js';

@@ -1,4 +1,4 @@
-import { checkInBlocker, hasEnded, hasStarted } from '@sekka/core/rules/shifts.js';
+import { checkInBlocker, hasEnded, hasStarted } from '@sekka/core/rules/shifts/shifts.js';
 import { MINUTE } from '@sekka/core/rules/time.js';
 import { LIVE_BOOKINGS } from '../../services/work/shiftReminders.js';
 import { useApiQuery } from '../useApiQuery.js';

@@ -1,5 +1,5 @@
-import { lossIfJoiningAt } from '@sekka/core/rules/guarantee.js';
-import { cancelBlocker, cancelDeadline, hasStarted } from '@sekka/core/rules/shifts.js';
+import { lossIfJoiningAt } from '@sekka/core/rules/shifts/guarantee.js';
+import { cancelBlocker, cancelDeadline, hasStarted } from '@sekka/core/rules/shifts/shifts.js';
 import { SECOND } from '@sekka/core/rules/time.js';
 import { useIsMutating } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { LIMITS } from '@sekka/core/rules/limits.js';
-import { SHIFT_WINDOWS } from '@sekka/core/rules/shifts.js';
+import { SHIFT_WINDOWS } from '@sekka/core/rules/shifts/shifts.js';
 import { shiftDate } from '@sekka/core/rules/time.js';
 import { useEffect, useState } from 'react';
 import { useFormat } from '../../context/FormatContext.js';

@@ -1,5 +1,5 @@
 import { PAYOUT_KINDS, PayoutMethodInput } from '@sekka/core/contract/transfers.js';
-import { looksComplete } from '@sekka/core/rules/payoutAccounts.js';
+import { looksComplete } from '@sekka/core/rules/wallet/payoutAccounts.js';
 import { useFormik } from 'formik';
 import { useApiMutation } from '../useApiMutation.js';
 import { useValidate } from '../useValidate.js';

@@ -1,4 +1,4 @@
-import { debtAgainstLimit } from '@sekka/core/rules/payouts.js';
+import { debtAgainstLimit } from '@sekka/core/rules/wallet/payouts.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext.js';
 import { useApiQuery } from '../useApiQuery.js';

@@ -1,5 +1,5 @@
 import { space } from '@sekka/core/design/tokens.js';
-import * as rules from '@sekka/core/rules/orderSteps.js';
+import * as rules from '@sekka/core/rules/orders/orderSteps.js';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContactTiles } from '../../components/delivery/ContactTiles.js';

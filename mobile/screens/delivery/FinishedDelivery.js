@@ -1,4 +1,4 @@
-import { instructionOf } from '@sekka/core/rules/orderSteps.js';
+import { instructionOf } from '@sekka/core/rules/orders/orderSteps.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';

@@ -1,4 +1,4 @@
-import { hasJoined, isApplying } from '@sekka/core/rules/documents.js';
+import { hasJoined, isApplying } from '@sekka/core/rules/accounts/documents.js';
 import { useTranslation } from 'react-i18next';
 import { ApplicationStatus } from '../../components/documents/ApplicationStatus.js';
 import { DocumentTile } from '../../components/documents/DocumentTile.js';

@@ -1,4 +1,4 @@
-import { requiredDocuments } from '@sekka/core/rules/documents.js';
+import { requiredDocuments } from '@sekka/core/rules/accounts/documents.js';
 import { screen } from '@testing-library/react-native';
 import { refusal } from '../../../test/doubles/memoryServer.js';
 import { aCaptain } from '../../../test/doubles/records.js';

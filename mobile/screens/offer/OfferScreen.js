@@ -1,4 +1,4 @@
-import { storeOf } from '@sekka/core/rules/orderSteps.js';
+import { storeOf } from '@sekka/core/rules/orders/orderSteps.js';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { PAYOUT_KINDS } from '@sekka/core/contract/transfers.js';
-import { spellAccount } from '@sekka/core/rules/payoutAccounts.js';
+import { spellAccount } from '@sekka/core/rules/wallet/payoutAccounts.js';
 import { FormikProvider } from 'formik';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { applyStep, cashDiffers, isBeforePickup, isBoundForCustomer } from '@sekka/core/rules/orderSteps.js';
+import { applyStep, cashDiffers, isBeforePickup, isBoundForCustomer } from '@sekka/core/rules/orders/orderSteps.js';
 
 /** What a captain does during an order, as entries of the outbox, and the order as those entries leave it. */
 

@@ -1,7 +1,7 @@
 import { egpInput, note } from '@sekka/core/contract/fields.js';
 import { inPiastres, parseAmount, sumEgp, toEgp, toPiastres } from '@sekka/core/rules/money.js';
-import { closingRows } from '@sekka/core/rules/orderMoney.js';
-import { cashDiffers, expectedCashEgp, isActive, isCompletion } from '@sekka/core/rules/orderSteps.js';
+import { closingRows } from '@sekka/core/rules/orders/orderMoney.js';
+import { cashDiffers, expectedCashEgp, isActive, isCompletion } from '@sekka/core/rules/orders/orderSteps.js';
 import * as z from 'zod';
 
 const BANKNOTES = [50, 100, 200];

@@ -1,5 +1,5 @@
-import { applyCall, canStep, isBeforePickup, stageOf } from '@sekka/core/rules/orderSteps.js';
-import { handBackTerms, waitPayEgp } from '@sekka/core/rules/storeWait.js';
+import { applyCall, canStep, isBeforePickup, stageOf } from '@sekka/core/rules/orders/orderSteps.js';
+import { handBackTerms, waitPayEgp } from '@sekka/core/rules/orders/storeWait.js';
 import { SECOND } from '@sekka/core/rules/time.js';
 import pLimit from 'p-limit';
 import { ignore } from '../../utils/ignore.js';

@@ -1,4 +1,4 @@
-import { instructionOf, isActive } from '@sekka/core/rules/orderSteps.js';
+import { instructionOf, isActive } from '@sekka/core/rules/orders/orderSteps.js';
 import { chosenOfflineAfter, isAcknowledgement, laneOf, orderAfter } from './actions.js';
 
 export const NOTHING_SHOWN = {

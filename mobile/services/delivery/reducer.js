@@ -1,5 +1,5 @@
 import { Order } from '@sekka/core/contract/orders.js';
-import { isActive, isBoundForCustomer, isCompletion } from '@sekka/core/rules/orderSteps.js';
+import { isActive, isBoundForCustomer, isCompletion } from '@sekka/core/rules/orders/orderSteps.js';
 import { isNewer } from '../network/stamps.js';
 import { isAcknowledgement, laneOf, orderAfter } from './actions.js';
 import { withKnownStatus } from './knownStatus.js';

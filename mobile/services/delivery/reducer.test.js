@@ -1,5 +1,5 @@
 import { Order } from '@sekka/core/contract/orders.js';
-import { applyStep, isActive } from '@sekka/core/rules/orderSteps.js';
+import { applyStep, isActive } from '@sekka/core/rules/orders/orderSteps.js';
 import fc from 'fast-check';
 import { aCaptain, anOrder } from '../../../test/doubles/records.js';
 import { buildServices, elapse } from '../../../test/doubles/startServices.js';

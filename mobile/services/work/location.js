@@ -1,4 +1,4 @@
-import { isVague } from '@sekka/core/rules/positions.js';
+import { isVague } from '@sekka/core/rules/places/positions.js';
 import { MINUTE, SECOND } from '@sekka/core/rules/time.js';
 import { createStore } from 'zustand/vanilla';
 import { ignore } from '../../utils/ignore.js';

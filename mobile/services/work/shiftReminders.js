@@ -1,6 +1,6 @@
 import { createFormat } from '@sekka/core/format/index.js';
 import { LIMITS } from '@sekka/core/rules/limits.js';
-import { checkInOpensAt } from '@sekka/core/rules/shifts.js';
+import { checkInOpensAt } from '@sekka/core/rules/shifts/shifts.js';
 import { calendarFromOffsets, MINUTE } from '@sekka/core/rules/time.js';
 import { hashKey } from '@tanstack/query-core';
 import { ignore } from '../../utils/ignore.js';

@@ -1,4 +1,4 @@
-import { hasJoined, hasLapsed, isApplying, needsPhoto } from '@sekka/core/rules/documents.js';
+import { hasJoined, hasLapsed, isApplying, needsPhoto } from '@sekka/core/rules/accounts/documents.js';
 import { cairo } from '../../kernel/cairo.js';
 import { Refusal } from '../../kernel/refusal.js';
 import * as messages from './messages.js';

@@ -1,5 +1,5 @@
-import { ID_SIDES, LICENCE } from '@sekka/core/rules/documents.js';
-import { birthDateOf } from '@sekka/core/rules/identity.js';
+import { ID_SIDES, LICENCE } from '@sekka/core/rules/accounts/documents.js';
+import { birthDateOf } from '@sekka/core/rules/accounts/identity.js';
 import { differenceInYears } from 'date-fns/differenceInYears';
 import { cairo } from '../../kernel/cairo.js';
 import { Refusal } from '../../kernel/refusal.js';

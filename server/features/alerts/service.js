@@ -1,5 +1,5 @@
 import { ALERT_ROLES, EMERGENCY_KINDS } from '@sekka/core/contract/ops/alerts.js';
-import { hasRole } from '@sekka/core/rules/roles.js';
+import { hasRole } from '@sekka/core/rules/accounts/roles.js';
 import { found } from '../../kernel/refusal.js';
 import { alertQueries } from './queries.js';
 

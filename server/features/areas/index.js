@@ -1,4 +1,4 @@
-import { thinOutline } from '@sekka/core/rules/areaShape.js';
+import { thinOutline } from '@sekka/core/rules/places/areaShape.js';
 import { createAreaService } from './service.js';
 
 export const needs = ['db', 'bus', 'events', 'settings'];

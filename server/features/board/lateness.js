@@ -1,4 +1,4 @@
-import { latenessOf } from '@sekka/core/rules/orderTimes.js';
+import { latenessOf } from '@sekka/core/rules/orders/orderTimes.js';
 import { addMinutes } from 'date-fns/addMinutes';
 
 /** After an outage, phones have this long to send the steps that they were holding. */

@@ -1,4 +1,4 @@
-import { breakMinutesLeft, minutesCharged } from '@sekka/core/rules/breaks.js';
+import { breakMinutesLeft, minutesCharged } from '@sekka/core/rules/shifts/breaks.js';
 import { addMinutes } from 'date-fns/addMinutes';
 import { cairo } from '../../kernel/cairo.js';
 import { Refusal } from '../../kernel/refusal.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { shiftDemand, suggestedSpots } from '@sekka/core/rules/demand.js';
+import { shiftDemand, suggestedSpots } from '@sekka/core/rules/dispatch/demand.js';
 import { postOrder, workingCaptain } from '../../../test/support/orders.js';
 import { startTestServer } from '../../../test/support/server.js';
 import { cairo } from '../../kernel/cairo.js';

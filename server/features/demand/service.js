@@ -1,4 +1,4 @@
-import { demandLevel } from '@sekka/core/rules/demand.js';
+import { demandLevel } from '@sekka/core/rules/dispatch/demand.js';
 import { DAY, MINUTE, shiftDate, weekdayOf } from '@sekka/core/rules/time.js';
 import { cairo } from '../../kernel/cairo.js';
 import { demandQueries } from './queries.js';

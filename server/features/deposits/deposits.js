@@ -1,5 +1,5 @@
 import { toPiastres } from '@sekka/core/rules/money.js';
-import { compareReceipts, receiptKey } from '@sekka/core/rules/receipts.js';
+import { compareReceipts, receiptKey } from '@sekka/core/rules/wallet/receipts.js';
 import { Refusal, found } from '../../kernel/refusal.js';
 import { depositRecorded, depositReversed } from './messages.js';
 

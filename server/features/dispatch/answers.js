@@ -1,4 +1,4 @@
-import { doorAsAt } from '@sekka/core/rules/orderRevisions.js';
+import { doorAsAt } from '@sekka/core/rules/orders/orderRevisions.js';
 import { Refusal, found } from '../../kernel/refusal.js';
 
 /** Gives the function that takes a captain's answer to an offer. */

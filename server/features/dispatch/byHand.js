@@ -1,8 +1,8 @@
-import { whyUnsuited } from '@sekka/core/rules/candidates.js';
-import { boxAround, kmBetween } from '@sekka/core/rules/geo.js';
+import { whyUnsuited } from '@sekka/core/rules/dispatch/candidates.js';
+import { boxAround, kmBetween } from '@sekka/core/rules/places/geo.js';
 import { LIMITS } from '@sekka/core/rules/limits.js';
-import { longestReachKm } from '@sekka/core/rules/matching.js';
-import { storeOf } from '@sekka/core/rules/orderSteps.js';
+import { longestReachKm } from '@sekka/core/rules/dispatch/matching.js';
+import { storeOf } from '@sekka/core/rules/orders/orderSteps.js';
 import { addSeconds } from 'date-fns/addSeconds';
 import { Refusal } from '../../kernel/refusal.js';
 

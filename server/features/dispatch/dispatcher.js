@@ -1,6 +1,6 @@
-import { longestNoticeMinutes, matchOrders } from '@sekka/core/rules/matching.js';
-import { dropOf, storeOf } from '@sekka/core/rules/orderSteps.js';
-import { expectedTimes } from '@sekka/core/rules/orderTimes.js';
+import { longestNoticeMinutes, matchOrders } from '@sekka/core/rules/dispatch/matching.js';
+import { dropOf, storeOf } from '@sekka/core/rules/orders/orderSteps.js';
+import { expectedTimes } from '@sekka/core/rules/orders/orderTimes.js';
 import { SECOND } from '@sekka/core/rules/time.js';
 import { addMinutes } from 'date-fns/addMinutes';
 import { addSeconds } from 'date-fns/addSeconds';

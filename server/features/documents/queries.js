@@ -1,4 +1,4 @@
-import { JOINED_STATUSES } from '@sekka/core/rules/documents.js';
+import { JOINED_STATUSES } from '@sekka/core/rules/accounts/documents.js';
 
 export function documentQueries(db, captains) {
   const ofCaptains = (statuses) =>

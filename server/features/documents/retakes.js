@@ -1,4 +1,4 @@
-import { LICENCE, RENEWAL_DAYS, hasJoined, hasLapsed, isDueForRenewal } from '@sekka/core/rules/documents.js';
+import { LICENCE, RENEWAL_DAYS, hasJoined, hasLapsed, isDueForRenewal } from '@sekka/core/rules/accounts/documents.js';
 import { shiftDate } from '@sekka/core/rules/time.js';
 import { cairo } from '../../kernel/cairo.js';
 import { Refusal } from '../../kernel/refusal.js';

@@ -1,4 +1,4 @@
-import { LICENCE, hasJoined, mayReplace, requiredDocuments } from '@sekka/core/rules/documents.js';
+import { LICENCE, hasJoined, mayReplace, requiredDocuments } from '@sekka/core/rules/accounts/documents.js';
 import { cairo } from '../../kernel/cairo.js';
 import { Refusal } from '../../kernel/refusal.js';
 import { documentQueries } from './queries.js';

@@ -1,6 +1,6 @@
 import { EARNING_TYPES } from '@sekka/core/contract/enums.js';
 import { inEgp, sumOf } from '@sekka/core/rules/money.js';
-import { sundayOf } from '@sekka/core/rules/payouts.js';
+import { sundayOf } from '@sekka/core/rules/wallet/payouts.js';
 import { MINUTE, shiftDate } from '@sekka/core/rules/time.js';
 import { min } from 'date-fns/min';
 import { cairo } from '../../kernel/cairo.js';

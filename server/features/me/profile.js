@@ -1,4 +1,4 @@
-import { isApplying } from '@sekka/core/rules/documents.js';
+import { isApplying } from '@sekka/core/rules/accounts/documents.js';
 import { inPiastres } from '@sekka/core/rules/money.js';
 import { Refusal } from '../../kernel/refusal.js';
 

@@ -1,5 +1,5 @@
 import { inEgp } from '@sekka/core/rules/money.js';
-import { isActive } from '@sekka/core/rules/orderSteps.js';
+import { isActive } from '@sekka/core/rules/orders/orderSteps.js';
 import { HOUR } from '@sekka/core/rules/time.js';
 import { RESYNC } from '../../realtime/bus.js';
 

@@ -1,5 +1,5 @@
 import { inEgp } from '@sekka/core/rules/money.js';
-import { releaseRows, shortfallOf } from '@sekka/core/rules/orderMoney.js';
+import { releaseRows, shortfallOf } from '@sekka/core/rules/orders/orderMoney.js';
 import { Refusal, found } from '../../kernel/refusal.js';
 import { shortfallDecided } from './messages.js';
 import { cashQueries } from './queries.js';

@@ -1,8 +1,8 @@
-import { followGoods, isContested, newsOf } from '@sekka/core/rules/custody.js';
-import { payRows } from '@sekka/core/rules/orderMoney.js';
-import { isCompletion } from '@sekka/core/rules/orderSteps.js';
-import { bookingIdAt } from '@sekka/core/rules/shifts.js';
-import { NO_TRIP, asSeenOn } from '@sekka/core/rules/trips.js';
+import { followGoods, isContested, newsOf } from '@sekka/core/rules/orders/custody.js';
+import { payRows } from '@sekka/core/rules/orders/orderMoney.js';
+import { isCompletion } from '@sekka/core/rules/orders/orderSteps.js';
+import { bookingIdAt } from '@sekka/core/rules/shifts/shifts.js';
+import { NO_TRIP, asSeenOn } from '@sekka/core/rules/orders/trips.js';
 import { Refusal, found } from '../../kernel/refusal.js';
 import { createCaptainEffects } from './effects/captainEffects.js';
 import { flagged } from './moves/evidence.js';

@@ -1,6 +1,6 @@
 import { sumOf, toEgp } from '@sekka/core/rules/money.js';
-import { keptOf, shortfallOf, waitingPaidOn } from '@sekka/core/rules/orderMoney.js';
-import { instructionOf } from '@sekka/core/rules/orderSteps.js';
+import { keptOf, shortfallOf, waitingPaidOn } from '@sekka/core/rules/orders/orderMoney.js';
+import { instructionOf } from '@sekka/core/rules/orders/orderSteps.js';
 import { formats } from '../../kernel/formats.js';
 
 /** Notifications about an order. Each takes the order as its reader sees it. */

@@ -1,9 +1,9 @@
 import { inEgp } from '@sekka/core/rules/money.js';
-import { commissionOn, keptOf } from '@sekka/core/rules/orderMoney.js';
-import { doorAsAt, orderAtRevision, revisionsAfter } from '@sekka/core/rules/orderRevisions.js';
-import { instructionOf, isActive, stageOf } from '@sekka/core/rules/orderSteps.js';
-import { waitedBeforeChange } from '@sekka/core/rules/storeWait.js';
-import { NO_TRIP, asSeenOn, holds, reportedEndOf } from '@sekka/core/rules/trips.js';
+import { commissionOn, keptOf } from '@sekka/core/rules/orders/orderMoney.js';
+import { doorAsAt, orderAtRevision, revisionsAfter } from '@sekka/core/rules/orders/orderRevisions.js';
+import { instructionOf, isActive, stageOf } from '@sekka/core/rules/orders/orderSteps.js';
+import { waitedBeforeChange } from '@sekka/core/rules/orders/storeWait.js';
+import { NO_TRIP, asSeenOn, holds, reportedEndOf } from '@sekka/core/rules/orders/trips.js';
 import { CODE_TRIES } from './moves/evidence.js';
 import { likelyCash, stagesFor } from './moves/settlement.js';
 

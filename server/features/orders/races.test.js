@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { SETTLEMENT_STAGES } from '@sekka/core/contract/orders.js';
-import { applyStep, instructionOf, isActive, isCompletion, nextSteps } from '@sekka/core/rules/orderSteps.js';
+import { applyStep, instructionOf, isActive, isCompletion, nextSteps } from '@sekka/core/rules/orders/orderSteps.js';
 import fc from 'fast-check';
 import { acceptedOrder, workingCaptain } from '../../../test/support/orders.js';
 import { startTestServer } from '../../../test/support/server.js';

@@ -1,4 +1,4 @@
-import { isActive } from '@sekka/core/rules/orderSteps.js';
+import { isActive } from '@sekka/core/rules/orders/orderSteps.js';
 import { found } from '../../kernel/refusal.js';
 import { createAtStore } from './moves/atStore.js';
 import { createCashDifferences } from './cashDifferences.js';

@@ -1,4 +1,4 @@
-import { NO_TRIP, holds, tripIn } from '@sekka/core/rules/trips.js';
+import { NO_TRIP, holds, tripIn } from '@sekka/core/rules/orders/trips.js';
 import { found } from '../../kernel/refusal.js';
 
 const FORMER_TRIP_FIELDS = ['releasedAt', 'handBackReason', 'passed'];

@@ -1,5 +1,5 @@
-import { isActive } from '@sekka/core/rules/orderSteps.js';
-import { asSeenOn, tripIn } from '@sekka/core/rules/trips.js';
+import { isActive } from '@sekka/core/rules/orders/orderSteps.js';
+import { asSeenOn, tripIn } from '@sekka/core/rules/orders/trips.js';
 import { addMinutes } from 'date-fns/addMinutes';
 import { cairo } from '../../kernel/cairo.js';
 import { Refusal, found } from '../../kernel/refusal.js';

@@ -1,4 +1,4 @@
-import { judgeFix } from '@sekka/core/rules/positions.js';
+import { judgeFix } from '@sekka/core/rules/places/positions.js';
 import { MINUTE } from '@sekka/core/rules/time.js';
 import { packUuid } from '../../db/binaryArrays.js';
 import { coalesce } from '../../kernel/coalesce.js';

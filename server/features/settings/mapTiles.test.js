@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { tileSourceOf } from '@sekka/core/rules/mapTiles.js';
+import { tileSourceOf } from '@sekka/core/rules/places/mapTiles.js';
 import { startTestServer } from '../../../test/support/server.js';
 
 const server = await startTestServer();

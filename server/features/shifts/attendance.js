@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { ridingBackUntil } from '@sekka/core/rules/guarantee.js';
-import { kmOutside } from '@sekka/core/rules/areaShape.js';
+import { ridingBackUntil } from '@sekka/core/rules/shifts/guarantee.js';
+import { kmOutside } from '@sekka/core/rules/places/areaShape.js';
 import { SECOND } from '@sekka/core/rules/time.js';
 import { clamp } from 'date-fns/clamp';
 import { max } from 'date-fns/max';

@@ -1,4 +1,4 @@
-import { bookingBlocker, cancelBlocker } from '@sekka/core/rules/shifts.js';
+import { bookingBlocker, cancelBlocker } from '@sekka/core/rules/shifts/shifts.js';
 import { found } from '../../kernel/refusal.js';
 import { calledOff } from './messages.js';
 import { presentBooking, withTimes } from './present.js';

@@ -1,5 +1,5 @@
-import { CHECK_IN_FIX_MAX_AGE_MS } from '@sekka/core/rules/positions.js';
-import { SHIFT_WINDOWS, checkInBlocker, hasEnded } from '@sekka/core/rules/shifts.js';
+import { CHECK_IN_FIX_MAX_AGE_MS } from '@sekka/core/rules/places/positions.js';
+import { SHIFT_WINDOWS, checkInBlocker, hasEnded } from '@sekka/core/rules/shifts/shifts.js';
 import { addSeconds } from 'date-fns/addSeconds';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';

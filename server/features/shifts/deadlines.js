@@ -1,4 +1,4 @@
-import { bookingIdAt } from '@sekka/core/rules/shifts.js';
+import { bookingIdAt } from '@sekka/core/rules/shifts/shifts.js';
 import { addMinutes } from 'date-fns/addMinutes';
 import { reminder, settled } from './messages.js';
 import { bookingQueries } from './queries.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { lossIfPassing } from '@sekka/core/rules/guarantee.js';
+import { lossIfPassing } from '@sekka/core/rules/shifts/guarantee.js';
 import {
   acceptedOrder,
   answerOffer,

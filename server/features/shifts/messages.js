@@ -1,5 +1,5 @@
 import { toEgp } from '@sekka/core/rules/money.js';
-import { checkInOpensAt } from '@sekka/core/rules/shifts.js';
+import { checkInOpensAt } from '@sekka/core/rules/shifts/shifts.js';
 import { formats } from '../../kernel/formats.js';
 
 const { ar, en } = formats;

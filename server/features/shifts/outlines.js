@@ -1,4 +1,4 @@
-import { thinOutline } from '@sekka/core/rules/areaShape.js';
+import { thinOutline } from '@sekka/core/rules/places/areaShape.js';
 import { RESYNC } from '../../realtime/bus.js';
 
 /** Remembers the outlines of the areas in which captains have been checked in, until any area changes. */

@@ -1,4 +1,4 @@
-import { attendanceOf, bestAttendance, shiftPay } from '@sekka/core/rules/guarantee.js';
+import { attendanceOf, bestAttendance, shiftPay } from '@sekka/core/rules/shifts/guarantee.js';
 import { clamp } from 'date-fns/clamp';
 import { withTimes } from './present.js';
 import { figureQueries } from './progressQueries.js';

@@ -1,5 +1,5 @@
 import { inPiastres } from '@sekka/core/rules/money.js';
-import { callOffBlocker, lastBookableStart } from '@sekka/core/rules/shifts.js';
+import { callOffBlocker, lastBookableStart } from '@sekka/core/rules/shifts/shifts.js';
 import { Refusal, found } from '../../kernel/refusal.js';
 import { calledOff } from './messages.js';
 import { presentShift, withTimes } from './present.js';

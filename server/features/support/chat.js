@@ -1,4 +1,4 @@
-import { hasRole } from '@sekka/core/rules/roles.js';
+import { hasRole } from '@sekka/core/rules/accounts/roles.js';
 import { Refusal } from '../../kernel/refusal.js';
 import { messageQueries } from './queries.js';
 import { AGENT_ROLES } from './thread.js';

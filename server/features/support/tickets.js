@@ -1,5 +1,5 @@
 import { TICKET_CATEGORIES, Ticket, URGENT_CATEGORIES } from '@sekka/core/contract/support.js';
-import { hasRole } from '@sekka/core/rules/roles.js';
+import { hasRole } from '@sekka/core/rules/accounts/roles.js';
 import { Refusal, found } from '../../kernel/refusal.js';
 import { ticketQueries } from './queries.js';
 import { AGENT_ROLES } from './thread.js';

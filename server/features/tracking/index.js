@@ -1,6 +1,6 @@
 import { firstNameOf } from '@sekka/core/format/firstName.js';
-import { isActive } from '@sekka/core/rules/orderSteps.js';
-import { expectedTimes } from '@sekka/core/rules/orderTimes.js';
+import { isActive } from '@sekka/core/rules/orders/orderSteps.js';
+import { expectedTimes } from '@sekka/core/rules/orders/orderTimes.js';
 import { DAY } from '@sekka/core/rules/time.js';
 import { fontFile } from '../../pages/definePage.js';
 import { createLinks } from './links.js';

@@ -1,7 +1,7 @@
 import { isRtlLanguage } from '@sekka/core/format/direction.js';
-import { kmBetween } from '@sekka/core/rules/geo.js';
+import { kmBetween } from '@sekka/core/rules/places/geo.js';
 import { toEgp } from '@sekka/core/rules/money.js';
-import { dropOf, storeOf } from '@sekka/core/rules/orderSteps.js';
+import { dropOf, storeOf } from '@sekka/core/rules/orders/orderSteps.js';
 import { MINUTE } from '@sekka/core/rules/time.js';
 import { formats } from '../../kernel/formats.js';
 import { roadOf } from './road.js';

@@ -1,4 +1,4 @@
-import { passMark } from '@sekka/core/rules/training.js';
+import { passMark } from '@sekka/core/rules/accounts/training.js';
 import { Refusal, found } from '../../kernel/refusal.js';
 import { questionQueries } from './queries.js';
 

@@ -1,5 +1,5 @@
 import { toEgp } from '@sekka/core/rules/money.js';
-import { maskAccount } from '@sekka/core/rules/payoutAccounts.js';
+import { maskAccount } from '@sekka/core/rules/wallet/payoutAccounts.js';
 import { formats } from '../../kernel/formats.js';
 
 const { ar, en } = formats;

@@ -1,5 +1,5 @@
 import { inEgp } from '@sekka/core/rules/money.js';
-import { maskAccount } from '@sekka/core/rules/payoutAccounts.js';
+import { maskAccount } from '@sekka/core/rules/wallet/payoutAccounts.js';
 
 /** Stored rows as the API gives them. */
 

@@ -2,7 +2,7 @@ import { id as uuid } from '@sekka/core/contract/fields.js';
 import { errorMessage } from '@sekka/core/contract/index.js';
 import { LIMITS } from '@sekka/core/rules/limits.js';
 import { sumOf, toEgp } from '@sekka/core/rules/money.js';
-import { blamesAccount } from '@sekka/core/rules/payoutAccounts.js';
+import { blamesAccount } from '@sekka/core/rules/wallet/payoutAccounts.js';
 import { Refusal, found } from '../../kernel/refusal.js';
 import { reversalsOf } from './ledgerRows.js';
 import { noticeOf } from './messages.js';

@@ -1,4 +1,4 @@
-import { mayCarryDeposit } from '@sekka/core/rules/deposits.js';
+import { mayCarryDeposit } from '@sekka/core/rules/wallet/deposits.js';
 import { inEgp, toEgp, toPiastres } from '@sekka/core/rules/money.js';
 import { shiftDate } from '@sekka/core/rules/time.js';
 import { cairo } from '../../kernel/cairo.js';

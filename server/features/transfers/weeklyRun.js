@@ -1,4 +1,4 @@
-import { lastPayoutSunday } from '@sekka/core/rules/payouts.js';
+import { lastPayoutSunday } from '@sekka/core/rules/wallet/payouts.js';
 import { cairo } from '../../kernel/cairo.js';
 import { methodQueries, runQueries } from './queries.js';
 

@@ -1,5 +1,5 @@
 import { inEgp, sumOf } from '@sekka/core/rules/money.js';
-import { nextPayoutAt } from '@sekka/core/rules/payouts.js';
+import { nextPayoutAt } from '@sekka/core/rules/wallet/payouts.js';
 import { cairo } from '../../kernel/cairo.js';
 
 export function createWalletService({ clock, settings }, ledger) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { isActive, needsPhoto, nextSteps } from '@sekka/core/rules/orderSteps.js';
+import { isActive, needsPhoto, nextSteps } from '@sekka/core/rules/orders/orderSteps.js';
 import { WebSocket } from 'ws';
 import { atRate } from './atRate.js';
 import { nextPosition, signIn } from './members.js';

@@ -1,5 +1,5 @@
 import { inEgp } from '@sekka/core/rules/money.js';
-import { hasRole } from '@sekka/core/rules/roles.js';
+import { hasRole } from '@sekka/core/rules/accounts/roles.js';
 import { inFull } from '../present.js';
 
 /** Finance reads an order to correct its money, and has no need to reach or follow the customer. */

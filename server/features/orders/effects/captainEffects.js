@@ -1,5 +1,5 @@
-import { shortfallRows } from '@sekka/core/rules/orderMoney.js';
-import { isActive, isCompletion } from '@sekka/core/rules/orderSteps.js';
+import { shortfallRows } from '@sekka/core/rules/orders/orderMoney.js';
+import { isActive, isCompletion } from '@sekka/core/rules/orders/orderSteps.js';
 import * as messages from '../messages.js';
 import { cashQueries } from '../queries.js';
 

@@ -1,4 +1,4 @@
-import { isContested } from '@sekka/core/rules/custody.js';
+import { isContested } from '@sekka/core/rules/orders/custody.js';
 
 const STUCK_ALERTS = ['order_unassigned', 'order_silent'];
 

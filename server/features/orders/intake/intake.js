@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { inPiastres } from '@sekka/core/rules/money.js';
-import { storeOf } from '@sekka/core/rules/orderSteps.js';
+import { storeOf } from '@sekka/core/rules/orders/orderSteps.js';
 import { dialable, firstPhoneIn } from '../../../kernel/phoneNumbers.js';
 import { Refusal } from '../../../kernel/refusal.js';
 import { fingerprint } from '../../../kernel/secrets.js';

@@ -1,5 +1,5 @@
-import { kmBetween } from '@sekka/core/rules/geo.js';
-import { dropOf, storeOf } from '@sekka/core/rules/orderSteps.js';
+import { kmBetween } from '@sekka/core/rules/places/geo.js';
+import { dropOf, storeOf } from '@sekka/core/rules/orders/orderSteps.js';
 import { DAY } from '@sekka/core/rules/time.js';
 import { Refusal } from '../../../kernel/refusal.js';
 

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { inPiastres, toEgp } from '@sekka/core/rules/money.js';
-import { isBeforePickup } from '@sekka/core/rules/orderSteps.js';
+import { isBeforePickup } from '@sekka/core/rules/orders/orderSteps.js';
 import { dialable, firstPhoneIn } from '../../../kernel/phoneNumbers.js';
 import { Refusal } from '../../../kernel/refusal.js';
 import { checkDrop, checkTimes } from './plausibility.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { orderAtRevision } from '@sekka/core/rules/orderRevisions.js';
+import { orderAtRevision } from '@sekka/core/rules/orders/orderRevisions.js';
 import { eventually } from '../../../../test/support/eventually.js';
 import {
   acceptedOrder,

@@ -1,7 +1,7 @@
 import { inEgp } from '@sekka/core/rules/money.js';
-import { isActive, isBeforePickup } from '@sekka/core/rules/orderSteps.js';
-import { handBackTerms, minutesWaited, waitedBeforeChange } from '@sekka/core/rules/storeWait.js';
-import { asSeenOn, paidFor } from '@sekka/core/rules/trips.js';
+import { isActive, isBeforePickup } from '@sekka/core/rules/orders/orderSteps.js';
+import { handBackTerms, minutesWaited, waitedBeforeChange } from '@sekka/core/rules/orders/storeWait.js';
+import { asSeenOn, paidFor } from '@sekka/core/rules/orders/trips.js';
 import { Refusal, found } from '../../../kernel/refusal.js';
 import { flagged, wasAtStore } from './evidence.js';
 import { tripOf, withTrip } from '../lifecycle.js';

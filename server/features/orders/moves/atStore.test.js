@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { waitPayEgp } from '@sekka/core/rules/storeWait.js';
+import { waitPayEgp } from '@sekka/core/rules/orders/storeWait.js';
 import { MINUTE } from '@sekka/core/rules/time.js';
 import { addMinutes } from 'date-fns/addMinutes';
 import {

@@ -1,8 +1,8 @@
-import { parseDeliveryCode } from '@sekka/core/rules/deliveryCode.js';
-import { kmBetween } from '@sekka/core/rules/geo.js';
-import { CHECK_IN_FIX_MAX_AGE_MS, isTooFast } from '@sekka/core/rules/positions.js';
-import { dropOf, storeOf } from '@sekka/core/rules/orderSteps.js';
-import { orderSeen, revisionSeen } from '@sekka/core/rules/stepCash.js';
+import { parseDeliveryCode } from '@sekka/core/rules/orders/deliveryCode.js';
+import { kmBetween } from '@sekka/core/rules/places/geo.js';
+import { CHECK_IN_FIX_MAX_AGE_MS, isTooFast } from '@sekka/core/rules/places/positions.js';
+import { dropOf, storeOf } from '@sekka/core/rules/orders/orderSteps.js';
+import { orderSeen, revisionSeen } from '@sekka/core/rules/orders/stepCash.js';
 import { SECOND } from '@sekka/core/rules/time.js';
 
 /** Weighs what a captain reports against what else is known. A flag blocks no step and holds no pay: a person decides. */

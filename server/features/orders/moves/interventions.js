@@ -1,5 +1,5 @@
-import { isBeforePickup, isBoundForCustomer } from '@sekka/core/rules/orderSteps.js';
-import { holds, paidFor } from '@sekka/core/rules/trips.js';
+import { isBeforePickup, isBoundForCustomer } from '@sekka/core/rules/orders/orderSteps.js';
+import { holds, paidFor } from '@sekka/core/rules/orders/trips.js';
 import { Refusal } from '../../../kernel/refusal.js';
 
 /** What the platform, operations and the server's own deadlines do to an order. Each gives the order's row. */

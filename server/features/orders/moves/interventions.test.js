@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { instructionOf } from '@sekka/core/rules/orderSteps.js';
+import { instructionOf } from '@sekka/core/rules/orders/orderSteps.js';
 import {
   acceptedOrder,
   answerOffer,

@@ -1,7 +1,7 @@
 import { SETTLEMENT_STAGES } from '@sekka/core/contract/orders.js';
 import { toPiastres } from '@sekka/core/rules/money.js';
-import { isCompletion } from '@sekka/core/rules/orderSteps.js';
-import { holds, paidFor, reportedEndOf, termsOf } from '@sekka/core/rules/trips.js';
+import { isCompletion } from '@sekka/core/rules/orders/orderSteps.js';
+import { holds, paidFor, reportedEndOf, termsOf } from '@sekka/core/rules/orders/trips.js';
 import { Refusal } from '../../../kernel/refusal.js';
 
 /** Operations says how far a captain really got. Their ledger is then brought to what that stage is worth, up or down. */

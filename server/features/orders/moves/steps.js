@@ -1,8 +1,8 @@
 import { inEgp, toEgp, toPiastres } from '@sekka/core/rules/money.js';
-import * as rules from '@sekka/core/rules/orderSteps.js';
-import { cashOfStep, orderSeen } from '@sekka/core/rules/stepCash.js';
-import { minutesWaited, waitPayEgp, waitedBeforeChange } from '@sekka/core/rules/storeWait.js';
-import { holds, isInHand } from '@sekka/core/rules/trips.js';
+import * as rules from '@sekka/core/rules/orders/orderSteps.js';
+import { cashOfStep, orderSeen } from '@sekka/core/rules/orders/stepCash.js';
+import { minutesWaited, waitPayEgp, waitedBeforeChange } from '@sekka/core/rules/orders/storeWait.js';
+import { holds, isInHand } from '@sekka/core/rules/orders/trips.js';
 import { clamp } from 'date-fns/clamp';
 import { min } from 'date-fns/min';
 import { Refusal } from '../../../kernel/refusal.js';

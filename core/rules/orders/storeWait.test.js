@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { handBackTerms, waitPayEgp } from './storeWait.js';
-import { MINUTE } from './time.js';
+import { MINUTE } from '../time.js';
 
 const CONFIG = {
   waitPayEgpPerMinute: 0.35,

@@ -1,4 +1,4 @@
-import { compact, searchKey } from './typing.js';
+import { compact, searchKey } from '../typing.js';
 
 // The century of birth, the date of birth, the governorate of birth (88 is abroad), and five more digits.
 const NATIONAL_ID = /^[23]\d{6}(?:0[1-4]|1[1-9]|2[1-9]|3[1-5]|88)\d{5}$/;

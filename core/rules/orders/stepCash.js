@@ -1,5 +1,5 @@
 import { hasHandedOver } from './custody.js';
-import { toPiastres } from './money.js';
+import { toPiastres } from '../money.js';
 import { orderAtRevision, revisionsAfter } from './orderRevisions.js';
 import { termsOf } from './trips.js';
 

@@ -1,4 +1,4 @@
-import { shiftDate } from './time.js';
+import { shiftDate } from '../time.js';
 
 export const ID_SIDES = ['id_front', 'id_back'];
 export const LICENCE = 'vehicle_licence';

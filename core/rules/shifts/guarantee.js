@@ -1,5 +1,5 @@
-import { MINUTE, msOf } from './time.js';
-import { rideMinutes } from './travel.js';
+import { MINUTE, msOf } from '../time.js';
+import { rideMinutes } from '../places/travel.js';
 
 /** Who earns a shift's guarantee, and what the shift pays. */
 

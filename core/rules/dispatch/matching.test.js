@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { DEFAULT_SETTINGS as settings } from '../contract/ops/settings.js';
+import { DEFAULT_SETTINGS as settings } from '../../contract/ops/settings.js';
 import { canCarry } from './candidates.js';
 import { cheapestPairs } from './cheapestPairs.js';
-import { kmBetween } from './geo.js';
+import { kmBetween } from '../places/geo.js';
 import { matchOrders } from './matching.js';
-import { storeOf } from './orderSteps.js';
-import { MINUTE } from './time.js';
+import { storeOf } from '../orders/orderSteps.js';
+import { MINUTE } from '../time.js';
 
 const degrees = fc.nat(300).map((step) => 30 + step / 10_000);
 const order = fc.record({

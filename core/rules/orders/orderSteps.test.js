@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { ACTIVE_ORDER_STATUSES, ORDER_STATUSES } from '../contract/enums.js';
+import { ACTIVE_ORDER_STATUSES, ORDER_STATUSES } from '../../contract/enums.js';
 import { applyCall, applyStep, destinationOf, isActive, nextSteps, stepBlocker } from './orderSteps.js';
-import { MINUTE } from './time.js';
+import { MINUTE } from '../time.js';
 
 const CONFIG = { waitMinutes: 10, minCalls: 2 };
 const ACCEPTED = {

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE, msOf } from './time.js';
+import { DAY, HOUR, MINUTE, msOf } from '../time.js';
 
 /**
  * These windows are elapsed time with both ends included, so summer time moves none of them. Each `...Blocker` function

@@ -1,4 +1,4 @@
-import { percentOf } from './money.js';
+import { percentOf } from '../money.js';
 import { isCompletion } from './orderSteps.js';
 
 /**

@@ -1,5 +1,5 @@
-import { toPiastres } from './money.js';
-import { MINUTE, msOf } from './time.js';
+import { toPiastres } from '../money.js';
+import { MINUTE, msOf } from '../time.js';
 
 /**
  * The steps of a delivery, for the server and for the phone's queue alike. An `order` is as the API gives it, a `step`

@@ -1,5 +1,5 @@
-import { percentOf, toEgp, toPiastres } from './money.js';
-import { MINUTE, msOf } from './time.js';
+import { percentOf, toEgp, toPiastres } from '../money.js';
+import { MINUTE, msOf } from '../time.js';
 
 /** Waiting at the store, and handing an order back. An `order` is as the API gives it, and `config` is the app's. */
 

@@ -1,4 +1,4 @@
-import { compact, tidy } from './typing.js';
+import { compact, tidy } from '../typing.js';
 
 /** A receipt number's runs of letters and of digits, so that "ab-١٢٣" and "AB123" both read "AB 123". */
 const partsOf = (receipt) =>

@@ -1,5 +1,5 @@
-import { toPiastres } from './money.js';
-import { reachKm } from './travel.js';
+import { toPiastres } from '../money.js';
+import { reachKm } from '../places/travel.js';
 
 const MAX_KG_SETTINGS = { bicycle: 'bicycleMaxKg', motorbike: 'motorbikeMaxKg', car: 'carMaxKg' };
 

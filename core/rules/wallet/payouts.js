@@ -1,6 +1,6 @@
-import { isAtCashLimit } from './candidates.js';
-import { toEgp, toPiastres } from './money.js';
-import { shiftDate, weekdayOf } from './time.js';
+import { isAtCashLimit } from '../dispatch/candidates.js';
+import { toEgp, toPiastres } from '../money.js';
+import { shiftDate, weekdayOf } from '../time.js';
 
 /** A pay week runs from Sunday to Saturday. */
 export const sundayOf = (date) => shiftDate(date, -weekdayOf(date));

@@ -1,4 +1,4 @@
-import { HOUR, weekdayOf } from './time.js';
+import { HOUR, weekdayOf } from '../time.js';
 
 export const DEMAND_LEVELS = ['quiet', 'steady', 'busy'];
 

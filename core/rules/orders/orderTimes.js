@@ -1,7 +1,7 @@
-import { kmBetween } from './geo.js';
+import { kmBetween } from '../places/geo.js';
 import { dropOf, storeOf } from './orderSteps.js';
-import { MINUTE } from './time.js';
-import { STOP_MINUTES, rideMinutes } from './travel.js';
+import { MINUTE } from '../time.js';
+import { STOP_MINUTES, rideMinutes } from '../places/travel.js';
 
 const STOP_MS = STOP_MINUTES * MINUTE;
 /** An order counts as soon late for this long before it is late. */

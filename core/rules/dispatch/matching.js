@@ -1,8 +1,8 @@
-import { VEHICLE_TYPES } from '../contract/enums.js';
+import { VEHICLE_TYPES } from '../../contract/enums.js';
 import { whyUnsuited } from './candidates.js';
 import { cheapestPairs } from './cheapestPairs.js';
-import { MINUTE } from './time.js';
-import { reachKm, rideMinutes } from './travel.js';
+import { MINUTE } from '../time.js';
+import { reachKm, rideMinutes } from '../places/travel.js';
 
 /** A captain should reach the store this long before the order is ready, to park, walk in and pay. */
 const ARRIVE_EARLY_MINUTES = 2.5;

@@ -1,4 +1,4 @@
-import { compact } from './typing.js';
+import { compact } from '../typing.js';
 
 /** A delivery code in the form in which it is stored and compared, or null if the text cannot be one. */
 export function parseDeliveryCode(text) {

@@ -1,4 +1,4 @@
-import { MINUTE } from './time.js';
+import { MINUTE } from '../time.js';
 
 export const BREAK_OPTIONS = [15, 30, 45, 60];
 

@@ -1,5 +1,5 @@
 import { isValidIBAN } from 'ibantools';
-import { compact, formatMobile, parseMobile, searchKey, tidy } from './typing.js';
+import { compact, formatMobile, parseMobile, searchKey, tidy } from '../typing.js';
 
 /** An Egyptian IBAN with no spaces, or null. Banks come and go, so the bank code is not checked. */
 export function parseIban(text) {

@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 import FlatQueue from 'flatqueue';
-import { boxAround, kmBetween } from './geo.js';
+import { boxAround, kmBetween } from '../places/geo.js';
 
 const FIRST_STEP_KM = 0.1;
 

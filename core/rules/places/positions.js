@@ -1,5 +1,5 @@
 import { kmBetween } from './geo.js';
-import { HOUR, MINUTE } from './time.js';
+import { HOUR, MINUTE } from '../time.js';
 
 /**
  * What is believed of the fixes that a phone reports. A fix is `{ lat, lng, accuracy, mocked, takenAt }`, with the
