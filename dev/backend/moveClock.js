@@ -44,9 +44,10 @@ export function createMoveClock({ db, clock, idempotency, presence, sharedClock,
   async function moveClock(call) {
     const { target } = call.idempotencyKey ? (await idempotency.once('devMoveClock', call, aim)).result : aim(call);
     for (const time of [...(call.body.nonStop ? [] : await stopsBefore(target)), target]) {
-      await sharedClock.advance(Math.max(0, Math.round(time - clock.now())));
-      if (call.body.keepPositions) await repeatPositions();
-      await runDueWork();
+      await runDueWork(async () => {
+        await sharedClock.advance(Math.max(0, Math.round(time - clock.now())));
+        if (call.body.keepPositions) await repeatPositions();
+      });
     }
     return { now: clock.now() };
   }

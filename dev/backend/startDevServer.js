@@ -44,7 +44,7 @@ export async function startDevServer({
     ...adapters,
     extension: {
       routes: devRoutes,
-      features: { sharedClock: sharedClockFrom(startAt), dev: devFeature(() => server.runDueWork()) },
+      features: { sharedClock: sharedClockFrom(startAt), dev: devFeature((move) => server.runDueWork(move)) },
       middleware,
     },
   });

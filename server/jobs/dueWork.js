@@ -12,6 +12,7 @@ export function createDueWork(pieces, { clock, db, logger, vitals }) {
   const timers = new Map();
   const running = new Set();
   let stopped = false;
+  let timersMayRun = Promise.resolve();
 
   const run = coalesce(async (piece) => (stopped ? 0 : piece.run(clock.now())));
 
@@ -28,7 +29,8 @@ export function createDueWork(pieces, { clock, db, logger, vitals }) {
   }
 
   function repeat(piece) {
-    const finished = drain(piece)
+    const finished = timersMayRun
+      .then(() => drain(piece))
       .then(
         () => vitals.succeeded('jobs', piece.name),
         (err) => report(piece, err),
@@ -40,16 +42,27 @@ export function createDueWork(pieces, { clock, db, logger, vitals }) {
     running.add(finished);
   }
 
+  async function runInOrder() {
+    for (let pass = 0, done = 1; done && pass < MOST_PASSES; pass++) {
+      done = 0;
+      for (const piece of pieces) done += (await run(piece)) || 0;
+      await db.settled();
+    }
+  }
+
   return {
     start: () => pieces.forEach(repeat),
 
-    /** Resolves once everything that is due now, and all that follows from it, is done. */
-    async runAll() {
-      for (let pass = 0, done = 1; done && pass < MOST_PASSES; pass++) {
-        done = 0;
-        for (const piece of pieces) done += (await run(piece)) || 0;
-        await db.settled();
-      }
+    /**
+     * Resolves once everything that is due after `moveClock`, and all that follows from it, is done. The timers wait
+     * meanwhile, or one could settle a shift before the captain who slept through it has been set offline.
+     */
+    runAll(moveClock) {
+      const finished = Promise.all(running)
+        .then(() => moveClock?.())
+        .then(runInOrder);
+      timersMayRun = finished.catch(() => {});
+      return finished;
     },
 
     async stop() {

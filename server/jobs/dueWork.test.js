@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { workingCaptain } from '../../test/support/orders.js';
 import { startTestServer } from '../../test/support/server.js';
 import { createLogger } from '../adapters/logger.js';
+import { createDueWork } from './dueWork.js';
 
 const logged = [];
 const server = await startTestServer({ logger: createLogger('error', { write: (line) => logged.push(line) }) });
@@ -50,4 +52,22 @@ test('moving the clock with an Idempotency-Key does the due work before it answe
   assert.equal((await captain.api.getMe()).availability, 'online');
   await move();
   assert.ok(server.now() - new Date(now) < 3600_000);
+});
+
+test('after a move of the clock the work is done in order, though a timer fires during the move', async (t) => {
+  let now = 'before';
+  const ran = new Set();
+  const piece = (name, everySeconds) => ({ name, everySeconds, run: (at) => void (at === 'after' && ran.add(name)) });
+  const work = createDueWork([piece('rare', 60), piece('frequent', 0.001)], {
+    ...server.services,
+    clock: { now: () => now },
+  });
+  t.after(work.stop);
+  work.start();
+
+  await work.runAll(() => {
+    now = 'after';
+    return sleep(20);
+  });
+  assert.deepEqual([...ran], ['rare', 'frequent']);
 });
