@@ -14,6 +14,8 @@ export const msOf = (instant) => new Date(instant).getTime();
 /** A calendar date is a 'YYYY-MM-DD' string, which belongs to no zone. */
 export const shiftDate = (date, days) => formatISO(addDays(parseISO(date), days), { representation: 'date' });
 
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
+
 /** 0 is Sunday. */
 export const weekdayOf = (date) => new Date(date).getUTCDay();
 

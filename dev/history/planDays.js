@@ -1,5 +1,6 @@
 import { MINUTE, weekdayOf } from '@sekka/core/rules/time.js';
 import { cairo } from '@sekka/server/kernel/cairo.js';
+import { oneOf } from '../simulators/chance.js';
 
 /** Nasr City has a shift on Thursday and Friday nights. */
 export const SHIFT = { areaName: 'Nasr City', weekdays: [4, 5], hours: [18, 23] };
@@ -7,8 +8,6 @@ export const SHIFT = { areaName: 'Nasr City', weekdays: [4, 5], hours: [18, 23] 
 export const hasShift = (date) => SHIFT.weekdays.includes(weekdayOf(date));
 
 const NEAR_THE_CASH_LIMIT = 180_000;
-
-const oneOf = (choices) => choices[Math.floor(Math.random() * choices.length)];
 
 /** The wait for the next order is short at lunch and at dinner, and shorter still before the weekend. */
 function restMs(at) {

@@ -1,13 +1,11 @@
 import { kmBetween } from '@sekka/core/rules/places/geo.js';
 import { CUSTOMERS, DOOR_NOTES, STORES, STREETS, STREETS_ANYWHERE } from './catalogue.js';
+import { between, oneOf, wholeBetween } from './chance.js';
 import { isInside, middleOf, moved } from './geometry.js';
 
 const ROAD_OVER_STRAIGHT_LINE = 1.3;
 const DELIVERY_FEE_EGP = 15;
 
-const between = (min, max) => min + Math.random() * (max - min);
-const wholeBetween = (min, max) => Math.floor(between(min, max + 1));
-const oneOf = (choices) => choices[wholeBetween(0, choices.length - 1)];
 const rounded = (value, digits) => Number(value.toFixed(digits));
 const madeUpMobile = () => `0100000${wholeBetween(1000, 9999)}`;
 

@@ -1,12 +1,11 @@
 import { demandLevel } from '@sekka/core/rules/dispatch/demand.js';
-import { DAY, MINUTE, shiftDate, weekdayOf } from '@sekka/core/rules/time.js';
+import { MINUTE, daysBetween, shiftDate, weekdayOf } from '@sekka/core/rules/time.js';
 import { cairo } from '../../kernel/cairo.js';
 import { demandQueries } from './queries.js';
 
 const HISTORY_DAYS = 28;
 const ENOUGH = { days: 7, orders: 50, ordersOfWeekday: 20 };
 
-const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
 const total = (rows) => rows.reduce((sum, { orders }) => sum + orders, 0);
 const isEnough = (orders, days) => days >= ENOUGH.days && orders >= ENOUGH.orders;
 

@@ -5,8 +5,6 @@ import { depositRecorded, depositReversed } from './messages.js';
 
 const REFUSALS = { same: 'receipt_used', unclear: 'receipt_unclear' };
 
-const reversalKeyOf = (deposit) => `deposit_reversal:${deposit.id}`;
-
 export function createDeposits({ db, captains, notifications, transfers, wallet }) {
   async function tell(row, wordsOf) {
     const text = wordsOf(row, await wallet.balanceOf(row.captainId));
@@ -23,7 +21,7 @@ export function createDeposits({ db, captains, notifications, transfers, wallet 
       const earlier = await wallet.findRow({ sourceKey });
       if (!earlier) return sourceKey;
       const refusal = REFUSALS[compareReceipts(earlier.receipt, receipt)];
-      if (refusal && !(await wallet.findRow({ sourceKey: reversalKeyOf(earlier) }))) {
+      if (refusal && !(await wallet.findRow({ sourceKey: wallet.reversalKeyOf(earlier) }))) {
         throw new Refusal(refusal, { receipt: earlier.receipt });
       }
     }
@@ -47,7 +45,7 @@ export function createDeposits({ db, captains, notifications, transfers, wallet 
     async reverse(id, note) {
       const deposit = found(await wallet.findRow({ id, reason: 'deposit' }));
       const { captainId, receipt, type, amountPiastres } = deposit;
-      const sourceKey = reversalKeyOf(deposit);
+      const sourceKey = wallet.reversalKeyOf(deposit);
       return captains.withAccount(captainId, async () => {
         const earlier = await wallet.findRow({ sourceKey });
         if (earlier) return earlier;

@@ -1,6 +1,6 @@
 import { PAY_KINDS } from '@sekka/core/contract/ops/reports.js';
 import { sumOf, toEgp } from '@sekka/core/rules/money.js';
-import { DAY, shiftDate } from '@sekka/core/rules/time.js';
+import { DAY, daysBetween, shiftDate } from '@sekka/core/rules/time.js';
 import { AREA_FACTS } from './facts.js';
 
 const OUTCOMES = ['posted', 'delivered', 'returned', 'cancelled', 'lost'];
@@ -9,7 +9,7 @@ const PAY = PAY_KINDS.map((kind) => `${kind}_piastres`).join(' + ');
 const tenths = (value) => Math.round(value * 10) / 10;
 /** Under a minute, a time keeps its seconds. */
 const inMinutes = (seconds) => (seconds < 60 ? Math.round(seconds / 0.6) / 100 : tenths(seconds / 60));
-const dayCount = ({ from, to }) => (Date.parse(to) - Date.parse(from)) / DAY + 1;
+const dayCount = ({ from, to }) => daysBetween(from, to) + 1;
 
 /** The figures of the API from sums by area and seconds online by area. */
 function figuresOf(sums, online) {

@@ -1,6 +1,6 @@
 import { inEgp } from '@sekka/core/rules/money.js';
 import { found } from '../../kernel/refusal.js';
-import { ledgerQueries } from './queries.js';
+import { ledgerQueries, reversalKeyOf } from './queries.js';
 
 export function createLedger({ db, clock, bus, events, hub }) {
   const queries = ledgerQueries(db);
@@ -20,6 +20,9 @@ export function createLedger({ db, clock, bus, events, hub }) {
 
     /** The stored row with these values, if there is one. */
     findRow: queries.find,
+
+    /** The source key of the row that reverses a deposit. The ledger finds reversed deposits by it. */
+    reversalKeyOf,
 
     /** A captain's balance in piastres. */
     balanceOf: queries.balanceOf,

@@ -12,9 +12,12 @@ const INSERT = `
      note text, "storeName" text, "orderId" uuid, "bookingId" uuid, "transferId" uuid, "referralId" uuid)
   on conflict (source_key) do nothing`;
 
+const REVERSAL_KEY = 'deposit_reversal:';
+export const reversalKeyOf = (deposit) => REVERSAL_KEY + deposit.id;
+
 const IS_REVERSED_DEPOSIT = `reason is not distinct from 'deposit' and (
   select count(*) > 0 from wallet_transactions as reversal
-  where reversal.source_key = 'deposit_reversal:' || wallet_transactions.id)`;
+  where reversal.source_key = '${REVERSAL_KEY}' || wallet_transactions.id)`;
 
 export const ledgerQueries = (db) => ({
   /** These two take the rows as JSON. */
