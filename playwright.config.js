@@ -4,6 +4,8 @@ import { launchOptions } from './test/browser/chromium.js';
 export default defineConfig({
   testDir: 'test',
   testMatch: '**/*.spec.js',
+  // Node runs the tests and the server as they are, so Playwright need not compile them.
+  build: { external: ['**/*'] },
   fullyParallel: true,
   // Each worker has a server, and together with the other suites they stay within PostgreSQL's default 100 connections.
   workers: 4,

@@ -47,13 +47,14 @@ async function seedTemplate(databaseUrl) {
  * The real server, through the dev entry, on a throwaway database with the basic seed. Give `databaseUrl` to start a
  * second server beside the first, which keeps the job of dropping the database. Its clock starts at `startAt`.
  */
-export async function startTestServer({ databaseUrl: sharedUrl, adapters, ...options } = {}) {
+export async function startTestServer({ databaseUrl: sharedUrl, adapters, ...given } = {}) {
+  const options = { startAt: MONDAY_MORNING, ...given };
   const databaseUrl = sharedUrl ?? throwawayDatabaseUrl();
-  if (!sharedUrl && !('startAt' in options)) await copyTemplate(databaseUrl, seedTemplate);
+  const startsAfterSeed = new Date(options.startAt) >= new Date(MONDAY_MORNING);
+  if (!sharedUrl && startsAfterSeed) await copyTemplate(databaseUrl, seedTemplate);
   const running = await startDevServer({
     ...QUIET,
     databaseUrl,
-    startAt: MONDAY_MORNING,
     adapters: { media: createDiskStore(filesOf(databaseUrl)), ...adapters },
     ...options,
   });
