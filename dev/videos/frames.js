@@ -15,7 +15,7 @@ const FONTS = { ar: 'alexandria/700Bold/Alexandria_700Bold.ttf', en: 'montserrat
 /** Gives what draws a caption as a picture. Chromium sets it, since Arabic needs shaping. */
 export async function openCaptioner(browser, language) {
   const font = readFileSync(createRequire(import.meta.url).resolve(`@expo-google-fonts/${FONTS[language]}`), 'base64');
-  const page = await (await browser.newContext({ ...PHONE, viewport: { width, height: CAPTION_HEIGHT } })).newPage();
+  const page = await browser.newPage({ ...PHONE, viewport: { width, height: CAPTION_HEIGHT } });
   await page.setContent(`<!doctype html>
     <style>
       @font-face { font-family: Caption; src: url(data:font/ttf;base64,${font}); }

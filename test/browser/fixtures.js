@@ -1,12 +1,12 @@
 import { test as base, expect } from '@playwright/test';
 import { DAY } from '@sekka/core/rules/time.js';
-import express from 'express';
 import { startTestServer } from '../support/server.js';
-import { buildConsole, buildPreview, PREVIEW_BUILD } from './builds.js';
+import { buildConsole, buildPreview } from './builds.js';
 import { createGuard } from './guard.js';
 import { oncePerRun } from './oncePerRun.js';
 import { openApp } from './openApp.js';
 import { openConsole } from './openConsole.js';
+import { startWarmPhone } from './warmPhone.js';
 
 /**
  * Gives the captain's sign-in to a phone. Two holders of one refresh token would sign each other out, so the test's own
@@ -28,44 +28,56 @@ export const test = base.extend({
   previewBuild: oncePerRun('preview', buildPreview),
   consoleBuild: oncePerRun('console', buildConsole),
 
-  async server({ serverOptions }, provide) {
-    const server = await startTestServer({ middleware: express.static(PREVIEW_BUILD), ...serverOptions });
+  warmPhone: [
+    async ({ browser }, provide) => {
+      const warmPhone = await startWarmPhone(browser);
+      await provide(warmPhone);
+      await warmPhone.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  async server({ serverOptions, warmPhone }, provide) {
+    const server = await startTestServer({ middleware: warmPhone.servePreview, ...serverOptions });
     await provide(server);
     await server.stop();
   },
 
-  /** Every browser context of a test comes from here, so that the guard sees it and it closes before the server. */
+  /** Every page of a test comes from here, so that the guard sees it and it closes before the server. */
   async windows({ browser, server }, provide) {
     const guard = createGuard();
-    const contexts = [];
+    const pages = [];
     await provide({
       guard,
       apps: [],
-      newestPage: () => contexts.at(-1).pages().at(-1),
-      async newContext(options) {
-        const context = await browser.newContext({ baseURL: server.url, ...options });
-        guard.watch(context);
-        contexts.push(context);
-        return context;
+      newestPage: () => pages.at(-1),
+      async newPage(options, from = browser) {
+        const page = await from.newPage({ baseURL: server.url, ...options });
+        guard.watch(page);
+        pages.push(page);
+        return page;
       },
     });
     const faults = guard.faults();
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(pages.map((page) => page.close()));
     expect(faults, 'What the browser reported').toEqual([]);
   },
 
   guard: ({ windows }, provide) => provide(windows.guard),
 
   /** `open({ as: captain, ...options })`: each call is another phone. */
-  open: ({ previewBuild: _built, windows, server, language, theme }, provide) =>
-    provide(async ({ as, ...options } = {}) => {
+  async open({ previewBuild: _built, windows, warmPhone, server, language, theme }, provide) {
+    const unused = [warmPhone];
+    const phones = { newPage: (options) => windows.newPage(options, unused.pop()) };
+    await provide(async ({ as, ...options } = {}) => {
       // The app takes its language from the account.
       await as?.api.updateMe({ body: { language: options.language ?? language } });
       const signIn = as && (await handOver(as, server.services));
-      const app = await openApp(windows, server.url, { language, theme, as: signIn, ...options });
+      const app = await openApp(phones, server.url, { language, theme, as: signIn, ...options });
       windows.apps.push(app);
       return app;
-    }),
+    });
+  },
 
   /** `openConsole({ as, path })`: `as` is a role, or a member from `server.newStaff`. Without it, nobody is signed in. */
   openConsole: ({ consoleBuild: _built, windows, server, language, theme }, provide) =>

@@ -7,7 +7,7 @@ const NETWORK_NOISE = [
 ];
 const BUILT_FILE = /\/(assets|_expo)\//;
 
-/** Watches browser contexts for console errors, uncaught errors, 5xx replies and requests that leave this machine. */
+/** Watches pages for console errors, uncaught errors, 5xx replies and requests that leave this machine. */
 export function createGuard() {
   const faults = [];
   const allowed = [];
@@ -24,12 +24,22 @@ export function createGuard() {
     if (message.type() === 'error' && !isNoise) faults.push(`Console error: ${message.text()} (${url})`);
   }
 
+  const listeners = Object.entries({
+    console: checkMessage,
+    weberror: (event) => faults.push(`Uncaught: ${event.error().stack || event.error().message}`),
+    request: (request) => checkAddress(request.url()),
+  });
+
   return {
-    watch(context) {
-      context.on('console', checkMessage);
-      context.on('weberror', (event) => faults.push(`Uncaught: ${event.error().stack || event.error().message}`));
-      context.on('request', (request) => checkAddress(request.url()));
-      context.on('page', (page) => page.on('websocket', (socket) => checkAddress(socket.url())));
+    /** Watches the page's whole context, and so any window that it opens, until the page is closed. */
+    watch(page) {
+      const context = page.context();
+      const watchSockets = (each) => each.on('websocket', (socket) => checkAddress(socket.url()));
+      watchSockets(page);
+      for (const [event, listener] of [...listeners, ['page', watchSockets]]) {
+        context.on(event, listener);
+        page.once('close', () => context.off(event, listener));
+      }
     },
 
     /** For a fault that the test causes on purpose, such as `/status of 503/`. */

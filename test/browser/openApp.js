@@ -73,7 +73,7 @@ export async function openApp(browser, url, options) {
   const state = patched(installed, { deviceLanguage: language, showsBanners: false, ...phone });
   const localStorage = [{ name: PHONE_KEY, value: JSON.stringify({ state, version: 0 }) }];
 
-  const context = await browser.newContext({
+  const page = await browser.newPage({
     viewport: SIZES[size],
     colorScheme: theme,
     timezoneId: 'Africa/Cairo',
@@ -82,7 +82,6 @@ export async function openApp(browser, url, options) {
     storageState: { cookies: [], origins: [{ origin: new URL(url).origin, localStorage }] },
     ...contextOptions,
   });
-  const page = await context.newPage();
   if (!contextOptions.viewport) await becomePhone(page, size);
   await page.goto(url);
   return driverOf(page, language);

@@ -36,7 +36,7 @@ function driverOf(page, scope, language) {
 /** The console at `path`, signed in when there is a `token`. The remaining options are Playwright's, for the context. */
 export async function openConsole(browser, url, { token, path = '', language, theme, ...contextOptions }) {
   const localStorage = token ? [{ name: TOKEN_KEY, value: token }] : [];
-  const context = await browser.newContext({
+  const page = await browser.newPage({
     viewport: { width: 1280, height: 800 },
     locale: language,
     colorScheme: theme,
@@ -46,7 +46,6 @@ export async function openConsole(browser, url, { token, path = '', language, th
     storageState: { cookies: [], origins: [{ origin: new URL(url).origin, localStorage }] },
     ...contextOptions,
   });
-  const page = await context.newPage();
   await page.goto(`${url}/console/${path}`);
   return driverOf(page, page, language);
 }

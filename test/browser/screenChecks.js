@@ -1,4 +1,6 @@
-import axe from 'axe-core';
+import { readFileSync } from 'node:fs';
+
+const AXE = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
 
 // `wallet.balance`, `wallet:title`, `under_review`, `sendCode`, `{{count}}`, or a value that was never filled in.
 const RAW_TEXT =
@@ -30,7 +32,7 @@ export const settle = (page) =>
   });
 
 async function findAccessFaults(page) {
-  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(AXE);
   const violations = await page.evaluate(async () => {
     // react-native-web takes the role from a modal that another covers. Only the top one can be reached.
     const results = await window.axe.run({ exclude: '[aria-modal]:not([role])' }, { resultTypes: ['violations'] });

@@ -14,7 +14,8 @@ export async function exportBundle(platform) {
   const folder = await mkdtemp(path.join(tmpdir(), 'sekka-bundle-'));
   const readJson = async (file) => JSON.parse(await readFile(path.join(folder, file), 'utf8'));
   try {
-    const options = ['--platform', platform, '--source-maps', '--output-dir', folder];
+    // Each further worker warms Babel up again, which takes time from the checks that run beside this one.
+    const options = ['--platform', platform, '--source-maps', '--max-workers', '1', '--output-dir', folder];
     if (!CAN_COMPILE) options.push('--no-bytecode');
     await runTool([EXPO, 'export', ...options], {
       cwd: 'mobile',

@@ -98,9 +98,9 @@ async function tryEverything(page, url) {
   }
 }
 
-test('one address gives the app, the dev panel and the console, and Ctrl-C ends it', async ({ context }) => {
+test('one address gives the app, the dev panel and the console, and Ctrl-C ends it', async ({ page }) => {
   const guard = createGuard();
-  guard.watch(context);
+  guard.watch(page);
   // The port is opened only after the bundling, so it lies below the range that the system hands out meanwhile.
   const [port, databaseUrl] = [randomInt(26_000, 32_000), throwawayDatabaseUrl()];
   const url = `http://127.0.0.1:${port}`;
@@ -108,7 +108,7 @@ test('one address gives the app, the dev panel and the console, and Ctrl-C ends 
   try {
     await Promise.race([expect.poll(() => dev.printed, { timeout: 0 }).toContain(url), dev.ended]);
     expect(dev.printed.match(/http:\S+/g), dev.printed).toEqual([url]);
-    await tryEverything(await context.newPage(), url);
+    await tryEverything(page, url);
     expect(guard.faults()).toEqual([]);
   } finally {
     dev.interrupt();

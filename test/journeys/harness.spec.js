@@ -1,15 +1,15 @@
 import { expect, test } from '../browser/fixtures.js';
 import { createGuard } from '../browser/guard.js';
+import { openApp } from '../browser/openApp.js';
 import { findScreenFaults } from '../browser/screenChecks.js';
 
-test('the guard reports errors and requests to other machines, and lets refusals pass', async ({ context }) => {
+test('the guard reports errors and requests to other machines, and lets refusals pass', async ({ page }) => {
   const guard = createGuard();
-  guard.watch(context);
+  guard.watch(page);
   // Every request is answered here with the status that its path names, so none is sent.
-  await context.route('**', (route, request) =>
+  await page.route('**', (route, request) =>
     route.fulfill({ status: Number(request.url().slice(-3)) || 204, contentType: 'text/html', body: '' }),
   );
-  const page = await context.newPage();
   await page.goto('http://localhost/200');
 
   await page.evaluate(async () => {
@@ -20,6 +20,30 @@ test('the guard reports errors and requests to other machines, and lets refusals
 
   const expected = ['left loopback', 'status of 500', 'logged', 'thrown'];
   await expect.poll(() => guard.faults().sort()).toEqual(expected.map((words) => expect.stringContaining(words)));
+});
+
+test('a warm phone keeps nothing of the one before it at the same address, and is guarded', async ({
+  previewBuild: _built,
+  server,
+  warmPhone,
+}) => {
+  const earlier = await openApp(warmPhone, server.url, { phone: { network: false } });
+  await earlier.page.evaluate(() => {
+    localStorage.left = 'behind';
+    return new Promise((resolve) => (indexedDB.open('left').onsuccess = () => resolve()));
+  });
+  await earlier.page.close();
+
+  const { page, phone } = await openApp(warmPhone, server.url, {});
+  expect((await phone.get()).network).toBe(true);
+  const names = async () => [...Object.keys(localStorage), ...(await indexedDB.databases()).map(({ name }) => name)];
+  expect(await page.evaluate(names)).not.toContain('left');
+
+  const guard = createGuard();
+  guard.watch(page);
+  await page.evaluate(() => void setTimeout(window.simulatedPhone.set, 0, null));
+  await expect.poll(guard.faults).toEqual([expect.stringMatching(/^Uncaught: TypeError.*\/_expo\//s)]);
+  await page.close();
 });
 
 test('the screen checks find what is unreadable, untranslated or too wide', async ({ page }) => {

@@ -8,9 +8,8 @@ test('a customer follows an order to the door, in Arabic on a small phone @ar', 
   const captain = await server.newCaptain({ name: 'عبد الرحمن سمير' });
   let order = await acceptedOrder(server, captain, { customerName: 'نيفين', deliveryCode: '4821' });
   const { trackingUrl } = await server.platform.platformGetOrder({ params: order });
-  const context = await windows.newContext({ viewport: { width: 360, height: 640 }, isMobile: true });
-  await context.clock.install();
-  const page = await context.newPage();
+  const page = await windows.newPage({ viewport: { width: 360, height: 640 }, isMobile: true });
+  await page.clock.install();
   const shown = (text) => page.getByText(text);
   const nextRefresh = () => page.clock.runFor(15_000);
   const map = page.getByRole('link', { name: words.openMap });
@@ -32,10 +31,10 @@ test('a customer follows an order to the door, in Arabic on a small phone @ar', 
   await expect(map).toHaveAttribute('href', new RegExp(`${halfway.lat},${halfway.lng}$`));
   await expect(shown(/نيفين|مكرم|4821$/)).toHaveCount(0);
 
-  await context.setOffline(true);
+  await page.context().setOffline(true);
   await nextRefresh();
   await expect(shown(words.noSignal)).toBeVisible();
-  await context.setOffline(false);
+  await page.context().setOffline(false);
   await stepTo(captain, order, 'delivered');
   await nextRefresh();
   await expect(shown(statuses.delivered.title)).toBeVisible();

@@ -62,9 +62,7 @@ walk((language) => {
 
   test('the public pages', async ({ server, windows, theme, shot }) => {
     await server.ops.opsUpdateSettings({ body: { privacyEmail: 'privacy@sekka.test' } });
-    const page = await (
-      await windows.newContext({ viewport: SIZES.regular, locale: language, colorScheme: theme })
-    ).newPage();
+    const page = await windows.newPage({ viewport: SIZES.regular, locale: language, colorScheme: theme });
     await page.goto('/legal/terms');
     for (const name of LEGAL_PAGES) {
       await page.locator(`nav [href^="${name}"]`).click();

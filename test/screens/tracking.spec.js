@@ -3,9 +3,7 @@ import { acceptedOrder, cancelOrder, postOrder, stepTo } from '../support/orders
 
 walk((language) => {
   test("the customer's page", async ({ server, windows, theme, shot }) => {
-    const page = await (
-      await windows.newContext({ viewport: { width: 390, height: 844 }, colorScheme: theme })
-    ).newPage();
+    const page = await windows.newPage({ viewport: { width: 390, height: 844 }, colorScheme: theme });
     async function look(name, { id }) {
       const { trackingUrl } = await server.platform.platformGetOrder({ params: { id } });
       await page.goto(`${trackingUrl}?lang=${language}`);
