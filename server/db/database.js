@@ -162,6 +162,13 @@ export function openDatabase({ url, poolSize = 10, logger }) {
     /** Some columns of a table, for another feature to filter, select from or join as if they were the whole table. */
     view: (table, columns) => from(from(table).select(columns).as(table)),
 
+    /**
+     * The one row whose id is in `idColumn`, as a lateral subquery, with a `version` that changes with every update.
+     * `offset 0` makes PostgreSQL look it up by that id.
+     */
+    rowAt: (table, idColumn) =>
+      knex.raw('lateral (select *, xmin::text as version from ?? where id = ?? offset 0)', [table, idColumn]),
+
     /** `rows` as a prepared statement. `query.prepared()` does the same for a Knex query. */
     prepared: (...sqlAndBindings) => runAsPrepared(knex.raw(...sqlAndBindings)),
 

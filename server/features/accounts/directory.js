@@ -6,7 +6,7 @@ import { found } from '../../kernel/refusal.js';
 export function createDirectory({ db, captains, documents, reports, wallet }) {
   function files() {
     const balance = wallet.view().whereRaw('captain_id = captain.id').select('balancePiastres');
-    return db(captains.versionedView().as('captain')).select(
+    return db(captains.accountsView().as('captain')).select(
       '*',
       db.raw('coalesce(?, 0) as balance_piastres', [balance]),
     );

@@ -2,6 +2,10 @@ import { page } from '../../db/paging.js';
 
 // Where a captain was is kept only while someone has to act on it.
 const NO_POSITION = { lat: null, lng: null, positionAt: null };
+const VIEW_COLUMNS = [
+  ...['id', 'seq', 'kind', 'urgency', 'createdAt', 'resolvedAt'],
+  ...['captainId', 'orderId', 'areaId', 'lat', 'lng', 'positionAt'],
+];
 
 export function alertQueries(db) {
   const open = (kinds) => db('alerts').whereNull('resolvedAt').whereIn('kind', kinds);
@@ -18,6 +22,7 @@ export function alertQueries(db) {
 
   return {
     open,
+    view: (kinds) => db(open(kinds).select(VIEW_COLUMNS).as('alerts')),
     groupsToMail: (quietSince) => toMail(quietSince).distinct('kind', 'areaId', 'urgency').orderBy('urgency'),
     markMailed: (group, quietSince, mailedAt) =>
       toMail(quietSince).where(group).update({ mailedAt }, ['id', 'kind', 'areaId']),

@@ -50,7 +50,7 @@ export function createAlertService({ db, clock, events, hub, captains }, mailing
     },
 
     /** A subquery of the open alerts, for another feature to join. */
-    view: () => queries.open(KINDS),
+    view: () => queries.view(KINDS),
     isOpen: async (kind) => Boolean(await queries.open([kind]).first('id')),
     getFor,
 

@@ -11,7 +11,7 @@ export function boardQueries({ db, alerts, captains, dispatch, orders, presence 
   const within = (areaId, query) => (areaId ? query.where({ areaId }) : query);
   const emergencies = () => alerts.view().whereIn('kind', EMERGENCY_KINDS);
   const emergencyOf = (captainId) =>
-    db.raw('coalesce(?? in ?, false) as emergency', [captainId, emergencies().clear('select').select('captainId')]);
+    db.raw('coalesce(?? in ?, false) as emergency', [captainId, emergencies().select('captainId')]);
 
   const working = (areaId) =>
     db(within(areaId, presence.positions.view()).as('p')).join(captains.view().as('c'), 'c.id', 'p.captainId');

@@ -3,12 +3,17 @@ const SHARED_COLUMNS = [
   ...['areaId', 'vehicleType', 'pendingVehicleType', 'maxFrontPiastres'],
   ...['availability', 'availabilitySince', 'offlineAfterOrder', 'priorityUntil', 'checkedInTo'],
 ];
+const ACCOUNT_COLUMNS = [
+  ...['governorateId', 'submittedAt', 'trainingPassed', 'termsVersion'],
+  ...['inviteCode', 'invitedBy', 'deletionRequestedAt'],
+];
 
 export const captainQueries = (db) => ({
   shared: () => db('captains').select(SHARED_COLUMNS),
+  accounts: () => db('captains').select(...SHARED_COLUMNS, ...ACCOUNT_COLUMNS),
   find: db.prepare((where) => db('captains').where(where).first()),
   lock: db.prepare((id) => db('captains').where({ id }).forNoKeyUpdate().first()),
-  versioned: () => db('captains').select('*', db.raw('xmin::text as version')),
+  rowAt: (idColumn) => db.rowAt('captains', idColumn),
   lockUnchanged: db.prepareWrite(
     (id, version) => db('captains').select('id').where({ id }).whereRaw('xmin = ?::xid', [version]).forNoKeyUpdate(),
     { expectsRow: true },

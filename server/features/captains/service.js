@@ -50,16 +50,19 @@ export function createCaptainService({ db, clock, bus, events }) {
     /** A subquery for another feature to join: who each captain is, and whether and where they work. */
     view: queries.shared,
 
+    /** The same, with how each captain joined and whether they asked to leave. */
+    accountsView: queries.accounts,
+
     /** A condition on a captain's `seq` that holds for those whom a typed name or phone finds. */
     matching: (seqColumn, typed) => search.condition(seqColumn, searchQuery(typed)),
 
     /** Runs `work` in a transaction that holds the captain's row. Lock the captain before any record of theirs. */
     withLock,
 
-    /** A subquery of whole rows, each with a `version` that changes with every update. */
-    versionedView: queries.versioned,
+    /** Reads one captain inside the caller's own query. See `db.rowAt`. */
+    rowAt: queries.rowAt,
 
-    /** Locks a row that was read from that view. If it has changed since, the transaction is run again. */
+    /** Locks a row that was read with `rowAt`. If it has changed since, the transaction is run again. */
     lockUnchanged: ({ id, version }) => queries.lockUnchanged(id, version),
 
     /** `withLock` for work that stores money or anything personal, neither of which a deleted account may gain. */

@@ -60,7 +60,7 @@ export function marketQueries({ db, captains, orders, presence, wallet }) {
       positions: presence.positions.view(),
       searching: orders.searchingView(),
       wallets: wallet.view(),
-      wholeOrders: orders.versionedView(),
+      orderOfMade: orders.rowAt('made.orderId'),
     });
   const prepare = (sql) => db.prepare((values) => raw(sql, values));
   const ofArea = prepare(market('o.area_id = :areaId'));
@@ -132,7 +132,7 @@ export function marketQueries({ db, captains, orders, presence, wallet }) {
        )
        select made.*, not exists (select from offers where order_id = made.order_id offset 0) as is_first,
          true as "/order", o.*
-       from made, lateral (select * from :wholeOrders o where id = made.order_id offset 0) o`,
+       from made, :orderOfMade o`,
     ),
   };
 }

@@ -5,7 +5,7 @@ export function offerQueries({ db, captains, orders }) {
   const areaOfOrder = () => db.raw('(select area_id from ? o where id = offers.order_id) as area_id', [orders.view()]);
   const withOrders = (offers) =>
     db(offers.as('offer'))
-      .join(orders.versionedView().as('o'), 'o.id', 'offer.orderId')
+      .joinRaw('cross join ? o', [orders.rowAt('offer.orderId')])
       .select(db.raw('offer.*, true as "/order", o.*'));
 
   return {
@@ -25,11 +25,9 @@ export function offerQueries({ db, captains, orders }) {
     withParties: db.prepare((id, captainId) =>
       db.raw(
         `select o.version, true as "/offer", offers.*, true as "/captain", c.*, true as "/order", o.*
-         from offers,
-           lateral (select * from :captains c where id = offers.captain_id offset 0) c,
-           lateral (select * from :orders o where id = offers.order_id offset 0) o
+         from offers, :captain c, :order o
          where offers.id = :id and offers.captain_id = :captainId`,
-        { id, captainId, captains: captains.versionedView(), orders: orders.versionedView() },
+        { id, captainId, captain: captains.rowAt('offers.captainId'), order: orders.rowAt('offers.orderId') },
       ),
     ),
 

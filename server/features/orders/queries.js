@@ -18,7 +18,7 @@ export function orderQueries(db) {
     open,
     searching,
     views: { view: viewOf(() => db('orders')), openView: viewOf(open), searchingView: viewOf(searching) },
-    versioned: () => db('orders').select('*', db.raw('xmin::text as version')),
+    rowAt: (idColumn) => db.rowAt('orders', idColumn),
     find: db.prepare((where) => db('orders').where(where).first()),
     many: db.prepare((ids) => db('orders').whereRaw('id = any(?)', [ids])),
     update: async (id, changes) => (await db('orders').where({ id }).update(changes, '*').prepared())[0],

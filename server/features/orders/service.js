@@ -45,8 +45,8 @@ export function createOrderService(services) {
 
     /** Subqueries for another feature to join: all orders, those not closed, and those that are looking for a captain. */
     ...queries.views,
-    /** Whole rows, to be handed to `assign` or `present`. Each has a `version` that changes with every update. */
-    versionedView: queries.versioned,
+    /** Reads one order inside the caller's own query, to be handed to `assign` or `present`. See `db.rowAt`. */
+    rowAt: queries.rowAt,
     present: { asOffered, inFull },
 
     get: async (id) => found(await queries.find({ id })),

@@ -22,7 +22,7 @@ const LOAD = `
     (select captain_id from former_trips where order_id = o.id order by accepted_at)
   ) party on true
   left join former_trips f on f.order_id = o.id and f.captain_id = party.captain_id
-  left join lateral (select * from :captains c where id = party.captain_id offset 0) c on true
+  left join :captain c on true
   left join lateral (select * from :positions p where captain_id = party.captain_id offset 0) p on true
   where o.id = :id`;
 
@@ -41,7 +41,7 @@ export function rowOf({ order, trips }) {
 /** Loads an order with its trips and their captains in one query, and saves what has changed in one statement. */
 export function createStore({ db, captains, presence }) {
   const read = db.prepare((id) =>
-    db.raw(LOAD, { id, captains: captains.versionedView(), positions: presence.positions.view() }),
+    db.raw(LOAD, { id, captain: captains.rowAt('party.captainId'), positions: presence.positions.view() }),
   );
   const lockOrder = db.prepare((id) => db('orders').where({ id }).forNoKeyUpdate().first());
   const captainsOf = db.prepare((id) =>
