@@ -7,6 +7,7 @@ export * as board from './ops/board.js';
 export * as captains from './ops/captains.js';
 export * as corrections from './ops/corrections.js';
 export * as deposits from './ops/deposits.js';
+export * as dispatch from './ops/dispatch.js';
 export * as health from './ops/health.js';
 export * as legal from './ops/legal.js';
 export * as media from './ops/media.js';
