@@ -25,7 +25,7 @@ function send(type, data) {
   return status === 'live';
 }
 
-/** Keeps the line up until the function that it gives is called. */
+/** Opens the socket, reconnects it when it drops, and returns a function that closes it. */
 function open() {
   const listening = new AbortController();
   const on = (event, listener) => line.addEventListener(event, listener, { signal: listening.signal });

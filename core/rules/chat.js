@@ -1,4 +1,4 @@
 import { SECOND } from './time.js';
 
-/** A writer says so this often, and the other side shows it for a little longer, so no "stopped" frame can be lost. */
+/** "Typing" is sent again and again and shown for a little longer each time, so no "stopped" frame is needed. */
 export const TYPING = { everyMs: 3 * SECOND, lastsMs: 5 * SECOND };

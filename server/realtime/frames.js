@@ -17,7 +17,7 @@ function readFrame(text) {
   throw new Refusal('invalid_frame');
 }
 
-/** Two numbers on the socket: a limiter's promise and timer for each frame would cost more than a position does. */
+/** Counts a socket's frames for the rate limit. The limiter library would cost more than handling a position does. */
 function countFrame(socket) {
   // The time is read only as a count begins and once it has reached the limit.
   const mayRestart =

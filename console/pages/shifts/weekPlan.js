@@ -58,7 +58,7 @@ export const WeekPlan = z.object({
   ),
 });
 
-/** What the schema cannot see is wrong with a slot: the key of a message, by field. */
+/** A slot's errors that the schema cannot catch, as a message key for each field. */
 export function slotProblems(slot, dates) {
   return {
     to: hasTimes(slot) && isMistypedNight(slot) && 'mistypedNight',

@@ -8,7 +8,7 @@ import { reachKm, rideMinutes } from '../places/travel.js';
 const ARRIVE_EARLY_MINUTES = 2.5;
 /** A captain who will be free within this time counts when offers are timed. */
 const FINISHING_MINUTES = 12;
-/** No order waits for a captain who will be free later than this after it is ready. */
+/** The longest that a ready order waits for a captain who is still busy. */
 const LONGEST_HOLD_MINUTES = 5;
 /** What each minute until an order could be picked up adds to a pair's cost, in kilometres. */
 const KM_PER_MINUTE_TO_PICKUP = 0.4;

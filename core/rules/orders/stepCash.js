@@ -18,7 +18,7 @@ export const revisionSeen = (order, trip, step) =>
 
 export const orderSeen = (order, trip, step) => orderAtRevision(order, revisionSeen(order, trip, step));
 
-/** Every amount that the captain may rightly have collected, the one that they saw first. */
+/** Every amount that the captain may rightly have collected, starting with the one shown to them. */
 function rightAmounts({ order, trips }, trip, step) {
   const changes = step.revision ? [] : revisionsAfter(order, trip.acceptedRevision);
   return [

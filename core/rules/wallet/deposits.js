@@ -1,3 +1,3 @@
-/** Whether a transfer may carry a deposit's money, and can still be stopped if that deposit is reversed. */
+/** Whether a transfer was requested after a deposit, so may include its money, and can still be stopped. */
 export const mayCarryDeposit = (transfer, deposit) =>
   transfer.status === 'requested' && new Date(transfer.requestedAt) >= new Date(deposit.createdAt);

@@ -5,7 +5,7 @@ export function createStorage({ adapters: { storage } }) {
   const turns = createTurns();
   const inTurn = (key, work) => turns(key, work).catch(() => null);
 
-  /** What the app can carry on without: another format, or a failure, reads as null, and nothing rejects. */
+  /** A saved value that the app can do without. A failure or another format reads as null, and no call rejects. */
   const cache = (key, version) => ({
     read: () =>
       inTurn(key, async () => {

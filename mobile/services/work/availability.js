@@ -63,7 +63,7 @@ export function createAvailability({ adapters, api, config, connectivity, delive
     await flush();
   }
 
-  /** The server does not know which version this is, so an app that must be updated takes itself out of dispatch. */
+  /** The server treats every version alike, so an app that must be updated takes itself offline. */
   function leaveIfOutdated() {
     const minVersion = config.store.getState().config?.minVersion;
     const { availability, isLeaving } = store.getState();
@@ -72,7 +72,7 @@ export function createAvailability({ adapters, api, config, connectivity, delive
     if (staysInDispatch && !sending && minVersion && isOlder(adapters.settings.appVersion, minVersion)) goOffline();
   }
 
-  /** The order may end before the server has heard that it was to be the last. */
+  /** Goes offline after the order that the captain marked as their last, even if the server never heard that choice. */
   function leaveAfterLastOrder({ isOpenOnServer, offlineAfterOrder }, before) {
     const isWorking = live.store.getState().captain?.availability !== 'offline';
     if (before.isOpenOnServer && !isOpenOnServer && offlineAfterOrder && isWorking) goOffline();

@@ -20,7 +20,7 @@ export function createAbsences({ clock, eachApart, settings, captains, notificat
     check: async (captainIds) =>
       eachApart(await absentAmong(captainIds), ({ id }) => captains.withLock(id, setOfflineIfAbsent)),
 
-    /** Takes a locked captain whose answer to `offer` came late. One who has long been offline stays so. */
+    /** Puts a captain back online if they were lately set offline for missing this offer. Their row must be locked. */
     async pardon(captain, { setOfflineAt }) {
       const isOfflineForIt = captain.availability === 'offline' && isEqual(captain.availabilitySince, setOfflineAt);
       if (!isOfflineForIt || addMinutes(setOfflineAt, settings.current().idleMinutes) < clock.now()) return;

@@ -1,7 +1,7 @@
 import { SECOND } from '@sekka/core/rules/time.js';
 
 const MOST_QUEUED_QUERIES = 100;
-/** Fewer late answers in a row than this may be phones with a poor signal. */
+/** This many late answers in a row point to an overloaded server. Fewer may be phones with a poor signal. */
 const LATE_IN_A_ROW = 5;
 const QUIET_MS = 2 * SECOND;
 
