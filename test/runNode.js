@@ -9,7 +9,7 @@ const folders = process.argv.slice(2);
 const files = folders.length
   ? globSync(folders.map((folder) => `${folder}/**/*.test.js`))
   : globSync('{core,server,console,dev,bench,test}/**/*.test.js', {
-      ignore: ['**/node_modules', 'test/{services,faults}'],
+      ignore: ['**/node_modules', 'test/{outsideServices,faults}'],
     });
 if (!files.length) throw new Error(`No tests under ${folders.join(', ')}`);
 
