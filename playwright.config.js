@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './test/browser/chromium.js';
+import './test/support/quickCommits.js';
 
 export default defineConfig({
   testDir: 'test',

@@ -1,8 +1,9 @@
 import concurrently from 'concurrently';
 import { globSync } from 'tinyglobby';
+import './support/quickCommits.js';
 
 // `node --test` starts a process for each file, and loading the server into it takes longer than most files' tests.
-// So the files are dealt to a few processes. Four stay within PostgreSQL's default 100 connections.
+// So the files are dealt out to a few processes, which also stay within PostgreSQL's default 100 connections.
 const PROCESSES = 4;
 
 const folders = process.argv.slice(2);
@@ -13,11 +14,10 @@ const files = folders.length
     });
 if (!files.length) throw new Error(`No tests under ${folders.join(', ')}`);
 
-const commands = [];
-files
-  .sort()
-  .forEach((file, at) => (commands[at % PROCESSES] ??= ['node --test-reporter=spec test/runFiles.js']).push(file));
-await concurrently(
-  commands.map((words) => words.join(' ')),
-  { group: true, prefix: 'none' },
-).result.catch(() => (process.exitCode = 1));
+const hands = [];
+files.sort().forEach((file, at) => (hands[at % PROCESSES] ??= []).push(file));
+const commands = hands.map((hand) => ({
+  command: 'node --test-reporter=spec test/runFiles.js',
+  env: { TEST_FILES: JSON.stringify(hand) },
+}));
+await concurrently(commands, { group: true, prefix: 'none' }).result.catch(() => (process.exitCode = 1));

@@ -42,10 +42,11 @@ export function createDueWork(pieces, { clock, db, logger, vitals }) {
     running.add(finished);
   }
 
+  /** A deadline can bring on another, so the round is repeated while any passes. Housekeeping brings on nothing. */
   async function runInOrder() {
     for (let pass = 0, done = 1; done && pass < MOST_PASSES; pass++) {
       done = 0;
-      for (const piece of pieces) done += (await run(piece)) || 0;
+      for (const piece of pieces) done += (await (piece.everySeconds ? run(piece) : drain(piece))) || 0;
       await db.settled();
     }
   }
