@@ -230,3 +230,20 @@ test('a 200 that cannot be read confirms the write, and the lane goes on', async
   expect(sent()).toEqual(['at_store', 'picked_up']);
   expect(states()).toEqual([]);
 });
+
+test('an upload whose 200 cannot be read is not sent for ever: the captain is told, and the photo is kept', async () => {
+  const server = serverWithOrder();
+  const { http } = server;
+  let garbled = { data: '{}' };
+  server.http = async (request) => ({ ...(await http(request)), ...(request.url === '/media' && garbled) });
+  const { add, outbox, sent } = await start({ server });
+  const { id } = await add('picked_up', withPhoto());
+  await elapse(5 * MINUTE);
+  expect(server.callsTo('uploadPhoto')).toHaveLength(1);
+  expect(outbox.store.getState().entries[0].refusal.message).toMatch(/update the app/i);
+
+  garbled = null;
+  await outbox.retry(id);
+  await elapse();
+  expect(sent()).toEqual(['picked_up']);
+});

@@ -7,6 +7,9 @@ import { changing, without } from './queue.js';
 /** Any 2xx confirms a write, also one whose body this version cannot read. */
 const nullIfAccepted = (error) => (error.wasAccepted ? null : Promise.reject(error));
 
+/** An upload whose reply cannot be read has given no key for the photo, and sending it again would only use up data. */
+const isFinal = (error) => error instanceof ApiError && (!error.retryable || error.wasAccepted);
+
 /** Sends one captain's queue. Each lane has one request in flight, for its oldest entry, and waits for no other lane. */
 export function createSender({ api, files, i18n, queue, onChange, onConfirmed }) {
   /** By the id of an entry that is at the head of its lane. */
@@ -40,7 +43,7 @@ export function createSender({ api, files, i18n, queue, onChange, onConfirmed })
     try {
       await deliver(entry);
     } catch (error) {
-      if (error instanceof ApiError && !error.retryable) {
+      if (isFinal(error)) {
         await queue.note(changing(entry.id, { refusal: { code: error.code, message: error.message } })).catch(ignore);
         tries.isDue = true;
       } else if (isQueued(entry)) {
