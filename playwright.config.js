@@ -2,6 +2,9 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions } from './test/browser/chromium.js';
 import './test/support/quickCommits.js';
 
+// A test's page lives for a few seconds, which is too short for optimised code to repay its compiling.
+const args = [...launchOptions.args, '--js-flags=--no-maglev --no-turbofan'];
+
 export default defineConfig({
   testDir: 'test',
   testMatch: '**/*.spec.js',
@@ -14,5 +17,5 @@ export default defineConfig({
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000 },
-  use: { launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: { launchOptions: { ...launchOptions, args }, actionTimeout: 20_000, screenshot: 'only-on-failure' },
 });

@@ -13,7 +13,7 @@ const FONTS = [
   'Ionicons',
 ];
 
-for (const platform of ['android', 'ios']) {
+async function check(platform) {
   const { sources, bytecodeMb } = await exportBundle(platform);
   const matching = (pattern) => sources.filter((source) => pattern.test(source));
   const namesOf = (pattern) => matching(pattern).map((source) => /^[^_.]+(_\d+)?/.exec(path.basename(source))[0]);
@@ -30,3 +30,5 @@ for (const platform of ['android', 'ios']) {
     assert.ok(bytecodeMb <= ANDROID_LIMIT_MB, `The limit is ${ANDROID_LIMIT_MB} MB`);
   }
 }
+
+await Promise.all(['android', 'ios'].map(check));
