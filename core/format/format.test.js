@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 import fc from 'fast-check';
 import { parseAmount, toEgp } from '../rules/money.js';
 import { calendarFromOffsets } from '../rules/time.js';
@@ -69,6 +69,9 @@ test('a countdown reaches zero only when the time is over', () => {
   const shown = [3_905_000, 3_600_000, 59_001, 1, 0, -5000].map(en.countdown);
   assert.deepEqual(shown, ['1:05:05', '60:00', '1:00', '0:01', '0:00', '0:00']);
 });
+
+const ownZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+after(() => (process.env.TZ = ownZone));
 
 for (const zone of ['America/Los_Angeles', 'Pacific/Kiritimati', 'Africa/Cairo']) {
   test(`a device in ${zone} shows Cairo's time across both clock changes`, () => {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 import { Shape } from '@sekka/core/contract/ops/areas.js';
 import { zipSync } from 'fflate';
 import { JSDOM } from 'jsdom';
@@ -7,6 +7,7 @@ import { mergeShapes, readShapes } from './readShapes.js';
 import { withNames } from './shapeNames.js';
 
 globalThis.DOMParser = new JSDOM().window.DOMParser;
+after(() => delete globalThis.DOMParser);
 
 // prettier-ignore
 const ringAt = (lng, lat = 30) => [[lng, lat], [lng + 1, lat], [lng + 1, lat + 1], [lng, lat + 1], [lng, lat]];
