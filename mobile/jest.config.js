@@ -49,5 +49,6 @@ const projectFor = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
 });
 
-// With an empty cache every worker compiles the same modules, so more workers only add work.
+// With an empty cache every worker compiles the same modules, so more workers only add work. The `test` script gives
+// them a larger heap to start with, because each test file loads the whole app anew.
 export default { projects: Object.keys(TESTS).map(projectFor), testTimeout: 120_000, maxWorkers: 2 };

@@ -42,7 +42,7 @@ export function createDueWork(pieces, { clock, db, logger, vitals }) {
     running.add(finished);
   }
 
-  /** A deadline can bring on another, so the round is repeated while any passes. Housekeeping brings on nothing. */
+  /** One piece's work can make another due, so the round repeats until only housekeeping finds anything to do. */
   async function runInOrder() {
     for (let pass = 0, done = 1; done && pass < MOST_PASSES; pass++) {
       done = 0;
