@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import http from 'node:http';
 import { after, test } from 'node:test';
+import pg from 'pg';
 import { eventually } from '../../../test/support/eventually.js';
 import { acceptedOrder, cancelOrder, postOrder, workingCaptain } from '../../../test/support/orders.js';
 import { listen } from '../../../test/support/ports.js';
@@ -17,7 +18,9 @@ const receiver = http.createServer((request, response) =>
 const url = `http://127.0.0.1:${await listen(receiver)}`;
 const server = await startTestServer({ webhook: { url, secret: `whsec_${Buffer.alloc(32).toString('base64')}` } });
 after(() => server.stop().then(() => receiver.close()));
+const { query } = pg.Client.prototype;
 const counts = countStatements();
+after(() => (pg.Client.prototype.query = query));
 
 /** Delivers as the app does: every write has its key. `afterEach` gets each reply. */
 async function takeSteps(captain, order, afterEach) {
