@@ -2,8 +2,13 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions } from './test/browser/chromium.js';
 import './test/support/quickCommits.js';
 
-// A test's page lives for a few seconds, which is too short for optimised code to repay its compiling.
-const args = [...launchOptions.args, '--js-flags=--no-maglev --no-turbofan'];
+const args = [
+  ...launchOptions.args,
+  // The pages of one browser context share a process, which test/browser/warmPhone.js relies on.
+  '--process-per-site',
+  // A test's page lives for a few seconds, which is too short for optimised code to repay its compiling.
+  '--js-flags=--no-maglev --no-turbofan',
+];
 
 export default defineConfig({
   testDir: 'test',

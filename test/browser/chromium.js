@@ -23,11 +23,6 @@ function findChromium() {
 
 export const launchOptions = {
   executablePath: findChromium(),
-  args: [
-    // A request that would leave this machine goes nowhere, and the guard fails the test for it.
-    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
-    '--disable-gpu',
-    // The pages of one browser context share a process, which warmPhone.js relies on.
-    '--process-per-site',
-  ],
+  // A request that would leave this machine goes nowhere, and the guard fails the test for it.
+  args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost', '--disable-gpu'],
 };

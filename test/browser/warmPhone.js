@@ -1,6 +1,7 @@
-import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
+import http from 'node:http';
 import express from 'express';
+import { listen } from '../support/ports.js';
 import { PREVIEW_BUILD } from './builds.js';
 
 /**
@@ -9,17 +10,16 @@ import { PREVIEW_BUILD } from './builds.js';
  * blank page, and opens each test's first phone in it. Every test still has its own page, origin and storage.
  */
 export async function startWarmPhone(browser) {
-  const files = express()
+  const app = express()
     .get('/blank', (_request, response) => response.send('<title>Blank</title>'))
     .use(
       express.static(PREVIEW_BUILD, {
         maxAge: '1d',
         setHeaders: (response) => response.set('access-control-allow-origin', '*'),
       }),
-    )
-    .listen(0, '127.0.0.1');
-  await once(files, 'listening');
-  const filesUrl = `http://127.0.0.1:${files.address().port}`;
+    );
+  const files = http.createServer(app);
+  const filesUrl = `http://127.0.0.1:${await listen(files)}`;
   let kept;
 
   async function keep(options) {
