@@ -1,6 +1,5 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './test/browser/chromium.js';
-import './test/support/quickCommits.js';
 
 const args = [
   ...launchOptions.args,

@@ -3,7 +3,6 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import concurrently from 'concurrently';
 import { globSync } from 'tinyglobby';
-import './support/quickCommits.js';
 
 // `node --test` starts a process for each file, and loading the server into it takes longer than most files' tests.
 // So a few processes share the files. Four stay within PostgreSQL's default 100 connections.

@@ -36,8 +36,6 @@ export function openDatabase({ url, poolSize = 10, logger }) {
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    // PostgreSQL would compile a query whose cost it overestimates, and spend up to a second on a millisecond's work.
-    options: '-c jit=off',
     ...TIMEOUTS_MS,
   };
   const warn = (message) => logger.warn(String(message));

@@ -26,6 +26,13 @@ test('a query that PostgreSQL takes to be costly is not compiled first', async (
   assert.doesNotMatch(JSON.stringify(plan), /JIT/);
 });
 
+test("the operator's PGOPTIONS reach the connections", async (t) => {
+  const { PGOPTIONS = '' } = process.env;
+  t.after(() => Object.assign(process.env, { PGOPTIONS }));
+  process.env.PGOPTIONS = '-c work_mem=7MB';
+  assert.deepEqual(await open().rows('show work_mem'), [{ workMem: '7MB' }]);
+});
+
 test('every connection has the timeouts, unless its address lifts them', async () => {
   const read = async (db) => {
     const rows = await db('pgSettings').whereIn('name', Object.keys(TIMEOUTS_MS));
